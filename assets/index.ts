@@ -1,0 +1,7 @@
+import { YoungSerif_400Regular } from '@expo-google-fonts/young-serif/400Regular';
+
+import demoSong from './demo-song.m4a';
+import { MODEL_ASSETS } from './models';
+
+/** Every file that ships inside the app and is read as bytes. */
+export const BUNDLED_ASSETS = { ...MODEL_ASSETS, demoSong, headingFont: YoungSerif_400Regular };

@@ -1,0 +1,5 @@
+import type { PurchaseService } from '../src/services/purchases';
+
+export function createFakePurchases(): PurchaseService {
+  return {};
+}

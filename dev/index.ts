@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { lazy } from 'react';
+import { Platform } from 'react-native';
+
+async function loadDeviceServices() {
+  if (Platform.OS === 'web') return (await import('./preview/services')).loadPreviewServices();
+  return (await import('./phone')).createPhoneServices();
+}
+
+// In a browser, Skia must be loaded before any module that draws is imported.
+const DevApp = lazy(async () => {
+  const device = await loadDeviceServices();
+  const { createDevApp } = await import('./createDevApp');
+  return { default: createDevApp(device) };
+});
+
+registerRootComponent(DevApp);

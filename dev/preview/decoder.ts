@@ -1,0 +1,23 @@
+import type { Decoder } from '../../src/services/decoder';
+import { writeWav } from '../../src/sound/wav';
+import { blobAt, previewFiles } from './files';
+
+// A browser decodes only to a rate that it is given.
+const SAMPLE_RATE = 44_100;
+
+export const previewDecoder: Decoder = {
+  async decodeToWav(sourcePath, wavPath) {
+    const source = await (await blobAt(sourcePath)).arrayBuffer();
+    const sound = await new OfflineAudioContext(1, 1, SAMPLE_RATE).decodeAudioData(source);
+    const channels = sound.numberOfChannels;
+    const samples = new Int16Array(sound.length * channels);
+    for (let channel = 0; channel < channels; channel++) {
+      sound.getChannelData(channel).forEach((sample, frame) => {
+        samples[frame * channels + channel] = Math.max(-1, Math.min(1, sample)) * 32_767;
+      });
+    }
+    await writeWav(previewFiles, wavPath, { sampleRate: SAMPLE_RATE, channels }, (append) =>
+      append(samples),
+    );
+  },
+};

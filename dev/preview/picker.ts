@@ -1,0 +1,16 @@
+import type { Picker } from '../../src/services/picker';
+import { saveBlob } from './files';
+
+export const previewPicker: Picker = {
+  async pick() {
+    const input = document.createElement('input');
+    await new Promise((done) => {
+      Object.assign(input, { type: 'file', onchange: done, oncancel: done }).click();
+    });
+    const file = input.files?.[0];
+    if (!file) return null;
+    const path = `cache/picked/${crypto.randomUUID()}`;
+    await saveBlob(path, file);
+    return { name: file.name, path, sizeBytes: file.size };
+  },
+};

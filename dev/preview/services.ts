@@ -1,0 +1,44 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { Asset } from 'expo-asset';
+import { createLocalPersister } from 'tinybase/persisters/persister-browser';
+
+import { BUNDLED_ASSETS } from '../../assets';
+import type { DeviceServices } from '../../src/services';
+import type { Assets } from '../../src/services/assets';
+import { createModels } from '../../src/services/models';
+import { createPreviewAudio } from './audio';
+import { previewDecoder } from './decoder';
+import { previewFiles } from './files';
+import { createPreviewMicrophone } from './microphone';
+import { loadOnnxRuntime } from './onnxRuntime';
+import { previewPicker } from './picker';
+import { previewSharing } from './sharing';
+import { previewSystem } from './system';
+import { createPreviewVideo } from './video';
+
+const assets: Assets = {
+  async read(name) {
+    const response = await fetch(Asset.fromModule(BUNDLED_ASSETS[name]).uri);
+    return new Uint8Array(await response.arrayBuffer());
+  },
+};
+
+export async function loadPreviewServices(): Promise<DeviceServices> {
+  const [runtime] = await Promise.all([
+    loadOnnxRuntime(),
+    LoadSkiaWeb({ locateFile: (file) => `/${file}` }),
+  ]);
+  return {
+    assets,
+    audio: createPreviewAudio(),
+    database: { persisterFor: (store, onError) => createLocalPersister(store, 'library', onError) },
+    decoder: previewDecoder,
+    files: previewFiles,
+    microphone: createPreviewMicrophone(),
+    models: createModels(runtime, assets),
+    picker: previewPicker,
+    sharing: previewSharing,
+    system: previewSystem,
+    video: createPreviewVideo(),
+  };
+}

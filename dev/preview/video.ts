@@ -1,0 +1,5 @@
+import type { Video } from '../../src/services/video';
+
+export function createPreviewVideo(): Video {
+  return {};
+}

@@ -1,0 +1,91 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const PLAIN_FOLDERS = [
+  'analysis',
+  'choreography',
+  'karaoke',
+  'library',
+  'lyrics',
+  'playback',
+  'sound',
+  'unlock',
+];
+const FEATURES = [...PLAIN_FOLDERS, 'stage', 'video'].map((folder) => `./src/${folder}`);
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
+
+const DEVICE_MODULES = {
+  regex: '^(expo(?!-font)|react-native-(audio-api|video-trim)|onnxruntime-(?!common)|node:)',
+  message: 'Device modules live in src/phone, behind a service.',
+};
+const REACT = { regex: '^(react|@react|@shopify)', message: 'This folder is plain TypeScript.' };
+
+module.exports = defineConfig([
+  globalIgnores(['dist', 'android', 'ios', 'dev/public', '**/.expo', '**/.venv']),
+  expo,
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  {
+    rules: {
+      // The type checker does these, and far faster.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        { groups: [['builtin'], ['external']], 'newlines-between': 'always' },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['src/**', 'index.ts'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: ['./src', './index.ts'], from: ['./dev', './server', './test', './tools'] },
+            {
+              target: [...FEATURES, './src/services'],
+              from: ['./src/screens', './src/ui', './src/phone'],
+            },
+            { target: './src/services', from: FEATURES },
+            { target: './src/ui', from: ['./src/screens', './src/phone'] },
+            { target: './src/screens', from: './src/phone' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    // Nothing is uploaded: only the purchase client may reach the network.
+    files: ['src/**'],
+    ignores: [...TESTS, 'src/unlock/purchaseClient.ts'],
+    rules: {
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: [...TESTS, 'src/phone/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEVICE_MODULES] }] },
+  },
+  {
+    files: PLAIN_FOLDERS.map((folder) => `src/${folder}/**`),
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEVICE_MODULES, REACT] }] },
+  },
+]);

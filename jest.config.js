@@ -1,0 +1,34 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+// These ship only as ES modules, which Jest can't load untransformed.
+const ES_MODULES = ['@shopify', '@exodus', 'tinybase', 'node-pg-migrate'];
+const [untransformed, ...otherPatterns] = expoPreset.transformIgnorePatterns;
+
+const shared = {
+  testEnvironment: '<rootDir>/test/support/environment.js',
+  transformIgnorePatterns: [
+    untransformed.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
+    ...otherPatterns,
+  ],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/{src,dev,tools,test}/**/*.test.ts', '!**/test/browser/**'],
+    },
+    {
+      ...shared,
+      displayName: 'screens',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreens.ts'],
+    },
+    { ...shared, displayName: 'server', testMatch: ['<rootDir>/server/**/*.test.ts'] },
+    { ...shared, displayName: 'browser', testMatch: ['<rootDir>/test/browser/*.test.ts'] },
+  ],
+};

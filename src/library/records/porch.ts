@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+import { layoutRecord } from './layout';
+
+/** What belongs to the porch and not to any one show. */
+export const porchRecord = z.object({
+  layout: layoutRecord.nullable(),
+});
+export type Porch = z.infer<typeof porchRecord>;
+
+export const EMPTY_PORCH: Porch = { layout: null };

@@ -1,0 +1,5 @@
+import type { Audio } from '../services/audio';
+
+export function createPhoneAudio(): Audio {
+  return {};
+}

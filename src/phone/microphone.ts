@@ -1,0 +1,5 @@
+import type { Microphone } from '../services/microphone';
+
+export function createPhoneMicrophone(): Microphone {
+  return {};
+}

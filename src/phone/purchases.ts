@@ -1,0 +1,5 @@
+import type { PurchaseService } from '../services/purchases';
+
+export function createPhonePurchases(): PurchaseService {
+  return {};
+}

@@ -1,0 +1,30 @@
+import { InferenceSession, Tensor } from 'onnxruntime-react-native';
+
+import type { DeviceServices } from '../services';
+import { createModels } from '../services/models';
+import { phoneAssets } from './assets';
+import { createPhoneAudio } from './audio';
+import { phoneDatabase } from './database';
+import { phoneDecoder } from './decoder';
+import { phoneFiles } from './files';
+import { createPhoneMicrophone } from './microphone';
+import { phonePicker } from './picker';
+import { phoneSharing } from './sharing';
+import { phoneSystem } from './system';
+import { createPhoneVideo } from './video';
+
+export function createPhoneServices(): DeviceServices {
+  return {
+    assets: phoneAssets,
+    audio: createPhoneAudio(),
+    database: phoneDatabase,
+    decoder: phoneDecoder,
+    files: phoneFiles,
+    microphone: createPhoneMicrophone(),
+    models: createModels({ InferenceSession, Tensor }, phoneAssets),
+    picker: phonePicker,
+    sharing: phoneSharing,
+    system: phoneSystem,
+    video: createPhoneVideo(),
+  };
+}

@@ -1,0 +1,5 @@
+import type { Video } from '../services/video';
+
+export function createPhoneVideo(): Video {
+  return {};
+}

@@ -1,0 +1,58 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { Portal } from 'react-native-paper';
+
+import { navigationTheme } from '../ui/theme';
+import { AnalysisScreen } from './analysis/AnalysisScreen';
+import { CalibrationScreen } from './calibration/CalibrationScreen';
+import { FaceEditorScreen } from './faceEditor/FaceEditorScreen';
+import { GreetingScreen } from './greeting/GreetingScreen';
+import { HelpScreen } from './help/HelpScreen';
+import { KaraokeScreen } from './karaoke/KaraokeScreen';
+import { LibraryScreen } from './library/LibraryScreen';
+import { LicencesScreen } from './licences/LicencesScreen';
+import { LyricsScreen } from './lyrics/LyricsScreen';
+import { NightScreen } from './night/NightScreen';
+import { PlaylistScreen } from './playlist/PlaylistScreen';
+import { PrivacyScreen } from './privacy/PrivacyScreen';
+import { ProjectorScreen } from './projector/ProjectorScreen';
+import { RenderScreen } from './render/RenderScreen';
+import { SettingsScreen } from './settings/SettingsScreen';
+import { ShowEditorScreen } from './showEditor/ShowEditorScreen';
+import { UnlockScreen } from './unlock/UnlockScreen';
+import { VideoScreen } from './video/VideoScreen';
+import type { Routes } from './routes';
+import { ORDINARY, PROJECTED, SHEET } from './screenOptions';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function Navigator() {
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      {/* Dialogs render at this host, inside the app's and the navigator's contexts. */}
+      <Portal.Host>
+        <Stack.Navigator screenOptions={ORDINARY}>
+          <Stack.Screen name="Library" component={LibraryScreen} />
+          <Stack.Screen name="Analysis" component={AnalysisScreen} options={SHEET} />
+          <Stack.Screen name="Greeting" component={GreetingScreen} />
+          <Stack.Screen name="ShowEditor" component={ShowEditorScreen} />
+          <Stack.Screen name="FaceEditor" component={FaceEditorScreen} />
+          <Stack.Screen name="Lyrics" component={LyricsScreen} />
+          <Stack.Screen name="Render" component={RenderScreen} />
+          <Stack.Screen name="Video" component={VideoScreen} />
+          <Stack.Screen name="Projector" component={ProjectorScreen} options={PROJECTED} />
+          <Stack.Screen name="Playlist" component={PlaylistScreen} />
+          <Stack.Screen name="Night" component={NightScreen} options={PROJECTED} />
+          <Stack.Screen name="Calibration" component={CalibrationScreen} />
+          <Stack.Screen name="Karaoke" component={KaraokeScreen} />
+          <Stack.Screen name="Unlock" component={UnlockScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Help" component={HelpScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="Licences" component={LicencesScreen} />
+        </Stack.Navigator>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

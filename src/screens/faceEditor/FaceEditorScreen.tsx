@@ -1,0 +1,3 @@
+export function FaceEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GreetingScreen() {
+  return null;
+}

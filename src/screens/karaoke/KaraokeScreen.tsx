@@ -1,0 +1,3 @@
+export function KaraokeScreen() {
+  return null;
+}

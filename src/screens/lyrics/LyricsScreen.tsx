@@ -1,0 +1,3 @@
+export function LyricsScreen() {
+  return null;
+}

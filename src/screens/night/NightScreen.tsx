@@ -1,0 +1,3 @@
+export function NightScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProjectorScreen() {
+  return null;
+}

@@ -1,0 +1,31 @@
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type Routes = {
+  Library: undefined;
+  /** `then` is where a finished analysis leads, if not to the editor. */
+  Analysis: { songId: string; then?: 'Render' };
+  Greeting: undefined;
+  ShowEditor: { showId: string };
+  /** Pumpkins are numbered from 1, as the user sees them. */
+  FaceEditor: { showId: string; pumpkin: number };
+  Lyrics: { showId: string };
+  Render: { showId: string };
+  Video: { renderId: string };
+  Projector: { showId: string };
+  Playlist: undefined;
+  Night: undefined;
+  Calibration: undefined;
+  Karaoke: undefined;
+  /** `limit` names the free limit that the user has just met, if any. */
+  Unlock: { limit?: 'playback' | 'video' } | undefined;
+  Settings: undefined;
+  Help: undefined;
+  Privacy: undefined;
+  Licences: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type Navigation = NativeStackNavigationProp<Routes>;

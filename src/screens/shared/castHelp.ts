@@ -1,0 +1,15 @@
+export const CAST_HELP = {
+  pumpkins: {
+    title: 'Pumpkins',
+    body: 'How many faces are on stage, from one to six. A face that you take off the stage keeps its carving.',
+  },
+  shareMode: {
+    title: 'Who sings',
+    body: [
+      'Auto: pumpkins take turns on solo lines, and all join in when several voices sing.',
+      'Turns: pumpkins hand over after each sentence.',
+      'Together: every pumpkin sings every line.',
+      'Solo: pumpkin 1 sings while the others sway to the beat.',
+    ].join('\n\n'),
+  },
+};

@@ -1,0 +1,3 @@
+export function ShowEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VideoScreen() {
+  return null;
+}

@@ -1,0 +1,32 @@
+import { createContext, type ReactNode, use, useState } from 'react';
+import { Snackbar } from 'react-native-paper';
+
+type Notify = (message: string) => void;
+
+const NotifyContext = createContext<Notify | null>(null);
+
+/** Shows one passing message at a time, over every screen. */
+export function Notices({ children }: { children: ReactNode }) {
+  const [message, setMessage] = useState('');
+  const dismiss = () => setMessage('');
+  return (
+    <NotifyContext value={setMessage}>
+      {children}
+      <Snackbar
+        key={message}
+        visible={message !== ''}
+        onDismiss={dismiss}
+        onIconPress={dismiss}
+        iconAccessibilityLabel="Dismiss"
+      >
+        {message}
+      </Snackbar>
+    </NotifyContext>
+  );
+}
+
+export function useNotify(): Notify {
+  const notify = use(NotifyContext);
+  if (!notify) throw new Error('useNotify must be called inside <Notices>');
+  return notify;
+}

@@ -1,0 +1,46 @@
+import Slider from '@react-native-community/slider';
+import { StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { Field } from './Field';
+import type { HelpTopic } from './HelpButton';
+import { colors, TOUCH_SIZE } from './theme';
+
+interface Props {
+  help: HelpTopic;
+  value: number;
+  min: number;
+  max: number;
+  step: number;
+  format: (value: number) => string;
+  onChange: (value: number) => void;
+}
+
+export function SliderField({ help, value, min, max, step, format, onChange }: Props) {
+  const reading = (
+    <Text variant="bodyLarge" style={styles.reading}>
+      {format(value)}
+    </Text>
+  );
+  return (
+    <Field help={help} trailing={reading}>
+      <Slider
+        accessibilityLabel={help.title}
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        onValueChange={onChange}
+        minimumTrackTintColor={colors.lantern}
+        maximumTrackTintColor={colors.edge}
+        thumbTintColor={colors.lantern}
+        style={styles.slider}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { color: colors.mist, fontVariant: ['tabular-nums'] },
+  slider: { height: TOUCH_SIZE },
+});

@@ -1,0 +1,20 @@
+const loadCanvasKit = require('canvaskit-wasm/full');
+const { TestEnvironment } = require('jest-environment-node');
+
+const canvasKit = loadCanvasKit();
+
+module.exports = class extends TestEnvironment {
+  async setup() {
+    await super.setup();
+    // Native add-ons reject the sandbox's own typed arrays.
+    Object.assign(this.global, {
+      ArrayBuffer,
+      BigInt64Array,
+      Float32Array,
+      Int16Array,
+      Int32Array,
+      Uint8Array,
+      CanvasKit: await canvasKit,
+    });
+  }
+};

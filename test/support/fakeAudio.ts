@@ -1,0 +1,5 @@
+import type { Audio } from '../../src/services/audio';
+
+export function createFakeAudio(): Audio {
+  return {};
+}

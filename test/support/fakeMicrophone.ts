@@ -1,0 +1,5 @@
+import type { Microphone } from '../../src/services/microphone';
+
+export function createFakeMicrophone(): Microphone {
+  return {};
+}

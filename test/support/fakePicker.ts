@@ -1,0 +1,18 @@
+import { randomUUID } from 'node:crypto';
+
+import { writeWhole } from '../../src/services/writeWhole';
+
+export function createFakePicker(files) {
+  const choices = [];
+  return {
+    /** The file that the user picks next. With none, they back out. */
+    willPick: (name, content) => choices.push({ name, bytes: Buffer.from(content) }),
+    async pick() {
+      const choice = choices.shift();
+      if (!choice) return null;
+      const path = `cache/picked/${randomUUID()}`;
+      await writeWhole(files, path, (writer) => writer.append(choice.bytes));
+      return { name: choice.name, path, sizeBytes: choice.bytes.length };
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { createFakePurchases } from '../../dev/fakePurchases';
+import { nodeAssets } from '../../tools/node/assets';
+import { createNodeDecoder } from '../../tools/node/decoder';
+import { createNodeFiles } from '../../tools/node/files';
+import { nodeModels } from '../../tools/node/models';
+import { createFakeAudio } from './fakeAudio';
+import { createFakeDatabase } from './fakeDatabase';
+import { createFakeMicrophone } from './fakeMicrophone';
+import { createFakePicker } from './fakePicker';
+import { createFakeSystem } from './fakeSystem';
+import { createFakeVideo } from './fakeVideo';
+import { tempFolder } from './tempFolder';
+
+/** A phone fresh from the shop: real files, codecs and model, and stand-ins that a test drives. */
+export function createTestServices(root = tempFolder()) {
+  const files = createNodeFiles(root);
+  return {
+    assets: nodeAssets,
+    audio: createFakeAudio(),
+    database: createFakeDatabase(),
+    decoder: createNodeDecoder(root),
+    files,
+    microphone: createFakeMicrophone(),
+    models: nodeModels,
+    picker: createFakePicker(files),
+    purchases: createFakePurchases(),
+    sharing: {
+      shareFile: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+      saveVideoToPhotos: jest.fn(async () => 'saved'),
+    },
+    system: createFakeSystem(),
+    video: createFakeVideo(root),
+  };
+}
