@@ -1,0 +1,84 @@
+import type { Phrase } from '../analysis/types';
+import type { Direction } from '../library/records/direction';
+import type { ShareMode } from '../library/records/show';
+import { type SungLine, sungLines } from '../lyrics/lines';
+import { directPhrases } from '../lyrics/phrases';
+import { firstPumpkins, sameSingers } from '../lyrics/singers';
+import { spanAt, startingInside } from '../lyrics/spans';
+
+/** Who sings one stretch of the song. A muted stretch has no singers. */
+export interface Cue {
+  startMs: number;
+  endMs: number;
+  singers: number[];
+}
+
+interface Casting {
+  phrases: readonly Phrase[];
+  shareMode: ShareMode;
+  pumpkinCount: number;
+  direction?: Direction;
+}
+
+/** Who the sharing mode gives a phrase to. `turn` counts the earlier phrases that took a turn. */
+export function singersFor(
+  shareMode: ShareMode,
+  pumpkinCount: number,
+  turn: number,
+  voiceCount: number,
+): number[] {
+  if (shareMode === 'solo') return [1];
+  if (takesTurn(shareMode, voiceCount)) return [(turn % pumpkinCount) + 1];
+  return firstPumpkins(pumpkinCount);
+}
+
+/** In Auto a chorus costs nobody their turn. */
+export function takesTurn(shareMode: ShareMode, voiceCount: number): boolean {
+  return shareMode === 'turns' || (shareMode === 'auto' && voiceCount <= 1);
+}
+
+/**
+ * The cues of a whole song, in order and covering exactly its phrases.
+ * A mute outranks a lyric line's singers, which outrank a phrase's, which outrank the mode.
+ */
+export function castSong({ phrases, shareMode, pumpkinCount, direction }: Casting): Cue[] {
+  const lines = direction?.lyrics ? sungLines(direction.lyrics) : [];
+  const cues: Cue[] = [];
+  let turn = 0;
+  for (const phrase of directPhrases(phrases, direction?.phraseEdits ?? [])) {
+    const { startMs, endMs, voiceCount } = phrase;
+    if (phrase.muted) {
+      cues.push({ startMs, endMs, singers: [] });
+      continue;
+    }
+    const singers =
+      onStage(phrase.singers, pumpkinCount) ??
+      singersFor(shareMode, pumpkinCount, turn, voiceCount);
+    cues.push(...followLines({ startMs, endMs, singers }, lines, pumpkinCount));
+    if (takesTurn(shareMode, voiceCount)) turn += 1;
+  }
+  return cues;
+}
+
+/** Cuts a phrase's cue wherever a lyric line hands it to other singers. */
+function followLines(phrase: Cue, lines: readonly SungLine[], pumpkinCount: number): Cue[] {
+  const singersOf = (line?: SungLine) =>
+    onStage(line?.singers ?? [], pumpkinCount) ?? phrase.singers;
+
+  let cue = { ...phrase, singers: singersOf(spanAt(lines, phrase.startMs)) };
+  const cues = [cue];
+  for (const line of startingInside(lines, phrase)) {
+    const singers = singersOf(line);
+    if (sameSingers(singers, cue.singers)) continue;
+    cue.endMs = line.startMs;
+    cue = { startMs: line.startMs, endMs: phrase.endMs, singers };
+    cues.push(cue);
+  }
+  return cues;
+}
+
+/** Null if none of the chosen singers is on stage, so that the part isn't left unsung. */
+function onStage(chosen: readonly number[], pumpkinCount: number): number[] | null {
+  const singers = chosen.filter((pumpkin) => pumpkin <= pumpkinCount);
+  return singers.length > 0 ? singers : null;
+}

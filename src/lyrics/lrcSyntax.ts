@@ -1,0 +1,60 @@
+import { EVERYONE, isEveryone, tidySingers } from './singers';
+
+// A time is up to three whole numbers and a fraction. A lone whole number, as in "[2]", isn't one.
+const TIME = String.raw`\d{1,9}(?:(?::\d{1,3}){1,2}(?:[.,]\d{1,9})?|\.\d{1,3})`;
+
+export const LEADING_STAMP = new RegExp(String.raw`^\[ *(${TIME}) *\]\s*`);
+
+/** Times single words, or the end of a line: `<01:02.30>` or `[01:02.30]` among the words. */
+export const WORD_TAGS = new RegExp(String.raw`<${TIME}>|\[${TIME}\]`, 'g');
+
+export function readTime(time: string): number {
+  const [clock = '', decimals] = time.split(/[.,]/);
+  const fields = clock.split(':');
+  // Without a point, a third field is the fraction: [mm:ss:xx] is common, and hour-long songs aren't.
+  const fraction = decimals ?? (fields.length === 3 ? fields.pop() : '0');
+  const seconds = fields.reduce((total, field) => total * 60 + Number(field), 0);
+  return seconds * 1000 + Math.round(Number(`0.${fraction}`) * 1000);
+}
+
+/** `mm:ss.xx`, which every player reads, with a third decimal only where it is needed. */
+export function writeTime(tMs: number): string {
+  const digits = (value: number, count: number) => String(Math.floor(value)).padStart(count, '0');
+  const fraction = digits(tMs % 1000, 3).replace(/0$/, '');
+  return `${digits(tMs / 60_000, 2)}:${digits((tMs % 60_000) / 1000, 2)}.${fraction}`;
+}
+
+const NUMBER = String.raw`[1-9]\d{0,3}`;
+const NUMBERED_MARK = new RegExp(`^v(${NUMBER}(?: *, *v?${NUMBER})*) *[:：]`, 'i');
+const ALL_MARK = /^all *[:：]/i;
+const DUET_MARK = /^([MFD]) *[:：]/;
+const DUET_PARTS: Record<string, number[]> = { M: [1], F: [2], D: EVERYONE };
+
+interface SingerMark {
+  singers: number[];
+  /** Whether following lines without a mark go to the same singers. */
+  carriesOn: boolean;
+  /** How many characters the mark takes up. */
+  length: number;
+}
+
+/** The singer mark at the very start of `text`, if there is one. */
+export function readMark(text: string): SingerMark | null {
+  const numbered = NUMBERED_MARK.exec(text)?.[0];
+  if (numbered) {
+    const singers = tidySingers((numbered.match(/\d+/g) ?? []).map(Number));
+    return { singers, carriesOn: false, length: numbered.length };
+  }
+  const all = ALL_MARK.exec(text)?.[0];
+  if (all) return { singers: EVERYONE, carriesOn: false, length: all.length };
+
+  const [duet, part = ''] = DUET_MARK.exec(text) ?? [];
+  const singers = DUET_PARTS[part];
+  return duet && singers ? { singers, carriesOn: true, length: duet.length } : null;
+}
+
+export function writeMark(singers: readonly number[]): string {
+  return isEveryone(singers) && singers.length === EVERYONE.length
+    ? 'all:'
+    : `v${singers.join(',')}:`;
+}

@@ -1,0 +1,48 @@
+import type { Phrase } from '../analysis/types';
+import type { PhraseEdit } from '../library/records/direction';
+import { spanAt, startingInside } from './spans';
+
+/** A shorter piece couldn't hold one syllable. */
+const SHORTEST_PIECE_MS = 100;
+
+/** A phrase that analysis found, or a piece of one, with what the user has said about it. */
+export type DirectedPhrase = Phrase & PhraseEdit;
+
+export function directPhrases(
+  phrases: readonly Phrase[],
+  edits: readonly PhraseEdit[],
+): DirectedPhrase[] {
+  const editsByStart = new Map(edits.map((edit) => [edit.startMs, edit]));
+  return phrases.flatMap((phrase) => {
+    const { startMs, endMs, voiceCount } = phrase;
+    const pieces = [
+      editsByStart.get(startMs) ?? { startMs, singers: [], muted: false },
+      ...startingInside(edits, phrase),
+    ];
+    return pieces.map((piece, index) => ({
+      ...piece,
+      endMs: pieces[index + 1]?.startMs ?? endMs,
+      voiceCount,
+    }));
+  });
+}
+
+export function editPhrase(
+  edits: readonly PhraseEdit[],
+  { startMs, singers, muted }: PhraseEdit,
+): PhraseEdit[] {
+  const others = edits.filter((edit) => edit.startMs !== startMs);
+  return [...others, { startMs, singers, muted }].sort((a, b) => a.startMs - b.startMs);
+}
+
+/** Both halves keep the phrase's direction. Null if `tMs` isn't well inside a phrase. */
+export function splitPhrase(
+  phrases: readonly Phrase[],
+  edits: readonly PhraseEdit[],
+  tMs: number,
+): PhraseEdit[] | null {
+  const phrase = spanAt(directPhrases(phrases, edits), tMs);
+  if (!phrase || Math.min(tMs - phrase.startMs, phrase.endMs - tMs) < SHORTEST_PIECE_MS)
+    return null;
+  return editPhrase(edits, { ...phrase, startMs: Math.round(tMs) });
+}
