@@ -13,6 +13,7 @@ import { createPreviewMicrophone } from './microphone';
 import { loadOnnxRuntime } from './onnxRuntime';
 import { previewPicker } from './picker';
 import { previewSharing } from './sharing';
+import { previewStudio } from './studio';
 import { previewSystem } from './system';
 import { createPreviewVideo } from './video';
 
@@ -38,6 +39,7 @@ export async function loadPreviewServices(): Promise<DeviceServices> {
     models: createModels(runtime, assets),
     picker: previewPicker,
     sharing: previewSharing,
+    studio: previewStudio,
     system: previewSystem,
     video: createPreviewVideo(),
   };

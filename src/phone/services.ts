@@ -10,6 +10,7 @@ import { phoneFiles } from './files';
 import { createPhoneMicrophone } from './microphone';
 import { phonePicker } from './picker';
 import { phoneSharing } from './sharing';
+import { phoneStudio } from './studio';
 import { phoneSystem } from './system';
 import { createPhoneVideo } from './video';
 
@@ -24,6 +25,7 @@ export function createPhoneServices(): DeviceServices {
     models: createModels({ InferenceSession, Tensor }, phoneAssets),
     picker: phonePicker,
     sharing: phoneSharing,
+    studio: phoneStudio,
     system: phoneSystem,
     video: createPhoneVideo(),
   };

@@ -8,6 +8,7 @@ import type { Models } from './models';
 import type { Picker } from './picker';
 import type { PurchaseService } from './purchases';
 import type { Sharing } from './sharing';
+import type { Studio } from './studio';
 import type { System } from './system';
 import type { Video } from './video';
 
@@ -23,6 +24,7 @@ export interface Services {
   picker: Picker;
   purchases: PurchaseService;
   sharing: Sharing;
+  studio: Studio;
   system: System;
   video: Video;
 }

@@ -8,6 +8,9 @@ export interface System {
   openSettings(): Promise<void>;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): () => void;
-  /** Reports going to the background and coming back, until the returned function is called. */
+  /**
+   * Reports going to the background and coming back, until the returned function is called.
+   * True can come twice in a row, as after a call that only covered the app.
+   */
   onForegroundChange(listener: (inForeground: boolean) => void): () => void;
 }

@@ -7,6 +7,7 @@ import { createFakeAudio } from './fakeAudio';
 import { createFakeDatabase } from './fakeDatabase';
 import { createFakeMicrophone } from './fakeMicrophone';
 import { createFakePicker } from './fakePicker';
+import { createFakeStudio } from './fakeStudio';
 import { createFakeSystem } from './fakeSystem';
 import { createFakeVideo } from './fakeVideo';
 import { tempFolder } from './tempFolder';
@@ -29,6 +30,7 @@ export function createTestServices(root = tempFolder()) {
       shareText: jest.fn(async () => {}),
       saveVideoToPhotos: jest.fn(async () => 'saved'),
     },
+    studio: createFakeStudio(),
     system: createFakeSystem(),
     video: createFakeVideo(root),
   };
