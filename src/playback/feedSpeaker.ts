@@ -1,0 +1,74 @@
+import type { Audio, AudioStream } from '../services/audio';
+import type { Wav } from '../sound/wav';
+
+const CHUNK_SECONDS = 1;
+
+/** Enough queued sound to ride out a busy JavaScript thread, and only a few megabytes. */
+const AHEAD_SECONDS = 4;
+
+interface FeedListeners {
+  onPosition(positionMs: number): void;
+  onEnd(): void;
+  onSpeakerBusy(): void;
+  onError(error: unknown): void;
+}
+
+/** Plays a sound onward from one position. Once the returned function is called, all is quiet. */
+export function feedSpeaker(
+  audio: Audio,
+  sound: Wav,
+  fromMs: number,
+  listeners: FeedListeners,
+): () => void {
+  const { sampleRate, channels, frameCount } = sound;
+  const firstFrame = Math.min(Math.floor((fromMs * sampleRate) / 1000), frameCount);
+  let playedTo = firstFrame;
+  let queuedTo = firstFrame;
+  let stream: AudioStream | undefined;
+  let filling = false;
+  let stopped = false;
+
+  const hasRoom = () => queuedTo < Math.min(frameCount, playedTo + AHEAD_SECONDS * sampleRate);
+
+  async function fill() {
+    if (filling || !stream) return;
+    filling = true;
+    try {
+      while (!stopped && hasRoom()) {
+        const samples = await sound.read(queuedTo, CHUNK_SECONDS * sampleRate);
+        if (stopped) return;
+        if (samples.length === 0) throw new Error('The sound is shorter than its header says');
+        queuedTo += samples.length / channels;
+        await stream.append(samples);
+      }
+    } catch (error) {
+      if (!stopped) listeners.onError(error);
+    } finally {
+      filling = false;
+    }
+  }
+
+  function onProgress(playedFrames: number) {
+    playedTo = firstFrame + playedFrames;
+    listeners.onPosition((playedTo * 1000) / sampleRate);
+    if (stopped) return;
+    if (playedTo >= frameCount) listeners.onEnd();
+    else void fill();
+  }
+
+  audio.open({ sampleRate, channels }, onProgress).then(
+    (opened) => {
+      stream = opened;
+      if (stopped) opened.close();
+      else void fill();
+    },
+    () => {
+      if (!stopped) listeners.onSpeakerBusy();
+    },
+  );
+
+  return () => {
+    stopped = true;
+    stream?.close();
+  };
+}

@@ -1,0 +1,126 @@
+import type { Playlist } from '../library/records/porch';
+import type { Show } from '../library/records/show';
+import type { Wav } from '../sound/wav';
+import type { Meter } from '../unlock/meter';
+import { chargeMeter } from './chargeMeter';
+import { stoppedAt } from './clock';
+import { silence } from './madeSounds';
+import { createPlayer, type Player, type PlayerOptions, type PlayerServices } from './player';
+import { nextTimeOfDay } from './stopTime';
+
+export type NightEnding = 'lastSong' | 'stopTime' | 'nothingPlays';
+
+export interface NightState {
+  /** The show that is singing or, in a pause, the one that is about to. */
+  show: Show;
+  phase: 'song' | 'pause' | 'over';
+  ending?: NightEnding;
+  /** The shows whose songs wouldn't play when last tried. */
+  skipped: Show[];
+}
+
+/** A playlist that is played like one song. Playing a night that is over starts it again. */
+export interface Night extends Player {
+  state(): NightState;
+  skip(): void;
+}
+
+interface NightOptions {
+  shows: [Show, ...Show[]];
+  playlist: Pick<Playlist, 'loop' | 'pauseSeconds' | 'stopMinute'>;
+  openSound(show: Show): Promise<Wav>;
+  meter: Meter;
+  /** The free minute is used up, and the night has paused at the start of its song. */
+  onLimit(): void;
+}
+
+export function createNight(services: PlayerServices, options: NightOptions): Night {
+  const { shows, playlist, meter } = options;
+  const listeners = new Set<() => void>();
+  const notify = () => listeners.forEach((listener) => listener());
+  let state: NightState = { show: shows[0], phase: 'song', skipped: [] };
+  let player: Player | undefined;
+  let stopAtMs = Infinity;
+
+  function begin() {
+    const { stopMinute } = playlist;
+    stopAtMs = stopMinute === null ? Infinity : nextTimeOfDay(stopMinute, Date.now());
+    state = { show: shows[0], phase: 'song', skipped: [] };
+    sing(shows[0]);
+  }
+
+  function playPhase(phase: 'song' | 'pause', show: Show, playerOptions: PlayerOptions) {
+    player?.pause();
+    state = { ...state, show, phase };
+    player = createPlayer(services, playerOptions);
+    player.subscribe(notify);
+    player.play();
+  }
+
+  function sing(show: Show) {
+    playPhase('song', show, {
+      openSound: () => options.openSound(show),
+      onPlayed(ms) {
+        if (!chargeMeter(meter, ms)) return;
+        player?.pause();
+        player?.seek(0);
+        options.onLimit();
+      },
+      onEnd() {
+        state = { ...state, skipped: skippedBesides(show) };
+        moveTo(following(show), playlist.pauseSeconds > 0 ? pauseBefore : sing);
+      },
+      onError() {
+        state = { ...state, skipped: [...skippedBesides(show), show] };
+        if (state.skipped.length === shows.length) end('nothingPlays');
+        else moveTo(following(show), sing);
+      },
+    });
+  }
+
+  /** A pause is played as silence, so it waits out a call and keeps the speaker's link open. */
+  function pauseBefore(show: Show) {
+    const goOn = () => moveTo(show, sing);
+    playPhase('pause', show, {
+      openSound: async () => silence(playlist.pauseSeconds * 1000),
+      onEnd: goOn,
+      onError: goOn,
+    });
+  }
+
+  function moveTo(show: Show | undefined, start: (show: Show) => void) {
+    if (Date.now() >= stopAtMs) end('stopTime');
+    else if (show) start(show);
+    else end('lastSong');
+  }
+
+  function end(ending: NightEnding) {
+    player?.pause();
+    player = undefined;
+    state = { ...state, phase: 'over', ending };
+    notify();
+  }
+
+  function following(show: Show) {
+    return shows[shows.indexOf(show) + 1] ?? (playlist.loop ? shows[0] : undefined);
+  }
+
+  function skippedBesides(show: Show) {
+    return state.skipped.filter((skipped) => skipped !== show);
+  }
+
+  return {
+    play: () => (player ? player.play() : begin()),
+    pause: () => player?.pause(),
+    seek: (positionMs) => player?.seek(positionMs),
+    skip: () => moveTo(state.phase === 'pause' ? state.show : following(state.show), sing),
+    positionMs: () => player?.positionMs() ?? 0,
+    status: () => player?.status() ?? 'paused',
+    reading: () => player?.reading() ?? stoppedAt(0),
+    state: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
