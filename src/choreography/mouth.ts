@@ -1,0 +1,99 @@
+import type { Viseme } from '../analysis/types';
+
+/** A mouth in terms that every carving can follow. Each runs from 0 to about 1. */
+interface MouthShape {
+  width: number;
+  /** How far the upper lip arches up. */
+  lip: number;
+  /** How far the lower lip drops. Below 0 it is tucked up under the teeth. */
+  jaw: number;
+  /** From the carving's own corners and curve to a plain oval. */
+  pucker: number;
+  /** How much of the carving's grin, or frown, is kept. */
+  grin: number;
+  upperTeeth: number;
+  lowerTeeth: number;
+  tongue: number;
+}
+
+export interface Mouth extends MouthShape {
+  /** The shape that it has, or is moving to. */
+  viseme: Viseme;
+  /** From 0, shut, to 1 on the loudest notes. */
+  openness: number;
+}
+
+// Exaggerated, so that each has its own outline from across a street.
+// prettier-ignore
+const SHAPES: Record<Viseme, MouthShape> = {
+  rest: { width: 0.94, lip: 0,    jaw: 0.3,   pucker: 0,    grin: 1,    upperTeeth: 0.7,  lowerTeeth: 0.7,  tongue: 0 },
+  ah:   { width: 0.86, lip: 0.42, jaw: 1,     pucker: 0.35, grin: 0.7,  upperTeeth: 1,    lowerTeeth: 0.9,  tongue: 0 },
+  ee:   { width: 1.12, lip: 0.2,  jaw: 0.48,  pucker: 0.2,  grin: 0.8,  upperTeeth: 1,    lowerTeeth: 1,    tongue: 0 },
+  oh:   { width: 0.44, lip: 1,    jaw: 0.68,  pucker: 1,    grin: 0,    upperTeeth: 0.55, lowerTeeth: 0.4,  tongue: 0 },
+  oo:   { width: 0.23, lip: 0.56, jaw: 0.34,  pucker: 1,    grin: 0,    upperTeeth: 0.15, lowerTeeth: 0.1,  tongue: 0 },
+  mbp:  { width: 0.7,  lip: 0.08, jaw: 0.06,  pucker: 0.6,  grin: 0.08, upperTeeth: 0,    lowerTeeth: 0,    tongue: 0 },
+  fv:   { width: 0.7,  lip: 0.72, jaw: -0.06, pucker: 0.5,  grin: 0,    upperTeeth: 1.4,  lowerTeeth: 0,    tongue: 0 },
+  l:    { width: 0.66, lip: 0.3,  jaw: 0.78,  pucker: 0.6,  grin: 0.35, upperTeeth: 0.7,  lowerTeeth: 0,    tongue: 1 },
+};
+
+export const RESTING_MOUTH: Mouth = { viseme: 'rest', openness: 0, ...SHAPES.rest };
+
+/** The quietest note opens this share of the loudest's height, or it would look like rest. */
+const QUIET_HEIGHT = 0.55;
+const QUIET_WIDTH = 0.88;
+
+// Time constants. The eye catches a late start at once, but a quick finish looks like chatter.
+const SNAP_MS = 16;
+const MORPH_MS = 30;
+const EASE_SHUT_MS = 55;
+
+/** By now even the slowest move is too near its end to see. */
+export const SETTLED_MS = 5 * EASE_SHUT_MS;
+
+/** The mouth that sings this sound, with `openness` from 0 to 1. */
+export function mouthOf(viseme: Viseme, openness: number): Mouth {
+  'worklet';
+  if (viseme === 'rest') return RESTING_MOUTH;
+  const shape = SHAPES[viseme];
+  const effort = viseme === 'mbp' || viseme === 'fv' ? 1 : openness;
+  const height = QUIET_HEIGHT + (1 - QUIET_HEIGHT) * effort;
+  return {
+    viseme,
+    openness: viseme === 'mbp' ? 0 : openness,
+    width: shape.width * (QUIET_WIDTH + (1 - QUIET_WIDTH) * effort),
+    lip: shape.lip * height,
+    jaw: shape.jaw * height,
+    pucker: shape.pucker,
+    grin: shape.grin,
+    upperTeeth: shape.upperTeeth,
+    lowerTeeth: shape.lowerTeeth,
+    tongue: shape.tongue,
+  };
+}
+
+function paceMs(from: Mouth, to: Mouth): number {
+  'worklet';
+  if (to.viseme === 'rest') return EASE_SHUT_MS;
+  const opening = to.openness > 1.25 * from.openness;
+  return opening || to.viseme === 'mbp' ? SNAP_MS : MORPH_MS;
+}
+
+/** Where a mouth has got to, `elapsedMs` after setting off. It snaps open and eases shut. */
+export function easeMouth(from: Mouth, to: Mouth, elapsedMs: number): Mouth {
+  'worklet';
+  if (from === to || elapsedMs >= SETTLED_MS) return to;
+  const left = Math.exp(-Math.max(0, elapsedMs) / paceMs(from, to));
+  const gone = 1 - left;
+  return {
+    viseme: to.viseme,
+    openness: from.openness * left + to.openness * gone,
+    width: from.width * left + to.width * gone,
+    lip: from.lip * left + to.lip * gone,
+    jaw: from.jaw * left + to.jaw * gone,
+    pucker: from.pucker * left + to.pucker * gone,
+    grin: from.grin * left + to.grin * gone,
+    upperTeeth: from.upperTeeth * left + to.upperTeeth * gone,
+    lowerTeeth: from.lowerTeeth * left + to.lowerTeeth * gone,
+    tongue: from.tongue * left + to.tongue * gone,
+  };
+}

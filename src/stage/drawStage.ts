@@ -1,0 +1,58 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import type { Pose } from '../choreography/pose';
+import type { Layout, Placement } from '../library/records/layout';
+import { drawFace } from './drawFace';
+import { gazeOf } from './gaze';
+import type { Lantern } from './lantern';
+import { STAGE } from './layout';
+import { FACE_SIZE } from './outline';
+import type { SkiaApi } from './skia';
+
+export interface StageFrame {
+  lanterns: readonly Lantern[];
+  layout: Layout;
+  poses: readonly Pose[];
+}
+
+// In the face's own units. Both are small, so that the light stays on a real pumpkin.
+const BOB_HEIGHT = 4;
+const HEAD_TURN = 3.5;
+
+/** Moves the canvas to a pumpkin's place and lean, in units of which its face is `FACE_SIZE` wide. */
+export function moveToPumpkin(canvas: SkCanvas, placement: Placement, pose: Pose): void {
+  'worklet';
+  const scale = placement.size / FACE_SIZE;
+  canvas.translate(placement.x, placement.y);
+  canvas.rotate(placement.rotationDeg, 0, 0);
+  canvas.scale(scale * placement.stretch, scale);
+  canvas.rotate(pose.swayDeg + pose.tiltDeg, 0, 0);
+}
+
+/**
+ * Draws the faces over whatever is on the canvas, in the layout's units. The editor, the
+ * projector, videos and still pictures all come from here.
+ */
+export function drawStage(skia: SkiaApi, canvas: SkCanvas, frame: StageFrame): void {
+  'worklet';
+  const { placements, brightness, glow, mirrored } = frame.layout;
+  canvas.save();
+  if (mirrored) {
+    canvas.translate(STAGE.width, 0);
+    canvas.scale(-1, 1);
+  }
+  placements.forEach((placement, index) => {
+    const lantern = frame.lanterns[index];
+    const pose = frame.poses[index];
+    // When the count changes, the three reach the UI thread one at a time.
+    if (!lantern || !pose) return;
+    const gaze = gazeOf(pose, placement, placements);
+    canvas.save();
+    moveToPumpkin(canvas, placement, pose);
+    canvas.translate(HEAD_TURN * gaze.x, 0.5 * HEAD_TURN * gaze.y - BOB_HEIGHT * pose.bob);
+    drawFace({ skia, canvas, lantern }, pose, gaze, glow);
+    canvas.restore();
+  });
+  canvas.restore();
+  if (brightness < 1) canvas.drawColor(Float32Array.of(0, 0, 0, 1 - brightness));
+}

@@ -1,0 +1,49 @@
+import { mix } from '../choreography/curves';
+import type { Pose } from '../choreography/pose';
+import type { Outline, Point } from './outline';
+import type { EyeStyle } from './styles/eyes';
+
+const EYE_CENTRE: Point = { x: 43, y: -36 };
+
+/** A lid's edge curves up at its ends, as it would over a ball. */
+const LID_CURVE = 0.005;
+
+/** The half-width of the cheek that pushes up into a squinting eye. */
+const CHEEK_REACH = 34;
+
+/** The eye on the viewer's right, in its place on the face. */
+export interface ShapedEye {
+  outline: Outline;
+  brow: Outline;
+  /** The part of the outline that the lid covers. */
+  lid: Outline;
+  /** Where the pupil is when it looks straight ahead. */
+  pupil: Point;
+}
+
+export function shapeEye(style: EyeStyle, { blink, lift, squint }: Pose): ShapedEye {
+  'worklet';
+  const centreX = EYE_CENTRE.x;
+  const centreY = EYE_CENTRE.y - 4 * lift - squint + 4 * blink;
+  const tallness = (1 + 0.12 * lift - 0.14 * squint) * (1 - 0.4 * blink);
+  const cheek = 0.45 * squint;
+  const lidY = centreY + tallness * mix(style.lid.open - 4 * lift, style.lid.shut, blink);
+  const lidSlope = style.lid.slope * tallness;
+  const browY = EYE_CENTRE.y - 11 * lift + 3 * squint + 4 * blink;
+
+  const outline = style.outline.map(({ x, y }) => {
+    const pushed = y > 0 ? cheek * (1 - (x * x) / (CHEEK_REACH * CHEEK_REACH)) : 0;
+    return { x: centreX + x, y: centreY + y * (1 - pushed) * tallness };
+  });
+  const lid = outline.map((point) => {
+    const x = point.x - centreX;
+    const edge = lidY + x * (lidSlope - LID_CURVE * x);
+    return point.y < edge ? point : { x: point.x, y: edge };
+  });
+  return {
+    outline,
+    lid,
+    brow: style.brow.map(({ x, y }) => ({ x: centreX + x, y: browY + y })),
+    pupil: { x: centreX + style.pupil.x, y: centreY + style.pupil.y * tallness - 2 * squint },
+  };
+}

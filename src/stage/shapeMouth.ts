@@ -1,0 +1,62 @@
+import type { Mouth } from '../choreography/mouth';
+import type { Outline } from './outline';
+import type { LipPoint } from './styles/lips';
+import type { MouthStyle } from './styles/mouths';
+
+/** The height on the face of a closed, straight mouth. */
+const MOUTH_Y = 42;
+const FULL_LIP_ARCH = 32;
+const FULL_JAW_DROP = 54;
+
+/** A tooth stops just short of the other lip, so the outline never crosses itself. */
+const LONGEST_BITE = 0.92;
+
+export interface ShapedMouth {
+  outline: Outline;
+  halfWidth: number;
+  /** The heights of the two lips, in the middle. */
+  top: number;
+  bottom: number;
+}
+
+interface Opening {
+  halfWidth: number;
+  middle: number;
+  grin: number;
+  height: number;
+  pucker: number;
+}
+
+/** `reach` is how far the lip's middle moves, and `teeth` which way and how far its teeth grow. */
+function shapeLip(points: LipPoint[], opening: Opening, reach: number, teeth: number): Outline {
+  'worklet';
+  const { halfWidth, middle, grin, height, pucker } = opening;
+  const rippling = 1 - 0.8 * pucker;
+  const longest = (LONGEST_BITE * height) / Math.max(Math.abs(teeth), 0.01);
+  return points.map(({ across, tooth, ripple, pointed, rounded }) => {
+    const share = pointed + (rounded - pointed) * pucker;
+    const bite = tooth < longest * share ? tooth : longest * share;
+    return {
+      x: across * halfWidth,
+      y: middle - grin * across * across + ripple * rippling + reach * share + bite * teeth,
+    };
+  });
+}
+
+export function shapeMouth(style: MouthStyle, mouth: Mouth): ShapedMouth {
+  'worklet';
+  const arch = FULL_LIP_ARCH * mouth.lip;
+  const drop = FULL_JAW_DROP * mouth.jaw;
+  const grin = style.grin * mouth.grin;
+  const halfWidth = style.halfWidth * mouth.width;
+  const height = arch + drop;
+  // As in a skull, the upper lip rises only a little, and the jaw does the rest.
+  const top = MOUTH_Y + 0.25 * Math.max(0, grin) - 0.28 * height;
+  const opening = { halfWidth, middle: top + arch, grin, height, pucker: mouth.pucker };
+
+  const upper = shapeLip(style.upper, opening, -arch, mouth.upperTeeth);
+  const lower = shapeLip(style.lower, opening, drop, -mouth.lowerTeeth);
+  // The lips share their corners.
+  const outline = upper.concat(lower.slice(1, -1).reverse());
+  return { outline, halfWidth, top, bottom: top + height };
+}

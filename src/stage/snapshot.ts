@@ -1,0 +1,38 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import type { Pose } from '../choreography/pose';
+import type { Placement } from '../library/records/layout';
+import type { Face } from '../library/records/pumpkin';
+import { drawStage } from './drawStage';
+import { lightLanterns, putOutLanterns } from './lantern';
+import type { Size } from './layout';
+import type { SkiaApi } from './skia';
+
+export type Spot = Pick<Placement, 'x' | 'y' | 'size'>;
+
+/** Draws one upright face, for a still picture. */
+export function drawPortrait(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  face: Face,
+  pose: Pose,
+  spot: Spot,
+): void {
+  const lanterns = lightLanterns(skia, [face]);
+  const placements = [{ ...spot, stretch: 1, rotationDeg: 0 }];
+  const layout = { placements, brightness: 1, glow: 1, mirrored: false };
+  drawStage(skia, canvas, { lanterns, layout, poses: [pose] });
+  putOutLanterns(lanterns);
+}
+
+/** What `draw` draws on a clear ground, as a PNG in base64. */
+export function snapshot(skia: SkiaApi, size: Size, draw: (canvas: SkCanvas) => void): string {
+  const surface = skia.Surface.Make(size.width, size.height);
+  if (!surface) throw new Error(`Skia couldn't make a ${size.width} by ${size.height} picture`);
+  draw(surface.getCanvas());
+  const image = surface.makeImageSnapshot();
+  const png = image.encodeToBase64();
+  image.dispose();
+  surface.dispose();
+  return png;
+}

@@ -1,0 +1,16 @@
+import { screen } from '@testing-library/react-native';
+
+import { clockNow } from '../../src/playback/clock';
+import { Stage } from '../../src/screens/shared/Stage';
+
+/** The `faces`, `layout` and `posesAt` of the stage on the screen in front. */
+export function stageScene() {
+  let element = screen.getAllByTestId('stage').at(-1);
+  while (element.type !== Stage) element = element.parent;
+  return element.props;
+}
+
+/** The poses that the stage in front is drawing now. */
+export function stagePoses() {
+  return stageScene().posesAt(clockNow());
+}
