@@ -3,8 +3,8 @@ import type { Direction } from '../library/records/direction';
 import type { ShareMode } from '../library/records/show';
 import { type SungLine, sungLines } from '../lyrics/lines';
 import { directPhrases } from '../lyrics/phrases';
-import { firstPumpkins, sameSingers } from '../lyrics/singers';
-import { spanAt, startingInside } from '../lyrics/spans';
+import { firstPumpkins, sameSingers, tidySingers } from '../lyrics/singers';
+import { overlapping, type Span, spanAt, startingInside } from '../lyrics/spans';
 
 /** Who sings one stretch of the song. A muted stretch has no singers. */
 export interface Cue {
@@ -58,6 +58,16 @@ export function castSong({ phrases, shareMode, pumpkinCount, direction }: Castin
     if (takesTurn(shareMode, voiceCount)) turn += 1;
   }
   return cues;
+}
+
+/** Lyrics are timed by ear, so a line often catches this much of its neighbours' singing. */
+const SPILL_MS = 300;
+
+/** Everyone who sings in a lyric line or a phrase. */
+export function singersDuring(cues: readonly Cue[], { startMs, endMs }: Span): number[] {
+  const marginMs = Math.min(SPILL_MS, (endMs - startMs) / 4);
+  const heart = { startMs: startMs + marginMs, endMs: endMs - marginMs };
+  return tidySingers(overlapping(cues, heart).flatMap((cue) => cue.singers));
 }
 
 /** Cuts a phrase's cue wherever a lyric line hands it to other singers. */

@@ -6,7 +6,10 @@ import { spanAt, startingInside } from './spans';
 const SHORTEST_PIECE_MS = 100;
 
 /** A phrase that analysis found, or a piece of one, with what the user has said about it. */
-export type DirectedPhrase = Phrase & PhraseEdit;
+export interface DirectedPhrase extends Phrase, PhraseEdit {
+  /** Whether it starts at a split. */
+  splitOff: boolean;
+}
 
 export function directPhrases(
   phrases: readonly Phrase[],
@@ -23,6 +26,7 @@ export function directPhrases(
       ...piece,
       endMs: pieces[index + 1]?.startMs ?? endMs,
       voiceCount,
+      splitOff: index > 0,
     }));
   });
 }
@@ -45,4 +49,9 @@ export function splitPhrase(
   if (!phrase || Math.min(tMs - phrase.startMs, phrase.endMs - tMs) < SHORTEST_PIECE_MS)
     return null;
   return editPhrase(edits, { ...phrase, startMs: Math.round(tMs) });
+}
+
+/** Takes back the split at `startMs`. The joined phrase keeps its first half's direction. */
+export function joinPhrase(edits: readonly PhraseEdit[], startMs: number): PhraseEdit[] {
+  return edits.filter((edit) => edit.startMs !== startMs);
 }

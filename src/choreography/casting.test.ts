@@ -1,0 +1,139 @@
+import fc from 'fast-check';
+
+import { SHARE_MODES } from '../library/records/show';
+import { readLrc } from '../lyrics/readLrc';
+import { castSong, singersDuring } from './casting';
+
+/** Phrases run from 1 to 3 s, 4 to 6 s, and so on. */
+function cast({
+  shareMode = 'turns',
+  pumpkinCount = 3,
+  voices = [1, 1, 1, 1],
+  lrc,
+  shiftMs = 0,
+  edits = [],
+}) {
+  const phrases = voices.map((voiceCount, index) => ({
+    startMs: 1000 + index * 3000,
+    endMs: 3000 + index * 3000,
+    voiceCount,
+  }));
+  const direction = {
+    id: 'show',
+    lyrics: lrc ? { sourceName: 'song.lrc', lines: readLrc(lrc), shiftMs } : null,
+    phraseEdits: edits.map((edit) => ({ singers: [], muted: false, ...edit })),
+  };
+  return castSong({ phrases, shareMode, pumpkinCount, direction });
+}
+
+const singersOf = (show) => cast(show).map((cue) => cue.singers);
+
+describe('sharing modes', () => {
+  test('turns mode hands each phrase to the next pumpkin, and starts over after the last', () => {
+    expect(singersOf({ shareMode: 'turns', voices: [1, 2, 1, 1] })).toEqual([[1], [2], [3], [1]]);
+  });
+
+  test('auto mode gives several voices to all pumpkins, at the cost of nobody’s turn', () => {
+    expect(singersOf({ shareMode: 'auto', voices: [1, 2, 1] })).toEqual([[1], [1, 2, 3], [2]]);
+  });
+
+  test('together mode gives every phrase to all pumpkins', () => {
+    expect(singersOf({ shareMode: 'together' })).toEqual(Array(4).fill([1, 2, 3]));
+  });
+
+  test('solo mode gives every phrase to pumpkin 1', () => {
+    expect(singersOf({ shareMode: 'solo', voices: [1, 2, 1] })).toEqual([[1], [1], [1]]);
+  });
+});
+
+describe('lyrics', () => {
+  test('a line’s singers override the mode until the next line', () => {
+    expect(singersOf({ shareMode: 'solo', lrc: '[00:04]v3: Mine\n[00:10]Anyone' })).toEqual([
+      [1],
+      [3],
+      [3],
+      [1],
+    ]);
+  });
+
+  test('a line that starts inside a phrase takes over at its timestamp', () => {
+    expect(cast({ voices: [1], lrc: '[00:02]v2: Mine' })).toEqual([
+      { startMs: 1000, endMs: 2000, singers: [1] },
+      { startMs: 2000, endMs: 3000, singers: [2] },
+    ]);
+  });
+
+  test('shifted lyrics take over that much later', () => {
+    expect(cast({ voices: [1], lrc: '[00:02]v2: Mine', shiftMs: 300 })[1].startMs).toBe(2300);
+  });
+
+  test('lines that name no singers change nothing', () => {
+    expect(cast({ lrc: '[00:02]One\n[00:05]Two' })).toEqual(cast({}));
+  });
+
+  test('singers above the pumpkin count are ignored', () => {
+    expect(singersOf({ voices: [1], lrc: '[00:00]v2,5: Ours' })).toEqual([[2]]);
+  });
+
+  test('a line whose singers are all off stage follows the mode', () => {
+    expect(cast({ lrc: '[00:00]v5: Mine' })).toEqual(cast({}));
+  });
+
+  test('a line’s singers outrank a phrase’s', () => {
+    const edits = [{ startMs: 1000, singers: [3] }];
+    expect(singersOf({ voices: [1], lrc: '[00:00]v2: Mine', edits })).toEqual([[2]]);
+  });
+
+  test('a muted phrase stays muted under a line that names singers', () => {
+    const edits = [{ startMs: 1000, muted: true }];
+    expect(singersOf({ voices: [1], lrc: '[00:00]v2: Mine', edits })).toEqual([[]]);
+  });
+});
+
+describe('phrase edits', () => {
+  test('giving a phrase away leaves the other turns as they were', () => {
+    expect(singersOf({ edits: [{ startMs: 4000, singers: [1, 3] }] })).toEqual([
+      [1],
+      [1, 3],
+      [3],
+      [1],
+    ]);
+  });
+
+  test('a muted phrase takes no turn', () => {
+    expect(singersOf({ edits: [{ startMs: 4000, muted: true }] })).toEqual([[1], [], [2], [3]]);
+  });
+
+  test('turns mode hands over at a split', () => {
+    expect(singersOf({ voices: [1], edits: [{ startMs: 2000 }] })).toEqual([[1], [2]]);
+  });
+});
+
+test('a line’s singers leave out a neighbour who spills a moment into it', () => {
+  expect(singersDuring(cast({}), { startMs: 2900, endMs: 7100 })).toEqual([2]);
+});
+
+test('however a song is directed, its cues are in order and cover all of its singing', () => {
+  const seconds = fc
+    .uniqueArray(fc.nat(130), { minLength: 1 })
+    .map((tenths) => tenths.sort((a, b) => a - b).map((tenth) => tenth / 10));
+  const shows = fc.record({
+    shareMode: fc.constantFrom(...SHARE_MODES),
+    lrc: seconds.map((times) =>
+      times.map((time, index) => `[00:${time}]v${(index % 4) + 1}:`).join('\n'),
+    ),
+    edits: seconds.map((times) =>
+      times.map((time, index) => ({ startMs: Math.round(time * 1000), muted: index % 3 === 0 })),
+    ),
+  });
+
+  fc.assert(
+    fc.property(shows, (show) => {
+      const cues = cast(show);
+      const edges = cues.flatMap((cue) => [cue.startMs, cue.endMs]);
+      expect(edges).toEqual([...edges].sort((a, b) => a - b));
+      expect(cues.reduce((sum, cue) => sum + cue.endMs - cue.startMs, 0)).toBe(4 * 2000);
+    }),
+    { seed: 31 },
+  );
+});

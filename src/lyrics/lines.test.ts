@@ -1,0 +1,33 @@
+import { assignLine, shiftedLines, sungLines } from './lines';
+import { readLrc } from './readLrc';
+
+const lyricsOf = (file, shiftMs = 0) => ({ sourceName: 'a.lrc', lines: readLrc(file), shiftMs });
+const TRANSLATED = '[00:01]v2: Pumpkin\n[00:01]Calabaza';
+
+test('a line lasts until the next one', () => {
+  expect(sungLines(lyricsOf('[00:01]One\n[00:04]Two'))).toMatchObject([
+    { startMs: 1000, endMs: 4000 },
+    { startMs: 4000, endMs: Infinity },
+  ]);
+});
+
+test('a translation is sung with its line, by the same singers', () => {
+  expect(sungLines(lyricsOf(TRANSLATED))).toMatchObject([
+    { texts: ['Pumpkin', 'Calabaza'], singers: [2] },
+  ]);
+});
+
+test('assigning a line assigns its translation too', () => {
+  const { lines } = assignLine(lyricsOf(TRANSLATED), 1000, [3]);
+  expect(lines.map((line) => line.singers)).toEqual([[3], [3]]);
+});
+
+test('a shifted line is assigned by the time at which it is now sung', () => {
+  const { lines } = assignLine(lyricsOf('[00:01]One\n[00:02]Two', 1000), 2000, [3]);
+  expect(lines.map((line) => line.singers)).toEqual([[3], []]);
+});
+
+test('a line shifted before the song starts with it', () => {
+  const lines = shiftedLines(lyricsOf('[00:01]One\n[00:04]Two', -1500));
+  expect(lines.map((line) => line.tMs)).toEqual([0, 2500]);
+});

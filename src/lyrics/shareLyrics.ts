@@ -1,0 +1,22 @@
+import { workPath } from '../library/paths';
+import type { Lyrics } from '../library/records/direction';
+import type { Services } from '../services';
+import { writeWhole } from '../services/writeWhole';
+import { shiftedLines } from './lines';
+import { writeLrc } from './writeLrc';
+
+/** Android's apps may read it long after the share sheet closes, so it stays until the next launch. */
+const SHARED_PATH = workPath('lyrics.lrc');
+
+/** As `text/plain`, Android's file managers would save it as "lyrics.lrc.txt". */
+const LRC_TYPE = 'application/octet-stream';
+
+/** Shares the lyrics as they are sung: shifted, and with their singers marked. */
+export async function shareLyrics(
+  { files, sharing }: Pick<Services, 'files' | 'sharing'>,
+  lyrics: Lyrics,
+): Promise<void> {
+  const bytes = new TextEncoder().encode(writeLrc(shiftedLines(lyrics)));
+  await writeWhole(files, SHARED_PATH, (writer) => writer.append(bytes));
+  await sharing.shareFile(SHARED_PATH, LRC_TYPE);
+}

@@ -1,0 +1,87 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp, useAnimatedStyle } from 'react-native-reanimated';
+
+import type { Analysis } from '../../analysis/types';
+import type { Cue } from '../../choreography/casting';
+import { TOUCH_SIZE } from '../../ui/theme';
+import { adjustable } from './timeline/adjustable';
+import { BAR_PITCH } from './timeline/drawBars';
+import { Playhead } from './timeline/Playhead';
+import { type Edge, edgeNear, moveEdge, type Range } from './timeline/range';
+import { RangeFrame } from './timeline/RangeFrame';
+import { useAtPlayhead, usePlayhead } from './timeline/usePlayhead';
+import { DRAG_SLOP, useScrubbing } from './timeline/useScrubbing';
+import { Waveform } from './timeline/Waveform';
+import type { Playback } from './usePlayback';
+
+/** About one phrase for each swipe of a screen reader. */
+const SWIPE_MS = 5000;
+
+export interface TimelineProps {
+  playback: Playback;
+  analysis: Analysis;
+  cues: readonly Cue[];
+  /** Adds handles for choosing a part of the song. */
+  range?: Range;
+}
+
+/** The whole song at a glance. Tap or drag it to seek. */
+export function Timeline({ playback, analysis, cues, range }: TimelineProps) {
+  const { durationMs } = analysis;
+  const [width, setWidth] = useState(0);
+  const msPerPoint = durationMs / width;
+  const scrubbing = useScrubbing(playback, durationMs);
+  const heldEdge = useRef<Edge | null>(null);
+
+  const second = useAtPlayhead(playback, (tMs) => Math.floor(tMs / 1000));
+  const playhead = usePlayhead(playback);
+  const atPlayhead = useAnimatedStyle(() => ({
+    transform: [{ translateX: clamp(playhead.get() / msPerPoint, 0, width) }],
+  }));
+
+  function moveEdgeTo(edge: Edge, toMs: number) {
+    if (!range) return;
+    const moved = moveEdge(range, edge, toMs, durationMs);
+    if (moved[edge] !== range[edge]) range.onChange(moved);
+  }
+
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onStart(({ x }) => scrubbing.moveTo(x * msPerPoint));
+  const drag = Gesture.Pan()
+    .withTestId('timeline')
+    .runOnJS(true)
+    .activeOffsetX(DRAG_SLOP)
+    .onStart(({ x }) => {
+      heldEdge.current = range
+        ? edgeNear(range, x * msPerPoint, (TOUCH_SIZE / 2) * msPerPoint)
+        : null;
+      if (!heldEdge.current) scrubbing.hold();
+    })
+    .onUpdate(({ x }) => {
+      if (heldEdge.current) moveEdgeTo(heldEdge.current, x * msPerPoint);
+      else scrubbing.moveTo(x * msPerPoint);
+    })
+    .onEnd(scrubbing.release);
+
+  return (
+    <GestureDetector gesture={Gesture.Race(drag, tap)}>
+      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <View
+          {...adjustable({
+            label: 'Timeline',
+            tMs: second * 1000,
+            stepMs: SWIPE_MS,
+            onChange: scrubbing.moveTo,
+          })}
+        >
+          <Waveform analysis={analysis} cues={cues} barMs={BAR_PITCH * msPerPoint} width={width} />
+        </View>
+        <Playhead style={atPlayhead} />
+        {range && <RangeFrame range={range} durationMs={durationMs} onMoveEdge={moveEdgeTo} />}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,55 @@
+// Prints what the app's readers make of an .lrc, .mid or .kar file.
+import { stat } from 'node:fs/promises';
+import { basename, dirname, resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import {
+  looksLikeMidi,
+  MAX_MIDI_BYTES,
+  MIDI_SIGNATURE_BYTES,
+} from '../src/karaoke/midi/parseMidiFile';
+import { readMidi } from '../src/karaoke/midi/readMidi';
+import { textOf } from '../src/karaoke/prompter';
+import { ENCODINGS, NotUnicodeError } from '../src/lyrics/decodeText';
+import { loadLyricsFile, readLyrics } from '../src/lyrics/lyricsFile';
+import { createNodeFiles } from './node/files';
+
+const USAGE = 'Usage: npm run inspect -- FILE [--encoding LABEL]';
+const MIDI_NAME = /\.(midi?|kar|rmi)$/i;
+
+async function inspect(file: string, encoding?: string) {
+  const { size: sizeBytes } = await stat(file);
+  const files = createNodeFiles(dirname(file));
+  const path = basename(file);
+  const readStart = (length: number) => files.read(path, { offset: 0, length });
+
+  if (MIDI_NAME.test(path) || looksLikeMidi(await readStart(MIDI_SIGNATURE_BYTES))) {
+    // One byte over the limit is enough for the reader to refuse it.
+    const { durationMs, lines } = readMidi(await readStart(MAX_MIDI_BYTES + 1), encoding);
+    return {
+      durationMs,
+      lines: lines.map(({ startMs, syllables }) => ({ tMs: startMs, text: textOf(syllables) })),
+    };
+  }
+  return { lines: readLyrics(await loadLyricsFile(files, { path, sizeBytes }), encoding) };
+}
+
+async function main() {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { encoding: { type: 'string' } },
+  });
+  const [file, ...others] = positionals;
+  if (!file || others.length > 0) throw new Error(USAGE);
+  // npm runs scripts from the project's root, and says in INIT_CWD where the user was.
+  const result = await inspect(resolve(process.env.INIT_CWD ?? '.', file), values.encoding);
+  console.log(JSON.stringify(result, null, 2));
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  if (error instanceof NotUnicodeError) {
+    console.error(`Pass --encoding with one of: ${ENCODINGS.map(({ label }) => label).join(', ')}`);
+  }
+  process.exitCode = 1;
+});
