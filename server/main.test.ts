@@ -1,0 +1,76 @@
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+
+import { Client } from 'pg';
+
+import { callsTo, sql, startTestServer, testEnvironment } from '../test/support/purchaseServer';
+import { until } from '../test/support/until';
+
+const LESS_THAN_KEEP_ALIVE_MS = 60_000;
+
+const WAITING_QUERIES = `SELECT pid FROM pg_stat_activity
+  WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+
+let child;
+
+afterEach(() => void child.kill('SIGKILL'));
+
+function run(env) {
+  child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], { env });
+  return { exitCode: once(child, 'exit').then(([code]) => code) };
+}
+
+async function runServer() {
+  const { exitCode } = run(testEnvironment());
+  let log = '';
+  child.stdout.on('data', (lines) => (log += lines));
+  await until(() => expect(log).toContain('listening at'));
+  return { exitCode, ...callsTo(log.match(/listening at (.+?)"/)[1]) };
+}
+
+/** Makes every query about orders wait until the returned function is called. */
+async function holdOrders() {
+  const client = new Client(testEnvironment().DATABASE_URL);
+  await client.connect();
+  await client.query('BEGIN; LOCK orders');
+  return () => client.end();
+}
+
+test('without its settings the server names them and fails', async () => {
+  const { exitCode } = run({ PORT: '0' });
+
+  expect(await text(child.stderr)).toContain('DATABASE_URL is missing\nOPERATOR_TOKEN is missing');
+  expect(await exitCode).toBe(1);
+});
+
+test('a server that is killed loses no order', async () => {
+  const server = await runServer();
+  const paid = await server.purchase();
+  const pending = await server.openOrder();
+
+  child.kill('SIGKILL');
+  const restarted = await startTestServer();
+
+  expect(await restarted.check(paid.requestId)).toMatchObject({ purchaseId: paid.purchaseId });
+  expect(await restarted.check(pending.requestId)).toMatchObject({ reference: pending.reference });
+});
+
+test(
+  'on SIGTERM the server answers the request under way, then exits cleanly',
+  async () => {
+    const server = await runServer();
+    const release = await holdOrders();
+    const answer = server.check(randomUUID());
+    await until(async () => expect(await sql(WAITING_QUERIES)).toHaveLength(1));
+
+    child.kill('SIGTERM');
+    await until(() => expect(server.get('/health')).rejects.toThrow());
+    await release();
+
+    expect(await answer).toMatchObject({ status: 'pending' });
+    expect(await server.exitCode).toBe(0);
+  },
+  LESS_THAN_KEEP_ALIVE_MS,
+);

@@ -1,0 +1,29 @@
+import { readSettings } from './settings';
+
+const REQUIRED = { DATABASE_URL: 'postgres://localhost/shop', PORT: '8080', OPERATOR_TOKEN: 'key' };
+
+test('every missing setting is named at once', () => {
+  expect(() => readSettings({})).toThrow(
+    'DATABASE_URL is missing\nPORT is missing\nOPERATOR_TOKEN is missing',
+  );
+});
+
+test('a blank operator token counts as missing', () => {
+  expect(() => readSettings({ ...REQUIRED, OPERATOR_TOKEN: ' ' })).toThrow(
+    'OPERATOR_TOKEN is missing',
+  );
+});
+
+test('the three required settings are enough', () => {
+  expect(readSettings(REQUIRED)).toMatchObject({ PORT: 8080, OPERATOR_TOKEN: 'key' });
+});
+
+test.each([
+  [{ PORT: 'eighty' }, 'PORT must be a whole number'],
+  [{ PORT: '70000' }, 'PORT must be at most 65535'],
+  [{ REQUESTS_PER_MINUTE: '0' }, 'REQUESTS_PER_MINUTE must not be 0'],
+  [{ SMTP_URL: 'localhost' }, 'SMTP_URL must start with smtp:// or smtps://'],
+  [{ SMTP_URL: 'smtp://localhost' }, 'MAIL_FROM is missing'],
+])('%j is refused with "%s"', (settings, message) => {
+  expect(() => readSettings({ ...REQUIRED, ...settings })).toThrow(message);
+});

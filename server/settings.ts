@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+const DEFAULT_INSTRUCTIONS = 'Contact the app’s publisher to pay, and quote your reference.';
+
+const required = z.string('is missing');
+const wholeNumber = required.regex(/^\d+$/, 'must be a whole number').transform(Number);
+
+const settingsShape = z
+  .object({
+    DATABASE_URL: required,
+    PORT: wholeNumber.refine((port) => port <= 65_535, 'must be at most 65535'),
+    OPERATOR_TOKEN: required,
+    HOST: z.string().default('0.0.0.0'),
+    TRUST_PROXY: z.string().optional(),
+    REQUESTS_PER_MINUTE: wholeNumber.refine((limit) => limit > 0, 'must not be 0').default(120),
+    PAYMENT_INSTRUCTIONS: z.string().default(DEFAULT_INSTRUCTIONS),
+    PRICE: z.string().optional(),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })
+      .optional(),
+    MAIL_FROM: z.string().optional(),
+  })
+  .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    error: 'is missing, and SMTP_URL needs it',
+  });
+
+export type Settings = z.infer<typeof settingsShape>;
+
+/** Throws one error that names every setting that is missing or wrong. Empty counts as missing. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value?.trim());
+  const { data, error } = settingsShape.safeParse(Object.fromEntries(given));
+  if (error) {
+    const problems = error.issues.map(({ path, message }) => `${path.join()} ${message}`);
+    throw new Error(problems.join('\n'));
+  }
+  return data;
+}

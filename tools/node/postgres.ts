@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+
+import { Client } from 'pg';
+
+const SERVER_URL = process.env.DATABASE_URL || 'postgres://pumpkin:pumpkin@localhost:5432/postgres';
+
+const ADVICE = `This needs a running PostgreSQL and a role that may create databases.
+Set DATABASE_URL, or start PostgreSQL on localhost:5432 and run this once:
+  sudo -u postgres psql -c "CREATE ROLE pumpkin LOGIN CREATEDB PASSWORD 'pumpkin'"`;
+
+export async function query(databaseUrl: string, sql: string, values: unknown[] = []) {
+  const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  await client.connect();
+  try {
+    return (await client.query(sql, values)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createThrowawayDatabase() {
+  const name = `pumpkin_test_${randomUUID().replaceAll('-', '')}`;
+  try {
+    await query(SERVER_URL, `CREATE DATABASE ${name}`);
+  } catch (cause) {
+    throw new Error(ADVICE, { cause });
+  }
+  const url = new URL(SERVER_URL);
+  url.pathname = name;
+  return {
+    url: url.href,
+    drop: () => query(SERVER_URL, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
+  };
+}
