@@ -1,5 +1,7 @@
 import type { AudioContext } from 'react-native-audio-api';
 
+import { oneAtATime } from '../services/oneAtATime';
+
 /** A context refuses any rate outside these. */
 const MIN_RATE = 8000;
 const MAX_RATE = 96_000;
@@ -21,14 +23,8 @@ interface Slot {
  */
 export function createContextPool({ claimSession, createContext }: Device) {
   const slots = new Map<number, Slot>();
-  let lastTurn: Promise<unknown> = Promise.resolve();
-
-  /** Resuming and suspending run on a thread pool, where one could overtake the other. */
-  function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    const turn = lastTurn.then(task);
-    lastTurn = Promise.allSettled([turn]);
-    return turn;
-  }
+  // Resuming and suspending run on a thread pool, where one could overtake the other.
+  const inTurn = oneAtATime();
 
   async function start(slot: Slot, rate: number) {
     await claimSession();

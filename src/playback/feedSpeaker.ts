@@ -6,7 +6,7 @@ const CHUNK_SECONDS = 1;
 /** Enough queued sound to ride out a busy JavaScript thread, and only a few megabytes. */
 const AHEAD_SECONDS = 4;
 
-interface FeedListeners {
+export interface FeedListeners {
   onPosition(positionMs: number): void;
   onEnd(): void;
   onSpeakerBusy(): void;

@@ -1,3 +1,109 @@
-export function PlaylistScreen() {
-  return null;
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { ActionButton } from '../../ui/ActionButton';
+import { Explanation } from '../../ui/Explanation';
+import { Field } from '../../ui/Field';
+import { Screen } from '../../ui/Screen';
+import { space } from '../../ui/theme';
+import { PROJECTOR_HELP } from '../projector/help';
+import type { ScreenProps } from '../routes';
+import { FreeTimeLeft } from '../shared/FreeTimeLeft';
+import { AddShowsPrompt } from './AddShowsPrompt';
+import { PLAYLIST_HELP } from './help';
+import { NightFields } from './NightFields';
+import { PlaylistRow } from './PlaylistRow';
+import { PLAYLIST_METER, usePlaylist } from './usePlaylist';
+
+export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
+  const { playlist, shows, others, update } = usePlaylist();
+  const [adding, setAdding] = useState(false);
+  const showIds = shows.map(({ id }) => id);
+  const without = (id: string) => showIds.filter((other) => other !== id);
+
+  function moveTo(id: string, index: number) {
+    const rest = without(id);
+    update({ showIds: [...rest.slice(0, index), id, ...rest.slice(index)] });
+  }
+
+  function add(ids: string[]) {
+    update({ showIds: [...showIds, ...ids] });
+    setAdding(false);
+  }
+
+  const addButton = (emphasis: 'main' | 'filled') => (
+    <ActionButton
+      label="Add shows"
+      icon="plus"
+      emphasis={emphasis}
+      onPress={() => setAdding(true)}
+    />
+  );
+  const addPrompt = adding && (
+    <AddShowsPrompt shows={others} onAdd={add} onDismiss={() => setAdding(false)} />
+  );
+
+  if (shows.length === 0) {
+    return (
+      <Screen title="Playlist">
+        <Explanation
+          icon="weather-night"
+          title="Sing all night"
+          message="Line up your shows, and the pumpkins sing one after another while you hand out the candy."
+        >
+          {others.length > 0 ? (
+            addButton('main')
+          ) : (
+            <ActionButton
+              label="Make a show first"
+              emphasis="main"
+              onPress={() => navigation.goBack()}
+            />
+          )}
+        </Explanation>
+        {addPrompt}
+      </Screen>
+    );
+  }
+
+  const start = (
+    <ActionButton
+      label="Start the night"
+      icon="play"
+      emphasis="main"
+      help={PLAYLIST_HELP.start}
+      onPress={() => navigation.navigate('Night')}
+    />
+  );
+
+  return (
+    <Screen title="Playlist" footer={start}>
+      <Field help={PLAYLIST_HELP.shows}>
+        <View style={styles.rows}>
+          {shows.map((show, index) => (
+            <PlaylistRow
+              key={show.id}
+              show={show}
+              onMoveUp={index > 0 ? () => moveTo(show.id, index - 1) : undefined}
+              onRemove={() => update({ showIds: without(show.id) })}
+            />
+          ))}
+          {others.length > 0 && addButton('filled')}
+        </View>
+      </Field>
+      <NightFields playlist={playlist} onChange={update} />
+      <Divider />
+      <View>
+        <Field help={PROJECTOR_HELP.mirroring} />
+        <Field help={PROJECTOR_HELP.doNotDisturb} />
+      </View>
+      <FreeTimeLeft meterKey={PLAYLIST_METER} />
+      {addPrompt}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  rows: { gap: space.s },
+});

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Checkbox } from 'react-native-paper';
+
+import type { Show } from '../../library/records/show';
+import { Prompt } from '../../ui/Prompt';
+
+interface Props {
+  shows: Show[];
+  /** In the order that they were ticked. */
+  onAdd: (showIds: string[]) => void;
+  onDismiss: () => void;
+}
+
+export function AddShowsPrompt({ shows, onAdd, onDismiss }: Props) {
+  const [chosen, setChosen] = useState<string[]>([]);
+  const toggle = (id: string) =>
+    setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
+  const newestFirst = [...shows].sort((a, b) => b.createdAt - a.createdAt);
+
+  return (
+    <Prompt
+      title="Add shows"
+      confirm={{ label: 'Add', disabled: chosen.length === 0, onPress: () => onAdd(chosen) }}
+      onDismiss={onDismiss}
+    >
+      <View>
+        {newestFirst.map(({ id, name }) => (
+          <Checkbox.Item
+            key={id}
+            mode="android"
+            label={name}
+            status={chosen.includes(id) ? 'checked' : 'unchecked'}
+            onPress={() => toggle(id)}
+            style={styles.item}
+          />
+        ))}
+      </View>
+    </Prompt>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: 0 },
+});

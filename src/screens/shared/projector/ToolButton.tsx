@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+
+import { colors, radius, space, TOUCH_SIZE } from '../../../ui/theme';
+
+interface Props {
+  icon: string;
+  label: string;
+  /** Given only when the button is one of a set of choices. */
+  chosen?: boolean;
+  onPress: () => void;
+}
+
+export function ToolButton({ icon, label, chosen, onPress }: Props) {
+  const color = chosen ? colors.lantern : colors.moon;
+  return (
+    <TouchableRipple
+      borderless
+      role={chosen === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={chosen}
+      onPress={onPress}
+      style={[styles.button, chosen && styles.chosen]}
+    >
+      <View style={styles.content}>
+        <Icon source={icon} size={22} color={color} />
+        <Text variant="labelSmall" maxFontSizeMultiplier={1.4} style={{ color }}>
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radius.large },
+  chosen: { backgroundColor: colors.lanternShade },
+  content: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: TOUCH_SIZE + space.s,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.s,
+  },
+});
