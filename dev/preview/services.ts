@@ -1,12 +1,12 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { Asset } from 'expo-asset';
-import { createLocalPersister } from 'tinybase/persisters/persister-browser';
 
 import { BUNDLED_ASSETS } from '../../assets';
 import type { DeviceServices } from '../../src/services';
 import type { Assets } from '../../src/services/assets';
 import { createModels } from '../../src/services/models';
 import { createPreviewAudio } from './audio';
+import { previewDatabase } from './database';
 import { previewDecoder } from './decoder';
 import { previewFiles } from './files';
 import { createPreviewMicrophone } from './microphone';
@@ -32,7 +32,7 @@ export async function loadPreviewServices(): Promise<DeviceServices> {
   return {
     assets,
     audio: createPreviewAudio(),
-    database: { persisterFor: (store, onError) => createLocalPersister(store, 'library', onError) },
+    database: previewDatabase,
     decoder: previewDecoder,
     files: previewFiles,
     microphone: createPreviewMicrophone(),

@@ -5,8 +5,8 @@ import type {
 
 export type Routes = {
   Library: undefined;
-  /** `then` is where a finished analysis leads, if not to the editor. */
-  Analysis: { songId: string; then?: 'Render' };
+  /** Duplicates share a song, so `showId` says which to open: in the editor, or else at `then`. */
+  Analysis: { songId: string; showId?: string; then?: 'Render' };
   Greeting: undefined;
   ShowEditor: { showId: string };
   /** Pumpkins are numbered from 1, as the user sees them. */

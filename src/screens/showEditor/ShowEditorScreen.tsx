@@ -1,3 +1,11 @@
-export function ShowEditorScreen() {
-  return null;
+import type { ScreenProps } from '../routes';
+import { ReadyShow } from '../shared/ReadyShow';
+import { ShowEditor } from './ShowEditor';
+
+export function ShowEditorScreen({ route }: ScreenProps<'ShowEditor'>) {
+  return (
+    <ReadyShow showId={route.params.showId} title="Show">
+      {(show, analysis) => <ShowEditor show={show} analysis={analysis} />}
+    </ReadyShow>
+  );
 }

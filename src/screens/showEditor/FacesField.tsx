@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+
+import type { Show } from '../../library/records/show';
+import { Field } from '../../ui/Field';
+import { colors, radius, singerColor, space, TOUCH_SIZE } from '../../ui/theme';
+import { FacePicture } from '../shared/FacePicture';
+import { EDITOR_HELP } from './help';
+
+interface Props {
+  show: Show;
+  onPressFace: (pumpkin: number) => void;
+}
+
+/** Each face over its number, in the colour that marks its lines on the timeline. */
+export function FacesField({ show, onPressFace }: Props) {
+  return (
+    <Field help={EDITOR_HELP.faces}>
+      <View style={styles.row}>
+        {show.pumpkins.slice(0, show.pumpkinCount).map(({ face }, index) => {
+          const pumpkin = index + 1;
+          return (
+            <TouchableRipple
+              key={pumpkin}
+              borderless
+              role="button"
+              aria-label={`Carve pumpkin ${pumpkin}`}
+              onPress={() => onPressFace(pumpkin)}
+              style={styles.face}
+            >
+              <>
+                <FacePicture face={face} size={TOUCH_SIZE} />
+                <Text variant="labelMedium" style={{ color: singerColor(pumpkin) }}>
+                  {pumpkin}
+                </Text>
+              </>
+            </TouchableRipple>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  face: {
+    flexGrow: 1,
+    maxWidth: 72,
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.small,
+    backgroundColor: colors.stage,
+  },
+});

@@ -1,0 +1,18 @@
+export const EDITOR_HELP = {
+  faces: {
+    title: 'Faces',
+    body: 'Tap a face, here or on the stage, to carve it: eyes, nose, mouth, glow color, size and position. Every change saves by itself.',
+  },
+  lyrics: {
+    title: 'Line by line',
+    body: 'Choose which pumpkins sing each line. Use the phrases that the app found, or import a timed lyrics file (.lrc). Your choices come before “Who sings”.',
+  },
+  projector: {
+    title: 'Projector',
+    body: 'Plays the show full screen with only the faces lit. Mirror your phone to a projector, aim it at real pumpkins and line the faces up with Align.',
+  },
+  render: {
+    title: 'Render',
+    body: 'Makes a video of the show, to send to friends or to play from a projector’s USB port. The videos you have made are there too.',
+  },
+};

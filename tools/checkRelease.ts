@@ -1,0 +1,44 @@
+// Holds the release to the privacy statement. Run after `expo export --source-maps` and `expo prebuild`.
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+const ANDROID_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE', // To say "Connect to the internet to unlock."
+  'INTERNET', // To buy and restore.
+  'RECORD_AUDIO', // Karaoke and greetings.
+  'WRITE_EXTERNAL_STORAGE', // Save to Photos, up to Android 10.
+];
+const IOS_PERMISSIONS = ['Microphone', 'PhotoLibrary', 'PhotoLibraryAdd'];
+
+const matches = (text: string, pattern: RegExp) =>
+  [...text.matchAll(pattern)].map((match) => match[1]).sort();
+
+function checkBundle(platform: string) {
+  const folder = `dist/_expo/static/js/${platform}`;
+  const sources = readdirSync(folder)
+    .filter((name) => name.endsWith('.map'))
+    .flatMap<string>((name) => JSON.parse(readFileSync(join(folder, name), 'utf8')).sources);
+  assert(sources.includes('/src/App.tsx'), `The ${platform} bundle's sources weren't found`);
+  const strays = sources.filter((source) => /^\/(dev|server|test|tools)\//.test(source));
+  assert.deepEqual(strays, []);
+}
+
+function checkAndroidManifest() {
+  const manifest = readFileSync('android/app/src/main/AndroidManifest.xml', 'utf8');
+  const askedFor = /android\.permission\.(\w+)"(?![^>]*tools:node="remove")/g;
+  assert.deepEqual(matches(manifest, askedFor), ANDROID_PERMISSIONS);
+  assert.match(manifest, /android:allowBackup="false"/);
+}
+
+function checkInfoPlist() {
+  const plist = readFileSync('ios/SingingPumpkinVideo/Info.plist', 'utf8');
+  assert.deepEqual(matches(plist, /<key>NS(\w+)UsageDescription</g), IOS_PERMISSIONS);
+  assert.doesNotMatch(plist, /UIBackgroundModes/);
+}
+
+checkBundle('ios');
+checkBundle('android');
+checkAndroidManifest();
+checkInfoPlist();
+console.log('The release holds only the app, and asks only for what it uses.');
