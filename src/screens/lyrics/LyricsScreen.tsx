@@ -1,3 +1,11 @@
-export function LyricsScreen() {
-  return null;
+import type { ScreenProps } from '../routes';
+import { ReadyShow } from '../shared/ReadyShow';
+import { Director } from './Director';
+
+export function LyricsScreen({ route }: ScreenProps<'Lyrics'>) {
+  return (
+    <ReadyShow showId={route.params.showId} title="Lyrics">
+      {(show, analysis) => <Director show={show} analysis={analysis} />}
+    </ReadyShow>
+  );
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle } from 'react-native-reanimated';
@@ -9,8 +9,9 @@ import { TOUCH_SIZE } from '../../ui/theme';
 import { adjustable } from './timeline/adjustable';
 import { BAR_PITCH } from './timeline/drawBars';
 import { Playhead } from './timeline/Playhead';
-import { type Edge, edgeNear, moveEdge, type Range } from './timeline/range';
+import type { Range } from './timeline/range';
 import { RangeFrame } from './timeline/RangeFrame';
+import { useHandles } from './timeline/useHandles';
 import { useAtPlayhead, usePlayhead } from './timeline/usePlayhead';
 import { DRAG_SLOP, useScrubbing } from './timeline/useScrubbing';
 import { Waveform } from './timeline/Waveform';
@@ -33,19 +34,13 @@ export function Timeline({ playback, analysis, cues, range }: TimelineProps) {
   const [width, setWidth] = useState(0);
   const msPerPoint = durationMs / width;
   const scrubbing = useScrubbing(playback, durationMs);
-  const heldEdge = useRef<Edge | null>(null);
+  const handles = useHandles(range, durationMs);
 
   const second = useAtPlayhead(playback, (tMs) => Math.floor(tMs / 1000));
   const playhead = usePlayhead(playback);
   const atPlayhead = useAnimatedStyle(() => ({
     transform: [{ translateX: clamp(playhead.get() / msPerPoint, 0, width) }],
   }));
-
-  function moveEdgeTo(edge: Edge, toMs: number) {
-    if (!range) return;
-    const moved = moveEdge(range, edge, toMs, durationMs);
-    if (moved[edge] !== range[edge]) range.onChange(moved);
-  }
 
   const tap = Gesture.Tap()
     .runOnJS(true)
@@ -55,13 +50,12 @@ export function Timeline({ playback, analysis, cues, range }: TimelineProps) {
     .runOnJS(true)
     .activeOffsetX(DRAG_SLOP)
     .onStart(({ x }) => {
-      heldEdge.current = range
-        ? edgeNear(range, x * msPerPoint, (TOUCH_SIZE / 2) * msPerPoint)
-        : null;
-      if (!heldEdge.current) scrubbing.hold();
+      handles.grabNear(x * msPerPoint, (TOUCH_SIZE / 2) * msPerPoint);
+      if (!handles.heldEdge()) scrubbing.hold();
     })
     .onUpdate(({ x }) => {
-      if (heldEdge.current) moveEdgeTo(heldEdge.current, x * msPerPoint);
+      const edge = handles.heldEdge();
+      if (edge) handles.move(edge, x * msPerPoint);
       else scrubbing.moveTo(x * msPerPoint);
     })
     .onEnd(scrubbing.release);
@@ -80,7 +74,7 @@ export function Timeline({ playback, analysis, cues, range }: TimelineProps) {
           <Waveform analysis={analysis} cues={cues} barMs={BAR_PITCH * msPerPoint} width={width} />
         </View>
         <Playhead style={atPlayhead} />
-        {range && <RangeFrame range={range} durationMs={durationMs} onMoveEdge={moveEdgeTo} />}
+        {range && <RangeFrame range={range} durationMs={durationMs} onMoveEdge={handles.move} />}
       </View>
     </GestureDetector>
   );

@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Analysis } from '../../analysis/types';
+import type { Show } from '../../library/records/show';
+import { splitPhrase } from '../../lyrics/phrases';
+import { ActionButton } from '../../ui/ActionButton';
+import { type Choice, ChoiceField } from '../../ui/ChoiceField';
+import { Field } from '../../ui/Field';
+import { HelpButton } from '../../ui/HelpButton';
+import { useNotify } from '../../ui/Notices';
+import { RoundButton } from '../../ui/RoundButton';
+import { Screen } from '../../ui/Screen';
+import { colors, radius } from '../../ui/theme';
+import { ShowStage } from '../shared/ShowStage';
+import { Transport } from '../shared/Transport';
+import { useCues } from '../shared/useCues';
+import { useLyricsPicker } from '../shared/useLyricsPicker';
+import { useScore } from '../shared/useScore';
+import { useShowPlayback } from '../shared/useShowPlayback';
+import { LYRICS_HELP } from './help';
+import { LineList } from './LineList';
+import { LyricsFileCard } from './LyricsFileCard';
+import { PhraseList } from './PhraseList';
+import { Splitter } from './Splitter';
+import { useDirecting } from './useDirecting';
+
+/** The stage is smaller than the editor's, to leave room for the list: this much of the long side. */
+const STAGE_WIDTH_SHARE = 1 / 3;
+
+type Tab = 'lines' | 'phrases';
+const TABS: Choice<Tab>[] = [
+  { value: 'lines', label: 'Lines' },
+  { value: 'phrases', label: 'Phrases' },
+];
+
+export function Director({ show, analysis }: { show: Show; analysis: Analysis }) {
+  const { width, height } = useWindowDimensions();
+  const notify = useNotify();
+  const playback = useShowPlayback(show);
+  const score = useScore(show, analysis);
+  const cues = useCues(show, analysis);
+  const { direction, direct, ...history } = useDirecting(show.id);
+  const { lyrics, phraseEdits } = direction;
+
+  const [tab, setTab] = useState<Tab>('lines');
+  const listsLines = lyrics !== null && tab === 'lines';
+  const picker = useLyricsPicker((picked) => {
+    direct({ lyrics: picked });
+    setTab('lines');
+  });
+
+  function splitAt(tMs: number) {
+    const edits = splitPhrase(analysis.phrases, phraseEdits, tMs);
+    if (edits) direct({ phraseEdits: edits });
+    else notify('Move the needle into the middle of a phrase to split it.');
+  }
+
+  const actions = (
+    <>
+      <RoundButton icon="undo" label="Undo" disabled={!history.canUndo} onPress={history.undo} />
+      <RoundButton icon="redo" label="Redo" disabled={!history.canRedo} onPress={history.redo} />
+      <HelpButton topic={LYRICS_HELP.undo} />
+    </>
+  );
+
+  const stage = (
+    <>
+      <View style={styles.wings}>
+        <View style={[styles.stage, { maxWidth: Math.max(width, height) * STAGE_WIDTH_SHARE }]}>
+          <ShowStage show={show} score={score} clock={playback.clock} />
+        </View>
+      </View>
+      <Transport playback={playback} analysis={analysis} cues={cues} />
+      {!listsLines && cues.length > 0 && (
+        <Splitter playback={playback} analysis={analysis} cues={cues} onSplit={splitAt} />
+      )}
+    </>
+  );
+
+  const header = lyrics ? (
+    <>
+      <LyricsFileCard
+        lyrics={lyrics}
+        onChange={(changed) => direct({ lyrics: changed })}
+        onReplace={picker.pick}
+      />
+      <ChoiceField help={LYRICS_HELP.singers} choices={TABS} value={tab} onChange={setTab} />
+    </>
+  ) : (
+    <>
+      <ActionButton
+        icon="script-text-outline"
+        label="Import .lrc File"
+        help={LYRICS_HELP.file}
+        onPress={picker.pick}
+      />
+      <Field help={LYRICS_HELP.singers} />
+    </>
+  );
+
+  const rehearsal = { playback, cues, pumpkinCount: show.pumpkinCount, direct };
+  return (
+    <Screen title="Lyrics" actions={actions} stage={stage} scrolls={false}>
+      {listsLines ? (
+        <LineList lyrics={lyrics} rehearsal={rehearsal} header={header} />
+      ) : (
+        <PhraseList
+          phrases={analysis.phrases}
+          edits={phraseEdits}
+          rehearsal={rehearsal}
+          header={header}
+        />
+      )}
+      {picker.prompt}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  wings: { alignItems: 'center', borderRadius: radius.large, backgroundColor: colors.stage },
+  stage: { width: '100%' },
+});

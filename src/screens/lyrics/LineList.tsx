@@ -1,0 +1,40 @@
+import { memo, type ReactElement, useMemo } from 'react';
+
+import type { Lyrics } from '../../library/records/direction';
+import { assignLine, type SungLine, sungLines } from '../../lyrics/lines';
+import { PartList, type RowProps } from './PartList';
+import { PartRow } from './PartRow';
+import type { Rehearsal } from './rehearsal';
+
+interface Props {
+  lyrics: Lyrics;
+  rehearsal: Rehearsal;
+  header: ReactElement;
+}
+
+export function LineList({ lyrics, ...list }: Props) {
+  const lines = useMemo(() => sungLines(lyrics), [lyrics]);
+  return (
+    <PartList {...list} parts={lines} renderRow={(row) => <LineRow {...row} lyrics={lyrics} />} />
+  );
+}
+
+const LineRow = memo(function LineRow({
+  number,
+  lyrics,
+  ...row
+}: RowProps<SungLine> & { lyrics: Lyrics }) {
+  const { part: line, rehearsal } = row;
+  const [words = '', ...translations] = line.texts.filter((text) => text !== '');
+  return (
+    <PartRow
+      {...row}
+      name={`Line ${number}`}
+      words={words}
+      aside={words === '' ? 'No words' : translations.join('\n')}
+      onAssign={(singers) =>
+        rehearsal.direct({ lyrics: assignLine(lyrics, line.startMs, singers) })
+      }
+    />
+  );
+});

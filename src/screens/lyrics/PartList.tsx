@@ -1,0 +1,84 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type Span, spanAt } from '../../lyrics/spans';
+import { space } from '../../ui/theme';
+import { useAtPlayhead } from '../shared/timeline/usePlayhead';
+import type { Rehearsal } from './rehearsal';
+
+/** A list that was touched this recently stays put, so that no row slips from under a thumb. */
+const HANDS_OFF_MS = 4000;
+
+/** While scrubbing, the list waits this long for the playhead to settle. */
+const SETTLE_MS = 250;
+
+export interface RowProps<Part> {
+  part: Part;
+  /** Counted from 1. */
+  number: number;
+  /** Whether the playhead is in it. */
+  current: boolean;
+  rehearsal: Rehearsal;
+}
+
+interface Props<Part> {
+  parts: readonly Part[];
+  rehearsal: Rehearsal;
+  header: ReactElement;
+  empty?: ReactElement;
+  renderRow: (row: RowProps<Part>) => ReactElement;
+}
+
+/** Lines or phrases. It turns the page when the song moves on to one that is out of sight. */
+export function PartList<Part extends Span>({
+  parts,
+  rehearsal,
+  header,
+  empty,
+  renderRow,
+}: Props<Part>) {
+  const { playback } = rehearsal;
+  const list = useRef<FlashListRef<Part>>(null);
+  const touchedAtMs = useRef(0);
+  const current = useAtPlayhead(playback, (tMs) => spanAt(parts, tMs));
+  const atRest = useAtPlayhead(playback, (tMs) => tMs === 0);
+  const followed = current && !atRest ? parts.indexOf(current) : null;
+
+  useEffect(() => {
+    if (followed === null) return;
+    const timer = setTimeout(() => {
+      if (!list.current || Date.now() - touchedAtMs.current < HANDS_OFF_MS) return;
+      const { startIndex, endIndex } = list.current.computeVisibleIndices();
+      if (followed >= startIndex && followed < endIndex) return;
+      void list.current.scrollToIndex({ index: followed, animated: true });
+    }, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [followed]);
+
+  function onTouch() {
+    touchedAtMs.current = Date.now();
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={parts}
+      renderItem={({ item, index }) =>
+        renderRow({ part: item, number: index + 1, current: item === current, rehearsal })
+      }
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onTouchStart={onTouch}
+      onScrollEndDrag={onTouch}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.l, paddingVertical: space.s },
+  content: { paddingBottom: space.l },
+});

@@ -1,0 +1,74 @@
+import { memo, type ReactElement, useMemo } from 'react';
+
+import type { Phrase } from '../../analysis/types';
+import type { PhraseEdit } from '../../library/records/direction';
+import { type DirectedPhrase, directPhrases, editPhrase, joinPhrase } from '../../lyrics/phrases';
+import { Explanation } from '../../ui/Explanation';
+import { RoundButton } from '../../ui/RoundButton';
+import { formatSeconds } from './formatSeconds';
+import { PartList, type RowProps } from './PartList';
+import { PartRow } from './PartRow';
+import type { Rehearsal } from './rehearsal';
+
+interface Props {
+  phrases: Phrase[];
+  edits: PhraseEdit[];
+  rehearsal: Rehearsal;
+  header: ReactElement;
+}
+
+export function PhraseList({ phrases, edits, ...list }: Props) {
+  const directed = useMemo(() => directPhrases(phrases, edits), [phrases, edits]);
+  return (
+    <PartList
+      {...list}
+      parts={directed}
+      renderRow={(row) => <PhraseRow {...row} edits={edits} />}
+      empty={
+        <Explanation
+          icon="microphone-off"
+          title="No singing found"
+          message="The pumpkins will sway to this song. To hand out lines, make a show from a song with a singer."
+        />
+      }
+    />
+  );
+}
+
+const PhraseRow = memo(function PhraseRow({
+  number,
+  edits,
+  ...row
+}: RowProps<DirectedPhrase> & { edits: PhraseEdit[] }) {
+  const { part: phrase, rehearsal } = row;
+  const { startMs, endMs, voiceCount, muted, splitOff } = phrase;
+  const name = `Phrase ${number}`;
+  const length = formatSeconds(endMs - startMs);
+  const edit = (changes: Partial<PhraseEdit>) =>
+    rehearsal.direct({ phraseEdits: editPhrase(edits, { ...phrase, ...changes }) });
+
+  return (
+    <PartRow
+      {...row}
+      name={name}
+      words={muted ? '' : `${voiceCount > 1 ? 'Several voices' : 'One voice'}, ${length}`}
+      aside={muted ? `Muted, ${length}` : ''}
+      onAssign={muted ? undefined : (singers) => edit({ singers })}
+    >
+      {splitOff && (
+        <RoundButton
+          emphasis="quiet"
+          icon="link-variant"
+          label={`Join ${name} to the one before`}
+          onPress={() => rehearsal.direct({ phraseEdits: joinPhrase(edits, startMs) })}
+        />
+      )}
+      <RoundButton
+        emphasis={muted ? 'plain' : 'quiet'}
+        icon={muted ? 'microphone-off' : 'microphone-outline'}
+        label={`${muted ? 'Unmute' : 'Mute'} ${name}`}
+        onPress={() => edit({ muted: !muted })}
+      />
+    </PartRow>
+  );
+});

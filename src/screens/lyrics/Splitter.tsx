@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useDerivedValue } from 'react-native-reanimated';
+
+import { HelpButton } from '../../ui/HelpButton';
+import { RoundButton } from '../../ui/RoundButton';
+import { space } from '../../ui/theme';
+import type { TimelineProps } from '../shared/Timeline';
+import { BAR_PITCH } from '../shared/timeline/drawBars';
+import { Playhead } from '../shared/timeline/Playhead';
+import { usePlayhead } from '../shared/timeline/usePlayhead';
+import { DRAG_SLOP, useScrubbing } from '../shared/timeline/useScrubbing';
+import { Waveform } from '../shared/timeline/Waveform';
+import { LYRICS_HELP } from './help';
+
+/** Close enough to show the breath between two words. */
+const BAR_MS = 75;
+const MS_PER_POINT = BAR_MS / BAR_PITCH;
+
+interface Props extends Omit<TimelineProps, 'range'> {
+  onSplit: (tMs: number) => void;
+}
+
+/** A close-up of the voice that slides under a fixed playhead, and scissors that cut there. */
+export function Splitter({ playback, analysis, cues, onSplit }: Props) {
+  const [width, setWidth] = useState(0);
+  const playhead = usePlayhead(playback);
+  const scrollX = useDerivedValue(() => playhead.get() / MS_PER_POINT - width / 2);
+
+  const scrubbing = useScrubbing(playback, analysis.durationMs);
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX(DRAG_SLOP)
+    .onStart(scrubbing.hold)
+    .onChange(({ changeX }) => scrubbing.moveTo(playback.positionMs() - changeX * MS_PER_POINT))
+    .onEnd(scrubbing.release);
+
+  return (
+    <View style={styles.splitter}>
+      <RoundButton
+        emphasis="filled"
+        icon="content-cut"
+        label="Split at the playhead"
+        onPress={() => onSplit(playback.positionMs())}
+      />
+      <GestureDetector gesture={drag}>
+        <View
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          style={styles.closeUp}
+        >
+          <Waveform
+            analysis={analysis}
+            cues={cues}
+            barMs={BAR_MS}
+            width={width}
+            scrollX={scrollX}
+          />
+          <Playhead style={styles.playhead} />
+        </View>
+      </GestureDetector>
+      <HelpButton topic={LYRICS_HELP.split} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  splitter: { flexDirection: 'row', marginRight: -space.m },
+  closeUp: { flex: 1, marginLeft: space.m },
+  playhead: { left: '50%' },
+});

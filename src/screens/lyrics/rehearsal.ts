@@ -1,0 +1,11 @@
+import type { Cue } from '../../choreography/casting';
+import type { Direction } from '../../library/records/direction';
+import type { Playback } from '../shared/usePlayback';
+
+/** What every line and phrase needs to be heard and directed. */
+export interface Rehearsal {
+  playback: Playback;
+  cues: readonly Cue[];
+  pumpkinCount: number;
+  direct: (changes: Partial<Direction>) => void;
+}

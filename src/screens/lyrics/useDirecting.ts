@@ -1,0 +1,47 @@
+import { useMemo, useState } from 'react';
+
+import { editShow } from '../../library/editShow';
+import { type Direction, emptyDirection } from '../../library/records/direction';
+import { useApp } from '../shared/useApp';
+import { useRecord } from '../shared/useStored';
+
+/** A show's direction, and changes to it that are saved at once and can be undone. */
+export function useDirecting(showId: string) {
+  const { library } = useApp();
+  const empty = useMemo(() => emptyDirection(showId), [showId]);
+  const direction = useRecord(library.directions, showId) ?? empty;
+  // Both have their nearest step first.
+  const [past, setPast] = useState<Direction[]>([]);
+  const [future, setFuture] = useState<Direction[]>([]);
+
+  function save(next: Direction) {
+    library.directions.put(next);
+    editShow(library, showId, {});
+  }
+
+  function direct(changes: Partial<Direction>) {
+    // Read afresh, since a file picker may call this long after the render that made it.
+    const current = library.directions.get(showId) ?? empty;
+    setPast((steps) => [current, ...steps]);
+    setFuture([]);
+    save({ ...current, ...changes });
+  }
+
+  function undo() {
+    const [previous, ...earlier] = past;
+    if (!previous) return;
+    setPast(earlier);
+    setFuture([direction, ...future]);
+    save(previous);
+  }
+
+  function redo() {
+    const [next, ...later] = future;
+    if (!next) return;
+    setPast([direction, ...past]);
+    setFuture(later);
+    save(next);
+  }
+
+  return { direction, direct, undo, redo, canUndo: past.length > 0, canRedo: future.length > 0 };
+}

@@ -1,0 +1,120 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { isChosen, openLyrics, singersFrom } from '../support/directing';
+import { press } from '../support/press';
+
+const PLAIN =
+  '[00:01.00]Light the candle\n[00:04.00]Lift the lid\n[00:07.00]Boo\n[00:10.00]Goodnight\n';
+const LINE_3_TO_PUMPKIN_2 = PLAIN.replace('Boo', 'v2: Boo');
+
+async function importLyrics(content) {
+  const { services } = await openLyrics({ shareMode: 'together' });
+  services.picker.willPick('song.lrc', content);
+  await press('Import .lrc File');
+  return services;
+}
+
+async function replaceLyrics(services, content) {
+  services.picker.willPick('other.lrc', content);
+  await press('Options for song.lrc');
+  await press('Replace');
+}
+
+test('only pumpkin 2 sings a line that the file assigns to it', async () => {
+  const services = await importLyrics(LINE_3_TO_PUMPKIN_2);
+
+  expect(await singersFrom('Line 2', services)).toEqual([1, 2, 3]);
+  expect(await singersFrom('Line 3', services)).toEqual([2]);
+  expect(await singersFrom('Line 4', services)).toEqual([1, 2, 3]);
+});
+
+test('a malformed file is reported by line number and leaves the show unchanged', async () => {
+  const services = await importLyrics(LINE_3_TO_PUMPKIN_2);
+
+  await replaceLyrics(services, '[00:07.00]v3: Fine\n[00:1O.00 Broken');
+
+  expect(await screen.findByText(/^Line 2 has a broken timestamp/)).toBeOnTheScreen();
+  await press('OK');
+  expect(await singersFrom('Line 3', services)).toEqual([2]);
+});
+
+test('a line goes to the pumpkins that are toggled on it', async () => {
+  const services = await importLyrics(PLAIN);
+
+  await press('Line 2: pumpkin 1', 'checkbox');
+  await press('Line 2: pumpkin 3', 'checkbox');
+
+  expect(await singersFrom('Line 2', services)).toEqual([1, 3]);
+});
+
+test('a singer above the pumpkin count gets a warning', async () => {
+  await importLyrics('[00:01.00]v2,5: Boo');
+
+  expect(await screen.findByText("Pumpkin 5 isn't on stage")).toBeOnTheScreen();
+});
+
+test("a file that isn't Unicode is read in the encoding that the user picks", async () => {
+  await importLyrics(Buffer.from('[00:01.00]Un café noir', 'latin1'));
+
+  await press('Western European');
+
+  expect(await screen.findByText('Un café noir')).toBeOnTheScreen();
+});
+
+test('a refused file leaves no copy behind', async () => {
+  const services = await importLyrics(Buffer.alloc(2_000_000, 'a'));
+
+  await screen.findByText(/over 1 MB/);
+
+  expect(await services.files.list('cache/picked')).toEqual([]);
+});
+
+test('replacing the lyrics shows the new lines alone', async () => {
+  const services = await importLyrics(PLAIN);
+
+  await replaceLyrics(services, '[00:01.00]Trick or treat');
+
+  await screen.findByText('Trick or treat');
+  expect(screen.queryByText('Lift the lid')).toBeNull();
+});
+
+test('removing the lyrics gives their lines back to the sharing mode', async () => {
+  const services = await importLyrics(LINE_3_TO_PUMPKIN_2);
+
+  await press('Options for song.lrc');
+  await press('Remove');
+
+  expect(await singersFrom('Phrase 3', services)).toEqual([1, 2, 3]);
+});
+
+test('undo brings removed lyrics back with their singers', async () => {
+  await importLyrics(LINE_3_TO_PUMPKIN_2);
+  await press('Options for song.lrc');
+  await press('Remove');
+
+  await press('Undo');
+
+  expect(await isChosen('Line 3: pumpkin 2')).toBe(true);
+});
+
+test('shared lyrics carry the singers and the timing that the user set', async () => {
+  const { files, sharing } = await importLyrics('[00:01.00]Light the candle\n[00:04.00]Boo');
+  await press('Line 2: all pumpkins', 'checkbox');
+  await press('Options for song.lrc');
+  await press('Move lyrics 1 s later');
+  await press('Move lyrics 0.1 s earlier');
+
+  await press('Share');
+
+  await waitFor(() => expect(sharing.shareFile).toHaveBeenCalled());
+  const [path] = sharing.shareFile.mock.lastCall;
+  expect(Buffer.from(await files.read(path)).toString()).toBe(
+    '[00:01.90]Light the candle\n[00:04.90]all: Boo\n',
+  );
+});
+
+test('of a thousand lines, only those near the screen are rendered', async () => {
+  await importLyrics(Array.from({ length: 1000 }, (_, second) => `[0:${second}]Boo`).join('\n'));
+
+  expect((await screen.findAllByText('Boo')).length).toBeLessThan(30);
+});
