@@ -1,5 +1,6 @@
 import '@shopify/react-native-skia/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
+import './measureLists';
 
 import { configure } from '@testing-library/react-native';
 

@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchApp } from '../support/launchApp';
+import { openShow } from '../support/openShow';
+import { press } from '../support/press';
+
+test('an edit is still there at the next launch, without being saved by hand', async () => {
+  const { services, show } = await openShow({ pumpkinCount: 1 });
+  await press('Increase Pumpkins');
+  screen.unmount();
+
+  await launchApp(services);
+  await press(`Open ${show.name}`);
+
+  expect(await screen.findByLabelText('Pumpkins: 2')).toBeOnTheScreen();
+});
+
+test('a seventh pumpkin cannot be added', async () => {
+  await openShow({ pumpkinCount: 6 });
+
+  expect(await screen.findByRole('button', { name: 'Increase Pumpkins' })).toBeDisabled();
+});
+
+test('a song with no singing says so', async () => {
+  await openShow({ phrases: [] });
+
+  expect(await screen.findByText(/No singing found/)).toBeOnTheScreen();
+});
+
+test('a help button explains its control', async () => {
+  await openShow();
+
+  await press('Help: Who sings');
+
+  expect(screen.getByText(/Turns: pumpkins hand over/)).toBeOnTheScreen();
+});
