@@ -52,7 +52,7 @@ test(
     for (let count = 1; count < 6; count++) await control('Increase Pumpkins').click();
     await control('Together', 'radio').click();
     await control('Play').click();
-    await page.getByText('All six', { exact: true }).waitFor();
+    await page.getByText('Pumpkins 1, 2, 3, 4, 5, 6', { exact: true }).waitFor();
 
     await control('Projector').click();
     await page.setViewportSize({ width: 844, height: 390 });
