@@ -1,5 +1,11 @@
+import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
+
 import type { Video } from '../../src/services/video';
+import { previewEncoder } from './encoder';
+import { VideoPlayer } from './VideoPlayer';
 
 export function createPreviewVideo(): Video {
-  return {};
+  // The web build declares its own copy of the same types.
+  const skia = JsiSkApi(CanvasKit) as unknown as Video['skia'];
+  return { skia, encoder: previewEncoder, Player: VideoPlayer };
 }

@@ -1,5 +1,13 @@
-import type { Video } from '../../src/services/video';
+import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
+import { createElement } from 'react';
 
-export function createFakeVideo(): Video {
-  return {};
+import { createNodeEncoder } from '../../tools/node/encoder';
+
+/** The phone's encoder over ffmpeg, and a player that only says what it was given. */
+export function createFakeVideo(root) {
+  return {
+    skia: JsiSkApi(globalThis.CanvasKit),
+    encoder: createNodeEncoder(root),
+    Player: ({ path }) => createElement('View', { testID: 'video-player', path }),
+  };
 }

@@ -1,0 +1,109 @@
+import type { FilterMode, MipmapMode, SkCanvas, SkPaint } from '@shopify/react-native-skia';
+
+import { chance, wander } from '../../choreography/curves';
+import type { Pose } from '../../choreography/pose';
+import { moveToPumpkin } from '../drawStage';
+import type { Sprite } from './brush';
+import type { Body, PorchSet } from './porch';
+
+const SMOOTH: FilterMode.Linear = 1;
+const NO_MIPMAPS: MipmapMode.None = 0;
+
+const BATS = 3;
+const BAT_LAP_MS = 17_000;
+const WINGBEAT_MS = 420;
+
+const FIREFLIES = 9;
+const FIREFLY_DRIFT_MS = 3500;
+const FIREFLY_BLINK_MS = 1300;
+
+export function drawSprite(canvas: SkCanvas, { image, pixels, bounds }: Sprite): void {
+  'worklet';
+  canvas.drawImageRectOptions(image, pixels, bounds, SMOOTH, NO_MIPMAPS);
+}
+
+function drawGlow(
+  canvas: SkCanvas,
+  paint: SkPaint,
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+) {
+  'worklet';
+  canvas.save();
+  canvas.translate(x, y);
+  canvas.scale(width, height);
+  canvas.drawCircle(0, 0, 1, paint);
+  canvas.restore();
+}
+
+/** Bats fly figures of eight across the moon. */
+function drawBats(canvas: SkCanvas, { sky: { moon }, bat }: PorchSet, tMs: number) {
+  'worklet';
+  for (let index = 0; index < BATS; index++) {
+    const lap = 2 * Math.PI * (tMs / BAT_LAP_MS) + 1.9 * index;
+    const flap = Math.sin(2 * Math.PI * (tMs / WINGBEAT_MS) + 2 * index);
+    const size = (moon.radius / 150) * (1 - 0.2 * index);
+    canvas.save();
+    canvas.translate(
+      moon.x + moon.radius * (1.9 * Math.sin(lap) - 0.7),
+      moon.y + moon.radius * 0.45 * Math.sin(2 * lap + index) + 2 * flap,
+    );
+    canvas.rotate(18 * Math.cos(lap), 0, 0);
+    canvas.scale(size, size);
+    canvas.drawPath(bat.body, bat.paint);
+    canvas.scale(0.9 + 0.1 * flap, 0.8 + 0.45 * flap);
+    canvas.drawPath(bat.wings, bat.paint);
+    canvas.restore();
+  }
+}
+
+function drawFireflies(canvas: SkCanvas, { sky, firefly }: PorchSet, tMs: number) {
+  'worklet';
+  for (let index = 0; index < FIREFLIES; index++) {
+    const drift = tMs / FIREFLY_DRIFT_MS + chance(1, index);
+    const x = (sky.width * (index + 0.5)) / FIREFLIES + 90 * wander(3 * index, drift);
+    const y = sky.horizonY - 30 + 130 * wander(3 * index + 1, drift + 0.5);
+    firefly.setAlphaf(0.55 + 0.45 * wander(3 * index + 2, tMs / FIREFLY_BLINK_MS));
+    drawGlow(canvas, firefly, x, y, 22, 22);
+  }
+}
+
+/** The light on the boards flickers with the candle, and floods out as the mouth opens. */
+function drawSpill(canvas: SkCanvas, { seat, spill }: Body, { flare, flameLean, mouth }: Pose) {
+  'worklet';
+  const reach = seat.width * (0.52 + 0.12 * mouth.openness);
+  const depth = Math.min(0.3 * reach, 0.62 * seat.boardsInFront);
+  spill.setAlphaf(0.52 + 0.08 * flare + 0.4 * mouth.openness);
+  drawGlow(
+    canvas,
+    spill,
+    seat.x - 0.02 * seat.width * flameLean,
+    seat.y + 0.7 * depth,
+    reach,
+    depth,
+  );
+}
+
+/** Draws all of the porch look but the faces, which go over it. */
+export function drawPorch(
+  canvas: SkCanvas,
+  porch: PorchSet,
+  poses: readonly Pose[],
+  tMs: number,
+): void {
+  'worklet';
+  drawSprite(canvas, porch.backdrop);
+  drawBats(canvas, porch, tMs);
+  drawFireflies(canvas, porch, tMs);
+  for (const body of porch.bodies) {
+    const pose = poses[body.index];
+    if (!pose) continue;
+    drawSpill(canvas, body, pose);
+    canvas.save();
+    moveToPumpkin(canvas, body.placement, pose);
+    drawSprite(canvas, body.sprite);
+    canvas.restore();
+  }
+}

@@ -1,0 +1,87 @@
+import type { Files } from '../../services/files';
+import { type Clip, type Encoder, FRAMES_PER_SECOND } from '../../services/video';
+import { writeWhole } from '../../services/writeWhole';
+import { writeAvi } from './avi';
+import { readPictureCodec } from './mp4';
+
+interface NativeResult {
+  /** A file at the top of the cache folder: a URI on iOS, and a path on Android. */
+  outputPath: string;
+}
+
+/** The calls that we make to react-native-video-trim, which runs FFmpeg on the phone's codecs. */
+export interface VideoTrim {
+  compress(uri: string, options: { bitrate: number; removeAudio: true }): Promise<NativeResult>;
+  mixAudio(videoUri: string, soundUri: string): Promise<NativeResult>;
+  listFiles(): Promise<string[]>;
+}
+
+const nameOf = (path: string) => path.slice(path.lastIndexOf('/') + 1);
+const inCache = (outputPath: string) => `cache/${nameOf(outputPath)}`;
+
+/** The phone's encoder. On Node, the ffmpeg program is handed in as `native`. */
+export function createTrimEncoder(
+  native: VideoTrim,
+  files: Files,
+  uriOf: (path: string) => string,
+): Encoder {
+  // Results are named by the second, so each is moved before the next call can overwrite it.
+  async function collect(call: Promise<NativeResult>, path: string) {
+    try {
+      const result = inCache((await call).outputPath);
+      // FFmpeg reports success even when the disk filled as it was finishing the file.
+      await readPictureCodec(files, result);
+      await files.move(result, path);
+    } catch (error) {
+      await removeUnfinishedResults();
+      throw error;
+    }
+  }
+
+  async function removeUnfinishedResults() {
+    // The library's other files are songs that it is decoding.
+    const videos = (await native.listFiles()).filter((path) => path.endsWith('.mp4'));
+    for (const video of videos) await files.remove(inCache(video));
+  }
+
+  // Android falls back to another codec whenever H.264 fails, even for one clip.
+  async function checkOneCodec(clips: Clip[]) {
+    const codecs = new Set<string>();
+    for (const clip of clips) codecs.add(await readPictureCodec(files, clip.path));
+    if (codecs.size > 1) throw new Error(`The clips mix codecs: ${[...codecs].join(', ')}`);
+  }
+
+  return {
+    async encodeClip(path, format, draw) {
+      const aviPath = `${path}.avi`;
+      await writeAvi(files, aviPath, format, draw);
+      try {
+        // The AVI sets the frame rate, since the `frameRate` option fails on Android.
+        const options = { bitrate: format.bitsPerSecond, removeAudio: true } as const;
+        await collect(native.compress(uriOf(aviPath), options), path);
+      } finally {
+        await files.remove(aviPath);
+      }
+    },
+
+    // FFmpeg reads a playlist as one video, and `mixAudio` copies it without encoding it again.
+    async join(clips, wavPath, mp4Path) {
+      await checkOneCodec(clips);
+      const playlistPath = `${wavPath}.ffconcat`;
+      await writeWhole(files, playlistPath, (writer) => writer.append(playlistOf(clips)));
+      try {
+        await collect(native.mixAudio(uriOf(playlistPath), uriOf(wavPath)), mp4Path);
+      } finally {
+        await files.remove(playlistPath);
+      }
+    },
+  };
+}
+
+/** Stating each length keeps later clips in step with the sound even if a codec drops a frame. */
+function playlistOf(clips: Clip[]): Uint8Array {
+  const entries = clips.map(
+    ({ path, frameCount }) => `file ${nameOf(path)}\nduration ${frameCount / FRAMES_PER_SECOND}\n`,
+  );
+  return new TextEncoder().encode(`ffconcat version 1.0\n${entries.join('')}`);
+}

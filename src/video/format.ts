@@ -1,0 +1,26 @@
+import { videoFolder } from '../library/paths';
+import type { RenderJob } from '../library/records/render';
+import type { Span } from '../lyrics/spans';
+import { FRAMES_PER_SECOND, type PictureFormat } from '../services/video';
+import { SCENE_SIZES } from '../stage/porch/seating';
+
+/** About 4 Mbit/s at 720p and 8 at 1080p, which keeps the glow from breaking into blocks. */
+const BITS_PER_PIXEL_SECOND = 4;
+
+export const videoPath = ({ id, showId }: Pick<RenderJob, 'id' | 'showId'>) =>
+  `${videoFolder(showId)}/${id}.mp4`;
+
+export function pictureFormat({
+  shape,
+  resolution,
+}: Pick<RenderJob, 'shape' | 'resolution'>): PictureFormat {
+  const size = SCENE_SIZES[shape];
+  const scale = resolution / Math.min(size.width, size.height);
+  const width = Math.round(size.width * scale);
+  const height = Math.round(size.height * scale);
+  return { width, height, bitsPerSecond: width * height * BITS_PER_PIXEL_SECOND };
+}
+
+export function framesIn({ startMs, endMs }: Span): number {
+  return Math.ceil(((endMs - startMs) * FRAMES_PER_SECOND) / 1000);
+}

@@ -1,0 +1,48 @@
+import { scoreFor } from '../choreography/scoreFor';
+import type { Library } from '../library/library';
+import type { RenderJob } from '../library/records/render';
+import type { SongReader } from '../library/songReader';
+import type { Services } from '../services';
+import { openCamera, type Subject } from './camera';
+import { pictureFormat, videoPath } from './format';
+import { makeVideo, type VideoOrder } from './makeVideo';
+
+export interface RenderContext {
+  services: Pick<Services, 'assets' | 'files' | 'system' | 'video'>;
+  library: Library;
+  songs: Pick<SongReader, 'analysisOf' | 'soundOf'>;
+}
+
+/** Makes a job's video from its show as it is now. */
+export async function renderJob(
+  { services: { assets, files, video }, library, songs }: RenderContext,
+  job: RenderJob,
+  controls: Pick<VideoOrder, 'pacer' | 'onProgress'>,
+): Promise<void> {
+  const show = library.shows.get(job.showId);
+  if (!show) throw new Error(`There is no show ${job.showId}`);
+
+  const song = await songs.soundOf(show.songId);
+  const subject: Subject = {
+    show,
+    look: job.look,
+    shape: job.shape,
+    porchLayout: library.porch.get().layout,
+    score: scoreFor({
+      show,
+      analysis: await songs.analysisOf(show.songId),
+      direction: library.directions.get(show.id),
+      eyes: library.settings.get(),
+    }),
+    watermarkFont: job.watermark ? await assets.read('headingFont') : null,
+  };
+
+  const format = pictureFormat(job);
+  const camera = openCamera(video.skia, subject, format);
+  try {
+    const order = { camera, song, range: job, format, path: videoPath(job), ...controls };
+    await makeVideo(files, video.encoder, order);
+  } finally {
+    camera.dispose();
+  }
+}

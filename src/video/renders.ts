@@ -1,0 +1,100 @@
+import type { RenderFailure, RenderJob } from '../library/records/render';
+import { SongMissingError } from '../library/songErrors';
+import { oneAtATime } from '../services/oneAtATime';
+import { videoLimits } from '../unlock/limits';
+import { videoPath } from './format';
+import { createPacer, watchForeground } from './pacer';
+import { createProgress } from './progress';
+import { recoverRenders } from './recoverRenders';
+import { type RenderContext, renderJob } from './renderJob';
+import { admit, bytesNeeded, type RenderRequest } from './request';
+
+/** The queue of videos to make. Each job's state is in its record, in `library.renders`. */
+export async function openRenders(context: RenderContext) {
+  const { library } = context;
+  const { files, system } = context.services;
+  const inTurn = oneAtATime();
+  const foreground = watchForeground(system);
+  const progress = createProgress();
+  const unfinished = new Map<string, AbortController>();
+
+  // A file that won't go must not keep the app from opening. The next launch tries again.
+  await recoverRenders(files, library).catch(console.warn);
+
+  async function failureOf(job: RenderJob, error: unknown): Promise<RenderFailure> {
+    if (error instanceof SongMissingError) return 'songMissing';
+    // Each platform words a full disk differently, so the disk is asked.
+    if ((await files.freeBytes()) < bytesNeeded(job)) return 'noSpace';
+    console.warn(error);
+    return 'other';
+  }
+
+  async function run(job: RenderJob, signal: AbortSignal) {
+    if (signal.aborted) return;
+    const letSleep = system.keepAwake();
+    const pacer = createPacer(foreground, signal);
+    try {
+      progress.report(0);
+      library.renders.update(job.id, { state: 'rendering' });
+      await library.saved();
+      await renderJob(context, job, { pacer, onProgress: progress.report });
+      await pacer.checkpoint();
+      library.renders.update(job.id, { state: 'done' });
+    } catch (error) {
+      if (!signal.aborted) {
+        library.renders.update(job.id, { state: 'failed', failure: await failureOf(job, error) });
+      }
+      await files.remove(videoPath(job));
+    } finally {
+      letSleep();
+    }
+  }
+
+  async function enqueue(request: RenderRequest, id: string): Promise<string> {
+    const freeBytes = await files.freeBytes();
+    if (unfinished.has(id)) return id;
+    const show = library.shows.get(request.showId);
+    const song = show && library.songs.get(show.songId);
+    const limits = videoLimits(library.entitlement.get().fullUnlocked);
+    const admitted = admit(request, { songMs: song?.durationMs ?? 0, limits, freeBytes });
+
+    const job: RenderJob = {
+      ...admitted,
+      id,
+      state: 'queued',
+      failure: null,
+      createdAt: Date.now(),
+    };
+    const controller = new AbortController();
+    library.renders.put(job);
+    unfinished.set(id, controller);
+    inTurn(() => run(job, controller.signal))
+      .finally(() => unfinished.delete(id))
+      .catch(console.warn);
+    return id;
+  }
+
+  return {
+    progress: { get: progress.get, subscribe: progress.subscribe },
+
+    /** Queues a video and returns its id, or throws a `RenderRefusal`. */
+    start: (request: RenderRequest) => enqueue(request, system.newId()),
+
+    /** Queues a failed job again, under the limits that hold now. It can be refused too. */
+    retry: (job: RenderJob) => enqueue(job, job.id),
+
+    /** Deletes a video, or cancels it. The file goes before the save, which may need the room. */
+    async remove(job: RenderJob) {
+      unfinished.get(job.id)?.abort();
+      await files.remove(videoPath(job));
+      library.renders.remove(job.id);
+    },
+
+    /** Doesn't wait for the encoder: a canceled job removes whatever it still writes. */
+    async cancelForShow(showId: string) {
+      for (const job of library.renders.all()) {
+        if (job.showId === showId) unfinished.get(job.id)?.abort();
+      }
+    },
+  };
+}

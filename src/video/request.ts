@@ -1,0 +1,75 @@
+import type { Analysis } from '../analysis/types';
+import type { RenderJob } from '../library/records/render';
+import type { Span } from '../lyrics/spans';
+import type { VideoLimits } from '../unlock/limits';
+import { framesIn, pictureFormat } from './format';
+import { FRAMES_PER_CLIP } from './makeVideo';
+
+export type RenderRequest = Pick<
+  RenderJob,
+  'showId' | 'look' | 'shape' | 'resolution' | 'startMs' | 'endMs'
+>;
+
+/** A video that won't be started. Its message is written for the user. */
+export class RenderRefusal extends Error {
+  constructor(
+    readonly reason: 'badRange' | 'tooLong' | 'noSpace',
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Mouths move before the sound, and a breath comes before the first word. */
+const LEAD_IN_MS = 200;
+
+// Generous sizes: a porch frame as a JPEG, and a second of sound at 48 kHz in stereo, raw and as AAC.
+const JPEG_BYTES_PER_PIXEL = 0.25;
+const SOUND_BYTES_PER_SECOND = 210_000;
+const SPARE_BYTES = 20_000_000;
+
+/** From the whole second before the first singing, for as long as is allowed. */
+export function suggestedRange({ phrases, durationMs }: Analysis, limits: VideoLimits): Span {
+  const firstSingingMs = phrases[0]?.startMs ?? 0;
+  const startMs = Math.max(0, Math.floor((firstSingingMs - LEAD_IN_MS) / 1000) * 1000);
+  return { startMs, endMs: Math.min(durationMs, startMs + limits.maxDurationMs) };
+}
+
+/** The most room that a video takes while it is made: the clips and the whole exist together. */
+export function bytesNeeded(request: RenderRequest): number {
+  const { width, height, bitsPerSecond } = pictureFormat(request);
+  const seconds = (request.endMs - request.startMs) / 1000;
+  const waitingFrames = Math.min(framesIn(request), FRAMES_PER_CLIP);
+  const frameBytes = waitingFrames * width * height * JPEG_BYTES_PER_PIXEL;
+  return SPARE_BYTES + frameBytes + seconds * (SOUND_BYTES_PER_SECOND + (2 * bitsPerSecond) / 8);
+}
+
+interface Circumstances {
+  songMs: number;
+  limits: VideoLimits;
+  freeBytes: number;
+}
+
+/** Holds a request to the user's limits, or throws a `RenderRefusal`. */
+export function admit(request: RenderRequest, { songMs, limits, freeBytes }: Circumstances) {
+  const { startMs, endMs } = request;
+  const isInSong = startMs >= 0 && startMs < endMs && endMs <= songMs;
+  if (!isInSong) throw new RenderRefusal('badRange', 'Choose a start and an end within the song.');
+
+  if (endMs - startMs > limits.maxDurationMs) {
+    const seconds = limits.maxDurationMs / 1000;
+    const message = `Free videos can be up to ${seconds} seconds long. Choose a shorter part, or unlock whole songs.`;
+    throw new RenderRefusal('tooLong', message);
+  }
+
+  const resolution =
+    request.resolution > limits.maxResolution ? limits.maxResolution : request.resolution;
+  const admitted = { ...request, resolution, watermark: limits.watermark };
+
+  const missingMegabytes = Math.ceil((bytesNeeded(admitted) - freeBytes) / 1e6);
+  if (missingMegabytes > 0) {
+    const message = `This video needs ${missingMegabytes} MB more free space. Free some up, or choose a shorter part.`;
+    throw new RenderRefusal('noSpace', message);
+  }
+  return admitted;
+}

@@ -1,0 +1,48 @@
+import { mkdir, readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { Files } from '../../src/services/files';
+import type { Encoder } from '../../src/services/video';
+import { createTrimEncoder, type VideoTrim } from '../../src/video/encoder/trimEncoder';
+import { ffmpeg } from './ffmpeg';
+import { createNodeFiles } from './files';
+
+/** In place of h264_videotoolbox and h264_mediacodec, which also take only limited-range color. */
+const H264 = ['-c:v', 'libx264', '-preset', 'superfast', '-pix_fmt', 'yuv420p'];
+
+/** The phone's own encoder, over app storage in the folder `root`. */
+export function createNodeEncoder(
+  root: string,
+  files: Files = createNodeFiles(root),
+  native: VideoTrim = createNodeVideoTrim(root),
+): Encoder {
+  return createTrimEncoder(native, files, (path) => join(root, path));
+}
+
+/** Runs the commands that react-native-video-trim's Swift and Kotlin build, and names results as it does. */
+export function createNodeVideoTrim(root: string): VideoTrim {
+  const cache = join(root, 'cache');
+
+  async function run(...args: string[][]) {
+    await mkdir(cache, { recursive: true });
+    const outputPath = join(cache, `trimmedVideo_${Math.floor(Date.now() / 1000)}.mp4`);
+    await ffmpeg([...args.flat(), outputPath]);
+    return { outputPath };
+  }
+
+  return {
+    compress: (uri, { bitrate }) =>
+      run(['-i', uri], H264, ['-b:v', String(bitrate), '-an', '-fps_mode', 'vfr']),
+    mixAudio: (videoUri, soundUri) =>
+      run(
+        ['-i', videoUri, '-i', soundUri],
+        ['-filter_complex', '[1:a]aresample=async=1,volume=1.0[aout]'],
+        ['-map', '0:v', '-c:v', 'copy'],
+        ['-map', '[aout]', '-c:a', 'aac', '-shortest'],
+      ),
+    listFiles: async () =>
+      (await readdir(cache))
+        .filter((name) => name.startsWith('trimmedVideo'))
+        .map((name) => join(cache, name)),
+  };
+}
