@@ -1,3 +1,116 @@
-export function GreetingScreen() {
-  return null;
+import { CommonActions, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { ActionButton } from '../../ui/ActionButton';
+import { RoundButton } from '../../ui/RoundButton';
+import { Screen } from '../../ui/Screen';
+import { colors, space } from '../../ui/theme';
+import type { ScreenProps } from '../routes';
+import { LevelMeter } from '../shared/live/LevelMeter';
+import { LiveStage } from '../shared/live/LiveStage';
+import { MicrophoneBusy, MicrophoneDenied } from '../shared/live/MicrophoneProblems';
+import { useDiscardPrompt } from '../shared/live/useDiscardPrompt';
+import { useLiveCast } from '../shared/live/useLiveCast';
+import { useLiveFace } from '../shared/live/useLiveFace';
+import { useSaveTake } from '../shared/live/useSaveTake';
+import { useSingAlong } from '../shared/live/useSingAlong';
+import { GREETING_HELP } from './help';
+
+const TITLE = 'Record a greeting';
+const MAX_GREETING_MS = 60_000;
+
+const INVITATION = {
+  heading: 'Lend the pumpkin your voice',
+  message: 'Try: “Welcome, brave visitors. Take one candy… if you dare!”',
+};
+const RECORDED = {
+  heading: 'Got it!',
+  message: 'Make a show of it to hear it back, add pumpkins and put it on the porch.',
+};
+
+export function GreetingScreen({ navigation, route }: ScreenProps<'Greeting'>) {
+  const { cast } = useLiveCast(1);
+  const { singAlong, status, startOver } = useSingAlong((_, atMs) => atMs >= MAX_GREETING_MS);
+  const { face, microphone } = useLiveFace(singAlong.hear);
+  const saving = useSaveTake(singAlong);
+  const unsaved = status !== 'ready' && !saving.song;
+  const discard = useDiscardPrompt(singAlong, unsaved);
+  usePreventRemove(unsaved, ({ data }) => discard.ask(() => navigation.dispatch(data.action)));
+
+  // Once the show is made this screen steps out from under it, so that Back leads to the Library.
+  const showIsMade = saving.song?.analysisState === 'ready';
+  useEffect(() => {
+    if (!showIsMade) return;
+    navigation.dispatch((state) => {
+      const routes = state.routes.filter(({ key }) => key !== route.key);
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+  }, [navigation, route.key, showIsMade]);
+
+  const recorded = status === 'paused' || status === 'finished';
+  const { heading, message } = recorded ? RECORDED : INVITATION;
+  const record =
+    status === 'singing'
+      ? { icon: 'stop', label: 'Stop', onPress: singAlong.pause }
+      : {
+          icon: 'microphone',
+          label: 'Record',
+          disabled: microphone !== 'listening',
+          onPress: singAlong.sing,
+        };
+
+  const footer = recorded ? (
+    <View style={styles.row}>
+      <RoundButton
+        emphasis="filled"
+        icon="replay"
+        label="Start Over"
+        onPress={() => discard.ask(() => startOver(null))}
+      />
+      <View style={styles.fill}>
+        <ActionButton
+          emphasis="main"
+          icon="halloween"
+          label="Make Show"
+          help={GREETING_HELP.makeShow}
+          onPress={() => saving.save({ title: 'My greeting', cast })}
+        />
+      </View>
+    </View>
+  ) : (
+    <ActionButton emphasis="main" help={GREETING_HELP.record} {...record} />
+  );
+
+  return (
+    <>
+      {microphone === 'denied' ? (
+        <MicrophoneDenied title={TITLE} />
+      ) : (
+        <Screen title={TITLE} stage={<LiveStage cast={cast} face={face} />} footer={footer}>
+          <LevelMeter face={face} singAlong={singAlong} />
+          {microphone === 'busy' && <MicrophoneBusy />}
+          <View style={styles.words}>
+            <Text variant="titleLarge" role="heading" style={styles.heading}>
+              {heading}
+            </Text>
+            <Text variant="bodyLarge" style={styles.message}>
+              {message}
+            </Text>
+          </View>
+        </Screen>
+      )}
+      {discard.prompt}
+      {saving.prompt}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  fill: { flex: 1 },
+  words: { flexGrow: 1, justifyContent: 'center', gap: space.s, paddingHorizontal: space.l },
+  heading: { textAlign: 'center' },
+  message: { textAlign: 'center', color: colors.mist },
+});

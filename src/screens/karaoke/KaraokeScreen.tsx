@@ -1,3 +1,105 @@
-export function KaraokeScreen() {
-  return null;
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { chargeMeter } from '../../playback/chargeMeter';
+import { HelpButton } from '../../ui/HelpButton';
+import { Note } from '../../ui/Note';
+import { RoundButton } from '../../ui/RoundButton';
+import { Screen } from '../../ui/Screen';
+import type { ScreenProps } from '../routes';
+import { CastFields } from '../shared/CastFields';
+import { FreeTimeLeft } from '../shared/FreeTimeLeft';
+import { LevelMeter } from '../shared/live/LevelMeter';
+import { LiveStage } from '../shared/live/LiveStage';
+import { MicrophoneBusy, MicrophoneDenied } from '../shared/live/MicrophoneProblems';
+import { useDiscardPrompt } from '../shared/live/useDiscardPrompt';
+import { useLiveCast } from '../shared/live/useLiveCast';
+import { useLiveFace } from '../shared/live/useLiveFace';
+import { useSaveTake } from '../shared/live/useSaveTake';
+import { useSingAlong } from '../shared/live/useSingAlong';
+import { useApp } from '../shared/useApp';
+import { KARAOKE_HELP } from './help';
+import { KaraokeProjector, METER_KEY } from './KaraokeProjector';
+import { SingButtons, type SingControls } from './SingButtons';
+import { Teleprompter } from './Teleprompter';
+import { useBacking } from './useBacking';
+
+const TITLE = 'Karaoke';
+
+export function KaraokeScreen({ navigation }: ScreenProps<'Karaoke'>) {
+  const { unlock } = useApp();
+  const [projecting, setProjecting] = useState(false);
+  const { cast, changeCast } = useLiveCast(3);
+  const { singAlong, status, startOver } = useSingAlong((sungMs) => {
+    const usedUp = chargeMeter(unlock.meterFor(METER_KEY), sungMs);
+    if (usedUp) navigation.navigate('Unlock', { limit: 'playback' });
+    return usedUp;
+  });
+  const { backing } = singAlong;
+  const { face, microphone } = useLiveFace(singAlong.hear);
+  const saving = useSaveTake(singAlong);
+  const unsaved = status === 'singing' || (status !== 'ready' && !saving.song);
+  const discard = useDiscardPrompt(singAlong, unsaved);
+  const music = useBacking({ backing, askFirst: discard.ask, onChange: startOver });
+
+  usePreventRemove(unsaved && !projecting, ({ data }) => {
+    discard.ask(() => navigation.dispatch(data.action));
+  });
+
+  const controls: SingControls = {
+    status,
+    canSing: microphone === 'listening' && !music.loading,
+    onSing: singAlong.sing,
+    onPause: singAlong.pause,
+    onStartOver: () => discard.ask(() => startOver(backing)),
+  };
+
+  function makeVideo() {
+    const title = backing ? `${backing.title} (karaoke)` : 'My karaoke';
+    saving.save({ title, cast, then: 'Render' });
+  }
+
+  function content() {
+    if (microphone === 'denied') return <MicrophoneDenied title={TITLE} />;
+    if (projecting) {
+      const exit = () => setProjecting(false);
+      return <KaraokeProjector cast={cast} face={face} controls={controls} onExit={exit} />;
+    }
+    return (
+      <Screen
+        title={TITLE}
+        actions={
+          <>
+            <RoundButton icon="projector" label="Projector" onPress={() => setProjecting(true)} />
+            <HelpButton topic={KARAOKE_HELP.projector} />
+          </>
+        }
+        stage={
+          <View>
+            <LiveStage cast={cast} face={face} />
+            <Teleprompter lines={music.lines} singAlong={singAlong} />
+          </View>
+        }
+        footer={<SingButtons {...controls} onMakeVideo={makeVideo} />}
+      >
+        <LevelMeter face={face} singAlong={singAlong} />
+        {microphone === 'busy' && <MicrophoneBusy />}
+        {music.fields}
+        <Note icon="headphones">
+          Wear headphones to avoid feedback. The pumpkins then hear only you, not the music.
+        </Note>
+        <CastFields cast={cast} onChange={changeCast} />
+        <FreeTimeLeft meterKey={METER_KEY} />
+      </Screen>
+    );
+  }
+
+  return (
+    <>
+      {content()}
+      {discard.prompt}
+      {saving.prompt}
+    </>
+  );
 }

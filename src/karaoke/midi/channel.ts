@@ -1,0 +1,197 @@
+import type { MidiEvent } from 'midi-file';
+
+export interface Change {
+  tMs: number;
+  value: number;
+}
+
+/** A value as a note begins, and how it moves while the note sounds. */
+export interface Curve {
+  initial: number;
+  changes: Change[];
+}
+
+/** A note with all that its channel does to it, so that it can be sounded on its own. */
+export interface Note {
+  startMs: number;
+  /** When both the key and the sustain pedal are up. */
+  endMs: number;
+  /** 60 is middle C. For a drum, it says which drum. */
+  key: number;
+  /** From 0 to 1. */
+  velocity: number;
+  /** The General MIDI instrument, from 0. */
+  program: number;
+  isDrum: boolean;
+  /** From -1 (left) to 1. */
+  pan: number;
+  /** Volume times expression, from 0 to 1. */
+  volume: Curve;
+  /** In semitones. */
+  bend: Curve;
+}
+
+const DRUM_CHANNEL = 9;
+const MAX_VALUE = 127;
+const MIDDLE_VALUE = 64;
+const DEFAULT_VOLUME = 100 / MAX_VALUE;
+const FULL_BEND = 8192;
+const DEFAULT_BEND_SEMITONES = 2;
+
+/** Smooth to the ear, and well within what a native parameter can queue. */
+export const MAX_CHANGES_PER_NOTE = 32;
+
+const CONTROL = {
+  dataEntry: 6,
+  volume: 7,
+  pan: 10,
+  expression: 11,
+  sustain: 64,
+  makersParameterLow: 98,
+  makersParameterHigh: 99,
+  parameterLow: 100,
+  parameterHigh: 101,
+  allSoundOff: 120,
+  reset: 121,
+  allNotesOff: 123,
+};
+
+interface Sounding {
+  note: Note;
+  /** Where the note's own changes start among the channel's. */
+  firstVolume: number;
+  firstBend: number;
+}
+
+/** Follows one channel's events, and adds each note to `notes` as it starts. */
+export function createChannel(number: number, notes: Note[]) {
+  const sounding = new Map<number, Sounding>();
+  // Counted, since a repeated note may be struck just before the one ahead of it is let go.
+  const pressesByKey = new Map<number, number>();
+  const volumes: Change[] = [];
+  const bends: Change[] = [];
+  let program = 0;
+  let volume = DEFAULT_VOLUME;
+  let expression = 1;
+  let pan = 0;
+  let pedalDown = false;
+  let bendSemitones = DEFAULT_BEND_SEMITONES;
+  // Data entry sets the bend's range while both halves of the parameter's number are 0.
+  const parameter = { high: MAX_VALUE, low: MAX_VALUE };
+
+  function start(key: number, velocity: number, tMs: number) {
+    end(key, tMs);
+    const note: Note = {
+      startMs: tMs,
+      endMs: tMs,
+      key,
+      velocity: Math.min(1, velocity / MAX_VALUE),
+      program,
+      isDrum: number === DRUM_CHANNEL,
+      pan,
+      volume: { initial: volume * expression, changes: [] },
+      bend: { initial: bends.at(-1)?.value ?? 0, changes: [] },
+    };
+    notes.push(note);
+    sounding.set(key, { note, firstVolume: volumes.length, firstBend: bends.length });
+  }
+
+  function end(key: number, tMs: number) {
+    const ending = sounding.get(key);
+    if (!ending) return;
+    sounding.delete(key);
+    ending.note.endMs = tMs;
+    ending.note.volume.changes = spreadSample(volumes, ending.firstVolume);
+    ending.note.bend.changes = spreadSample(bends, ending.firstBend);
+  }
+
+  function countPress(key: number, step: number) {
+    pressesByKey.set(key, Math.max(0, (pressesByKey.get(key) ?? 0) + step));
+  }
+
+  function endReleased(tMs: number) {
+    if (pedalDown) return;
+    for (const key of sounding.keys()) if (!pressesByKey.get(key)) end(key, tMs);
+  }
+
+  function endAll(tMs: number) {
+    pressesByKey.clear();
+    for (const key of sounding.keys()) end(key, tMs);
+  }
+
+  function control(type: number, value: number, tMs: number) {
+    switch (type) {
+      case CONTROL.volume:
+        volume = value / MAX_VALUE;
+        volumes.push({ tMs, value: volume * expression });
+        break;
+      case CONTROL.expression:
+        expression = value / MAX_VALUE;
+        volumes.push({ tMs, value: volume * expression });
+        break;
+      case CONTROL.pan:
+        pan = (value - MIDDLE_VALUE) / MIDDLE_VALUE;
+        break;
+      case CONTROL.sustain:
+        pedalDown = value >= MIDDLE_VALUE;
+        endReleased(tMs);
+        break;
+      case CONTROL.parameterHigh:
+        parameter.high = value;
+        break;
+      case CONTROL.parameterLow:
+        parameter.low = value;
+        break;
+      case CONTROL.makersParameterHigh:
+      case CONTROL.makersParameterLow:
+        parameter.high = MAX_VALUE;
+        break;
+      case CONTROL.dataEntry:
+        if (parameter.high === 0 && parameter.low === 0) bendSemitones = value;
+        break;
+      case CONTROL.reset:
+        control(CONTROL.expression, MAX_VALUE, tMs);
+        control(CONTROL.sustain, 0, tMs);
+        bends.push({ tMs, value: 0 });
+        break;
+      case CONTROL.allSoundOff:
+      case CONTROL.allNotesOff:
+        endAll(tMs);
+    }
+  }
+
+  function follow(event: MidiEvent, tMs: number) {
+    switch (event.type) {
+      case 'noteOn':
+        countPress(event.noteNumber, 1);
+        start(event.noteNumber, event.velocity, tMs);
+        break;
+      case 'noteOff':
+        countPress(event.noteNumber, -1);
+        endReleased(tMs);
+        break;
+      case 'programChange':
+        program = event.programNumber;
+        break;
+      case 'pitchBend':
+        bends.push({ tMs, value: (event.value / FULL_BEND) * bendSemitones });
+        break;
+      case 'controller':
+        control(event.controllerType, Math.min(MAX_VALUE, event.value), tMs);
+    }
+  }
+
+  return { follow, endAll };
+}
+
+/** The changes from `first` on, thinned evenly. The last is always kept. */
+function spreadSample(changes: Change[], first: number): Change[] {
+  const available = changes.length - first;
+  const count = Math.min(available, MAX_CHANGES_PER_NOTE);
+  const kept: Change[] = [];
+  for (let step = 1; step <= count; step++) {
+    const change = changes[first + Math.ceil((step * available) / count) - 1];
+    if (change) kept.push(change);
+  }
+  return kept;
+}

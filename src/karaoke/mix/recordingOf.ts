@@ -1,0 +1,24 @@
+import type { Recording } from '../../library/songImporter';
+import type { Services } from '../../services';
+import { writeWav } from '../../sound/wav';
+import { type Mix, mixDown } from './mixDown';
+
+const COPY_SECONDS = 10;
+
+/** How a take is written into the library: the mix to be heard, and the dry voice for the mouths. */
+export function recordingOf(
+  services: Pick<Services, 'files' | 'studio'>,
+  mix: Mix,
+): Pick<Recording, 'writeSound' | 'writeVoice'> {
+  const { voice } = mix;
+  const step = COPY_SECONDS * voice.sampleRate;
+  return {
+    writeSound: (path) => mixDown(services, path, mix),
+    writeVoice: (path) =>
+      writeWav(services.files, path, voice, async (append) => {
+        for (let frame = 0; frame < voice.frameCount; frame += step) {
+          await append(await voice.read(frame, step));
+        }
+      }),
+  };
+}

@@ -1,0 +1,74 @@
+import type { MidiSong } from '../midi/readMidi';
+import { FADE_LENGTHS, gainOf, type Tone, tonesOf } from './tones';
+
+/** A score made ready for the synthesizer. */
+export interface Arrangement {
+  /** By start time. */
+  tones: Tone[];
+  /** Brings a lone flute and a full orchestra to the same comfortable level. */
+  gain: number;
+  /** Until the last tone has died away. */
+  durationMs: number;
+}
+
+/** Twice what General MIDI asks of a synthesizer, and few enough for a phone's audio thread. */
+export const MAX_VOICES = 48;
+
+/** A tone that gives up its voice fades over this long, so that it doesn't click. */
+const YIELD_MS = 20;
+
+/** The loud passages' combined gain. It leaves room for peaks, and for the singer on top. */
+const LOUD_GAIN = 0.36;
+const LOUD_PERCENTILE = 0.95;
+
+export function arrange({ notes, durationMs }: MidiSong, semitones: number): Arrangement {
+  const tones = limitVoices(notes.flatMap((note) => tonesOf(note, semitones)));
+  const loud = loudPassageGain(tones);
+  return {
+    tones,
+    gain: loud > 0 ? LOUD_GAIN / loud : 0,
+    durationMs: tones.reduce((last, { endMs }) => Math.max(last, endMs), durationMs),
+  };
+}
+
+/** When every voice is busy, the tone that was let go first, or will be, makes way. */
+function limitVoices(tones: Tone[]): Tone[] {
+  let sounding: Tone[] = [];
+  return tones.filter((tone) => {
+    if (sounding.length === MAX_VOICES) {
+      sounding = sounding.filter(({ endMs }) => endMs > tone.startMs);
+    }
+    if (sounding.length === MAX_VOICES) {
+      const fadeFromMs = tone.startMs - YIELD_MS;
+      const yielding = sounding.reduce((a, b) => (b.letGoMs < a.letGoMs ? b : a));
+      if (yielding.startMs + yielding.envelope.attackMs >= fadeFromMs) return false;
+      cutShort(yielding, Math.min(yielding.letGoMs, fadeFromMs), tone.startMs);
+      sounding.splice(sounding.indexOf(yielding), 1);
+    }
+    sounding.push(tone);
+    return true;
+  });
+}
+
+function cutShort(tone: Tone, letGoMs: number, endMs: number) {
+  tone.letGoMs = letGoMs;
+  tone.endMs = endMs;
+  tone.envelope = { ...tone.envelope, releaseMs: (endMs - letGoMs) / FADE_LENGTHS };
+}
+
+/** Unrelated tones add by power. This sums it as each tone starts, and takes a high percentile. */
+function loudPassageGain(tones: Tone[]): number {
+  let held: { tone: Tone; gain: number }[] = [];
+  const powers = Float32Array.from(tones, (next) => {
+    const { initial, changes } = next.volume;
+    const volume = changes.reduce((most, { value }) => Math.max(most, value), initial);
+    held = held.filter(({ tone }) => tone.letGoMs > next.startMs);
+    held.push({ tone: next, gain: next.peakGain * gainOf(volume) });
+    return held.reduce((sum, { tone, gain }) => sum + (gain * decayAt(tone, next.startMs)) ** 2, 0);
+  });
+  return Math.sqrt(powers.sort()[Math.floor(powers.length * LOUD_PERCENTILE)] ?? 0);
+}
+
+function decayAt({ startMs, envelope: { sustain, decayMs } }: Tone, tMs: number): number {
+  return sustain + (1 - sustain) * Math.exp((startMs - tMs) / decayMs);
+}

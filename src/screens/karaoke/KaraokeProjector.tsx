@@ -1,0 +1,60 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+
+import type { LiveFace } from '../../karaoke/voice/liveFace';
+import type { Navigation } from '../routes';
+import { ORDINARY, PROJECTED } from '../screenOptions';
+import { LiveStage } from '../shared/live/LiveStage';
+import type { LiveCast } from '../shared/live/useLiveCast';
+import { ProjectorView } from '../shared/ProjectorView';
+import type { SingControls } from './SingButtons';
+
+export const METER_KEY = 'karaoke';
+
+interface Props {
+  cast: LiveCast;
+  face: SharedValue<LiveFace>;
+  controls: SingControls;
+  onExit: () => void;
+}
+
+/** A mode of the Karaoke screen and not a screen of its own, so that the song carries on into it. */
+export function KaraokeProjector({ cast, face, controls, onExit }: Props) {
+  const navigation = useNavigation<Navigation>();
+  useEffect(() => {
+    navigation.setOptions(PROJECTED);
+    return () => navigation.setOptions(ORDINARY);
+  }, [navigation]);
+
+  const sing = { icon: 'microphone', label: 'Sing', onPress: controls.onSing, main: true };
+  const pause = { icon: 'pause', label: 'Pause', onPress: controls.onPause, main: true };
+  const startOver = { icon: 'replay', label: 'Start Over', onPress: controls.onStartOver };
+  const actions = {
+    ready: [sing],
+    singing: [pause, startOver],
+    paused: [sing, startOver],
+    finished: [startOver],
+  };
+
+  return (
+    <ProjectorView
+      cast={cast}
+      meterKey={METER_KEY}
+      actions={actions[controls.status]}
+      onExit={onExit}
+    >
+      {(layout, aligning) => (
+        <>
+          <LiveStage fill cast={cast} face={face} layout={layout} />
+          {!aligning && <OnSystemBack onBack={onExit} />}
+        </>
+      )}
+    </ProjectorView>
+  );
+}
+
+function OnSystemBack({ onBack }: { onBack: () => void }) {
+  usePreventRemove(true, onBack);
+  return null;
+}

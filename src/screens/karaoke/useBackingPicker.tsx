@@ -1,0 +1,60 @@
+import { useState } from 'react';
+
+import { type Backing, loadBacking, type MidiFile, readMidiBacking } from '../../karaoke/backing';
+import { MidiError } from '../../karaoke/midi/parseMidiFile';
+import { describeImportError } from '../../library/songErrors';
+import { NotUnicodeError } from '../../lyrics/decodeText';
+import { Prompt } from '../../ui/Prompt';
+import { EncodingPrompt } from '../shared/EncodingPrompt';
+import { useApp } from '../shared/useApp';
+
+/** Picks and reads a backing track. Render `prompt`: it asks for an encoding, or names a problem. */
+export function useBackingPicker(onRead: (backing: Backing) => void) {
+  const { services } = useApp();
+  const [loading, setLoading] = useState(false);
+  const [failure, setFailure] = useState<{ error: unknown; file?: MidiFile }>();
+  const dismiss = () => setFailure(undefined);
+
+  function readMidi(file: MidiFile, encoding?: string) {
+    try {
+      onRead(readMidiBacking(file, encoding));
+      dismiss();
+    } catch (error) {
+      setFailure({ error, file });
+    }
+  }
+
+  async function pickAndRead() {
+    const picked = await services.picker.pick('backing');
+    if (!picked) return;
+    const loaded = await loadBacking(services, picked);
+    if (loaded.kind === 'audio') onRead(loaded);
+    else readMidi(loaded);
+  }
+
+  function pick() {
+    setLoading(true);
+    pickAndRead()
+      .catch((error: unknown) => setFailure({ error }))
+      .finally(() => setLoading(false));
+  }
+
+  if (!failure) return { pick, loading, prompt: null };
+  const { error, file } = failure;
+  const prompt =
+    error instanceof NotUnicodeError && file ? (
+      <EncodingPrompt
+        error={error}
+        onChoose={(encoding) => readMidi(file, encoding)}
+        onDismiss={dismiss}
+      />
+    ) : (
+      <Prompt
+        title="Couldn't use this file"
+        message={error instanceof MidiError ? error.message : describeImportError(error)}
+        dismissLabel="OK"
+        onDismiss={dismiss}
+      />
+    );
+  return { pick, loading, prompt };
+}

@@ -1,0 +1,45 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { listen, type MicrophoneStatus } from '../../../karaoke/voice/listen';
+import { followVoice, RESTING_FACE } from '../../../karaoke/voice/liveFace';
+import { createLiveMouth } from '../../../karaoke/voice/liveMouth';
+import { clockNow } from '../../../playback/clock';
+import { useApp } from '../useApp';
+
+/** Listens while the screen is in front, and hands the singer's face to the UI thread. */
+export function useLiveFace(onSamples: (samples: Float32Array) => void) {
+  const { services } = useApp();
+  const face = useSharedValue(RESTING_FACE);
+  const [microphone, setMicrophone] = useState<MicrophoneStatus>();
+
+  // A new listener must not reopen the microphone.
+  const record = useRef(onSamples);
+  useEffect(() => {
+    record.current = onSamples;
+  }, [onSamples]);
+
+  const follow = useCallback(() => {
+    // Kept here too, since reading a shared value would wait for the UI thread.
+    let latest = RESTING_FACE;
+    face.set(latest);
+    const mouth = createLiveMouth((voice) => {
+      latest = followVoice(latest, voice, clockNow());
+      face.set(latest);
+    });
+    const stopListening = listen(services, {
+      onStatus: setMicrophone,
+      onSamples(samples) {
+        mouth.hear(samples);
+        record.current(samples);
+      },
+    });
+    return () => {
+      stopListening();
+    };
+  }, [face, services]);
+  useFocusEffect(follow);
+
+  return { face, microphone };
+}

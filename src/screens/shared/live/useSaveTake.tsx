@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+
+import { recordingOf } from '../../../karaoke/mix/recordingOf';
+import type { SingAlong } from '../../../karaoke/singAlong';
+import type { Take } from '../../../karaoke/take';
+import { editShow } from '../../../library/editShow';
+import { describeImportError } from '../../../library/songErrors';
+import { useNotify } from '../../../ui/Notices';
+import { Prompt } from '../../../ui/Prompt';
+import type { Navigation } from '../../routes';
+import { useApp } from '../useApp';
+import { useRecord } from '../useStored';
+import type { LiveCast } from './useLiveCast';
+
+/** A phone's usual delay out to wired headphones and back in. The audio library reports none. */
+const ROUND_TRIP_MS = 40;
+
+interface NewShow {
+  title: string;
+  cast: LiveCast;
+  then?: 'Render';
+}
+
+/** Makes a show of the recording, which is the only way that it reaches the disk. Render `prompt`. */
+export function useSaveTake({ take, backing }: SingAlong) {
+  const { services, library, songs } = useApp();
+  const navigation = useNavigation<Navigation>();
+  const notify = useNotify();
+  const [job, setJob] = useState<AbortController>();
+  const [progress, onProgress] = useState(0);
+  const [saved, setSaved] = useState<{ take: Take; recordedMs: number; songId: string }>();
+  useEffect(() => () => job?.abort(), [job]);
+
+  // The take stays in memory, since canceling the analysis deletes its song.
+  const isCurrent = saved?.take === take && saved.recordedMs === take.recordedMs();
+  const song = useRecord(library.songs, isCurrent ? saved.songId : '');
+
+  async function save({ title, cast, then }: NewShow) {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const letSleep = services.system.keepAwake();
+    onProgress(0);
+    setJob(controller);
+    try {
+      const delayMs = backing ? ROUND_TRIP_MS + Math.max(0, library.settings.get().offsetMs) : 0;
+      const mix = { voice: take.toSound(delayMs), backing, signal, onProgress };
+      const { songId } = await songs.importRecording({ title, ...recordingOf(services, mix) });
+      const show = library.shows.all().find((each) => each.songId === songId);
+      if (show) editShow(library, show.id, cast);
+      setSaved({ take, recordedMs: take.recordedMs(), songId });
+      navigation.navigate('Analysis', { songId, then });
+    } catch (error) {
+      if (!signal.aborted) notify(describeImportError(error));
+    } finally {
+      letSleep();
+      setJob(undefined);
+    }
+  }
+
+  const prompt = job && (
+    <Prompt title="Saving your recording…" onDismiss={() => job.abort()}>
+      <View>
+        <ProgressBar aria-label="Saving" progress={progress} />
+      </View>
+    </Prompt>
+  );
+  /** `song` is the one made from the recording as it now is, if there is one. */
+  return { save: (show: NewShow) => void save(show), song, prompt };
+}
