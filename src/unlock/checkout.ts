@@ -1,12 +1,14 @@
 import type { Library } from '../library/library';
-import type { Entitlement, Order } from '../library/records/entitlement';
+import type { Entitlement } from '../library/records/entitlement';
 import type { Services } from '../services';
 import type { OrderReply, RestoreReply } from '../services/purchases';
+
+const UNSAVED = { status: 'unsaved' } as const;
 
 type NoReply = { status: 'offline' | 'unreachable' };
 
 /** How an attempt to buy or restore ended. Only `paid` unlocks. */
-export type Outcome = OrderReply | RestoreReply | NoReply | { status: 'unsaved' };
+export type Outcome = OrderReply | RestoreReply | NoReply | typeof UNSAVED;
 
 export function createCheckout(
   { purchases, system }: Pick<Services, 'purchases' | 'system'>,
@@ -36,31 +38,27 @@ export function createCheckout(
   }
 
   async function grant(id: string): Promise<Outcome> {
-    const unlocked = { fullUnlocked: true, purchaseId: id, unlockedAt: Date.now(), order: null };
-    return (await save(unlocked)) ? { status: 'paid', id } : { status: 'unsaved' };
+    const unlocked = { fullUnlocked: true, purchaseId: id, unlockedAt: Date.now() };
+    return (await save(unlocked)) ? { status: 'paid', id } : UNSAVED;
   }
 
-  /** Asks the server what has become of an order, and records the answer. */
-  async function check(order: Order): Promise<Outcome> {
-    const { requestId, email } = order;
+  /** Opens an order, or asks what has become of the one that is open. */
+  async function buy(email?: string): Promise<Outcome> {
+    const order = entitlement.get().order ?? { requestId: system.newId(), payment: null };
+    // The request id is the only way back to the order, so it is saved before the server sees it.
+    if (!(await save({ order }))) return UNSAVED;
+
+    const { requestId } = order;
     const reply = await ask(() => purchases.buy({ requestId, email }));
     if (reply.status === 'paid') return grant(reply.id);
 
-    // A slow answer about an earlier order must not replace the one that is open now.
+    // A slow answer must not bring back an order that has since been declined or replaced.
     if (entitlement.get().order?.requestId !== requestId) return reply;
     if (reply.status === 'declined') entitlement.update({ order: null });
     if (reply.status === 'pending') {
-      const saved = await save({ order: { ...order, payment: reply.payment } });
-      if (!saved) return { status: 'unsaved' };
+      entitlement.update({ order: { requestId, payment: reply.payment } });
     }
     return reply;
-  }
-
-  async function buy(email?: string): Promise<Outcome> {
-    const open = entitlement.get().order ?? { requestId: system.newId(), payment: null };
-    const order = { ...open, email };
-    // The request id is the only way back to the order, so it is saved before the server sees it.
-    return (await save({ order })) ? check(order) : { status: 'unsaved' };
   }
 
   async function restore(purchaseId: string): Promise<Outcome> {
@@ -68,5 +66,5 @@ export function createCheckout(
     return reply.status === 'paid' ? grant(reply.id) : reply;
   }
 
-  return { buy, check, restore };
+  return { buy, restore };
 }

@@ -10,7 +10,7 @@ export function createUnlock(services: Pick<Services, 'purchases' | 'system'>, l
   return {
     ...createCheckout(services, library),
 
-    /** The key is a show's id, or 'karaoke'. */
+    /** The key is a show's id, 'playlist' or 'karaoke'. */
     meterFor(key: string): Meter {
       const meter = meters.get(key) ?? createMeter(library.entitlement);
       meters.set(key, meter);

@@ -1,3 +1,64 @@
-export function SettingsScreen() {
-  return null;
+import { useState } from 'react';
+
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { SwitchField } from '../../ui/SwitchField';
+import { OffsetField } from '../calibration/OffsetField';
+import type { ScreenProps } from '../routes';
+import { useApp } from '../shared/useApp';
+import { useSingle } from '../shared/useStored';
+import { UNLOCK_HELP } from '../unlock/help';
+import { RestorePrompt } from '../unlock/RestorePrompt';
+import { ActionRow } from './ActionRow';
+import { ClearCacheRow } from './ClearCacheRow';
+import { SETTINGS_HELP } from './help';
+
+const EYE_SETTINGS = ['blink', 'glance', 'followSinger'] as const;
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { library } = useApp();
+  const settings = useSingle(library.settings);
+  const { fullUnlocked } = useSingle(library.entitlement);
+  const [restoring, setRestoring] = useState(false);
+
+  return (
+    <Screen title="Settings">
+      <Section title="Purchase">
+        <ActionRow
+          help={SETTINGS_HELP.fullVersion}
+          detail={fullUnlocked ? 'Unlocked' : 'Unlock'}
+          onPress={() => navigation.navigate('Unlock')}
+        />
+        <ActionRow help={UNLOCK_HELP.restore} onPress={() => setRestoring(true)} />
+      </Section>
+
+      <Section title="Eyes">
+        {EYE_SETTINGS.map((name) => (
+          <SwitchField
+            key={name}
+            help={SETTINGS_HELP[name]}
+            value={settings[name]}
+            onChange={(value) => library.settings.update({ [name]: value })}
+          />
+        ))}
+      </Section>
+
+      <Section title="Sound and picture">
+        <OffsetField />
+        <ActionRow help={SETTINGS_HELP.sync} onPress={() => navigation.navigate('Calibration')} />
+      </Section>
+
+      <Section title="Storage">
+        <ClearCacheRow />
+      </Section>
+
+      <Section title="About">
+        <ActionRow help={SETTINGS_HELP.help} onPress={() => navigation.navigate('Help')} />
+        <ActionRow help={SETTINGS_HELP.privacy} onPress={() => navigation.navigate('Privacy')} />
+        <ActionRow help={SETTINGS_HELP.licences} onPress={() => navigation.navigate('Licences')} />
+      </Section>
+
+      <RestorePrompt visible={restoring} onClose={() => setRestoring(false)} />
+    </Screen>
+  );
 }

@@ -1,0 +1,26 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { HELP_INDEX, searchHelp } from './helpIndex';
+
+const SCREENS = join(__dirname, '..');
+const HELP_FILES = readdirSync(SCREENS, { recursive: true }).filter((path) =>
+  /help\.ts$/i.test(path),
+);
+
+const topicsIn = (chapters) => chapters.flatMap(({ topics }) => topics);
+const titlesFound = (query) => topicsIn(searchHelp(query)).map(({ title }) => title);
+
+test.each(HELP_FILES)('the index lists every topic in %s', (path) => {
+  const topics = Object.values(jest.requireActual(join(SCREENS, path))).flatMap(Object.values);
+
+  expect(topics.filter((topic) => !topicsIn(HELP_INDEX).includes(topic))).toEqual([]);
+});
+
+test('a search finds the topic that holds all its words, in any order and case', () => {
+  expect(titlesFound('WORKING frees cache')).toEqual(['Clear cache']);
+});
+
+test('a search with a straight apostrophe finds a curled one', () => {
+  expect(titlesFound("aren't singing")).toContain('Follow the singer');
+});

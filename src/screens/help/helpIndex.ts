@@ -1,0 +1,53 @@
+import type { HelpTopic } from '../../ui/HelpButton';
+import { ANALYSIS_HELP } from '../analysis/help';
+import { CALIBRATION_HELP } from '../calibration/help';
+import { FACE_HELP } from '../faceEditor/help';
+import { GREETING_HELP } from '../greeting/help';
+import { KARAOKE_HELP } from '../karaoke/help';
+import { LIBRARY_HELP } from '../library/help';
+import { LYRICS_HELP } from '../lyrics/help';
+import { PLAYLIST_HELP } from '../playlist/help';
+import { PROJECTOR_HELP } from '../projector/help';
+import { RENDER_HELP } from '../render/help';
+import { SETTINGS_HELP } from '../settings/help';
+import { CAST_HELP } from '../shared/castHelp';
+import { LIVE_HELP } from '../shared/live/help';
+import { TIMELINE_HELP } from '../shared/timelineHelp';
+import { EDITOR_HELP } from '../showEditor/help';
+import { UNLOCK_HELP } from '../unlock/help';
+import { VIDEO_HELP } from '../video/help';
+
+interface HelpChapter {
+  title: string;
+  icon: string;
+  topics: HelpTopic[];
+}
+
+function chapter(title: string, icon: string, ...help: Record<string, HelpTopic>[]): HelpChapter {
+  return { title, icon, topics: help.flatMap((topics) => Object.values(topics)) };
+}
+
+export const HELP_INDEX = [
+  chapter('Your shows', 'music-box-multiple-outline', LIBRARY_HELP, ANALYSIS_HELP),
+  chapter('Editing a show', 'tune-variant', CAST_HELP, TIMELINE_HELP, EDITOR_HELP),
+  chapter('Carving faces', 'halloween', FACE_HELP),
+  chapter('Lyrics', 'script-text-outline', LYRICS_HELP),
+  chapter('Projecting', 'projector', PROJECTOR_HELP, CALIBRATION_HELP),
+  chapter('The playlist', 'playlist-music', PLAYLIST_HELP),
+  chapter('Karaoke and greetings', 'microphone-variant', KARAOKE_HELP, GREETING_HELP, LIVE_HELP),
+  chapter('Videos', 'movie-open-outline', RENDER_HELP, VIDEO_HELP),
+  chapter('The full version', 'lock-open-variant-outline', UNLOCK_HELP),
+  chapter('Settings', 'cog-outline', SETTINGS_HELP),
+];
+
+/** The topics that hold every word of the query, in their chapters. */
+export function searchHelp(query: string): HelpChapter[] {
+  // Apostrophes split words too, since keyboards type them straight or curled.
+  const words = query.toLowerCase().split(/[\s'’]+/);
+  const matches = ({ title, body }: HelpTopic) =>
+    words.every((word) => `${title} ${body}`.toLowerCase().includes(word));
+
+  return HELP_INDEX.map((each) => ({ ...each, topics: each.topics.filter(matches) })).filter(
+    ({ topics }) => topics.length > 0,
+  );
+}

@@ -1,0 +1,29 @@
+export const SETTINGS_HELP = {
+  fullVersion: {
+    title: 'Full version',
+    body: 'One payment unlocks whole songs, removes the watermark and adds 1080p video. Once you have it, your purchase ID is shown here.',
+  },
+  blink: { title: 'Blink', body: 'Each pumpkin blinks every two to six seconds.' },
+  glance: {
+    title: 'Glance',
+    body: 'Pumpkins look around now and then, as if watching the street.',
+  },
+  followSinger: {
+    title: 'Follow the singer',
+    body: 'Pumpkins that aren’t singing look toward the ones that are.',
+  },
+  sync: {
+    title: 'Sync the sound',
+    body: 'Finds the right offset by ear and eye: a pumpkin mouths a steady click, and you say whether it is early or late.',
+  },
+  clearCache: {
+    title: 'Clear cache',
+    body: 'Frees the space taken by working copies of your songs. Your shows, songs and videos all stay, and each song takes a moment longer the next time it plays.',
+  },
+  help: { title: 'Help', body: 'The help for every control in the app, in one place.' },
+  privacy: { title: 'Privacy', body: 'What stays on your phone, and the little that leaves it.' },
+  licences: {
+    title: 'Licenses',
+    body: 'The software, lettering and recordings that this app was made with.',
+  },
+};

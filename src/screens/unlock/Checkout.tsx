@@ -1,0 +1,95 @@
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+
+import { ActionButton } from '../../ui/ActionButton';
+import { Note } from '../../ui/Note';
+import { useNotify } from '../../ui/Notices';
+import { Screen } from '../../ui/Screen';
+import { receiptAddress } from '../../unlock/protocol';
+import type { Routes } from '../routes';
+import { useApp } from '../shared/useApp';
+import { useSingle } from '../shared/useStored';
+import { EmailField } from './EmailField';
+import { UNLOCK_HELP } from './help';
+import { Offer } from './Offer';
+import { PaymentDue } from './PaymentDue';
+import { RestorePrompt } from './RestorePrompt';
+import { useAttempt } from './useAttempt';
+
+type Props = Routes['Unlock'] & { onUnlocked: (purchaseId: string) => void };
+
+/** Unlock in the free version: first the offer, then how to pay for the order. */
+export function Checkout({ limit, onUnlocked }: Props) {
+  const { library, unlock } = useApp();
+  const notify = useNotify();
+  const payment = useSingle(library.entitlement).order?.payment;
+  const { busy, problem, follow } = useAttempt(onUnlocked);
+  const [restoring, setRestoring] = useState(false);
+  const [email, setEmail] = useState({ value: '', isWrong: false });
+  const emailInput = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (library.entitlement.get().order?.payment) void follow(unlock.buy());
+  }, [library, unlock, follow]);
+
+  async function buy() {
+    const address = receiptAddress.optional().safeParse(email.value.trim() || undefined);
+    if (address.success) {
+      Keyboard.dismiss();
+      await follow(unlock.buy(address.data));
+    } else {
+      setEmail({ ...email, isWrong: true });
+      emailInput.current?.focus();
+    }
+  }
+
+  async function checkPayment() {
+    if ((await follow(unlock.buy())) === 'pending') notify('Your payment isn’t confirmed yet.');
+  }
+
+  const action = payment
+    ? { label: 'Check payment', help: UNLOCK_HELP.checkPayment, onPress: checkPayment }
+    : { label: 'Buy', help: UNLOCK_HELP.buy, onPress: buy };
+
+  const restoreButton = (
+    <ActionButton
+      label="Restore"
+      emphasis="plain"
+      help={UNLOCK_HELP.restore}
+      onPress={() => setRestoring(true)}
+    />
+  );
+
+  const footer = (
+    <>
+      {problem && (
+        <Note icon="alert-circle-outline" tone="problem">
+          {problem}
+        </Note>
+      )}
+      <ActionButton {...action} emphasis="main" loading={busy} disabled={busy} />
+    </>
+  );
+
+  return (
+    <Screen title="Unlock" actions={restoreButton} footer={footer}>
+      {payment ? (
+        <PaymentDue payment={payment} />
+      ) : (
+        <>
+          <Offer limit={limit} />
+          <EmailField
+            ref={emailInput}
+            {...email}
+            onChange={(value) => setEmail({ value, isWrong: false })}
+          />
+        </>
+      )}
+      <RestorePrompt
+        visible={restoring}
+        onClose={() => setRestoring(false)}
+        onUnlocked={onUnlocked}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Ref } from 'react';
+import type { TextInput as NativeTextInput } from 'react-native';
+import { HelperText, TextInput } from 'react-native-paper';
+
+import { Field } from '../../ui/Field';
+import { UNLOCK_HELP } from './help';
+
+interface Props {
+  ref: Ref<NativeTextInput>;
+  value: string;
+  isWrong: boolean;
+  onChange: (value: string) => void;
+}
+
+export function EmailField({ ref, value, isWrong, onChange }: Props) {
+  return (
+    <Field help={UNLOCK_HELP.email}>
+      {/* Above the field, where the keyboard can't cover it. */}
+      {isWrong && (
+        <HelperText type="error" padding="none" role="alert">
+          Check this address, or leave it empty.
+        </HelperText>
+      )}
+      <TextInput
+        ref={ref}
+        aria-label={UNLOCK_HELP.email.title}
+        placeholder="Optional"
+        value={value}
+        error={isWrong}
+        onChangeText={onChange}
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+    </Field>
+  );
+}

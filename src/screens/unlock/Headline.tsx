@@ -1,0 +1,49 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { CHARACTERS } from '../../library/defaultPumpkins';
+import { colors, radius, space } from '../../ui/theme';
+import { FacePicture } from '../shared/FacePicture';
+
+/** The middle face's share of the window's height, which leaves a small phone room for the offer. */
+const FACE_SHARE = 0.13;
+const SIDE_FACE_SCALE = 0.8;
+
+/** Three faces over a heading. They scroll away, unlike a stage, to make room for the keyboard. */
+export function Headline({ title, message }: { title: string; message: string }) {
+  const { width, height } = useWindowDimensions();
+  const size = height * FACE_SHARE;
+  return (
+    <View style={styles.headline}>
+      {height > width && (
+        <View aria-hidden style={styles.faces}>
+          <FacePicture face={CHARACTERS.Hazel} size={size * SIDE_FACE_SCALE} />
+          <FacePicture face={CHARACTERS.Jack} size={size} />
+          <FacePicture face={CHARACTERS.Fang} size={size * SIDE_FACE_SCALE} />
+        </View>
+      )}
+      <Text variant="headlineSmall" role="heading" style={styles.title}>
+        {title}
+      </Text>
+      <Text variant="bodyLarge" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { gap: space.xs, marginBottom: space.xs },
+  faces: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.m,
+    marginBottom: space.s,
+    paddingVertical: space.m,
+    borderRadius: radius.large,
+    backgroundColor: colors.stage,
+  },
+  title: { textAlign: 'center', fontVariant: ['lining-nums'] },
+  message: { textAlign: 'center', color: colors.mist },
+});

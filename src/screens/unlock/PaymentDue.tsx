@@ -1,0 +1,24 @@
+import { Passage } from '../../ui/Passage';
+import type { Payment } from '../../services/purchases';
+import { CodeField } from './CodeField';
+import { Headline } from './Headline';
+import { UNLOCK_HELP } from './help';
+
+export function PaymentDue({ payment }: { payment: Payment }) {
+  const { instructions, price, reference } = payment;
+  const title = price ? `Pay ${price}` : 'How to pay';
+  return (
+    <>
+      <Headline
+        title="Waiting for your payment"
+        message="Your order is saved. Come back any time."
+      />
+      <Passage title={title} body={instructions} />
+      <CodeField
+        help={UNLOCK_HELP.reference}
+        code={reference}
+        message={`${title} for Singing Pumpkin Video\n${instructions}\nReference: ${reference}`}
+      />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+
+import { colors, space } from './theme';
+
+interface Props {
+  icon?: string;
+  title: string;
+  body: string;
+}
+
+/** A heading and a few lines to read. */
+export function Passage({ icon, title, body }: Props) {
+  return (
+    <View style={styles.passage}>
+      {icon && <Icon source={icon} size={24} color={colors.lantern} />}
+      <View style={styles.words}>
+        <Text variant="titleMedium" role="heading" style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="bodyLarge" selectable style={styles.body}>
+          {body}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  passage: { flexDirection: 'row', gap: space.l },
+  words: { flex: 1 },
+  title: { fontVariant: ['lining-nums'] },
+  body: { color: colors.mist },
+});
