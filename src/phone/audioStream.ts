@@ -1,7 +1,7 @@
 import type { AudioBuffer, AudioBufferSourceNode, BaseAudioContext } from 'react-native-audio-api';
 
 import type { AudioStream, ProgressListener, StreamFormat } from '../services/audio';
-import { wavHeader } from '../sound/wav';
+import { decodeSamples } from '../sound/decodeSamples';
 
 const PROGRESS_INTERVAL_MS = 50;
 
@@ -38,7 +38,9 @@ export function openStream(
 
   return {
     async append(samples) {
-      const buffer = await decode(context, samples, format.channels);
+      // Labeled with the context's rate it isn't resampled, which would click at every seam.
+      const label = { ...format, sampleRate: context.sampleRate };
+      const buffer = await decodeSamples(context, label, samples);
       if (closed) return;
       const source = context.createBufferSource();
       source.buffer = mixable(context, buffer);
@@ -59,23 +61,6 @@ export function openStream(
       for (const { source } of scheduled) source.stop();
     },
   };
-}
-
-/** The decoder's thread reads these through a bare pointer, so they must not be collected. */
-const beingDecoded = new Set<Uint8Array>();
-
-/** Native code turns the samples to floats. Labelled with the context's rate, none is resampled. */
-async function decode(context: BaseAudioContext, samples: Int16Array, channels: number) {
-  const header = wavHeader({ sampleRate: context.sampleRate, channels }, samples.byteLength);
-  const wav = new Uint8Array(header.length + samples.byteLength);
-  wav.set(header);
-  new Int16Array(wav.buffer, header.length).set(samples);
-  beingDecoded.add(wav);
-  try {
-    return await context.decodeAudioData(wav.buffer);
-  } finally {
-    beingDecoded.delete(wav);
-  }
 }
 
 /** Other layouts play their left, right and center, where the singer is, as the front of 5.1. */

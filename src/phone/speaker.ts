@@ -1,6 +1,8 @@
 import type { AudioContext } from 'react-native-audio-api';
 
+import type { Audio } from '../services/audio';
 import { oneAtATime } from '../services/oneAtATime';
+import { openStream } from './audioStream';
 
 /** A context refuses any rate outside these. */
 const MIN_RATE = 8000;
@@ -13,15 +15,14 @@ interface Device {
 
 interface Slot {
   context?: AudioContext;
-  borrowers: number;
+  streams: number;
 }
 
 /**
- * Lends running contexts, and suspends those that nobody holds. Sources don't resample, so a
- * context runs at its song's rate and the system converts. Each context starts a JavaScript
- * runtime of its own, so one per rate is kept for good.
+ * Sources don't resample, so a song plays on a context of its own rate and the system converts.
+ * Each context starts a JavaScript runtime, so one per rate is kept, and suspended while unused.
  */
-export function createContextPool({ claimSession, createContext }: Device) {
+export function createSpeaker({ claimSession, createContext }: Device): Audio['open'] {
   const slots = new Map<number, Slot>();
   // Resuming and suspending run on a thread pool, where one could overtake the other.
   const inTurn = oneAtATime();
@@ -40,24 +41,31 @@ export function createContextPool({ claimSession, createContext }: Device) {
     }
   }
 
-  return async function borrowContext(songRate: number) {
-    const rate = contextRateFor(songRate);
-    const slot = slots.get(rate) ?? { borrowers: 0 };
+  return async (format, onProgress) => {
+    const rate = contextRateFor(format.sampleRate);
+    const slot = slots.get(rate) ?? { streams: 0 };
     slots.set(rate, slot);
 
-    function giveBack() {
-      slot.borrowers--;
-      // After a seek it has been borrowed again by now, and the speaker keeps running.
+    function release() {
+      slot.streams--;
+      // After a seek another stream wants it by now, and the speaker keeps running.
       void inTurn(async () => {
-        if (slot.borrowers === 0) await slot.context?.suspend();
+        if (slot.streams === 0) await slot.context?.suspend();
       });
     }
 
-    slot.borrowers++;
+    slot.streams++;
     try {
-      return { context: await inTurn(() => start(slot, rate)), giveBack };
+      const stream = openStream(await inTurn(() => start(slot, rate)), format, onProgress);
+      return {
+        append: stream.append,
+        close() {
+          stream.close();
+          release();
+        },
+      };
     } catch (error) {
-      giveBack();
+      release();
       throw error;
     }
   };

@@ -1,0 +1,34 @@
+import { delayed, follow, positionAt, stoppedAt } from './clock';
+
+const RUNNING = { positionMs: 1000, atMs: 0, running: true };
+
+test('a running clock moves on between readings', () => {
+  expect(positionAt(RUNNING, 30)).toBe(1030);
+});
+
+test('a stopped clock stays where it is', () => {
+  expect(positionAt(stoppedAt(1000), 30)).toBe(1000);
+});
+
+test('an audio clock that moves in 23 ms steps is followed within 5 ms', () => {
+  let reading = { positionMs: 0, atMs: 0, running: true };
+  const errors = [];
+  for (let nowMs = 50; nowMs < 10_000; nowMs += 50) {
+    reading = follow(reading, Math.round(nowMs / 23) * 23, nowMs);
+    errors.push(Math.abs(reading.positionMs - nowMs));
+  }
+
+  expect(Math.max(...errors)).toBeLessThan(5);
+});
+
+test('a real jump is followed at once', () => {
+  expect(follow(RUNNING, 1050, 3_600_000).positionMs).toBe(1050);
+});
+
+test('a positive offset makes the faces wait', () => {
+  expect(positionAt(delayed(RUNNING, 200), 0)).toBe(800);
+});
+
+test('the offset does not move a paused picture', () => {
+  expect(positionAt(delayed(stoppedAt(1000), 200), 0)).toBe(1000);
+});
