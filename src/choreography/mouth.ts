@@ -1,11 +1,12 @@
 import type { Viseme } from '../analysis/types';
+import { mix } from './curves';
 
 /** A mouth in terms that every carving can follow. Each runs from 0 to about 1. */
 interface MouthShape {
   width: number;
   /** How far the upper lip arches up. */
   lip: number;
-  /** How far the lower lip drops. Below 0 it is tucked up under the teeth. */
+  /** How far the lower lip drops. */
   jaw: number;
   /** From the carving's own corners and curve to a plain oval. */
   pucker: number;
@@ -26,21 +27,22 @@ export interface Mouth extends MouthShape {
 // Exaggerated, so that each has its own outline from across a street.
 // prettier-ignore
 const SHAPES: Record<Viseme, MouthShape> = {
-  rest: { width: 0.94, lip: 0,    jaw: 0.3,   pucker: 0,    grin: 1,    upperTeeth: 0.7,  lowerTeeth: 0.7,  tongue: 0 },
-  ah:   { width: 0.86, lip: 0.42, jaw: 1,     pucker: 0.35, grin: 0.7,  upperTeeth: 1,    lowerTeeth: 0.9,  tongue: 0 },
-  ee:   { width: 1.12, lip: 0.2,  jaw: 0.48,  pucker: 0.2,  grin: 0.8,  upperTeeth: 1,    lowerTeeth: 1,    tongue: 0 },
-  oh:   { width: 0.44, lip: 1,    jaw: 0.68,  pucker: 1,    grin: 0,    upperTeeth: 0.55, lowerTeeth: 0.4,  tongue: 0 },
-  oo:   { width: 0.23, lip: 0.56, jaw: 0.34,  pucker: 1,    grin: 0,    upperTeeth: 0.15, lowerTeeth: 0.1,  tongue: 0 },
-  mbp:  { width: 0.7,  lip: 0.08, jaw: 0.06,  pucker: 0.6,  grin: 0.08, upperTeeth: 0,    lowerTeeth: 0,    tongue: 0 },
-  fv:   { width: 0.7,  lip: 0.72, jaw: -0.06, pucker: 0.5,  grin: 0,    upperTeeth: 1.4,  lowerTeeth: 0,    tongue: 0 },
-  l:    { width: 0.66, lip: 0.3,  jaw: 0.78,  pucker: 0.6,  grin: 0.35, upperTeeth: 0.7,  lowerTeeth: 0,    tongue: 1 },
+  rest: { width: 0.92, lip: 0,    jaw: 0.3,   pucker: 0,    grin: 1,    upperTeeth: 0.7,  lowerTeeth: 0.6,  tongue: 0 },
+  ah:   { width: 0.82, lip: 0.36, jaw: 1,     pucker: 0.45, grin: 0.7,  upperTeeth: 1,    lowerTeeth: 0.8,  tongue: 0 },
+  ee:   { width: 1.08, lip: 0.26, jaw: 0.52,  pucker: 0.6,  grin: 0.62, upperTeeth: 1,    lowerTeeth: 1,    tongue: 0 },
+  oh:   { width: 0.44, lip: 1,    jaw: 0.72,  pucker: 1,    grin: 0,    upperTeeth: 0.5,  lowerTeeth: 0.3,  tongue: 0 },
+  oo:   { width: 0.23, lip: 0.56, jaw: 0.36,  pucker: 1,    grin: 0,    upperTeeth: 0.15, lowerTeeth: 0.1,  tongue: 0 },
+  mbp:  { width: 0.66, lip: 0.1,  jaw: 0.1,   pucker: 0.6,  grin: 0.2,  upperTeeth: 0.15, lowerTeeth: 0.15, tongue: 0 },
+  fv:   { width: 0.7,  lip: 0.72, jaw: 0,     pucker: 0.6,  grin: 0.2,  upperTeeth: 1.2,  lowerTeeth: 0,    tongue: 0 },
+  l:    { width: 0.66, lip: 0.3,  jaw: 0.78,  pucker: 0.6,  grin: 0.5,  upperTeeth: 0.7,  lowerTeeth: 0,    tongue: 1 },
 };
 
 export const RESTING_MOUTH: Mouth = { viseme: 'rest', openness: 0, ...SHAPES.rest };
 
 /** The quietest note opens this share of the loudest's height, or it would look like rest. */
-const QUIET_HEIGHT = 0.55;
-const QUIET_WIDTH = 0.88;
+const QUIET_HEIGHT = 0.58;
+const QUIET_WIDTH = 0.9;
+const QUIET_ROUND_WIDTH = 0.7;
 
 // Time constants. The eye catches a late start at once, but a quick finish looks like chatter.
 const SNAP_MS = 16;
@@ -56,11 +58,13 @@ export function mouthOf(viseme: Viseme, openness: number): Mouth {
   if (viseme === 'rest') return RESTING_MOUTH;
   const shape = SHAPES[viseme];
   const effort = viseme === 'mbp' || viseme === 'fv' ? 1 : openness;
-  const height = QUIET_HEIGHT + (1 - QUIET_HEIGHT) * effort;
+  const height = mix(QUIET_HEIGHT, 1, effort);
+  // A round mouth narrows as it closes, and so stays round.
+  const quietWidth = shape.pucker === 1 ? QUIET_ROUND_WIDTH : QUIET_WIDTH;
   return {
     viseme,
     openness: viseme === 'mbp' ? 0 : openness,
-    width: shape.width * (QUIET_WIDTH + (1 - QUIET_WIDTH) * effort),
+    width: shape.width * mix(quietWidth, 1, effort),
     lip: shape.lip * height,
     jaw: shape.jaw * height,
     pucker: shape.pucker,

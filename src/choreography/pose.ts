@@ -62,7 +62,7 @@ export function strikePose({ pumpkin, singing, mouth, sways }: Part, moment: Mom
   const swing = Math.cos((Math.PI * (tMs - beat.firstBeatMs) * beat.tempoBpm) / 60_000);
   const breath = Math.sin((2 * Math.PI * tMs) / BREATH_MS + 2 * pumpkin);
   const belt = easeInOut((mouth.openness - LOUD_FROM) / (1 - LOUD_FROM));
-  const wide = easeInOut((mouth.width - 0.88) / 0.2);
+  const wide = easeInOut((mouth.width - 0.86) / 0.2);
 
   return {
     singing,

@@ -1,13 +1,13 @@
-import type { Face, Pumpkin } from './records/pumpkin';
+import { type Face, IN_ITS_SPOT, type Pumpkin } from './records/pumpkin';
 
 export const GLOW_COLORS = {
   Candle: '#FF8A1E',
-  Gold: '#FFAA28',
+  Gold: '#FFA01E',
   Ember: '#FF5A1E',
   Rose: '#FF5A8C',
   Potion: '#B45AFF',
   Ghost: '#55AAFF',
-  Slime: '#8CF028',
+  Slime: '#96E61E',
   Moon: '#D2C8B4',
 };
 
@@ -43,7 +43,5 @@ export const CHARACTERS = {
 /** A new show's pumpkins: one of each character. */
 export const DEFAULT_PUMPKINS: Pumpkin[] = Object.values(CHARACTERS).map((face) => ({
   face,
-  offsetX: 0,
-  offsetY: 0,
-  scale: 1,
+  ...IN_ITS_SPOT,
 }));

@@ -2,18 +2,20 @@ import type { SkColor } from '@shopify/react-native-skia';
 
 // Exposure doubles at even steps of heat, from barely lit to burnt out.
 const LEAST_EXPOSURE = 0.09;
-const EXPOSURE_STOPS = 9;
+const EXPOSURE_STOPS = 10;
 
-/** Every channel gets a little light, so that any colour burns out to white. */
-const STRAY_LIGHT = 0.02;
+/** A little of the flame's own red, green and blue gets into every colour. */
+const FIRELIGHT = [0.05, 0.028, 0.014];
 
 /**
  * A glow colour as a camera sees it, from 0 (almost dark) to 1 (the flame). Channels fill up one
- * after another, so orange runs from deep red through yellow to white, as fire does.
+ * after another, so orange runs from deep red through gold to white, as fire does.
  */
 export function lit(color: SkColor, heat: number, alpha = 1): SkColor {
   const exposure = LEAST_EXPOSURE * 2 ** (EXPOSURE_STOPS * heat);
-  return color.map((value, channel) =>
-    channel === 3 ? alpha : 1 - Math.exp(-exposure * (value ** 2.2 + STRAY_LIGHT)),
-  );
+  const channels = FIRELIGHT.map((fire, channel) => {
+    const light = exposure * ((color[channel] ?? 0) ** 2.6 + fire);
+    return 1 - (1 + light / 4) ** -4;
+  });
+  return Float32Array.of(...channels, alpha);
 }

@@ -5,17 +5,20 @@ import type { EyeStyle } from './styles/eyes';
 
 const EYE_CENTRE: Point = { x: 43, y: -36 };
 
-/** A lid's edge curves up at its ends, as it would over a ball. */
-const LID_CURVE = 0.005;
+/** A lid's edge arches when it is up and sags when it is down, as it would over a ball. */
+const LID_CURVE = 0.0007;
+
+export const LID_RADIUS = 36;
 
 /** The half-width of the cheek that pushes up into a squinting eye. */
 const CHEEK_REACH = 34;
 
 /** The eye on the viewer's right, in its place on the face. */
 export interface ShapedEye {
+  centre: Point;
   outline: Outline;
   brow: Outline;
-  /** The part of the outline that the lid covers. */
+  /** The part of the outline that the lid covers, from the centre in units of `LID_RADIUS`. */
   lid: Outline;
   /** Where the pupil is when it looks straight ahead. */
   pupil: Point;
@@ -25,9 +28,9 @@ export function shapeEye(style: EyeStyle, { blink, lift, squint }: Pose): Shaped
   'worklet';
   const centreX = EYE_CENTRE.x;
   const centreY = EYE_CENTRE.y - 4 * lift - squint + 4 * blink;
-  const tallness = (1 + 0.12 * lift - 0.14 * squint) * (1 - 0.4 * blink);
-  const cheek = 0.45 * squint;
-  const lidY = centreY + tallness * mix(style.lid.open - 4 * lift, style.lid.shut, blink);
+  const tallness = (1 + 0.12 * lift - 0.1 * squint) * (1 - 0.45 * blink);
+  const cheek = 0.35 * squint;
+  const lidY = tallness * mix(style.lid.open - 4 * lift, style.lid.shut, blink);
   const lidSlope = style.lid.slope * tallness;
   const browY = EYE_CENTRE.y - 11 * lift + 3 * squint + 4 * blink;
 
@@ -37,13 +40,14 @@ export function shapeEye(style: EyeStyle, { blink, lift, squint }: Pose): Shaped
   });
   const lid = outline.map((point) => {
     const x = point.x - centreX;
-    const edge = lidY + x * (lidSlope - LID_CURVE * x);
-    return point.y < edge ? point : { x: point.x, y: edge };
+    const edge = lidY + x * (lidSlope - LID_CURVE * lidY * x);
+    return { x: x / LID_RADIUS, y: Math.min(point.y - centreY, edge) / LID_RADIUS };
   });
   return {
+    centre: { x: centreX, y: centreY },
     outline,
     lid,
     brow: style.brow.map(({ x, y }) => ({ x: centreX + x, y: browY + y })),
-    pupil: { x: centreX + style.pupil.x, y: centreY + style.pupil.y * tallness - 2 * squint },
+    pupil: { x: centreX + style.pupil.x, y: centreY + style.pupil.y * tallness - squint },
   };
 }

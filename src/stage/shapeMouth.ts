@@ -4,7 +4,7 @@ import type { LipPoint } from './styles/lips';
 import type { MouthStyle } from './styles/mouths';
 
 /** The height on the face of a closed, straight mouth. */
-const MOUTH_Y = 42;
+const MOUTH_Y = 43;
 const FULL_LIP_ARCH = 32;
 const FULL_JAW_DROP = 54;
 
@@ -31,7 +31,7 @@ interface Opening {
 function shapeLip(points: LipPoint[], opening: Opening, reach: number, teeth: number): Outline {
   'worklet';
   const { halfWidth, middle, grin, height, pucker } = opening;
-  const rippling = 1 - 0.8 * pucker;
+  const rippling = 1 - 0.8 * pucker * pucker;
   const longest = (LONGEST_BITE * height) / Math.max(Math.abs(teeth), 0.01);
   return points.map(({ across, tooth, ripple, pointed, rounded }) => {
     const share = pointed + (rounded - pointed) * pucker;

@@ -1,4 +1,4 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
+import type { ImageFormat, SkCanvas } from '@shopify/react-native-skia';
 
 import type { Pose } from '../choreography/pose';
 import type { Placement } from '../library/records/layout';
@@ -8,7 +8,9 @@ import { lightLanterns, putOutLanterns } from './lantern';
 import type { Size } from './layout';
 import type { SkiaApi } from './skia';
 
-export type Spot = Pick<Placement, 'x' | 'y' | 'size'>;
+const QUALITY = 88;
+
+type Spot = Pick<Placement, 'x' | 'y' | 'size'>;
 
 /** Draws one upright face, for a still picture. */
 export function drawPortrait(
@@ -25,14 +27,19 @@ export function drawPortrait(
   putOutLanterns(lanterns);
 }
 
-/** What `draw` draws on a clear ground, as a PNG in base64. */
-export function snapshot(skia: SkiaApi, size: Size, draw: (canvas: SkCanvas) => void): string {
+/** What `draw` draws on a clear ground, as an image file in base64. */
+export function snapshot(
+  skia: SkiaApi,
+  size: Size,
+  format: ImageFormat,
+  draw: (canvas: SkCanvas) => void,
+): string {
   const surface = skia.Surface.Make(size.width, size.height);
   if (!surface) throw new Error(`Skia couldn't make a ${size.width} by ${size.height} picture`);
   draw(surface.getCanvas());
   const image = surface.makeImageSnapshot();
-  const png = image.encodeToBase64();
+  const encoded = image.encodeToBase64(format, QUALITY);
   image.dispose();
   surface.dispose();
-  return png;
+  return encoded;
 }

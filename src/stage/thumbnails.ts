@@ -1,33 +1,43 @@
 import { mouthOf } from '../choreography/mouth';
 import { stillPose } from '../choreography/pose';
 import type { Face } from '../library/records/pumpkin';
-import type { SkiaApi } from './skia';
+import { FACE_SIZE } from './outline';
+import { PNG, type SkiaApi } from './skia';
 import { drawPortrait, snapshot } from './snapshot';
+
+/** The part of a face that a picture shows, in the face's own units. */
+export interface Crop {
+  centreY: number;
+  width: number;
+  height: number;
+}
+
+/** With room for the glow to fade out. */
+export const WHOLE_FACE: Crop = { centreY: 3, width: 212, height: 212 };
 
 /** Half open shows a mouth's teeth best. */
 const POSE = stillPose(mouthOf('ah', 0.3));
 
-/** Leaves room for the glow to fade out. */
-const FACE_SHARE = 0.88;
-
 /** More than any one screen shows, and a few megabytes at most. */
 const MOST_KEPT = 100;
 
-/** Makes square pictures of faces as data URIs, and remembers the latest. */
-export function createThumbnails(skia: SkiaApi): (face: Face, pixels: number) => string {
+/** Makes pictures of faces as data URIs, and remembers the latest. */
+export function createThumbnails(skia: SkiaApi) {
   const kept = new Map<string, string>();
 
-  function draw(face: Face, pixels: number): string {
-    const spot = { x: pixels / 2, y: pixels / 2, size: FACE_SHARE * pixels };
-    const png = snapshot(skia, { width: pixels, height: pixels }, (canvas) =>
+  function draw(face: Face, crop: Crop, width: number): string {
+    const scale = width / crop.width;
+    const height = Math.round(scale * crop.height);
+    const spot = { x: width / 2, y: height / 2 - scale * crop.centreY, size: scale * FACE_SIZE };
+    const png = snapshot(skia, { width, height }, PNG, (canvas) =>
       drawPortrait(skia, canvas, face, POSE, spot),
     );
     return `data:image/png;base64,${png}`;
   }
 
-  return (face, pixels) => {
-    const key = [face.eyeStyle, face.noseStyle, face.mouthStyle, face.glowColor, pixels].join();
-    const uri = kept.get(key) ?? draw(face, pixels);
+  return (face: Face, crop: Crop, widthPixels: number): string => {
+    const key = JSON.stringify([face, crop, widthPixels]);
+    const uri = kept.get(key) ?? draw(face, crop, widthPixels);
     kept.set(key, uri);
     const [oldest] = kept.keys();
     if (oldest && kept.size > MOST_KEPT) kept.delete(oldest);

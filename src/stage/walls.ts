@@ -9,13 +9,29 @@ export interface Walls {
   colors: SkColor[];
 }
 
-/** The inside of the rind is further away, so it looks this much the size of the outside. */
-const INNER_SCALE = 0.925;
+export interface Hole {
+  outline: Outline;
+  /** The share of the rind's thickness left here. Narrow cuts are pared thin, to let light out. */
+  depth: number;
+}
+
+interface View {
+  /** How far the inside of the rind seems moved, from where the viewer stands. */
+  shift: Point;
+  shades: SkColor[];
+  /** Heat added by the candle's flicker. */
+  warmth: number;
+}
+
+// The inside of the rind is further away than the skin, so it looks smaller.
+const SHRINK_ACROSS = 0.11;
+const SHRINK_DOWN = 0.03;
 
 // A wall is hottest at its inner edge, and where it faces up.
-const SKIN_HEAT = 0.43;
-const INNER_EDGE_HEAT = 0.1;
-const FACING_HEAT = 0.075;
+const LIT_SIDE: Point = { x: 0.44, y: -0.9 };
+const SKIN_HEAT = 0.405;
+const INNER_EDGE_HEAT = 0.085;
+const FACING_HEAT = 0.085;
 
 /** Neighbouring strokes whose light differs by more than this meet at a crease. */
 const CREASE = 0.035;
@@ -38,50 +54,50 @@ function addRung(
   walls.colors.push(skinColor, innerColor);
 }
 
-/** `shift` is how far the inside of the rind seems moved, from where the viewer stands. */
-export function wallsOf(
-  outlines: Outline[],
-  shift: Point,
-  shades: SkColor[],
-  warmth: number,
-): Walls {
+function addWallsOf({ outline, depth }: Hole, walls: Walls, { shift, shades, warmth }: View) {
+  'worklet';
+  const scaleX = 1 - SHRINK_ACROSS * depth;
+  const scaleY = 1 - SHRINK_DOWN * depth;
+  const shiftX = shift.x * depth;
+  const shiftY = shift.y * depth;
+  let from = outline[outline.length - 1];
+  // The heat of the wall before this one, if that could be seen.
+  let lastHeat: number | null = null;
+  let along = 0;
+  if (!from) return;
+
+  for (const to of outline) {
+    const { x, y } = to;
+    const dx = x - from.x;
+    const dy = y - from.y;
+    const innerX = x * scaleX + shiftX;
+    const innerY = y * scaleY + shiftY;
+    const seen = dx * (innerY - y) > dy * (innerX - x);
+
+    if (seen) {
+      const facing = (dx * LIT_SIDE.y - dy * LIT_SIDE.x) / Math.sqrt(dx * dx + dy * dy);
+      const heat = SKIN_HEAT + warmth + FACING_HEAT * facing;
+      // A rung of no length starts or ends a run, so nothing is drawn between runs.
+      if (lastHeat === null) addRung(walls, shades, from, from, along, heat);
+      if (lastHeat === null || Math.abs(heat - lastHeat) > CREASE) {
+        const inner = { x: innerX - dx * scaleX, y: innerY - dy * scaleY };
+        addRung(walls, shades, from, inner, along, heat);
+      }
+      addRung(walls, shades, to, { x: innerX, y: innerY }, along + 1, heat);
+      lastHeat = heat;
+    } else if (lastHeat !== null) {
+      addRung(walls, shades, from, from, along, lastHeat);
+      lastHeat = null;
+    }
+    from = to;
+    along++;
+  }
+  if (lastHeat !== null) addRung(walls, shades, from, from, along, lastHeat);
+}
+
+export function wallsOf(holes: Hole[], view: View): Walls {
   'worklet';
   const walls: Walls = { positions: [], textures: [], colors: [] };
-  const { x: shiftX, y: shiftY } = shift;
-
-  for (const outline of outlines) {
-    let from = outline[outline.length - 1];
-    // The heat of the wall before this one, if that could be seen.
-    let lastHeat: number | null = null;
-    let along = 0;
-    if (!from) continue;
-
-    for (const to of outline) {
-      const dx = to.x - from.x;
-      const dy = to.y - from.y;
-      const innerX = to.x * INNER_SCALE + shiftX;
-      const innerY = to.y * INNER_SCALE + shiftY;
-      const seen = dx * (innerY - to.y) > dy * (innerX - to.x);
-
-      if (seen) {
-        const facing = (-0.8 * dx - 0.6 * dy) / Math.sqrt(dx * dx + dy * dy);
-        const heat = SKIN_HEAT + warmth + FACING_HEAT * facing;
-        // A rung of no length starts or ends a run, so nothing is drawn between runs.
-        if (lastHeat === null) addRung(walls, shades, from, from, along, heat);
-        if (lastHeat === null || Math.abs(heat - lastHeat) > CREASE) {
-          const inner = { x: innerX - dx * INNER_SCALE, y: innerY - dy * INNER_SCALE };
-          addRung(walls, shades, from, inner, along, heat);
-        }
-        addRung(walls, shades, to, { x: innerX, y: innerY }, along + 1, heat);
-        lastHeat = heat;
-      } else if (lastHeat !== null) {
-        addRung(walls, shades, from, from, along, lastHeat);
-        lastHeat = null;
-      }
-      from = to;
-      along++;
-    }
-    if (lastHeat !== null) addRung(walls, shades, from, from, along, lastHeat);
-  }
+  for (const hole of holes) addWallsOf(hole, walls, view);
   return walls;
 }

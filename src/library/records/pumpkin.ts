@@ -30,3 +30,5 @@ export const pumpkinRecord = z.object({
   scale: z.number(),
 });
 export type Pumpkin = z.infer<typeof pumpkinRecord>;
+
+export const IN_ITS_SPOT = { offsetX: 0, offsetY: 0, scale: 1 };

@@ -1,3 +1,38 @@
-export function FaceEditorScreen() {
-  return null;
+import { editShow } from '../../library/editShow';
+import type { Pumpkin } from '../../library/records/pumpkin';
+import { Screen } from '../../ui/Screen';
+import type { ScreenProps } from '../routes';
+import { useApp } from '../shared/useApp';
+import { useRecord } from '../shared/useStored';
+import { CarvingFields } from './CarvingFields';
+import { PlacingFields } from './PlacingFields';
+import { RehearsalStage } from './RehearsalStage';
+
+export function FaceEditorScreen({ navigation, route }: ScreenProps<'FaceEditor'>) {
+  const { showId, pumpkin: number } = route.params;
+  const { library } = useApp();
+  const show = useRecord(library.shows, showId);
+  const pumpkin = show?.pumpkins[number - 1];
+  if (!show || !pumpkin) return null;
+
+  const edit = (changes: Partial<Pumpkin>) =>
+    editShow(library, showId, {
+      pumpkins: show.pumpkins.map((each, index) =>
+        index === number - 1 ? { ...each, ...changes } : each,
+      ),
+    });
+
+  const stage = (
+    <RehearsalStage
+      show={show}
+      singer={number}
+      onPressFace={(other) => navigation.setParams({ pumpkin: other })}
+    />
+  );
+  return (
+    <Screen title={`Carve pumpkin ${number}`} stage={stage}>
+      <CarvingFields face={pumpkin.face} onChange={(face) => edit({ face })} />
+      <PlacingFields pumpkin={pumpkin} onChange={edit} />
+    </Screen>
+  );
 }

@@ -2,12 +2,20 @@ import { Skia } from '@shopify/react-native-skia';
 import { Image, PixelRatio } from 'react-native';
 
 import type { Face } from '../../library/records/pumpkin';
-import { createThumbnails } from '../../stage/thumbnails';
+import { createThumbnails, type Crop, WHOLE_FACE } from '../../stage/thumbnails';
+
+interface Props {
+  face: Face;
+  /** The picture's width. */
+  size: number;
+  crop?: Crop;
+}
 
 const thumbnailOf = createThumbnails(Skia);
 
 /** A still of a face. It is an ordinary image, so a long list can hold any number of them. */
-export function FacePicture({ face, size }: { face: Face; size: number }) {
-  const uri = thumbnailOf(face, PixelRatio.getPixelSizeForLayoutSize(size));
-  return <Image source={{ uri }} fadeDuration={0} style={{ width: size, height: size }} />;
+export function FacePicture({ face, size, crop = WHOLE_FACE }: Props) {
+  const uri = thumbnailOf(face, crop, PixelRatio.getPixelSizeForLayoutSize(size));
+  const height = (size * crop.height) / crop.width;
+  return <Image source={{ uri }} fadeDuration={0} style={{ width: size, height }} />;
 }

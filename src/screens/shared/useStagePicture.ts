@@ -1,6 +1,6 @@
-import { createPicture, Skia, type SkPicture } from '@shopify/react-native-skia';
+import { Skia, type SkPicture } from '@shopify/react-native-skia';
 import { useCallback, useEffect } from 'react';
-import { type SharedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import type { Pose } from '../../choreography/pose';
@@ -9,6 +9,7 @@ import type { Face } from '../../library/records/pumpkin';
 import { clockNow } from '../../playback/clock';
 import { type Lantern, lightLanterns, putOutLanterns } from '../../stage/lantern';
 import { recordStage } from '../../stage/recordStage';
+import { useLivePicture } from './useLivePicture';
 
 export interface Scene {
   faces: readonly Face[];
@@ -16,9 +17,6 @@ export interface Scene {
   /** A worklet, given `clockNow()`. Memoise it: all that it uses is copied to the UI thread. */
   posesAt: (nowMs: number) => Pose[];
 }
-
-/** A canvas reads its first picture on the JavaScript thread, so none is freed until it is old. */
-const PICTURES_KEPT = 30;
 
 /** The faces' lanterns, lit again only when a carving really changes. */
 function useLanterns(faces: readonly Face[]): SharedValue<Lantern[]> {
@@ -44,25 +42,14 @@ export function useStagePicture(
   active: boolean,
 ): SharedValue<SkPicture> {
   const lanterns = useLanterns(faces);
+  // Sent apart from the worklet, so that dragging a face doesn't copy the score again.
   const liveLayout = useSharedValue(layout);
-  const picture = useSharedValue(() => createPicture(() => {}));
-  const recent = useSharedValue<SkPicture[]>([]);
-
-  const drawFrame = useCallback(() => {
-    'worklet';
-    const frame = {
-      lanterns: lanterns.get(),
-      layout: liveLayout.get(),
-      poses: posesAt(clockNow()),
-    };
-    const kept = recent.get();
-    kept.push(picture.get());
-    picture.set(recordStage(Skia, frame, width));
-    if (kept.length > PICTURES_KEPT) kept.shift()?.dispose();
-  }, [lanterns, liveLayout, picture, posesAt, recent, width]);
-
-  const frames = useFrameCallback(drawFrame, false);
-  useEffect(() => frames.setActive(active), [frames, active]);
   useEffect(() => liveLayout.set(layout), [liveLayout, layout]);
-  return picture;
+
+  const record = useCallback(() => {
+    'worklet';
+    const poses = posesAt(clockNow());
+    return recordStage(Skia, { lanterns: lanterns.get(), layout: liveLayout.get(), poses }, width);
+  }, [lanterns, liveLayout, posesAt, width]);
+  return useLivePicture(record, active);
 }

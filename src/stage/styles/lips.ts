@@ -36,13 +36,9 @@ export function spike(middle: number, width: number, length: number): Profile {
   ];
 }
 
-const STROKES_PER_LIP = 18;
-
 // Closer together at the corners, where an oval turns fastest.
-const CURVE_PLACES = Array.from(
-  { length: STROKES_PER_LIP + 1 },
-  (_, stroke) => -Math.cos((Math.PI * stroke) / STROKES_PER_LIP),
-);
+const RIGHT_HALF = [0.13, 0.26, 0.39, 0.51, 0.62, 0.72, 0.81, 0.89, 0.95, 0.987, 1];
+const CURVE_PLACES = [0, ...RIGHT_HALF, ...RIGHT_HALF.map((across) => -across)];
 
 /** The profile's height at this place, or undefined beyond its ends. */
 function heightAt(profile: Profile, across: number): number | undefined {
@@ -64,7 +60,7 @@ export function lip(teeth: Profile[], ripple: Profile = []): LipPoint[] {
       across,
       tooth,
       ripple: heightAt(ripple, across) ?? 0,
-      pointed: 1 - Math.abs(across) ** 2.6,
+      pointed: 1 - Math.abs(across) ** 2.3,
       rounded: Math.sqrt(1 - across ** 2),
     }));
 }

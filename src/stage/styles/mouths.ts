@@ -31,7 +31,7 @@ const WAVES: Profile = Array.from({ length: 29 }, (_, step) => {
   return [across, 3.2 * Math.cos(3.5 * Math.PI * across)];
 });
 
-const STITCHES = [-0.72, -0.37, 0, 0.37, 0.72].map((place) => spike(place, 0.1, -14));
+const STITCHES = [-0.72, -0.37, 0, 0.37, 0.72].map((place) => spike(place, 0.12, -11));
 
 export const MOUTH_STYLES: Record<Face['mouthStyle'], MouthStyle> = {
   classic: {
@@ -92,7 +92,7 @@ export const MOUTH_STYLES: Record<Face['mouthStyle'], MouthStyle> = {
   beast: {
     name: 'Beast',
     halfWidth: 84,
-    grin: -10,
+    grin: 17,
     upper: lip([-0.72, -0.24, 0, 0.24, 0.72].map((place) => spike(place, 0.22, 17))),
     lower: lip([
       spike(-0.5, 0.26, 30),

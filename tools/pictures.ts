@@ -1,0 +1,45 @@
+// Draws the app's icons and the manual's pictures with the app's own drawing code.
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { JPEG, PNG } from '../src/stage/skia';
+import { snapshot } from '../src/stage/snapshot';
+import { analyzeFile } from './node/analyzeFile';
+import { nodeAssets } from './node/assets';
+import { loadSkia } from './node/skia';
+import { adaptiveIcon, icon, splash } from './pictures/appIcons';
+import { contactSheet } from './pictures/contactSheet';
+import { filmstrip } from './pictures/filmstrip';
+import { hero } from './pictures/hero';
+
+const ROOT = join(__dirname, '..');
+const CAPTION_SIZE = 19;
+
+async function main() {
+  const skia = await loadSkia();
+  const fontFile = skia.Data.fromBytes(await nodeAssets.read('headingFont'));
+  const font = skia.Font(
+    skia.Typeface.MakeFreeTypeFaceFromData(fontFile) ?? undefined,
+    CAPTION_SIZE,
+  );
+  const { analysis } = await analyzeFile(join(ROOT, 'assets/demo-song.m4a'));
+
+  const pictures = {
+    'assets/images/icon.png': icon,
+    'assets/images/adaptive-icon.png': adaptiveIcon,
+    'assets/images/splash.png': splash,
+    'docs/images/hero.jpg': hero,
+    'docs/images/contact-sheet.jpg': contactSheet,
+    'docs/images/filmstrip.jpg': filmstrip(analysis),
+  };
+  for (const [path, picture] of Object.entries(pictures)) {
+    const format = path.endsWith('.jpg') ? JPEG : PNG;
+    const encoded = snapshot(skia, picture, format, (canvas) =>
+      picture.draw({ skia, canvas, font }),
+    );
+    await writeFile(join(ROOT, path), encoded, 'base64');
+    console.log(path);
+  }
+}
+
+void main();

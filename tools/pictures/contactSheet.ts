@@ -1,0 +1,45 @@
+import { VISEMES } from '../../src/analysis/types';
+import { mouthOf } from '../../src/choreography/mouth';
+import { stillPose } from '../../src/choreography/pose';
+import { GLOW_COLORS } from '../../src/library/defaultPumpkins';
+import { type Face, faceRecord } from '../../src/library/records/pumpkin';
+import { drawPortrait } from '../../src/stage/snapshot';
+import { caption, type Picture } from './picture';
+
+const CELL = 170;
+const LABELS = { width: 190, height: 50 };
+
+const { eyeStyle, noseStyle, mouthStyle } = faceRecord.shape;
+const colors = Object.values(GLOW_COLORS);
+
+/** Between them, these have every style and colour. */
+const FACES: Face[] = mouthStyle.options.map((mouth, row) =>
+  faceRecord.parse({
+    mouthStyle: mouth,
+    eyeStyle: eyeStyle.options[row % eyeStyle.options.length],
+    noseStyle: noseStyle.options[row % noseStyle.options.length],
+    glowColor: colors[row % colors.length],
+  }),
+);
+
+/** A row for each style, and a column for each mouth shape. */
+export const contactSheet: Picture = {
+  width: LABELS.width + CELL * VISEMES.length,
+  height: LABELS.height + CELL * FACES.length,
+  draw(studio) {
+    const { skia, canvas } = studio;
+    const xOf = (column: number) => LABELS.width + CELL * (column + 0.5);
+    VISEMES.forEach((viseme, column) => caption(studio, viseme, xOf(column), 36));
+
+    FACES.forEach((face, row) => {
+      const y = LABELS.height + CELL * (row + 0.5);
+      [`eyes: ${face.eyeStyle}`, `nose: ${face.noseStyle}`, `mouth: ${face.mouthStyle}`].forEach(
+        (label, line) => caption(studio, label, LABELS.width / 2, y + 26 * line - 18),
+      );
+      VISEMES.forEach((viseme, column) => {
+        const spot = { x: xOf(column), y, size: 0.92 * CELL };
+        drawPortrait(skia, canvas, face, stillPose(mouthOf(viseme, 0.85)), spot);
+      });
+    });
+  },
+};
