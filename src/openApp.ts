@@ -1,10 +1,28 @@
+import { createCache } from './library/cache';
 import { openLibrary } from './library/library';
+import { SONGS_FOLDER } from './library/paths';
+import { recover } from './library/recover';
+import { createShows } from './library/shows';
+import { createSongs } from './library/songs';
 import type { Services } from './services';
+import { createUnlock } from './unlock/unlock';
+import { openRenders } from './video/renders';
 
 /** What lives as long as the app does. Screens reach it with `useApp`. */
 export type OpenApp = Awaited<ReturnType<typeof openApp>>;
 
 export async function openApp(services: Services) {
-  const library = await openLibrary(services.database);
-  return { services, library };
+  // Songs with no library mean that it was lost. A new one would sweep them away as strays.
+  const hasSongs = (await services.files.namesIn(SONGS_FOLDER)).length > 0;
+  const library = await openLibrary(services.database, { mustExist: hasSongs });
+  await recover(services, library);
+
+  const songs = createSongs(services, library);
+  const unlock = createUnlock(services, library);
+  const renders = await openRenders({ services, library, songs });
+  const shows = createShows(services, library, {
+    cancelRenders: renders.cancelForShow,
+    stopAnalysis: songs.stopAnalysis,
+  });
+  return { services, library, songs, shows, renders, unlock, cache: createCache(services.files) };
 }

@@ -6,6 +6,15 @@ import { blobAt, previewFiles } from './files';
 const SAMPLE_RATE = 44_100;
 
 export const previewDecoder: Decoder = {
+  async statedDurationMs(path) {
+    const audio = new Audio(URL.createObjectURL(await blobAt(path)));
+    await new Promise((done) => Object.assign(audio, { onloadedmetadata: done, onerror: done }));
+    URL.revokeObjectURL(audio.src);
+    return Number.isFinite(audio.duration) ? audio.duration * 1000 : null;
+  },
+
+  removeLeftovers: async () => {},
+
   async decodeToWav(sourcePath, wavPath) {
     const source = await (await blobAt(sourcePath)).arrayBuffer();
     const sound = await new OfflineAudioContext(1, 1, SAMPLE_RATE).decodeAudioData(source);

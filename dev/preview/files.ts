@@ -29,6 +29,11 @@ export const previewFiles: Files = {
 
   list: pathsAt,
 
+  async namesIn(folder) {
+    const paths = await pathsAt(folder);
+    return [...new Set(paths.flatMap((path) => path.slice(folder.length + 1).split('/', 1)))];
+  },
+
   async read(path, range) {
     const blob = await blobAt(path);
     const part = range ? blob.slice(range.offset, range.offset + range.length) : blob;

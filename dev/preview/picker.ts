@@ -1,4 +1,4 @@
-import type { Picker } from '../../src/services/picker';
+import { PICKED_FOLDER, type Picker } from '../../src/services/picker';
 import { saveBlob } from './files';
 
 export const previewPicker: Picker = {
@@ -9,7 +9,7 @@ export const previewPicker: Picker = {
     });
     const file = input.files?.[0];
     if (!file) return null;
-    const path = `cache/picked/${crypto.randomUUID()}`;
+    const path = `${PICKED_FOLDER}/${crypto.randomUUID()}`;
     await saveBlob(path, file);
     return { name: file.name, path, sizeBytes: file.size };
   },

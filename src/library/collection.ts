@@ -1,7 +1,9 @@
 import type { Store } from 'tinybase';
 import type { z } from 'zod';
 
-/** A typed table. A record keeps its identity until it changes, so React can memoise on it. */
+import { openTable } from './table';
+
+/** A typed table. A record keeps its identity until it changes, so React can memoize on it. */
 export interface Collection<Item> {
   get(id: string): Item | undefined;
   all(): readonly Item[];
@@ -19,60 +21,43 @@ export interface Single<Item> {
   subscribe(listener: () => void): () => void;
 }
 
-// A record is one JSON cell: TinyBase drops a bare string that starts with U+FFFD, as a file name can.
-const CELL = 'record';
+/** Opens the tables of a store, and gathers the records in them that can't be read. */
+export function openTables(store: Store) {
+  const unreadable: string[] = [];
 
-export function openCollection<Item extends { id: string }>(
-  store: Store,
-  table: string,
-  shape: z.ZodType<Item>,
-): Collection<Item> {
-  const items = new Map(
-    store.getRowIds(table).map((id) => [id, shape.parse(store.getCell(table, id, CELL))]),
-  );
-  let list: Item[] | undefined;
-
-  function put(item: Item) {
-    items.set(item.id, item);
-    list = undefined;
-    store.setCell(table, item.id, CELL, item);
+  function open<Item>(name: string, shape: z.ZodType<Item>) {
+    const table = openTable(store, name, shape);
+    unreadable.push(...table.unreadable);
+    return table;
   }
 
-  return {
-    get: (id) => items.get(id),
-    all: () => (list ??= [...items.values()]),
-    put,
-    update(id, changes) {
-      const item = items.get(id);
-      if (item) put({ ...item, ...changes });
-    },
-    remove(id) {
-      items.delete(id);
-      list = undefined;
-      store.delRow(table, id);
-    },
-    subscribe: (listener) => subscribeTo(store, table, listener),
-  };
-}
+  function collection<Item extends { id: string }>(
+    name: string,
+    shape: z.ZodType<Item>,
+  ): Collection<Item> {
+    const { get, all, set, remove, subscribe } = open(name, shape);
+    return {
+      get,
+      all,
+      put: (item) => set(item.id, item),
+      update(id, changes) {
+        const item = get(id);
+        if (item) set(id, { ...item, ...changes });
+      },
+      remove,
+      subscribe,
+    };
+  }
 
-export function openSingle<Item extends Record<string, unknown>>(
-  store: Store,
-  table: string,
-  shape: z.ZodType<Item>,
-  initial: Item,
-): Single<Item> {
-  let item = shape.parse(store.getCell(table, table, CELL) ?? initial);
-  return {
-    get: () => item,
-    update(changes) {
-      item = { ...item, ...changes };
-      store.setCell(table, table, CELL, item);
-    },
-    subscribe: (listener) => subscribeTo(store, table, listener),
-  };
-}
+  function single<Item>(name: string, shape: z.ZodType<Item>, initial: Item): Single<Item> {
+    const table = open(name, shape);
+    const get = () => table.get(name) ?? initial;
+    return {
+      get,
+      update: (changes) => table.set(name, { ...get(), ...changes }),
+      subscribe: table.subscribe,
+    };
+  }
 
-function subscribeTo(store: Store, table: string, listener: () => void): () => void {
-  const listenerId = store.addTableListener(table, () => listener());
-  return () => store.delListener(listenerId);
+  return { collection, single, unreadable };
 }

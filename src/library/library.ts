@@ -1,7 +1,9 @@
-import { createStore } from 'tinybase';
+import { createStore, type Store } from 'tinybase';
 
 import type { Database } from '../services/database';
-import { openCollection, openSingle } from './collection';
+import { startAutosave } from './autosave';
+import { openTables } from './collection';
+import { persistenceFor } from './persistence';
 import { directionRecord } from './records/direction';
 import { entitlementRecord, FREE_TIER } from './records/entitlement';
 import { EMPTY_PORCH, porchRecord } from './records/porch';
@@ -10,20 +12,63 @@ import { DEFAULT_SETTINGS, settingsRecord } from './records/settings';
 import { showRecord } from './records/show';
 import { songRecord } from './records/song';
 
+/** Raise this, and migrate in `openLibrary`, when older releases could no longer read a record. */
+const FORMAT = 1;
+
+export class UnreadableLibraryError extends Error {
+  constructor(
+    readonly reason: 'damaged' | 'newer',
+    options?: ErrorOptions,
+  ) {
+    super(`The stored library can't be read: ${reason}`, options);
+  }
+}
+
 export type Library = Awaited<ReturnType<typeof openLibrary>>;
 
-export async function openLibrary(database: Database) {
+/**
+ * Throws an `UnreadableLibraryError`, having written nothing, if the library can't be read.
+ * With `mustExist`, finding none counts as that too.
+ */
+export async function openLibrary(database: Database, { mustExist = false } = {}) {
   const store = createStore();
-  const persister = database.persisterFor(store, console.error);
-  await persister.load();
-  await persister.startAutoSave();
+  const { found, save } = await load(store, database);
+
+  const format = store.getValue('format');
+  const isNew = found === 'nothingStored' && !mustExist;
+  if (!isNew && format !== FORMAT) {
+    throw new UnreadableLibraryError(Number(format) > FORMAT ? 'newer' : 'damaged');
+  }
+
+  const autosave = startAutosave(store, save);
+  store.setValue('format', FORMAT);
+
+  const { collection, single, unreadable } = openTables(store);
   return {
-    shows: openCollection(store, 'shows', showRecord),
-    songs: openCollection(store, 'songs', songRecord),
-    directions: openCollection(store, 'directions', directionRecord),
-    renders: openCollection(store, 'renders', renderRecord),
-    porch: openSingle(store, 'porch', porchRecord, EMPTY_PORCH),
-    settings: openSingle(store, 'settings', settingsRecord, DEFAULT_SETTINGS),
-    entitlement: openSingle(store, 'entitlement', entitlementRecord, FREE_TIER),
+    shows: collection('shows', showRecord),
+    songs: collection('songs', songRecord),
+    directions: collection('directions', directionRecord),
+    renders: collection('renders', renderRecord),
+    porch: single('porch', porchRecord, EMPTY_PORCH),
+    settings: single('settings', settingsRecord, DEFAULT_SETTINGS),
+    entitlement: single('entitlement', entitlementRecord, FREE_TIER),
+    ...autosave,
+    /** Makes several changes that are saved together or not at all. */
+    transaction: (change: () => void) => store.transaction(change),
+    /** The records that failed their check at launch. They stay in the store as they were. */
+    unreadable: {
+      count: () => unreadable.length,
+      mention: (id: string) => unreadable.some((text) => text.includes(id)),
+    },
   };
+}
+
+/** Fills the store, and only then hands out the means to save it. */
+async function load(store: Store, database: Database) {
+  try {
+    const persistence = persistenceFor(store, database);
+    return { found: await persistence.load(), save: persistence.save };
+  } catch (cause) {
+    throw new UnreadableLibraryError('damaged', { cause });
+  }
 }

@@ -19,6 +19,8 @@ export interface Files {
   sizeOf(path: string): Promise<number | null>;
   /** The paths of all files under a folder, at any depth. */
   list(folder: string): Promise<string[]>;
+  /** The names of the files and folders directly in a folder. */
+  namesIn(folder: string): Promise<string[]>;
   /** The result owns its whole buffer. A range past the end comes back short. */
   read(path: string, range?: ByteRange): Promise<Uint8Array>;
   /** Starts an empty file, and any folders above it. */

@@ -1,16 +1,28 @@
 import { createCustomPersister } from 'tinybase/persisters';
 
-export function createFakeDatabase() {
-  let saved;
-  return {
-    persisterFor: (store, onError) =>
+/** Holds the same text that the phone keeps in SQLite. */
+export function createFakeDatabase(text = null) {
+  const database = {
+    text,
+    textsSetAside: [],
+    /** Replace it with a function that throws to make saving fail. */
+    beforeSave: () => {},
+    persisterFor: (store, onError, beforeSave = () => database.beforeSave()) =>
       createCustomPersister(
         store,
-        async () => saved && JSON.parse(saved),
-        async (getContent) => void (saved = JSON.stringify(getContent())),
+        async () => JSON.parse(database.text),
+        async (getContent) => {
+          await beforeSave();
+          database.text = JSON.stringify(getContent());
+        },
         () => {},
         () => {},
         onError,
       ),
+    async setAside() {
+      database.textsSetAside.push(database.text);
+      database.text = null;
+    },
   };
+  return database;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { PICKED_FOLDER } from '../../src/services/picker';
 import { writeWhole } from '../../src/services/writeWhole';
 
 export function createFakePicker(files) {
@@ -10,7 +11,7 @@ export function createFakePicker(files) {
     async pick() {
       const choice = choices.shift();
       if (!choice) return null;
-      const path = `cache/picked/${randomUUID()}`;
+      const path = `${PICKED_FOLDER}/${randomUUID()}`;
       await writeWhole(files, path, (writer) => writer.append(choice.bytes));
       return { name: choice.name, path, sizeBytes: choice.bytes.length };
     },

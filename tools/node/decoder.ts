@@ -1,11 +1,24 @@
+import { execFile } from 'node:child_process';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
+import { promisify } from 'node:util';
 
 import type { Decoder } from '../../src/services/decoder';
 import { ffmpeg } from './ffmpeg';
 
 export function createNodeDecoder(root: string): Decoder {
   return {
+    async statedDurationMs(path) {
+      const args = ['-show_entries', 'format=duration', '-of', 'csv=p=0', resolve(root, path)];
+      const seconds = await promisify(execFile)('ffprobe', args).then(
+        ({ stdout }) => parseFloat(stdout),
+        () => NaN,
+      );
+      return Number.isFinite(seconds) ? seconds * 1000 : null;
+    },
+
+    removeLeftovers: async () => {},
+
     async decodeToWav(sourcePath, wavPath) {
       const wav = resolve(root, wavPath);
       const part = `${wav}.part`;

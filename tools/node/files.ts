@@ -20,6 +20,8 @@ export function createNodeFiles(root: string): Files {
         .map((entry) => relative(root, join(entry.parentPath, entry.name)).replaceAll('\\', '/'));
     },
 
+    namesIn: async (folder) => (existsSync(at(folder)) ? readdir(at(folder)) : []),
+
     async read(path, range) {
       const handle = await open(at(path));
       try {

@@ -1,14 +1,48 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { setLibraryAside } from '../../library/setLibraryAside';
 import { openApp, type OpenApp } from '../../openApp';
 import type { Services } from '../../services';
 import { AppContext } from '../shared/useApp';
+import { SaveWarning } from './SaveWarning';
+import { UnreadableLibrary } from './UnreadableLibrary';
+
+type Outcome = { app: OpenApp } | { error: unknown };
+
+function outcomeOf(opening: Promise<OpenApp>): Promise<Outcome> {
+  return opening.then(
+    (app) => ({ app }),
+    (error: unknown) => ({ error }),
+  );
+}
 
 /** Opens the user's library, then shows the app. */
 export function Launch({ services, children }: { services: Services; children: ReactNode }) {
-  const [app, setApp] = useState<OpenApp | null>(null);
+  const [outcome, setOutcome] = useState<Outcome>();
+
   useEffect(() => {
-    void openApp(services).then(setApp);
+    void outcomeOf(openApp(services)).then(setOutcome);
   }, [services]);
-  return app && <AppContext value={app}>{children}</AppContext>;
+
+  function reopenAfter(step: Promise<void>) {
+    setOutcome(undefined);
+    void outcomeOf(step.then(() => openApp(services))).then(setOutcome);
+  }
+
+  if (!outcome) return null;
+  if ('error' in outcome) {
+    return (
+      <UnreadableLibrary
+        error={outcome.error}
+        onRetry={() => reopenAfter(Promise.resolve())}
+        onStartNew={() => reopenAfter(setLibraryAside(services))}
+      />
+    );
+  }
+  return (
+    <AppContext value={outcome.app}>
+      {children}
+      <SaveWarning />
+    </AppContext>
+  );
 }

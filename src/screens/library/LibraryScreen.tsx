@@ -1,34 +1,67 @@
-import { useState } from 'react';
+import { DEFAULT_PUMPKINS } from '../../library/defaultPumpkins';
 import { ActionButton } from '../../ui/ActionButton';
+import { HelpButton } from '../../ui/HelpButton';
+import { RoundButton } from '../../ui/RoundButton';
 import { Screen } from '../../ui/Screen';
-import { SliderField } from '../../ui/SliderField';
-import { CastFields } from '../shared/CastFields';
-import { CAST_HELP } from '../shared/castHelp';
-import { Canvas, Circle } from '@shopify/react-native-skia';
-import { useSharedValue } from 'react-native-reanimated';
-export function LibraryScreen() {
-  const [cast, setCast] = useState({ pumpkinCount: 1, shareMode: 'auto' as const });
-  const r = useSharedValue(30);
+import type { ScreenProps } from '../routes';
+import { IdleStage } from '../shared/IdleStage';
+import { useApp } from '../shared/useApp';
+import { useRecords } from '../shared/useStored';
+import { LIBRARY_HELP } from './help';
+import { ImportPrompt } from './ImportPrompt';
+import { Shortcuts } from './Shortcuts';
+import { ShowList } from './ShowList';
+import { UnreadableNote } from './UnreadableNote';
+import { useSongImport } from './useSongImport';
+import { Welcome } from './Welcome';
+
+export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
+  const shows = useRecords(useApp().library.shows);
+  const { state, actions } = useSongImport();
+  const isEmpty = shows.length === 0;
+  const isOpening = state.step === 'opening';
+
   return (
     <Screen
       title="Singing Pumpkins"
-      stage={
-        <Canvas style={{ height: 100 }}>
-          <Circle cx={50} cy={50} r={r} color="orange" />
-        </Canvas>
+      canGoBack={false}
+      scrolls={isEmpty}
+      actions={
+        <>
+          <HelpButton topic={LIBRARY_HELP.shortcuts} />
+          <RoundButton
+            icon="cog-outline"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
-      footer={<ActionButton emphasis="main" icon="plus" label="New Show" onPress={() => {}} />}
+      stage={isEmpty && <IdleStage pumpkins={DEFAULT_PUMPKINS} count={3} />}
+      footer={
+        <ActionButton
+          emphasis="main"
+          icon="plus"
+          label={isOpening ? 'Opening the song…' : 'New Show'}
+          loading={isOpening}
+          help={LIBRARY_HELP.newShow}
+          onPress={actions.newShow}
+        />
+      }
     >
-      <CastFields cast={cast} onChange={(c) => setCast({ ...cast, ...c } as typeof cast)} />
-      <SliderField
-        help={CAST_HELP.pumpkins}
-        value={2}
-        min={0}
-        max={5}
-        step={1}
-        format={String}
-        onChange={() => {}}
-      />
+      {isEmpty ? (
+        <>
+          <UnreadableNote />
+          <Welcome />
+          <Shortcuts roomy onDemo={actions.demo} />
+        </>
+      ) : (
+        <ShowList
+          shows={shows}
+          header={<Shortcuts onDemo={actions.demo} />}
+          onRelink={actions.relink}
+        />
+      )}
+      <ImportPrompt state={state} actions={actions} />
     </Screen>
   );
 }

@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar, Text } from 'react-native-paper';
+
+import type { AnalysisProgress } from '../../analysis/analyzeSong';
+import { DEFAULT_PUMPKINS } from '../../library/defaultPumpkins';
+import { HelpButton } from '../../ui/HelpButton';
+import { colors, radius, space } from '../../ui/theme';
+import { FacePicture } from '../shared/FacePicture';
+import { ANALYSIS_HELP } from './help';
+
+const STAGES = {
+  separating: { step: 1, label: 'Separating vocals…' },
+  shaping: { step: 2, label: 'Finding mouth shapes…' },
+};
+const STEP_COUNT = Object.keys(STAGES).length;
+
+/** They light up one after another as the analysis goes on. */
+const LANTERNS = DEFAULT_PUMPKINS.slice(0, 3);
+const UNLIT_OPACITY = 0.15;
+
+export function Progress({ title, progress }: { title: string; progress: AnalysisProgress }) {
+  const { step, label } = STAGES[progress.stage];
+  const litCount = ((step - 1 + progress.fraction) / STEP_COUNT) * LANTERNS.length;
+  const opacityOf = (index: number) => Math.min(1, Math.max(UNLIT_OPACITY, litCount - index));
+
+  return (
+    <View style={styles.progress}>
+      <View style={styles.lanterns}>
+        {LANTERNS.map(({ face }, index) => (
+          <View key={index} style={{ opacity: opacityOf(index) }}>
+            <FacePicture face={face} size={92} />
+          </View>
+        ))}
+      </View>
+      <View style={styles.row}>
+        <Text variant="titleLarge" role="heading" aria-live="polite" style={styles.fill}>
+          {label}
+        </Text>
+        <HelpButton topic={ANALYSIS_HELP.analysis} />
+      </View>
+      <View>
+        <ProgressBar
+          aria-label={label}
+          key={step}
+          progress={progress.fraction}
+          style={styles.bar}
+        />
+      </View>
+      <View style={styles.row}>
+        <Text variant="bodyMedium" numberOfLines={1} style={[styles.quiet, styles.fill]}>
+          {title}
+        </Text>
+        <Text variant="bodyMedium" style={styles.quiet}>
+          Step {step} of {STEP_COUNT} · {Math.round(progress.fraction * 100)}%
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: space.s },
+  lanterns: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingVertical: space.m,
+    borderRadius: radius.large,
+    backgroundColor: colors.stage,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  fill: { flex: 1 },
+  bar: { height: 8, borderRadius: radius.round, backgroundColor: colors.line },
+  quiet: { color: colors.mist, fontVariant: ['tabular-nums'] },
+});

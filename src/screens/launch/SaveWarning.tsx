@@ -1,0 +1,48 @@
+import { useCallback, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { ActionButton } from '../../ui/ActionButton';
+import { colors, space } from '../../ui/theme';
+import { useApp } from '../shared/useApp';
+import { useSingle } from '../shared/useStored';
+
+const RETRY_EVERY_MS = 5000;
+
+/** Stays under every screen, and keeps trying, for as long as changes can't be saved. */
+export function SaveWarning() {
+  const { library } = useApp();
+  const failed = useSingle(library.saveFailed);
+  // Another failure needs no handling: the warning stays.
+  const retry = useCallback(() => void library.saved().catch(() => {}), [library]);
+
+  useEffect(() => {
+    if (!failed) return;
+    const timer = setInterval(retry, RETRY_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [failed, retry]);
+
+  if (!failed) return null;
+  return (
+    <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.warning}>
+      <Icon source="content-save-alert-outline" size={24} color={colors.danger} />
+      <Text variant="bodyMedium" role="alert" style={styles.text}>
+        {"Your changes aren't saved yet. Free up some space before you close the app."}
+      </Text>
+      <ActionButton emphasis="plain" label="Save now" onPress={retry} />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  warning: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingLeft: space.l,
+    paddingVertical: space.s,
+    backgroundColor: colors.onDanger,
+  },
+  text: { flex: 1, color: colors.danger },
+});

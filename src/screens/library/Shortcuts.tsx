@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+
+import { colors, radius, space } from '../../ui/theme';
+import type { Navigation } from '../routes';
+
+/** Past this text size, four labels no longer fit side by side. */
+const MAX_FONT_SCALE_IN_ONE_ROW = 1.2;
+
+interface Props {
+  /** Two rows of wide tiles, in place of one row of small ones. */
+  roomy?: boolean;
+  onDemo: () => void;
+}
+
+export function Shortcuts({ roomy = false, onDemo }: Props) {
+  const { navigate } = useNavigation<Navigation>();
+  const wide = useWindowDimensions().fontScale > MAX_FONT_SCALE_IN_ONE_ROW || roomy;
+  const shortcuts = [
+    { icon: 'music-note', label: 'Try the demo song', onPress: onDemo },
+    { icon: 'account-voice', label: 'Record a greeting', onPress: () => navigate('Greeting') },
+    { icon: 'microphone-variant', label: 'Karaoke', onPress: () => navigate('Karaoke') },
+    { icon: 'playlist-music', label: 'Playlist', onPress: () => navigate('Playlist') },
+  ];
+  return (
+    <View style={styles.shortcuts}>
+      {shortcuts.map(({ icon, label, onPress }) => (
+        <TouchableRipple
+          key={label}
+          borderless
+          role="button"
+          aria-label={label}
+          onPress={onPress}
+          style={[styles.tile, wide && styles.wideTile]}
+        >
+          <View style={wide ? styles.wideContent : styles.content}>
+            <Icon source={icon} size={24} color={colors.lantern} />
+            <Text
+              variant={wide ? 'labelLarge' : 'labelMedium'}
+              style={wide ? styles.wideLabel : styles.label}
+            >
+              {label}
+            </Text>
+          </View>
+        </TouchableRipple>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '20%',
+    borderRadius: radius.large,
+    backgroundColor: colors.porch,
+  },
+  wideTile: { flexBasis: '40%', justifyContent: 'center', minHeight: 64 },
+  content: {
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.m,
+    paddingHorizontal: space.xs,
+  },
+  wideContent: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingVertical: space.m,
+    paddingHorizontal: space.l,
+  },
+  label: { textAlign: 'center', letterSpacing: 0 },
+  wideLabel: { flex: 1 },
+});

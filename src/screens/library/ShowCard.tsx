@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+
+import type { Show } from '../../library/records/show';
+import { ActionButton } from '../../ui/ActionButton';
+import { formatTime } from '../../ui/formatTime';
+import { RoundButton } from '../../ui/RoundButton';
+import { colors, space, TOUCH_SIZE } from '../../ui/theme';
+import type { Navigation } from '../routes';
+import { LIBRARY_HELP } from './help';
+import { ShowPoster } from './ShowPoster';
+import { SwipeActions } from './SwipeActions';
+import { useSongStatus } from './useSongStatus';
+
+export type ShowAction = 'options' | 'rename' | 'duplicate' | 'delete' | 'relink';
+
+const PROBLEMS = {
+  missing: { message: 'Song file missing', remedy: 'Relink', color: colors.danger },
+  failed: { message: 'Analysis failed', remedy: 'Analyze again', color: colors.danger },
+  unfinished: { message: 'Analysis not finished', remedy: 'Analyze', color: colors.mist },
+};
+
+interface Props {
+  show: Show;
+  onAction: (action: ShowAction, show: Show) => void;
+}
+
+export const ShowCard = memo(function ShowCard({ show, onAction }: Props) {
+  const navigation = useNavigation<Navigation>();
+  const { song, problem } = useSongStatus(show.songId);
+  const pumpkins = show.pumpkinCount === 1 ? '1 pumpkin' : `${show.pumpkinCount} pumpkins`;
+  const facts = song ? ` · ${formatTime(song.durationMs)} · ${pumpkins}` : pumpkins;
+
+  function open() {
+    if (problem === 'missing') onAction('relink', show);
+    else if (problem) navigation.navigate('Analysis', { songId: show.songId, showId: show.id });
+    else navigation.navigate('ShowEditor', { showId: show.id });
+  }
+
+  return (
+    <SwipeActions
+      onDuplicate={() => onAction('duplicate', show)}
+      onDelete={() => onAction('delete', show)}
+    >
+      <View style={styles.card}>
+        <TouchableRipple
+          role="button"
+          aria-label={`Open ${show.name}`}
+          accessibilityHint={`${song?.title ?? ''}${facts}`}
+          onPress={open}
+        >
+          <View>
+            <ShowPoster show={show} lit={!problem} />
+            <View style={styles.words}>
+              <Text variant="titleMedium" numberOfLines={2}>
+                {show.name}
+              </Text>
+              <View style={styles.facts}>
+                <Text variant="bodyMedium" numberOfLines={1} style={[styles.quiet, styles.title]}>
+                  {song?.title}
+                </Text>
+                <Text variant="bodyMedium" style={styles.quiet}>
+                  {facts}
+                </Text>
+              </View>
+            </View>
+          </View>
+        </TouchableRipple>
+        <View style={styles.options}>
+          <RoundButton
+            icon="dots-vertical"
+            label={`Options for ${show.name}`}
+            onPress={() => onAction('options', show)}
+          />
+        </View>
+      </View>
+      {problem && (
+        <View style={[styles.card, styles.problem]}>
+          <Text variant="labelLarge" style={{ color: PROBLEMS[problem].color }}>
+            {PROBLEMS[problem].message}
+          </Text>
+          <ActionButton
+            label={PROBLEMS[problem].remedy}
+            help={problem === 'missing' ? LIBRARY_HELP.relink : undefined}
+            onPress={open}
+          />
+        </View>
+      )}
+    </SwipeActions>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: colors.porch },
+  words: { gap: 2, paddingVertical: space.m, paddingLeft: space.l, paddingRight: TOUCH_SIZE },
+  facts: { flexDirection: 'row' },
+  quiet: { color: colors.mist, flexShrink: 0, maxWidth: '100%' },
+  title: { flexShrink: 1 },
+  options: { position: 'absolute', right: 0, bottom: space.m },
+  problem: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.s,
+    padding: space.s,
+    paddingLeft: space.l,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.line,
+  },
+});

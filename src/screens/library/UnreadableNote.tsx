@@ -1,0 +1,12 @@
+import { Note } from '../../ui/Note';
+import { useApp } from '../shared/useApp';
+
+export function UnreadableNote() {
+  const count = useApp().library.unreadable.count();
+  if (count === 0) return null;
+  return (
+    <Note icon="alert-circle-outline" tone="problem">
+      {`${count} saved ${count === 1 ? 'item' : 'items'} couldn't be read, so a show or a setting may be missing. Nothing was deleted.`}
+    </Note>
+  );
+}

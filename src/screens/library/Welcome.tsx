@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { colors, space } from '../../ui/theme';
+
+export function Welcome() {
+  return (
+    <View style={styles.welcome}>
+      <Text variant="headlineMedium" role="heading" style={styles.title}>
+        Make your first singing pumpkin show
+      </Text>
+      <Text variant="bodyLarge" style={styles.message}>
+        Pick a song, and the pumpkins sing it.
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  welcome: { flexGrow: 1, justifyContent: 'center', gap: space.s, paddingVertical: space.s },
+  title: { textAlign: 'center' },
+  message: { textAlign: 'center', color: colors.mist },
+});

@@ -1,0 +1,120 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { encodeSound } from '../support/encodeSound';
+import { launchApp } from '../support/launchApp';
+import { press } from '../support/press';
+import { seedShow } from '../support/seedShow';
+import { createTestServices } from '../support/services';
+
+const theEditor = () => screen.findByRole('button', { name: 'Edit pumpkin 1' });
+
+/** A phone whose model opens only when `open` has resolved. */
+function withModelAfter(open, services = createTestServices()) {
+  const { models } = services;
+  const openLater = (...args) => open().then(() => models.open(...args));
+  return { ...services, models: { ...models, open: openLater } };
+}
+
+function withHeldModel(services) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  return { services: withModelAfter(() => released, services), release };
+}
+
+async function pickOneSecond({ picker }, button = 'New Show') {
+  picker.willPick('Boo.wav', await encodeSound('wav'));
+  await press(button);
+}
+
+async function phoneWithMissingSong(durationMs) {
+  const services = createTestServices();
+  const { song } = await seedShow(services, { durationMs });
+  await services.files.remove(song.localPath);
+  return services;
+}
+
+test('the demo song is analyzed and opens with three pumpkins', async () => {
+  await launchApp();
+
+  await press('Try the demo song');
+
+  expect(await screen.findByRole('button', { name: 'Edit pumpkin 3' })).toBeOnTheScreen();
+});
+
+test('a file that is not audio is refused in plain words', async () => {
+  const { picker } = await launchApp();
+
+  picker.willPick('notes.mp3', 'Buy candles');
+  await press('New Show');
+
+  expect(await screen.findByText(/isn't audio that the app can read/)).toBeOnTheScreen();
+});
+
+test('canceling an analysis deletes the import', async () => {
+  const { services, release } = withHeldModel();
+  await pickOneSecond(await launchApp(services));
+  await screen.findByText('Separating vocals…');
+
+  await press('Cancel');
+  await screen.findByText('Make your first singing pumpkin show');
+  release();
+
+  await waitFor(async () => expect(await services.files.list('')).toEqual([]));
+});
+
+test('a failed analysis can be retried', async () => {
+  const open = jest.fn().mockRejectedValueOnce(new Error('Bad model')).mockResolvedValue();
+  await pickOneSecond(await launchApp(withModelAfter(open)));
+  await screen.findByText("Couldn't analyze this file");
+
+  await press('Retry');
+
+  expect(await theEditor()).toBeOnTheScreen();
+});
+
+test('a failed analysis can be deleted', async () => {
+  const services = withModelAfter(() => Promise.reject(new Error('Bad model')));
+  await pickOneSecond(await launchApp(services));
+
+  await press('Delete');
+
+  await waitFor(async () => expect(await services.files.list('')).toEqual([]));
+});
+
+test('an analysis cut off by a kill is offered again at the next launch', async () => {
+  const phone = createTestServices();
+  await pickOneSecond(await launchApp(withHeldModel(phone).services));
+  await screen.findByText('Separating vocals…');
+  screen.unmount();
+
+  await launchApp(phone);
+  await press('Analyze');
+
+  expect(await theEditor()).toBeOnTheScreen();
+});
+
+test('a show whose song is missing opens again after Relink', async () => {
+  const services = await launchApp(await phoneWithMissingSong(1000));
+  await screen.findByText('Song file missing');
+
+  await pickOneSecond(services, 'Relink');
+
+  expect(await theEditor()).toBeOnTheScreen();
+});
+
+test('relinking to a song of another length asks first', async () => {
+  const services = await launchApp(await phoneWithMissingSong(9000));
+
+  await pickOneSecond(services, 'Relink');
+
+  expect(await screen.findByText('Is this a different song?')).toBeOnTheScreen();
+});
+
+test('canceling the analysis of a relinked song keeps the show', async () => {
+  const { services } = withHeldModel(await phoneWithMissingSong(1000));
+  await pickOneSecond(await launchApp(services), 'Relink');
+
+  await press('Cancel');
+
+  expect(await screen.findByRole('button', { name: 'Open Test Show' })).toBeOnTheScreen();
+});

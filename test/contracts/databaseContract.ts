@@ -1,0 +1,36 @@
+import { createStore } from 'tinybase';
+
+import { persistenceFor } from '../../src/library/persistence';
+
+/** What every `Database` must do. `open` gives one with nothing in it. */
+export function databaseContract(open) {
+  let database;
+  const save = (values) => persistenceFor(createStore().setValues(values), database).save();
+  const load = (store = createStore()) => persistenceFor(store, database).load();
+
+  beforeEach(() => {
+    database = open();
+  });
+
+  test('a new database says that nothing is stored', async () => {
+    expect(await load()).toBe('nothingStored');
+  });
+
+  test('a load gives what was last saved', async () => {
+    const store = createStore();
+    await save({ old: true });
+    await save({ name: 'Boo "🎃"' });
+
+    await load(store);
+
+    expect(store.getValues()).toEqual({ name: 'Boo "🎃"' });
+  });
+
+  test('a database that was set aside starts again with nothing', async () => {
+    await save({ old: true });
+
+    await database.setAside();
+
+    expect(await load()).toBe('nothingStored');
+  });
+}

@@ -1,0 +1,84 @@
+import * as paths from '../../src/library/paths';
+import { openApp } from '../../src/openApp';
+import { withFault } from './faultyServices';
+import { createTestServices } from './services';
+
+export const FAULTS = ['kill', 'full disk'];
+
+/**
+ * Runs `act(app, prepared)` once for each write that it makes, with the fault striking that write.
+ * Each run is on a new phone, set up by `prepare(services)`. Returns a `{ app, prepared }` for
+ * each run, with the app launched again on the healthy phone. The last run met no fault.
+ *
+ * `moreWrites(services, write)` can wrap other services, passing each of their writes to `write`.
+ */
+export async function relaunchesAfter(fault, { prepare = () => {}, act, moreWrites = () => {} }) {
+  const relaunches = [];
+  for (let struck = true; struck;) {
+    const healthy = createTestServices();
+    const prepared = await prepare(healthy);
+    const faulty = withFault(healthy, fault);
+    const app = await openApp({ ...faulty.services, ...moreWrites(healthy, faulty.write) });
+    await app.library.saved();
+
+    faulty.strikeAfter(relaunches.length);
+    const finish = async () => {
+      await Promise.allSettled([act(app, prepared)]);
+      await Promise.allSettled([app.library.saved()]);
+    };
+    await Promise.race([finish(), faulty.killed]);
+    await faulty.end();
+
+    struck = faulty.hasStruck();
+    relaunches.push({ app: await openApp(healthy), prepared });
+  }
+  return relaunches;
+}
+
+/** What is wrong with an app's storage, as a list of sentences: stray files and half-made shows. */
+export async function flawsIn({ library, services }) {
+  const { shows, songs, directions, renders, unreadable } = library;
+  const stored = await services.files.list('');
+  const needed = songs.all().flatMap(neededFiles);
+  const allowed = songs.all().flatMap(({ id }) => [paths.decodedPath(id), paths.trackPath(id)]);
+  const videos = renders
+    .all()
+    .filter(({ state }) => state === 'done')
+    .map(({ id, showId }) => `${paths.videoFolder(showId)}/${id}.mp4`);
+  const flaws = (what, items) => items.map((item) => `${what}: ${item.id ?? item}`);
+  const isExpected = (path) => [...needed, ...allowed, ...videos].includes(path);
+  const hasShow = (song) => shows.all().some(({ songId }) => songId === song.id);
+
+  return [
+    ...flaws(
+      'stray file',
+      stored.filter((path) => !isExpected(path)),
+    ),
+    ...flaws(
+      'missing file',
+      [...needed, ...videos].filter((path) => !stored.includes(path)),
+    ),
+    ...flaws(
+      'show without a song',
+      shows.all().filter(({ songId }) => !songs.get(songId)),
+    ),
+    ...flaws(
+      'song without a show',
+      songs.all().filter((song) => !hasShow(song)),
+    ),
+    ...flaws(
+      'direction without a show',
+      directions.all().filter(({ id }) => !shows.get(id)),
+    ),
+    ...flaws(
+      'video without a show',
+      renders.all().filter(({ showId }) => !shows.get(showId)),
+    ),
+    ...(unreadable.count() > 0 ? ['unreadable records'] : []),
+  ];
+}
+
+function neededFiles({ id, localPath, voicePath, analysisState }) {
+  const results = [paths.trackPath(id), paths.vocalsPath(id), paths.accompanimentPath(id)];
+  return [localPath, voicePath, ...(analysisState === 'ready' ? results : [])].filter(Boolean);
+}

@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+
+import { encodeAnalysis } from '../../src/analysis/trackFile';
+import { openLibrary } from '../../src/library/library';
+import { newShow } from '../../src/library/newShow';
+import * as paths from '../../src/library/paths';
+import { writeWhole } from '../../src/services/writeWhole';
+import { evenPhrases, madeUpAnalysis } from '../../tools/node/madeUpAnalysis';
+import { writeTone } from './writeTone';
+
+/**
+ * Stores a ready show without running the model. Call it before the app is launched.
+ * Unless `phrases` are given, it sings from 1 to 3 s, 4 to 6 s, and so on.
+ */
+export async function seedShow(
+  { database, files },
+  {
+    title = 'Test Song',
+    durationMs = 10_000,
+    phrases = evenPhrases(durationMs),
+    ...showFields
+  } = {},
+) {
+  const songId = randomUUID();
+  const song = {
+    id: songId,
+    title,
+    localPath: paths.sourcePath(songId, 'wav'),
+    voicePath: null,
+    durationMs,
+    analysisState: 'ready',
+    isNewImport: false,
+  };
+  const show = { ...newShow(randomUUID(), song), name: 'Test Show', ...showFields };
+  const analysis = madeUpAnalysis(
+    durationMs,
+    phrases.map((phrase) => ({ voiceCount: 1, ...phrase })),
+  );
+
+  const derived = [paths.decodedPath, paths.vocalsPath, paths.accompanimentPath];
+  for (const path of [song.localPath, ...derived.map((pathOf) => pathOf(songId))]) {
+    await writeTone(files, path, durationMs);
+  }
+  await writeWhole(files, paths.trackPath(songId), (file) => file.append(encodeAnalysis(analysis)));
+
+  const library = await openLibrary(database);
+  library.songs.put(song);
+  library.shows.put(show);
+  await library.saved();
+  return { showId: show.id, songId, show, song, analysis };
+}
