@@ -85,19 +85,18 @@ function paceMs(from: Mouth, to: Mouth): number {
 /** Where a mouth has got to, `elapsedMs` after setting off. It snaps open and eases shut. */
 export function easeMouth(from: Mouth, to: Mouth, elapsedMs: number): Mouth {
   'worklet';
-  if (from === to || elapsedMs >= SETTLED_MS) return to;
-  const left = Math.exp(-Math.max(0, elapsedMs) / paceMs(from, to));
-  const gone = 1 - left;
+  if (elapsedMs >= SETTLED_MS) return to;
+  const share = 1 - Math.exp(-Math.max(0, elapsedMs) / paceMs(from, to));
   return {
     viseme: to.viseme,
-    openness: from.openness * left + to.openness * gone,
-    width: from.width * left + to.width * gone,
-    lip: from.lip * left + to.lip * gone,
-    jaw: from.jaw * left + to.jaw * gone,
-    pucker: from.pucker * left + to.pucker * gone,
-    grin: from.grin * left + to.grin * gone,
-    upperTeeth: from.upperTeeth * left + to.upperTeeth * gone,
-    lowerTeeth: from.lowerTeeth * left + to.lowerTeeth * gone,
-    tongue: from.tongue * left + to.tongue * gone,
+    openness: mix(from.openness, to.openness, share),
+    width: mix(from.width, to.width, share),
+    lip: mix(from.lip, to.lip, share),
+    jaw: mix(from.jaw, to.jaw, share),
+    pucker: mix(from.pucker, to.pucker, share),
+    grin: mix(from.grin, to.grin, share),
+    upperTeeth: mix(from.upperTeeth, to.upperTeeth, share),
+    lowerTeeth: mix(from.lowerTeeth, to.lowerTeeth, share),
+    tongue: mix(from.tongue, to.tongue, share),
   };
 }

@@ -4,9 +4,9 @@ import type { LipPoint } from './styles/lips';
 import type { MouthStyle } from './styles/mouths';
 
 /** The height on the face of a closed, straight mouth. */
-const MOUTH_Y = 43;
+const MOUTH_Y = 42;
 const FULL_LIP_ARCH = 32;
-const FULL_JAW_DROP = 54;
+const FULL_JAW_DROP = 51;
 
 /** A tooth stops just short of the other lip, so the outline never crosses itself. */
 const LONGEST_BITE = 0.92;

@@ -1,0 +1,32 @@
+import { onUiThread } from '../../test/support/onUiThread';
+import { DEFAULT_SETTINGS } from '../library/records/settings';
+import { idlePoseAt, livePoseAt } from './livePoseAt';
+import { mouthOf } from './mouth';
+
+const scene = {
+  pumpkinCount: 3,
+  shareMode: 'turns',
+  eyes: DEFAULT_SETTINGS,
+  singers: [2],
+  mouth: mouthOf('oh', 1),
+};
+
+test('only the live singers take the mouth', () => {
+  expect(livePoseAt(scene, 0).map(({ mouth }) => mouth.viseme)).toEqual(['rest', 'oh', 'rest']);
+});
+
+test('the others sway behind a live solo', () => {
+  const poses = livePoseAt({ ...scene, shareMode: 'solo', singers: [1] }, 0);
+  expect(poses.map(({ swayDeg }) => swayDeg)).toEqual([0, 4, 4]);
+});
+
+test.each(['bob', 'tiltDeg', 'flare'])("a waiting face's %s keeps moving", (movement) => {
+  const at = (tMs) => idlePoseAt(1, DEFAULT_SETTINGS, tMs)[0][movement];
+  expect(at(1000)).not.toBe(at(1200));
+});
+
+test("a phone's UI thread gives the same waiting poses", () => {
+  expect(onUiThread(idlePoseAt)(2, DEFAULT_SETTINGS, 900)).toEqual(
+    idlePoseAt(2, DEFAULT_SETTINGS, 900),
+  );
+});

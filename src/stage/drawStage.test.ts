@@ -1,0 +1,128 @@
+import { onUiThread } from '../../test/support/onUiThread';
+import { loadSkia } from '../../tools/node/skia';
+import { VISEMES } from '../analysis/types';
+import { mouthOf } from '../choreography/mouth';
+import { stillPose } from '../choreography/pose';
+import { CHARACTERS } from '../library/defaultPumpkins';
+import { faceRecord } from '../library/records/pumpkin';
+import { drawStage } from './drawStage';
+import { lightLanterns, putOutLanterns } from './lantern';
+import { STAGE } from './layout';
+
+// The stage is drawn small, with one face that fills a square of 100 pixels on its left.
+const SCALE = 1 / 8;
+const WIDTH = STAGE.width * SCALE;
+const HEIGHT = STAGE.height * SCALE;
+const PLACEMENT = { x: 560, y: 540, size: 800, stretch: 1, rotationDeg: 0 };
+const BRIGHT = 200;
+
+const { eyeStyle, mouthStyle } = faceRecord.shape;
+
+let skia;
+beforeAll(async () => {
+  skia = await loadSkia();
+});
+
+/** Each pixel's brightest channel. */
+function drawn({ face, pose, placement, layout, ground = 'black', draw = drawStage } = {}) {
+  const surface = skia.Surface.Make(WIDTH, HEIGHT);
+  const canvas = surface.getCanvas();
+  const lanterns = lightLanterns(skia, [{ ...CHARACTERS.Jack, ...face }]);
+  canvas.clear(skia.Color(ground));
+  canvas.scale(SCALE, SCALE);
+  draw(skia, canvas, {
+    lanterns,
+    layout: {
+      placements: [{ ...PLACEMENT, ...placement }],
+      brightness: 1,
+      glow: 1,
+      mirrored: false,
+      ...layout,
+    },
+    poses: [{ ...stillPose(mouthOf('ah', 0.5)), ...pose }],
+  });
+  const image = surface.makeImageSnapshot();
+  const bytes = image.readPixels();
+  putOutLanterns(lanterns);
+  image.dispose();
+  surface.dispose();
+  const { max } = Math;
+  return Array.from({ length: WIDTH * HEIGHT }, (_, at) =>
+    max(bytes[4 * at], bytes[4 * at + 1], bytes[4 * at + 2]),
+  );
+}
+
+/** The box around the pixels that are at least this bright. */
+function boxOf(pixels, level = BRIGHT) {
+  const lit = [...pixels.keys()].filter((at) => pixels[at] >= level);
+  const xs = lit.map((at) => at % WIDTH);
+  const [left, right] = [Math.min(...xs), Math.max(...xs) + 1];
+  const height = Math.floor(lit.at(-1) / WIDTH) - Math.floor(lit[0] / WIDTH) + 1;
+  return { left, right, width: right - left, height };
+}
+
+const countOf = (pixels, level) => pixels.filter((pixel) => pixel >= level).length;
+const differences = (a, b) => a.filter((pixel, at) => pixel >= BRIGHT !== b[at] >= BRIGHT).length;
+
+test('every pixel beyond the glow is pure black', () => {
+  const pixels = drawn();
+  expect(boxOf(pixels, 1).width - boxOf(pixels).width).toBeLessThan(36);
+});
+
+test('with the glow off, the rind between the eyes is pure black', () => {
+  const betweenEyes = 47 * WIDTH + PLACEMENT.x * SCALE;
+  expect(drawn({ layout: { glow: 0 } })[betweenEyes]).toBe(0);
+});
+
+test('with the glow off, light stops at the cut-outs', () => {
+  const pixels = drawn({ layout: { glow: 0 } });
+  expect(boxOf(pixels, 1).width - boxOf(pixels, 60).width).toBeLessThanOrEqual(2);
+});
+
+test('a tighter glow lights fewer pixels', () => {
+  expect(countOf(drawn({ layout: { glow: 0.4 } }), 1)).toBeLessThan(0.8 * countOf(drawn(), 1));
+});
+
+test('half brightness halves the brightest pixel', () => {
+  expect(Math.max(...drawn({ layout: { brightness: 0.5 } })) / 255).toBeCloseTo(0.5, 1);
+});
+
+test('mirroring moves a face to the other side of the stage', () => {
+  expect(boxOf(drawn({ layout: { mirrored: true } })).left).toBe(WIDTH - boxOf(drawn()).right);
+});
+
+test('stretching widens a face', () => {
+  const { width } = boxOf(drawn({ placement: { stretch: 1.4 } }));
+  expect(width / boxOf(drawn()).width).toBeCloseTo(1.4, 1);
+});
+
+test('a quarter turn makes a wide face tall', () => {
+  const wide = boxOf(drawn({ placement: { stretch: 1.4 } }));
+  const turned = boxOf(drawn({ placement: { stretch: 1.4, rotationDeg: 90 } }));
+  expect(turned.height / wide.width).toBeCloseTo(1, 1);
+});
+
+test('what is already on the canvas shows around a face', () => {
+  expect(drawn({ ground: '#000040' }).at(-1)).toBe(0x40);
+});
+
+test.each(mouthStyle.options)('the %s mouth makes eight clearly different shapes', (style) => {
+  const shapes = VISEMES.map((viseme) =>
+    drawn({ face: { mouthStyle: style }, pose: { mouth: mouthOf(viseme, 0.8) } }),
+  );
+  const gaps = shapes.flatMap((a, index) => shapes.slice(0, index).map((b) => differences(a, b)));
+  expect(Math.min(...gaps)).toBeGreaterThan(100);
+});
+
+test.each(eyeStyle.options)('the lids of %s eyes hide the pupils in a blink', (style) => {
+  const pupil = 52 * WIDTH + 92;
+  expect(drawn({ face: { eyeStyle: style }, pose: { blink: 1 } })[pupil]).toBeGreaterThan(BRIGHT);
+});
+
+test("a phone's UI thread draws the same picture", () => {
+  const scene = {
+    pose: { mouth: mouthOf('l', 1), watching: [1] },
+    layout: { brightness: 0.8, mirrored: true },
+  };
+  expect(drawn({ ...scene, draw: onUiThread(drawStage) })).toEqual(drawn(scene));
+});

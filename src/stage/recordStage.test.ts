@@ -1,0 +1,38 @@
+import { onUiThread } from '../../test/support/onUiThread';
+import { loadSkia } from '../../tools/node/skia';
+import { idlePoseAt } from '../choreography/livePoseAt';
+import { CHARACTERS, DEFAULT_PUMPKINS } from '../library/defaultPumpkins';
+import { DEFAULT_SETTINGS } from '../library/records/settings';
+import { lightLanterns, putOutLanterns } from './lantern';
+import { lineUp } from './layout';
+import { recordStage } from './recordStage';
+
+/** The same API, adding everything that it makes and that must be freed to `made`. */
+function watched(api, made) {
+  const watch =
+    (name) =>
+    (...args) => {
+      const result = api[name](...args);
+      if (result.dispose) made.push(result);
+      return result;
+    };
+  return new Proxy(api, {
+    get: (_, name) => (typeof api[name] === 'function' ? watch(name) : watched(api[name], made)),
+  });
+}
+
+test('a recorded frame and its lanterns leave no Skia object behind', async () => {
+  const made = [];
+  const skia = watched(await loadSkia(), made);
+  const lanterns = lightLanterns(skia, Object.values(CHARACTERS));
+  const frame = {
+    lanterns,
+    layout: lineUp(DEFAULT_PUMPKINS, 6),
+    poses: idlePoseAt(6, DEFAULT_SETTINGS, 0),
+  };
+
+  onUiThread(recordStage)(skia, frame, 640).dispose();
+  onUiThread(putOutLanterns)(lanterns);
+
+  expect(new Set(made.map(({ ref }) => ref.isDeleted()))).toEqual(new Set([true]));
+});

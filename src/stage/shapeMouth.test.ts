@@ -1,0 +1,44 @@
+import { VISEMES } from '../analysis/types';
+import { easeMouth, mouthOf } from '../choreography/mouth';
+import { FACE_SIZE } from './outline';
+import { shapeMouth } from './shapeMouth';
+import { MOUTH_STYLES } from './styles/mouths';
+import { NOSE_STYLES } from './styles/noses';
+
+const LOUDEST = VISEMES.map((viseme) => mouthOf(viseme, 1));
+const QUIETEST = VISEMES.map((viseme) => mouthOf(viseme, 0));
+const MORPHS = LOUDEST.flatMap((from, index) =>
+  QUIETEST.slice(index).map((to) => easeMouth(from, to, 20)),
+);
+
+const sideOf = (a, b, point) => (b.x - a.x) * (point.y - a.y) - (b.y - a.y) * (point.x - a.x);
+const straddles = ([a, b], [c, d]) => sideOf(a, b, c) * sideOf(a, b, d) < 0;
+
+function crossesItself(outline) {
+  const edges = outline.map((point, index) => [outline.at(index - 1), point]);
+  return edges.some((a, index) =>
+    edges.slice(index + 1).some((b) => straddles(a, b) && straddles(b, a)),
+  );
+}
+
+describe.each(Object.entries(MOUTH_STYLES))('the %s mouth', (_, style) => {
+  const outlines = [...LOUDEST, ...QUIETEST, ...MORPHS].map(
+    (mouth) => shapeMouth(style, mouth).outline,
+  );
+
+  test('stays one unbroken cut, teeth and all, as it morphs', () => {
+    expect(outlines.filter(crossesItself)).toHaveLength(0);
+  });
+
+  test("stays inside the face's square", () => {
+    const beyond = ({ x, y }) => Math.max(Math.abs(x), Math.abs(y)) > FACE_SIZE / 2;
+    expect(outlines.flat().filter(beyond)).toEqual([]);
+  });
+
+  test('never reaches a nose', () => {
+    const noseTip = Math.max(
+      ...Object.values(NOSE_STYLES).flatMap((nose) => nose.outlines.flat().map(({ y }) => y)),
+    );
+    expect(outlines.flat().filter(({ y }) => y <= noseTip)).toEqual([]);
+  });
+});

@@ -1,0 +1,73 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { CHARACTERS, GLOW_COLORS } from '../../src/library/defaultPumpkins';
+import { openShow } from '../support/openShow';
+import { press } from '../support/press';
+import { stagePoses, stageScene } from '../support/stagePoses';
+
+async function editSecondPumpkin() {
+  await openShow({ pumpkinCount: 2 });
+  await press('Edit pumpkin 2');
+  await screen.findByText('Carve pumpkin 2');
+}
+
+const slide = (label, value) => fireEvent(screen.getByLabelText(label), 'valueChange', value);
+const secondPlacement = () => stageScene().layout.placements[1];
+
+test('tapping a face has that pumpkin alone rehearse its vowels', async () => {
+  await editSecondPumpkin();
+
+  expect(stagePoses().map(({ singing }) => singing)).toEqual([false, true]);
+});
+
+test("a new carving is on the show's stage after going back", async () => {
+  await editSecondPumpkin();
+
+  for (const choice of ['Eyes: Haunted', 'Nose: None', 'Mouth: Wobbly', 'Glow color: Ghost']) {
+    await press(choice, 'radio');
+  }
+  await press('Back');
+
+  expect(stageScene().faces.slice(0, 2)).toEqual([
+    CHARACTERS.Jack,
+    { eyeStyle: 'haunted', noseStyle: 'none', mouthStyle: 'wobbly', glowColor: GLOW_COLORS.Ghost },
+  ]);
+});
+
+test('picking a character picks all of its parts', async () => {
+  await editSecondPumpkin();
+
+  await press('Character: Fang', 'radio');
+
+  expect(stageScene().faces[1]).toEqual(CHARACTERS.Fang);
+});
+
+test("size and position move the face on the show's stage", async () => {
+  await editSecondPumpkin();
+  const { x, y, size } = secondPlacement();
+
+  slide('Size', 0.5);
+  slide('Left and right', -0.25);
+  slide('Up and down', 0.25);
+  await press('Back');
+
+  expect(secondPlacement()).toMatchObject({ size: size / 2, x: x - 480, y: y + 270 });
+});
+
+test('reset puts a moved face back in its spot', async () => {
+  await editSecondPumpkin();
+  const spot = secondPlacement();
+  slide('Size', 2);
+
+  await press('Reset size and position');
+
+  expect(secondPlacement()).toEqual(spot);
+});
+
+test('tapping another face moves on to carving that one', async () => {
+  await editSecondPumpkin();
+
+  await press('Edit pumpkin 1');
+
+  expect(screen.getByText('Carve pumpkin 1')).toBeOnTheScreen();
+});
