@@ -7,3 +7,7 @@ declare module '*.m4a' {
   const asset: number;
   export default asset;
 }
+declare module '*.jpg' {
+  const asset: number;
+  export default asset;
+}
