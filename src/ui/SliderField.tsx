@@ -26,11 +26,12 @@ export function SliderField({ help, value, min, max, step, format, onChange }: P
     <Field help={help} trailing={reading}>
       <Slider
         accessibilityLabel={help.title}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
+        aria-valuetext={format(value)}
+        // The slider takes a value of 0 as none, so its range has to start there.
+        value={value - min}
+        maximumValue={max - min}
         step={step}
-        onValueChange={onChange}
+        onValueChange={(aboveMin) => onChange(min + aboveMin)}
         minimumTrackTintColor={colors.lantern}
         maximumTrackTintColor={colors.edge}
         thumbTintColor={colors.lantern}
