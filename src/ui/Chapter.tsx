@@ -33,7 +33,7 @@ export function Chapter({ title, icon, topics }: Props) {
       {open && (
         <View style={styles.topics}>
           {topics.map((topic) => (
-            <Passage key={topic.body} {...topic} />
+            <Passage key={topic.title + topic.body} {...topic} />
           ))}
         </View>
       )}

@@ -1,6 +1,15 @@
+import { TRAINING_CREDITS } from '../../analysis/credits';
 import { SOFTWARE } from './software';
 
 export const NOTICES = [
+  {
+    title: 'What the app learned from',
+    icon: 'account-voice',
+    topics: TRAINING_CREDITS.map(({ name, makers, licence }) => ({
+      title: name,
+      body: `${makers}\n${licence}`,
+    })),
+  },
   {
     title: 'Sound and video',
     icon: 'movie-open-outline',

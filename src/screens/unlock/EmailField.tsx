@@ -1,8 +1,9 @@
 import type { Ref } from 'react';
-import type { TextInput as NativeTextInput } from 'react-native';
+import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { HelperText, TextInput } from 'react-native-paper';
 
 import { Field } from '../../ui/Field';
+import { colors, TOUCH_SIZE } from '../../ui/theme';
 import { UNLOCK_HELP } from './help';
 
 interface Props {
@@ -23,6 +24,7 @@ export function EmailField({ ref, value, isWrong, onChange }: Props) {
       )}
       <TextInput
         ref={ref}
+        mode="outlined"
         aria-label={UNLOCK_HELP.email.title}
         placeholder="Optional"
         value={value}
@@ -33,7 +35,14 @@ export function EmailField({ ref, value, isWrong, onChange }: Props) {
         autoComplete="email"
         autoCorrect={false}
         returnKeyType="done"
+        style={styles.input}
+        outlineStyle={styles.outline}
       />
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  input: { height: TOUCH_SIZE, backgroundColor: colors.porch },
+  outline: { borderRadius: TOUCH_SIZE / 2 },
+});

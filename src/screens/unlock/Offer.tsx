@@ -1,16 +1,21 @@
 import { Passage } from '../../ui/Passage';
 import { Headline } from './Headline';
 
-const TITLES = {
-  none: 'Let them sing all night',
-  playback: 'That was your free minute',
-  video: 'Make the whole video',
+const PAY_ONCE = 'Pay once. You’ll see the price first.';
+
+const HEADLINES = {
+  none: { title: 'Let them sing all night', message: PAY_ONCE },
+  playback: {
+    title: 'That was your free minute',
+    message: 'Go back for another, or pay once for:',
+  },
+  video: { title: 'Make the whole video', message: PAY_ONCE },
 };
 
-export function Offer({ limit = 'none' }: { limit?: keyof typeof TITLES }) {
+export function Offer({ limit = 'none' }: { limit?: keyof typeof HEADLINES }) {
   return (
     <>
-      <Headline title={TITLES[limit]} message="Pay once. No subscription, no account." />
+      <Headline {...HEADLINES[limit]} />
       <Passage icon="music" title="Whole songs" body="In every show, and in karaoke." />
       <Passage icon="creation" title="No watermark" body="Nothing but your pumpkins." />
       <Passage icon="high-definition-box" title="1080p video" body="As long as the song itself." />

@@ -1,5 +1,5 @@
-import { Passage } from '../../ui/Passage';
 import type { Payment } from '../../services/purchases';
+import { Passage } from '../../ui/Passage';
 import { CodeField } from './CodeField';
 import { Headline } from './Headline';
 import { UNLOCK_HELP } from './help';

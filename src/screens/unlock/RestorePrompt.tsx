@@ -1,15 +1,12 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native-paper';
 
 import { Note } from '../../ui/Note';
 import { useNotify } from '../../ui/Notices';
 import { Prompt } from '../../ui/Prompt';
 import { useApp } from '../shared/useApp';
 import { useSingle } from '../shared/useStored';
+import { PurchaseIdInput } from './PurchaseIdInput';
 import { useAttempt } from './useAttempt';
-
-/** Room for an id with a space after every character. */
-const MAX_TYPED_LENGTH = 64;
 
 interface Props {
   /** While hidden it keeps what was typed, so that a stray tap outside loses nothing. */
@@ -41,20 +38,10 @@ export function RestorePrompt({ visible, onClose, onUnlocked }: Props) {
       confirm={{ label: busy ? 'Checking…' : 'Unlock', disabled: !ready, onPress: restore }}
       onDismiss={onClose}
     >
-      <TextInput
-        label="Purchase ID"
-        aria-label="Purchase ID"
-        placeholder="From your receipt or notes"
-        // A dialog gets its props a render late, which makes a controlled field drop keystrokes.
-        defaultValue={purchaseId}
-        onChangeText={setTyped}
-        onSubmitEditing={ready ? restore : undefined}
-        maxLength={MAX_TYPED_LENGTH}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        autoFocus={!stored}
+      <PurchaseIdInput
+        initialText={purchaseId}
+        onChange={setTyped}
+        onSubmit={ready ? restore : undefined}
       />
       {problem && (
         <Note icon="alert-circle-outline" tone="problem">
