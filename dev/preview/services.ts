@@ -4,13 +4,12 @@ import { Asset } from 'expo-asset';
 import { BUNDLED_ASSETS } from '../../assets';
 import type { DeviceServices } from '../../src/services';
 import type { Assets } from '../../src/services/assets';
-import { createModels } from '../../src/services/models';
 import { createPreviewAudio } from './audio';
 import { previewDatabase } from './database';
 import { previewDecoder } from './decoder';
 import { previewFiles } from './files';
 import { createPreviewMicrophone } from './microphone';
-import { loadOnnxRuntime } from './onnxRuntime';
+import { loadPreviewModels } from './models';
 import { previewPicker } from './picker';
 import { previewSharing } from './sharing';
 import { previewStudio } from './studio';
@@ -25,8 +24,8 @@ const assets: Assets = {
 };
 
 export async function loadPreviewServices(): Promise<DeviceServices> {
-  const [runtime] = await Promise.all([
-    loadOnnxRuntime(),
+  const [models] = await Promise.all([
+    loadPreviewModels(assets),
     LoadSkiaWeb({ locateFile: (file) => `/${file}` }),
   ]);
   return {
@@ -36,7 +35,7 @@ export async function loadPreviewServices(): Promise<DeviceServices> {
     decoder: previewDecoder,
     files: previewFiles,
     microphone: createPreviewMicrophone(),
-    models: createModels(runtime, assets),
+    models,
     picker: previewPicker,
     sharing: previewSharing,
     studio: previewStudio,
