@@ -28,15 +28,18 @@ async function main() {
     'assets/images/icon.png': icon,
     'assets/images/adaptive-icon.png': adaptiveIcon,
     'assets/images/splash.png': splash,
-    'docs/images/hero.jpg': hero,
+    'src/screens/library/pictures/porch-landscape.jpg': hero(3, 'landscape', 1200),
+    'src/screens/library/pictures/porch-square.jpg': hero(3, 'square', 1200),
+    'docs/images/hero.jpg': hero(6, 'landscape', 1440),
     'docs/images/contact-sheet.jpg': contactSheet,
     'docs/images/filmstrip.jpg': filmstrip(analysis),
   };
   for (const [path, picture] of Object.entries(pictures)) {
     const format = path.endsWith('.jpg') ? JPEG : PNG;
-    const encoded = snapshot(skia, picture, format, (canvas) =>
-      picture.draw({ skia, canvas, font }),
-    );
+    const encoded = snapshot(skia, picture, format, (canvas) => {
+      if (format === JPEG) canvas.clear(skia.Color('black'));
+      picture.draw({ skia, canvas, font });
+    });
     await writeFile(join(ROOT, path), encoded, 'base64');
     console.log(path);
   }

@@ -1,8 +1,7 @@
-import type { Beat } from '../analysis/types';
 import type { ShareMode } from '../library/records/show';
 import type { EyeSettings } from './eyes';
 import { type Mouth, RESTING_MOUTH } from './mouth';
-import { type Pose, strikePose } from './pose';
+import { noteOf, type Pose, strikePose } from './pose';
 
 /** A performance that isn't known in advance. */
 export interface LiveScene {
@@ -15,7 +14,7 @@ export interface LiveScene {
 }
 
 /** A live voice has no known tempo, so pumpkins sway at a ballad's. */
-const EASY_BEAT: Beat = { tempoBpm: 72, firstBeatMs: 0 };
+const EASY_BEAT_MS = 830;
 
 /** The pose of each pumpkin, with `tMs` from any steady clock. */
 export function livePoseAt(scene: LiveScene, tMs: number): Pose[] {
@@ -23,13 +22,13 @@ export function livePoseAt(scene: LiveScene, tMs: number): Pose[] {
   const spotlight = Array.from({ length: scene.pumpkinCount }, (_, index) =>
     scene.singers.includes(index + 1) ? 1 : 0,
   );
-  const moment = { tMs, seed: 0, eyes: scene.eyes, beat: EASY_BEAT, spotlight };
+  const moment = { tMs, seed: 0, eyes: scene.eyes, beats: tMs / EASY_BEAT_MS, spotlight };
 
   return spotlight.map((share, index) => {
     const singing = share > 0;
     const mouth = singing ? scene.mouth : RESTING_MOUTH;
     const sways = scene.shareMode === 'solo' && index > 0;
-    return strikePose({ pumpkin: index + 1, singing, mouth, sways }, moment);
+    return strikePose({ pumpkin: index + 1, singing, mouth, note: noteOf(mouth), sways }, moment);
   });
 }
 

@@ -1,7 +1,6 @@
-import type { Beat } from '../analysis/types';
 import { easeInOut, wander } from './curves';
 import { blinkAt, type EyeSettings, type Gaze, glanceAt, STRAIGHT_AHEAD } from './eyes';
-import type { Mouth } from './mouth';
+import { type Mouth, RESTING_MOUTH } from './mouth';
 
 /** Everything that moves in one face, at one moment. */
 export interface Pose {
@@ -27,54 +26,71 @@ export interface Pose {
   flameLean: number;
 }
 
+/** How loud the note being sung is, from 0 to 1, split between wide "ee" sounds and the rest. */
+export interface Note {
+  open: number;
+  wide: number;
+}
+
 /** What one pumpkin is doing. */
 interface Part {
   pumpkin: number;
   singing: boolean;
   mouth: Mouth;
+  note: Note;
   sways: boolean;
 }
 
 /** What all the pumpkins share. */
 interface Moment {
+  /** Times the blinks, glances, breathing and flicker. */
   tMs: number;
   seed: number;
   eyes: EyeSettings;
-  beat: Beat;
+  /** How many beats of the music have gone by. */
+  beats: number;
   /** How far each pumpkin is the centre of attention, from 0 to 1. */
   spotlight: readonly number[];
 }
 
 const SWAY_DEG = 4;
 const BREATH_MS = 3800;
-/** Notes quieter than this leave the eyes alone. */
-const LOUD_FROM = 0.35;
+const EE_WIDER_BY = 0.14;
+// The loudness over which a note moves the eyes.
+const LOUD_FROM = 0.3;
+const LOUDEST = 0.9;
 /** Room for each of a pumpkin's random movements to have a seed of its own. */
 const SEEDS_PER_PUMPKIN = 8;
 
-export function strikePose({ pumpkin, singing, mouth, sways }: Part, moment: Moment): Pose {
+/** The note that a mouth is singing, for when there is no track to look it up in. */
+export function noteOf({ openness, width }: Mouth): Note {
   'worklet';
-  const { tMs, eyes, beat, spotlight } = moment;
+  // Only "ee" is wider than a resting grin.
+  const wide = openness * easeInOut((width - RESTING_MOUTH.width) / EE_WIDER_BY);
+  return { open: openness - wide, wide };
+}
+
+export function strikePose({ pumpkin, singing, mouth, note, sways }: Part, moment: Moment): Pose {
+  'worklet';
+  const { tMs, eyes, beats, spotlight } = moment;
   const seed = moment.seed + pumpkin * SEEDS_PER_PUMPKIN;
   const starring = spotlight[pumpkin - 1] ?? 0;
   const swaying = sways ? 1 - starring : 0;
   // Furthest over on each beat, to the right and left by turns.
-  const swing = Math.cos((Math.PI * (tMs - beat.firstBeatMs) * beat.tempoBpm) / 60_000);
+  const swing = Math.cos(Math.PI * beats);
   const breath = Math.sin((2 * Math.PI * tMs) / BREATH_MS + 2 * pumpkin);
-  const belt = easeInOut((mouth.openness - LOUD_FROM) / (1 - LOUD_FROM));
-  const wide = easeInOut((mouth.width - 0.86) / 0.2);
 
   return {
     singing,
     mouth,
     blink: eyes.blink ? blinkAt(seed, tMs) : 0,
-    lift: belt * (1 - wide),
-    squint: belt * wide,
+    lift: easeInOut((note.open - LOUD_FROM) / (LOUDEST - LOUD_FROM)),
+    squint: easeInOut((note.wide - LOUD_FROM) / (LOUDEST - LOUD_FROM)),
     glance: eyes.glance ? glanceAt(seed + 1, tMs) : STRAIGHT_AHEAD,
     watching: eyes.followSinger ? spotlight.map((share) => share * (1 - starring)) : [],
     swayDeg: swaying > 0 ? SWAY_DEG * swing * swaying : 0,
     tiltDeg: (1 - swaying) * (0.8 + 1.8 * starring) * wander(seed + 2, tMs / 1300),
-    bob: 0.25 * breath + 0.75 * mouth.openness + swaying * (0.35 - 0.7 * swing * swing),
+    bob: 0.25 * breath + 0.75 * (note.open + note.wide) + swaying * (0.35 - 0.7 * swing * swing),
     flare: 0.6 * wander(seed + 3, tMs / 340) + 0.4 * wander(seed + 4, tMs / 85),
     flameLean: wander(seed + 5, tMs / 260),
   };
@@ -83,12 +99,12 @@ export function strikePose({ pumpkin, singing, mouth, sways }: Part, moment: Mom
 /** A face holding still for its picture. */
 export function stillPose(mouth: Mouth): Pose {
   const pose = strikePose(
-    { pumpkin: 1, singing: mouth.viseme !== 'rest', mouth, sways: false },
+    { pumpkin: 1, singing: mouth.viseme !== 'rest', mouth, note: noteOf(mouth), sways: false },
     {
       tMs: 0,
       seed: 0,
       eyes: { blink: false, glance: false, followSinger: false },
-      beat: { tempoBpm: 0, firstBeatMs: 0 },
+      beats: 0,
       spotlight: [],
     },
   );

@@ -14,6 +14,8 @@ const LOUD = 0.8;
 const openMouths = (score, tMs) => poseAt(score, tMs).map(({ mouth }) => mouth.openness > 0.05);
 const opennessAt = (tMs) => poseAt(scoreOf('solo'), tMs)[0].mouth.openness;
 const sways = (score, tMs) => poseAt(score, tMs).map(({ swayDeg }) => swayDeg);
+const largestStep = (values) =>
+  Math.max(...values.slice(1).map((value, index) => Math.abs(value - values[index])));
 const throughout = (score) => Array.from({ length: 600 }, (_, step) => poseAt(score, 50 * step));
 
 test('only the pumpkin whose turn it is opens its mouth', () => {
@@ -44,8 +46,7 @@ test('the mouth is still easing shut when the sound stops', () => {
 test('the mouth morphs from shape to shape without a jump', () => {
   const score = scoreOf('solo');
   const widths = Array.from({ length: 2600 }, (_, ms) => poseAt(score, 800 + ms)[0].mouth.width);
-  const steps = widths.slice(1).map((width, ms) => Math.abs(width - widths[ms]));
-  expect(Math.max(...steps)).toBeLessThan(0.03);
+  expect(largestStep(widths)).toBeLessThan(0.03);
 });
 
 test('in solo mode the others lean 4 degrees right on one beat and left on the next', () => {
@@ -79,11 +80,30 @@ test('the waiting pumpkins watch the singer, who watches nobody', () => {
 });
 
 test('a loud ah lifts the eyes', () => {
-  expect(poseAt(scoreOf('solo'), 1150)[0].lift).toBeGreaterThan(0.5);
+  expect(poseAt(scoreOf('solo'), 1080)[0].lift).toBeGreaterThan(0.5);
 });
 
 test('a loud ee narrows the eyes', () => {
-  expect(poseAt(scoreOf('solo'), 1400)[0].squint).toBeGreaterThan(0.5);
+  expect(poseAt(scoreOf('solo'), 1330)[0].squint).toBeGreaterThan(0.5);
+});
+
+test('the brows rise over several frames, however sudden the note', () => {
+  const score = scoreOf('solo');
+  const lifts = Array.from({ length: 60 }, (_, frame) => poseAt(score, 700 + 16 * frame)[0].lift);
+  expect(largestStep(lifts)).toBeLessThan(0.2);
+});
+
+test('a singer does not break into its full grin between two words', () => {
+  const analysis = madeUpAnalysis(30_000);
+  analysis.mouth.visemes.fill(0, 120, 138);
+  const [singer, listener] = poseAt(scoreOf('solo', { analysis }), 2240);
+  expect(singer.mouth.width).toBeLessThan(0.8 * listener.mouth.width);
+});
+
+test('a paused face holds its mouth while its candle flickers on', () => {
+  const [before, after] = [0, 500].map((aliveMs) => poseAt(scoreOf('solo'), 2000, aliveMs)[0]);
+  expect(after.mouth).toEqual(before.mouth);
+  expect(after.flare).not.toBe(before.flare);
 });
 
 test('pumpkins blink at times of their own', () => {

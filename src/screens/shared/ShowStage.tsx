@@ -22,7 +22,9 @@ export function ShowStage({ show, score, clock, layout, ...stage }: Props) {
   const posesAt = useCallback(
     (nowMs: number) => {
       'worklet';
-      return poseAt(score, positionAt(clock.get(), nowMs));
+      const reading = clock.get();
+      const tMs = positionAt(reading, nowMs);
+      return poseAt(score, tMs, reading.running ? tMs : nowMs);
     },
     [score, clock],
   );
