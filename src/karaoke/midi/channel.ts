@@ -38,8 +38,8 @@ const DEFAULT_VOLUME = 100 / MAX_VALUE;
 const FULL_BEND = 8192;
 const DEFAULT_BEND_SEMITONES = 2;
 
-/** Smooth to the ear, and well within what a native parameter can queue. */
-export const MAX_CHANGES_PER_NOTE = 32;
+/** Smooth to the ear and, at two events each, within what a native parameter can queue. */
+export const MAX_CHANGES_PER_NOTE = 30;
 
 const CONTROL = {
   dataEntry: 6,

@@ -1,3 +1,4 @@
+import { percentile } from '../../analysis/series';
 import type { Services } from '../../services';
 import type { OfflineGraph, SoundNode } from '../../services/studio';
 import { decodeSamples } from '../../sound/decodeSamples';
@@ -22,7 +23,7 @@ interface Track {
 
 /** A record is mastered far louder than a voice should be, and must sit under it. */
 const AUDIO_BACKING_GAIN = 0.45;
-const MIDI_BACKING_GAIN = 0.8;
+const MIDI_BACKING_GAIN = 0.7;
 
 /** The singer's loud notes are brought to this, but a near-silent take isn't turned into hiss. */
 const VOICE_PEAK = 0.85;
@@ -102,6 +103,6 @@ async function gainForVoice(voice: Wav): Promise<number> {
     const samples = await voice.read(frame, voice.sampleRate);
     for (let at = 0; at < samples.length; at += stride) sizes.push(Math.abs(samples[at] ?? 0));
   }
-  const loud = Uint16Array.from(sizes).sort()[Math.floor(sizes.length * 0.999)] ?? 0;
+  const loud = percentile(sizes, 0.999);
   return Math.min(MAX_VOICE_GAIN, (VOICE_PEAK * FULL_SCALE) / loud);
 }

@@ -1,5 +1,6 @@
+import { percentile } from '../../analysis/series';
 import type { MidiSong } from '../midi/readMidi';
-import { FADE_LENGTHS, gainOf, type Tone, tonesOf } from './tones';
+import { FADE_LENGTHS, gainOf, heldLevelAt, type Tone, tonesOf } from './tones';
 
 /** A score made ready for the synthesizer. */
 export interface Arrangement {
@@ -18,7 +19,7 @@ export const MAX_VOICES = 48;
 const YIELD_MS = 20;
 
 /** The loud passages' combined gain. It leaves room for peaks, and for the singer on top. */
-const LOUD_GAIN = 0.36;
+const LOUD_GAIN = 0.28;
 const LOUD_PERCENTILE = 0.95;
 
 export function arrange({ notes, durationMs }: MidiSong, semitones: number): Arrangement {
@@ -59,16 +60,15 @@ function cutShort(tone: Tone, letGoMs: number, endMs: number) {
 /** Unrelated tones add by power. This sums it as each tone starts, and takes a high percentile. */
 function loudPassageGain(tones: Tone[]): number {
   let held: { tone: Tone; gain: number }[] = [];
-  const powers = Float32Array.from(tones, (next) => {
+  const powers = tones.map((next) => {
     const { initial, changes } = next.volume;
     const volume = changes.reduce((most, { value }) => Math.max(most, value), initial);
     held = held.filter(({ tone }) => tone.letGoMs > next.startMs);
     held.push({ tone: next, gain: next.peakGain * gainOf(volume) });
-    return held.reduce((sum, { tone, gain }) => sum + (gain * decayAt(tone, next.startMs)) ** 2, 0);
+    return held.reduce(
+      (sum, { tone, gain }) => sum + (gain * heldLevelAt(tone, next.startMs)) ** 2,
+      0,
+    );
   });
-  return Math.sqrt(powers.sort()[Math.floor(powers.length * LOUD_PERCENTILE)] ?? 0);
-}
-
-function decayAt({ startMs, envelope: { sustain, decayMs } }: Tone, tMs: number): number {
-  return sustain + (1 - sustain) * Math.exp((startMs - tMs) / decayMs);
+  return Math.sqrt(percentile(powers, LOUD_PERCENTILE));
 }

@@ -11,10 +11,10 @@ const SCORE = arrange(readMidi(midiFile([[program(19), ...EVERY_SECOND]])), 0);
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function start(fromMs = 0) {
+async function start(fromMs = 0, score = SCORE) {
   const studio = createFakeStudio();
   const listeners = { onPosition: jest.fn(), onEnd: jest.fn() };
-  const stop = feedSynthesizer(studio, SCORE, fromMs, listeners);
+  const stop = feedSynthesizer(studio, score, fromMs, listeners);
   await jest.advanceTimersByTimeAsync(0);
   function play(ms) {
     for (let playedMs = 0; playedMs < ms; playedMs += TICK_MS) {
@@ -36,6 +36,21 @@ test('every note is played in time, after a short count-in', async () => {
   play(3000);
 
   expect(await heardMs()).toEqual([200, 1200, 2200, 3200]);
+});
+
+test('a score of 160 notes a second is kept up with', async () => {
+  const chords = Array.from({ length: 320 }, (_, i) =>
+    note(250 * Math.floor(i / 40), 50, 40 + (i % 40)),
+  );
+  const { studio, play } = await start(
+    0,
+    arrange(readMidi(midiFile([[program(19), ...chords]])), 0),
+  );
+  const createOscillator = jest.spyOn(studio.live, 'createOscillator');
+
+  play(2000);
+
+  expect(createOscillator).toHaveBeenCalledTimes(chords.length);
 });
 
 test('a score carries on from where it was paused', async () => {

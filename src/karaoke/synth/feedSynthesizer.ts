@@ -13,7 +13,7 @@ const AHEAD_MS = 600;
 const COUNT_IN_MS = 200;
 
 /** A chord is scheduled over several ticks, so that the live mouth never waits long behind one. */
-const TONES_PER_TICK = 6;
+const TONES_PER_TICK = 8;
 
 /** Plays a score onward from one position. Once the returned function is called, all is quiet. */
 export function feedSynthesizer(

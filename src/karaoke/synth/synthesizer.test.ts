@@ -102,6 +102,12 @@ describe('loudness', () => {
     expect(laterOverEarlier(await render([ORGAN, note(0, 2000)]))).toBeGreaterThan(0.95);
   });
 
+  test('a note that has long settled stays level until it is let go', async () => {
+    const { left } = await render([ORGAN, note(0, 12_000)]);
+
+    expect(peakOf(between(left, 5000, 12_000))).toBeCloseTo(peakOf(between(left, 4000, 5000)), 2);
+  });
+
   test('a note panned hard left is silent on the right', async () => {
     const { left, right } = await render([control(0, CONTROLS.pan, 0), note(0, 200)]);
 

@@ -6,13 +6,13 @@ import type {
   Waveform,
 } from '../../services/studio';
 import type { Curve } from '../midi/channel';
-import { gainOf, type Sweep, type Tone } from './tones';
+import { gainOf, heldLevelAt, type Sweep, type Tone } from './tones';
 
 /** Tones share a panner for each of this many places on either side of the centre. */
 const PAN_STEPS = 4;
 
 /** Smooths the steps of a volume change or a bend. */
-const GLIDE_SECONDS = 0.008;
+const GLIDE_MS = 20;
 
 /** The phone's oscillator leaves a gap in its first block of samples, so it starts early, muted. */
 export const RUN_UP_MS = 6;
@@ -34,8 +34,9 @@ export function createSynthesizer(graph: SoundGraph, { output, gain, songStartsA
   const waveforms = new Map<number[], Waveform>();
   // Every graph gets the same noise, so that a cymbal carries across the pieces of a mix.
   noiseSamples ??= Float32Array.from({ length: NOISE_SAMPLES }, () => Math.random() * 2 - 1);
-  const noise = graph.createBuffer(1, NOISE_SAMPLES, graph.sampleRate);
-  noise.getChannelData(0).set(noiseSamples);
+  // Stereo, as the phone's oscillators are, since a panner passes mono 3 dB lower.
+  const noise = graph.createBuffer(2, NOISE_SAMPLES, graph.sampleRate);
+  for (const channel of [0, 1]) noise.getChannelData(channel).set(noiseSamples);
 
   const timeOf = (songMs: number) => Math.max(0, songStartsAt + songMs / 1000);
 
@@ -66,13 +67,17 @@ export function createSynthesizer(graph: SoundGraph, { output, gain, songStartsA
     param.setTargetAtTime(hz, timeOf(startMs), from.slideMs / 1000);
   }
 
-  function follow(param: SoundParam, curve: Curve, convert: (value: number) => number) {
-    const [first] = curve.changes;
-    param.value = convert(curve.initial);
-    if (first) param.setValueAtTime(convert(curve.initial), timeOf(first.tMs));
-    for (const { tMs, value } of curve.changes) {
-      param.setTargetAtTime(convert(value), timeOf(tMs), GLIDE_SECONDS);
-    }
+  function follow(
+    param: SoundParam,
+    { initial, changes }: Curve,
+    convert: (value: number) => number,
+  ) {
+    param.value = convert(initial);
+    changes.forEach(({ tMs, value }, index) => {
+      const reachedMs = Math.min(tMs + GLIDE_MS, changes[index + 1]?.tMs ?? Infinity);
+      param.setValueAtTime(convert(changes[index - 1]?.value ?? initial), timeOf(tMs));
+      param.linearRampToValueAtTime(convert(value), timeOf(reachedMs));
+    });
   }
 
   function sourceFor({ wave, startMs }: Tone): SoundSource {
@@ -105,13 +110,15 @@ export function createSynthesizer(graph: SoundGraph, { output, gain, songStartsA
     return node;
   }
 
-  function envelopeFor({ startMs, letGoMs, envelope }: Tone, peak: number): SoundNode {
+  function envelopeFor(tone: Tone, peak: number): SoundNode {
+    const { startMs, letGoMs, envelope } = tone;
     const node = graph.createGain();
     const peakTime = timeOf(startMs + envelope.attackMs);
     node.gain.value = 0;
     node.gain.setValueAtTime(0, timeOf(startMs));
     node.gain.linearRampToValueAtTime(peak, peakTime);
     node.gain.setTargetAtTime(peak * envelope.sustain, peakTime, envelope.decayMs / 1000);
+    node.gain.setValueAtTime(peak * heldLevelAt(tone, letGoMs), timeOf(letGoMs));
     node.gain.setTargetAtTime(0, timeOf(letGoMs), envelope.releaseMs / 1000);
     return node;
   }

@@ -41,6 +41,12 @@ export function gainOf(setting: number): number {
   return setting * setting;
 }
 
+/** The share of its peak that a tone has faded to, if it is still held. */
+export function heldLevelAt({ startMs, envelope }: Tone, tMs: number): number {
+  const { attackMs, decayMs, sustain } = envelope;
+  return sustain + (1 - sustain) * Math.exp(-Math.max(0, tMs - startMs - attackMs) / decayMs);
+}
+
 /** Drums stay as they are when the key changes. */
 export function tonesOf(note: Note, semitones: number): Tone[] {
   if (note.isDrum) return drumFor(note.key).map((part) => drumTone(note, part));

@@ -3,9 +3,9 @@ import { clamp } from '../../choreography/curves';
 /** Under this nothing is a voice, however quiet the room. */
 const QUIETEST_ROOM_DB = -72;
 
-/** A sound opens the mouth this far above the room, and holds it open down to the second. */
-const OPEN_ABOVE_ROOM_DB = 9;
-const CLOSE_ABOVE_ROOM_DB = 5;
+/** Any sound this far above the room opens the mouth. Less holds it open, or will do for a voice. */
+const SOUND_ABOVE_ROOM_DB = 10;
+const VOICE_ABOVE_ROOM_DB = 6;
 
 /** Sound this far under the singer is breath or echo. */
 const SINGERS_RANGE_DB = 36;
@@ -41,7 +41,8 @@ export function createJaw() {
     roomDb = Math.max(roomDb, QUIETEST_ROOM_DB);
 
     singerDb = Math.max(singerDb, roomDb + LEAST_SINGER_ABOVE_ROOM_DB);
-    const aboveRoom = levelDb > roomDb + (open ? CLOSE_ABOVE_ROOM_DB : OPEN_ABOVE_ROOM_DB);
+    const aboveRoom =
+      levelDb > roomDb + (open || isVoice ? VOICE_ABOVE_ROOM_DB : SOUND_ABOVE_ROOM_DB);
     if (aboveRoom)
       singerDb = toward(singerDb, levelDb > singerDb ? SINGER_RISE_MS : SINGER_FALL_MS);
 

@@ -5,7 +5,12 @@ import { oneAtATime } from '../../services/oneAtATime';
 /** It is `busy` while a call or another app has it, and comes back by itself. */
 export type MicrophoneStatus = 'listening' | 'denied' | 'busy';
 
-interface Listeners {
+export interface MicrophoneServices {
+  microphone: Services['microphone'];
+  system: Pick<Services['system'], 'onForegroundChange'>;
+}
+
+export interface MicrophoneListeners {
   onSamples(samples: Float32Array): void;
   onStatus(status: MicrophoneStatus): void;
 }
@@ -18,13 +23,8 @@ const inTurn = oneAtATime();
 
 /** Keeps the microphone open while the app is in front, until the returned function is called. */
 export function listen(
-  {
-    microphone,
-    system,
-  }: Pick<Services, 'microphone'> & {
-    system: Pick<Services['system'], 'onForegroundChange'>;
-  },
-  { onSamples, onStatus }: Listeners,
+  { microphone, system }: MicrophoneServices,
+  { onSamples, onStatus }: MicrophoneListeners,
 ): () => void {
   let opened: OpenMicrophone | undefined;
   let silentChecks = 0;

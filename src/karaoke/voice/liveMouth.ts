@@ -1,3 +1,5 @@
+import type { LiveShape, LiveShaper } from '../../analysis/liveShaper';
+import { PHRASE_GAP_MS } from '../../analysis/phrases';
 import type { Viseme } from '../../analysis/types';
 import { clamp } from '../../choreography/curves';
 import { MICROPHONE_RATE } from '../../services/microphone';
@@ -14,14 +16,6 @@ export interface Voice {
   turn: number;
 }
 
-/** The model that tells a mouth's shape from the latest sound. */
-export interface Shaper {
-  windowSamples: number;
-  shape(window: Float32Array): Promise<{ viseme: Viseme; voice: number }>;
-}
-
-const PHRASE_GAP_MS = 350;
-
 /** A cough or a click is shorter than this, and costs nobody their turn. */
 const SHORTEST_PHRASE_MS = 200;
 
@@ -35,30 +29,38 @@ const SHAPE_EVERY_MS = 16;
 const TRUST_LOUDNESS_MS = 200;
 const VOICE_CHANCE = 0.5;
 
+/** The lips meet in near silence, so these shapes may outlast the voice by a consonant's length. */
+const QUIET_SHAPES: Viseme[] = ['mbp', 'fv'];
+const CONSONANT_MS = 160;
+
+const WITHOUT_MODEL: LiveShape = { viseme: 'ah', voice: 1 };
 const METER_RANGE_DB = 60;
 
 /** Follows a live voice. The jaw needs only loudness, so it works before the shaper has loaded. */
 export function createLiveMouth(onVoice: (voice: Voice) => void) {
   const followJaw = createJaw();
   const powers: number[] = [];
-  let shaper: Shaper | undefined;
+  let shaper: LiveShaper | undefined;
   let window = new Float32Array(0);
   let shaping: Promise<void> | undefined;
   let sinceShapeMs = 0;
-  let shape: Viseme = 'ah';
-  let isVoice = true;
+  let heard = WITHOUT_MODEL;
   let doubtedMs = 0;
   let openness = 0;
   let level = 0;
   let turn = 0;
   let phraseMs = 0;
-  let gapMs = 0;
+  let gapMs = Infinity;
 
-  const report = () => onVoice({ viseme: openness > 0 ? shape : 'rest', openness, level, turn });
+  function report() {
+    const shown = openness > 0 || (gapMs < CONSONANT_MS && QUIET_SHAPES.includes(heard.viseme));
+    onVoice({ viseme: shown ? heard.viseme : 'rest', openness, level, turn });
+  }
 
   function moveJaw(samples: Float32Array, elapsedMs: number) {
     if (powers.push(powerOf(samples)) > LOUDNESS_BUFFERS) powers.shift();
     const levelDb = 10 * Math.log10(powers.reduce((sum, power) => sum + power) / powers.length);
+    const isVoice = heard.voice >= VOICE_CHANCE;
     const jaw = followJaw(levelDb, elapsedMs, isVoice);
     doubtedMs = jaw > 0 && !isVoice ? doubtedMs + elapsedMs : 0;
     openness = doubtedMs > TRUST_LOUDNESS_MS ? 0 : jaw;
@@ -78,14 +80,18 @@ export function createLiveMouth(onVoice: (voice: Voice) => void) {
     phraseMs += elapsedMs;
   }
 
-  async function findShape(model: Shaper) {
+  function giveUpShapes(error: unknown): LiveShape {
+    console.warn('The live model failed, so the jaw carries on alone', error);
+    shaper = undefined;
+    return WITHOUT_MODEL;
+  }
+
+  async function findShape(model: LiveShaper) {
     sinceShapeMs = 0;
-    // If the model fails, the jaw carries on alone.
-    const heard = await model.shape(window.slice()).catch(() => ({ viseme: shape, voice: 1 }));
-    isVoice = heard.voice >= VOICE_CHANCE;
-    if (heard.viseme !== 'rest') shape = heard.viseme;
-    shaping = undefined;
+    heard = await model.shape(window.slice()).catch(giveUpShapes);
     report();
+    // Buffers come in bursts on iOS, so the answer may be out of date already.
+    shaping = shaper && sinceShapeMs > 0 ? findShape(shaper) : undefined;
   }
 
   return {
@@ -104,7 +110,7 @@ export function createLiveMouth(onVoice: (voice: Voice) => void) {
     },
 
     /** Resolves once the earlier shaper is idle, and can be released. */
-    async setShaper(next: Shaper | undefined) {
+    async setShaper(next: LiveShaper | undefined) {
       shaper = next;
       window = new Float32Array(next?.windowSamples ?? 0);
       await shaping;

@@ -23,7 +23,7 @@ const MAX_GREETING_MS = 60_000;
 
 const INVITATION = {
   heading: 'Lend the pumpkin your voice',
-  message: 'Try: “Welcome, brave visitors. Take one candy… if you dare!”',
+  message: 'Try: “Welcome, brave visitors.\nTake one candy… if you dare!”',
 };
 const RECORDED = {
   heading: 'Got it!',
@@ -93,7 +93,7 @@ export function GreetingScreen({ navigation, route }: ScreenProps<'Greeting'>) {
           {microphone === 'busy' && <MicrophoneBusy />}
           <View style={styles.words}>
             <Text variant="titleLarge" role="heading" style={styles.heading}>
-              {heading}
+              {status === 'singing' ? 'Recording…' : heading}
             </Text>
             <Text variant="bodyLarge" style={styles.message}>
               {message}

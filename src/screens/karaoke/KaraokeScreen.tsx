@@ -83,14 +83,16 @@ export function KaraokeScreen({ navigation }: ScreenProps<'Karaoke'>) {
         }
         footer={<SingButtons {...controls} onMakeVideo={makeVideo} />}
       >
-        <LevelMeter face={face} singAlong={singAlong} />
+        <View>
+          <LevelMeter face={face} singAlong={singAlong} />
+          {status !== 'ready' && <FreeTimeLeft meterKey={METER_KEY} />}
+        </View>
         {microphone === 'busy' && <MicrophoneBusy />}
         {music.fields}
         <Note icon="headphones">
-          Wear headphones to avoid feedback. The pumpkins then hear only you, not the music.
+          Wear headphones to avoid feedback, so the pumpkins hear only you.
         </Note>
         <CastFields cast={cast} onChange={changeCast} />
-        <FreeTimeLeft meterKey={METER_KEY} />
       </Screen>
     );
   }

@@ -46,7 +46,6 @@ export function SingButtons({
       <View style={styles.fill}>
         <ActionButton
           emphasis="main"
-          icon="movie-open"
           label="Make Video"
           help={KARAOKE_HELP.makeVideo}
           onPress={onMakeVideo}
@@ -57,6 +56,6 @@ export function SingButtons({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   fill: { flexGrow: 1 },
 });

@@ -6,12 +6,14 @@ import { type PromptLine, promptsOf } from '../../karaoke/prompter';
 import type { SingAlong } from '../../karaoke/singAlong';
 import { countStarted } from '../../lyrics/spans';
 import { colors, HEADING_FONT } from '../../ui/theme';
+import { useApp } from '../shared/useApp';
+import { useSingle } from '../shared/useStored';
 
 /** Larger text than this would push the controls off a small phone. */
 const MAX_FONT_SCALE = 1.3;
 
 /** Room for two rows and the next line, so that the controls below never jump. */
-const HEIGHT = 80;
+const HEIGHT = 88;
 
 interface Props {
   lines: PromptLine[];
@@ -21,10 +23,11 @@ interface Props {
 /** Lights each syllable as it is due, above the line that comes next. */
 export function Teleprompter({ lines, singAlong }: Props) {
   const { fontScale } = useWindowDimensions();
+  const { offsetMs } = useSingle(useApp().library.settings);
   const prompts = useMemo(() => promptsOf(lines), [lines]);
   const prompt = useSyncExternalStore(singAlong.subscribe, () =>
     singAlong.positionMs() > 0
-      ? prompts[countStarted(prompts, singAlong.positionMs()) - 1]
+      ? prompts[countStarted(prompts, singAlong.positionMs() - offsetMs) - 1]
       : prompts[0],
   );
   if (!prompt) return null;

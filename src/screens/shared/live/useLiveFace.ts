@@ -2,9 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { listen, type MicrophoneStatus } from '../../../karaoke/voice/listen';
+import { followSinger } from '../../../karaoke/voice/followSinger';
+import type { MicrophoneStatus } from '../../../karaoke/voice/listen';
 import { followVoice, RESTING_FACE } from '../../../karaoke/voice/liveFace';
-import { createLiveMouth } from '../../../karaoke/voice/liveMouth';
 import { clockNow } from '../../../playback/clock';
 import { useApp } from '../useApp';
 
@@ -24,20 +24,14 @@ export function useLiveFace(onSamples: (samples: Float32Array) => void) {
     // Kept here too, since reading a shared value would wait for the UI thread.
     let latest = RESTING_FACE;
     face.set(latest);
-    const mouth = createLiveMouth((voice) => {
-      latest = followVoice(latest, voice, clockNow());
-      face.set(latest);
-    });
-    const stopListening = listen(services, {
+    return followSinger(services, {
       onStatus: setMicrophone,
-      onSamples(samples) {
-        mouth.hear(samples);
-        record.current(samples);
+      onSamples: (samples) => record.current(samples),
+      onVoice(voice) {
+        latest = followVoice(latest, voice, clockNow());
+        face.set(latest);
       },
     });
-    return () => {
-      stopListening();
-    };
   }, [face, services]);
   useFocusEffect(follow);
 

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 
 import { recordingOf } from '../../../karaoke/mix/recordingOf';
 import type { SingAlong } from '../../../karaoke/singAlong';
@@ -9,6 +7,7 @@ import type { Take } from '../../../karaoke/take';
 import { editShow } from '../../../library/editShow';
 import { describeImportError } from '../../../library/songErrors';
 import { useNotify } from '../../../ui/Notices';
+import { ProgressLine } from '../../../ui/ProgressLine';
 import { Prompt } from '../../../ui/Prompt';
 import type { Navigation } from '../../routes';
 import { useApp } from '../useApp';
@@ -34,11 +33,12 @@ export function useSaveTake({ take, backing }: SingAlong) {
   const [saved, setSaved] = useState<{ take: Take; recordedMs: number; songId: string }>();
   useEffect(() => () => job?.abort(), [job]);
 
-  // The take stays in memory, since canceling the analysis deletes its song.
+  // The song made from the take as it now is. Canceling its analysis deletes it, but not the take.
   const isCurrent = saved?.take === take && saved.recordedMs === take.recordedMs();
   const song = useRecord(library.songs, isCurrent ? saved.songId : '');
 
   async function save({ title, cast, then }: NewShow) {
+    if (song) return navigation.navigate('Analysis', { songId: song.id, then });
     const controller = new AbortController();
     const { signal } = controller;
     const letSleep = services.system.keepAwake();
@@ -62,11 +62,8 @@ export function useSaveTake({ take, backing }: SingAlong) {
 
   const prompt = job && (
     <Prompt title="Saving your recording…" onDismiss={() => job.abort()}>
-      <View>
-        <ProgressBar aria-label="Saving" progress={progress} />
-      </View>
+      <ProgressLine label="Saving" progress={progress} />
     </Prompt>
   );
-  /** `song` is the one made from the recording as it now is, if there is one. */
   return { save: (show: NewShow) => void save(show), song, prompt };
 }
