@@ -19,7 +19,7 @@ interface Props {
 
 export function ActionButton({ label, emphasis = 'filled', help, ...button }: Props) {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, help && styles.withHelp]}>
       <Button
         {...button}
         mode={MODES[emphasis]}
@@ -36,6 +36,8 @@ export function ActionButton({ label, emphasis = 'filled', help, ...button }: Pr
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  // The help icon is much smaller than its button, whose padding may hang into the margin.
+  withHelp: { marginRight: -space.m },
   button: { flexGrow: 1, flexShrink: 1, borderRadius: radius.round },
   content: { minHeight: TOUCH_SIZE },
 });
