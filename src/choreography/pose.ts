@@ -54,11 +54,22 @@ interface Moment {
 }
 
 const SWAY_DEG = 4;
+const LISTENER_TILT_DEG = 0.8;
+const SINGER_TILT_DEG = 2.6;
+
+// Unrelated paces, so that no pattern shows.
 const BREATH_MS = 3800;
+const NOD_MS = 1300;
+const FLAME_SWELL_MS = 340;
+const FLAME_LEAN_MS = 260;
+const FLAME_FLUTTER_MS = 90;
+
 const EE_WIDER_BY = 0.14;
+
 // The loudness over which a note moves the eyes.
 const LOUD_FROM = 0.3;
 const LOUDEST = 0.9;
+
 /** Room for each of a pumpkin's random movements to have a seed of its own. */
 const SEEDS_PER_PUMPKIN = 8;
 
@@ -79,6 +90,9 @@ export function strikePose({ pumpkin, singing, mouth, note, sways }: Part, momen
   // Furthest over on each beat, to the right and left by turns.
   const swing = Math.cos(Math.PI * beats);
   const breath = Math.sin((2 * Math.PI * tMs) / BREATH_MS + 2 * pumpkin);
+  const nod = wander(seed + 2, tMs / NOD_MS);
+  const tiltDeg = mix(LISTENER_TILT_DEG, SINGER_TILT_DEG, starring) * nod;
+  const dipOnBeat = 0.5 - swing * swing;
 
   return {
     singing,
@@ -89,10 +103,11 @@ export function strikePose({ pumpkin, singing, mouth, note, sways }: Part, momen
     glance: eyes.glance ? glanceAt(seed + 1, tMs) : STRAIGHT_AHEAD,
     watching: eyes.followSinger ? spotlight.map((share) => share * (1 - starring)) : [],
     swayDeg: swaying > 0 ? SWAY_DEG * swing * swaying : 0,
-    tiltDeg: (1 - swaying) * (0.8 + 1.8 * starring) * wander(seed + 2, tMs / 1300),
-    bob: 0.25 * breath + 0.75 * (note.open + note.wide) + swaying * (0.35 - 0.7 * swing * swing),
-    flare: 0.6 * wander(seed + 3, tMs / 340) + 0.4 * wander(seed + 4, tMs / 85),
-    flameLean: wander(seed + 5, tMs / 260),
+    tiltDeg: (1 - swaying) * tiltDeg,
+    bob: 0.25 * breath + 0.75 * (note.open + note.wide) + 0.7 * swaying * dipOnBeat,
+    flare:
+      0.6 * wander(seed + 3, tMs / FLAME_SWELL_MS) + 0.4 * wander(seed + 4, tMs / FLAME_FLUTTER_MS),
+    flameLean: wander(seed + 5, tMs / FLAME_LEAN_MS),
   };
 }
 

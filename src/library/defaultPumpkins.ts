@@ -1,8 +1,8 @@
 import { type Face, IN_ITS_SPOT, type Pumpkin } from './records/pumpkin';
 
 export const GLOW_COLORS = {
-  Candle: '#FF8A1E',
-  Gold: '#FFA01E',
+  Candle: '#FF861E',
+  Gold: '#FFA234',
   Ember: '#FF5A1E',
   Rose: '#FF5A8C',
   Potion: '#B45AFF',

@@ -12,18 +12,19 @@ type Ring = [radius: number, heat: number, alpha?: number];
 const KNIFE_MARKS = 16;
 const ORIGIN = { x: 0, y: 0 };
 
-const grey = (level: number, alpha = 1) => Float32Array.of(level, level, level, alpha);
+/** Darkens toward red, since a grey shadow on yellow looks green. */
+const dim = (level: number, alpha = 1) => Float32Array.of(level ** 0.4, level, level ** 1.5, alpha);
 
 /** Cut flesh: x runs along the cut, and y from the skin at 0 to a soft inner edge at 1. */
 function fleshTexture(skia: SkiaApi): SkShader {
   const ridges = Array.from({ length: KNIFE_MARKS }, (_, mark) =>
-    grey(1 - 0.14 * chance(1, mark) ** 2),
+    dim(1 - 0.17 * chance(1, mark) ** 2),
   );
   const marks = skia.Shader.MakeLinearGradient(ORIGIN, { x: 3, y: 0 }, ridges, null, MIRROR);
   const layers = skia.Shader.MakeLinearGradient(
     ORIGIN,
     { x: 0, y: 1 },
-    [grey(0.85), grey(1), grey(1), grey(1, 0)],
+    [dim(0.8), dim(1), dim(1), dim(1, 0)],
     [0, 0.3, 0.85, 1],
     CLAMP,
   );
@@ -65,7 +66,7 @@ export function mixPaints(skia: SkiaApi, color: SkColor) {
   return {
     halo: flat(0.39),
     rim: flat(0.37),
-    skin: line(0.8, 0.25),
+    skin: line(0.8, 0.28),
     wall: shaded(fleshTexture(skia)),
     candlelight: round([0, 0.97], [0.12, 0.85], [0.27, 0.69], [0.5, 0.61], [1, 0.56]),
     flame: round([0.25, 1.3], [0.6, 1.02, 0.6], [1, 0.9, 0]),

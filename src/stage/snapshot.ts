@@ -19,10 +19,11 @@ export function drawPortrait(
   face: Face,
   pose: Pose,
   spot: Spot,
+  glow = 1,
 ): void {
   const lanterns = lightLanterns(skia, [face]);
   const placements = [{ ...spot, stretch: 1, rotationDeg: 0 }];
-  const layout = { placements, brightness: 1, glow: 1, mirrored: false };
+  const layout = { placements, brightness: 1, glow, mirrored: false };
   drawStage(skia, canvas, { lanterns, layout, poses: [pose] });
   putOutLanterns(lanterns);
 }

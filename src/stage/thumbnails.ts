@@ -10,13 +10,15 @@ export interface Crop {
   centreY: number;
   width: number;
   height: number;
+  /** A close-up needs a tight glow, or the light of other parts would show its edges. */
+  glow: number;
 }
 
 /** With room for the glow to fade out. */
-export const WHOLE_FACE: Crop = { centreY: 3, width: 212, height: 212 };
+export const WHOLE_FACE: Crop = { centreY: 3, width: 212, height: 212, glow: 0.8 };
 
 /** Half open shows a mouth's teeth best. */
-const POSE = stillPose(mouthOf('ah', 0.3));
+const POSE = stillPose(mouthOf('ah', 0.45));
 
 /** More than any one screen shows, and a few megabytes at most. */
 const MOST_KEPT = 100;
@@ -30,7 +32,7 @@ export function createThumbnails(skia: SkiaApi) {
     const height = Math.round(scale * crop.height);
     const spot = { x: width / 2, y: height / 2 - scale * crop.centreY, size: scale * FACE_SIZE };
     const png = snapshot(skia, { width, height }, PNG, (canvas) =>
-      drawPortrait(skia, canvas, face, POSE, spot),
+      drawPortrait(skia, canvas, face, POSE, spot, crop.glow),
     );
     return `data:image/png;base64,${png}`;
   }

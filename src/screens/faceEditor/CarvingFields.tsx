@@ -24,9 +24,9 @@ const SITTER: Face = {
   mouthStyle: 'wobbly',
 };
 
-const EYES: Crop = { centreY: -44, width: 184, height: 138 };
-const NOSE: Crop = { centreY: 0, width: 48, height: 36 };
-const MOUTH: Crop = { centreY: 56, width: 164, height: 123 };
+const EYES: Crop = { centreY: -46, width: 192, height: 144, glow: 0.4 };
+const NOSE: Crop = { centreY: 0, width: 48, height: 36, glow: 0.2 };
+const MOUTH: Crop = { centreY: 53, width: 164, height: 123, glow: 0.4 };
 
 const PICTURE_WIDTH = 72;
 

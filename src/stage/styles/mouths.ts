@@ -93,12 +93,12 @@ export const MOUTH_STYLES: Record<Face['mouthStyle'], MouthStyle> = {
     name: 'Beast',
     halfWidth: 84,
     grin: 17,
-    upper: lip([-0.72, -0.24, 0, 0.24, 0.72].map((place) => spike(place, 0.22, 17))),
+    upper: lip([-0.72, -0.24, 0, 0.24, 0.72].map((place) => spike(place, 0.22, 14))),
     lower: lip([
-      spike(-0.5, 0.26, 30),
+      spike(-0.5, 0.26, 22),
       spike(-0.12, 0.2, 11),
       spike(0.12, 0.2, 11),
-      spike(0.5, 0.26, 30),
+      spike(0.5, 0.26, 22),
     ]),
   },
 };
