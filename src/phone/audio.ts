@@ -4,6 +4,9 @@ import type { Audio } from '../services/audio';
 import { claimSession } from './audioSession';
 import { createSpeaker } from './speaker';
 
+/** A route change and its interruption arrive in either order, well within this. */
+const ROUTE_SETTLES_MS = 1000;
+
 export function createPhoneAudio(): Audio {
   return {
     open: createSpeaker({
@@ -12,10 +15,21 @@ export function createPhoneAudio(): Audio {
     }),
 
     onInterruption(listener) {
-      const subscription = AudioManager.addSystemEventListener('interruption', ({ type }) =>
+      let settling: ReturnType<typeof setTimeout> | undefined;
+      const interruptions = AudioManager.addSystemEventListener('interruption', ({ type }) =>
         listener(type === 'began'),
       );
-      return () => subscription.remove();
+      // iOS can report a lost speaker as an interruption, which it never ends.
+      const routes = AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
+        if (reason !== 'OldDeviceUnavailable') return;
+        clearTimeout(settling);
+        settling = setTimeout(() => listener(false), ROUTE_SETTLES_MS);
+      });
+      return () => {
+        clearTimeout(settling);
+        interruptions.remove();
+        routes.remove();
+      };
     },
   };
 }

@@ -19,6 +19,12 @@ async function openAlign() {
   await pressControl('Align');
 }
 
+async function savePorchNudgedRight() {
+  await press('Nudge right');
+  await press('Done');
+  await press('Save as porch layout');
+}
+
 async function projectOtherShow() {
   await pressControl('Exit');
   await press('Back');
@@ -46,9 +52,7 @@ test('a twist turns the face', async () => {
 
 test('the porch layout is used by another show', async () => {
   await openAlign();
-  await press('Nudge right');
-  await press('Done');
-  await press('Save as porch layout');
+  await savePorchNudgedRight();
 
   await projectOtherShow();
 
@@ -64,6 +68,18 @@ test('an alignment saved for one show leaves the others alone', async () => {
   expect(firstFace().x).toBe(964);
 
   await projectOtherShow();
+
+  expect(firstFace().x).toBe(960);
+});
+
+test('a forgotten porch layout gives way to the line-up', async () => {
+  await openAlign();
+  await savePorchNudgedRight();
+  await pressControl('Align');
+
+  await press('Porch');
+  await press('Forget it');
+  await press('Forget');
 
   expect(firstFace().x).toBe(960);
 });

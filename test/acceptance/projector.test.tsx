@@ -71,7 +71,7 @@ test('playing during a call says that the speaker is busy', async () => {
 test('calling the mouth early makes it wait 20 ms longer for the click', async () => {
   const { services } = await openProjector();
   await pressControl('Sync');
-  await press('Mouth is early');
+  await press('Too early');
   await press('Play the click');
   const wallClock = stopWallClock();
 

@@ -49,14 +49,14 @@ export function CalibrationScreen() {
   return (
     <Screen title="Sync the sound" stage={<ClickStage clock={clock} />} footer={playButton}>
       <Text variant="bodyLarge" style={styles.question}>
-        The mouth should open right on the click. Does it come early or late?
+        The mouth should open right on the click. Does it open early or late?
       </Text>
       <View style={styles.answers}>
         <View style={styles.answer}>
-          <ActionButton label="Mouth is early" onPress={() => nudge(NUDGE_MS)} />
+          <ActionButton label="Too early" onPress={() => nudge(NUDGE_MS)} />
         </View>
         <View style={styles.answer}>
-          <ActionButton label="Mouth is late" onPress={() => nudge(-NUDGE_MS)} />
+          <ActionButton label="Too late" onPress={() => nudge(-NUDGE_MS)} />
         </View>
       </View>
       <OffsetField />

@@ -19,7 +19,7 @@ export const PROJECTOR_HELP = {
     body: [
       'Watch your pumpkins, and drag each face onto its own. Pinch to resize, twist to turn, and pull a dot on its outline to stretch it. A drag on the empty stage moves the chosen face too.',
       'The arrows nudge the chosen face a little at a time. Stage nudges all the faces together, for when the projector gets bumped. The numbered button chooses the next face.',
-      'Undo takes back one change. Reset starts again from the plain line-up, and the house goes back to your porch layout.',
+      'Undo takes back one change. Reset starts again from the plain line-up, and Porch goes back to your porch layout, or forgets it.',
     ].join('\n\n'),
   },
   porchLayout: {

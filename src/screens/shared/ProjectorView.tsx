@@ -70,7 +70,7 @@ export function ProjectorView(props: Props) {
         <AlignMode
           show={show}
           linedUp={lineUp(pumpkins, pumpkinCount)}
-          onPorch={porchLayout && projectorLayout({ ...cast, stageLayout: null }, porchLayout)}
+          porchLayout={porchLayout && projectorLayout({ ...cast, stageLayout: null }, porchLayout)}
           alignment={alignment}
           align={align}
           onClose={() => setAlignment(undefined)}

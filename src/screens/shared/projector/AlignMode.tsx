@@ -5,46 +5,54 @@ import { StyleSheet, View } from 'react-native';
 import { editShow } from '../../../library/editShow';
 import type { Layout } from '../../../library/records/layout';
 import type { Show } from '../../../library/records/show';
-import { ActionButton } from '../../../ui/ActionButton';
-import { HelpButton } from '../../../ui/HelpButton';
 import { Prompt } from '../../../ui/Prompt';
-import { RoundButton } from '../../../ui/RoundButton';
-import { PROJECTOR_HELP } from '../../projector/help';
 import { useApp } from '../useApp';
-import { type Align, type Alignment, change, savedOver, undo } from './alignment';
+import { AlignBar } from './AlignBar';
+import { type Align, type Alignment, change, savedOver } from './alignment';
 import { AlignPad } from './AlignPad';
 import { AlignTools } from './AlignTools';
-import { Overlay, Panel, PanelRow } from './Panel';
+import { Overlay } from './Panel';
+import { PorchPrompt } from './PorchPrompt';
 import { SavePrompt, type SaveTarget } from './SavePrompt';
 
 interface Props {
   /** Without a show, only the porch layout can be saved. */
   show?: Show;
   linedUp: Layout;
-  onPorch: Layout | null;
+  /** The porch layout, fitted to these pumpkins. */
+  porchLayout: Layout | null;
   alignment: Alignment;
   align: Align;
   onClose: () => void;
 }
 
-export function AlignMode({ show, linedUp, onPorch, alignment, align, onClose }: Props) {
+export function AlignMode({ show, linedUp, porchLayout, alignment, align, onClose }: Props) {
   const { library } = useApp();
-  const [question, setQuestion] = useState<'save' | 'discard'>();
+  const [question, setQuestion] = useState<'save' | 'discard' | 'porch'>();
   const dismiss = () => setQuestion(undefined);
   const changed = alignment.past.length > 0;
   const cancel = () => (changed ? setQuestion('discard') : onClose());
-  const resetTo = (layout: Layout) => align((now) => change(now, layout));
 
   // Android's Back leaves Align, and not the projector.
   usePreventRemove(true, cancel);
 
+  function resetTo(layout: Layout) {
+    align((now) => change(now, layout));
+    dismiss();
+  }
+
+  function forgetPorch() {
+    library.porch.update({ layout: null });
+    onClose();
+  }
+
   function save(target: SaveTarget) {
-    const porchLayout = library.porch.get().layout;
+    const wholePorch = library.porch.get().layout;
     if (show && target === 'show') {
-      const stageLayout = savedOver(alignment.layout, show.stageLayout ?? porchLayout);
+      const stageLayout = savedOver(alignment.layout, show.stageLayout ?? wholePorch);
       editShow(library, show.id, { stageLayout });
     } else {
-      library.porch.update({ layout: savedOver(alignment.layout, porchLayout) });
+      library.porch.update({ layout: savedOver(alignment.layout, wholePorch) });
       if (show?.stageLayout) editShow(library, show.id, { stageLayout: null });
     }
     onClose();
@@ -61,32 +69,14 @@ export function AlignMode({ show, linedUp, onPorch, alignment, align, onClose }:
         ]}
       >
         <Overlay>
-          <PanelRow>
-            <Panel>
-              <RoundButton icon="close" label="Cancel aligning" onPress={cancel} />
-              <RoundButton
-                icon="undo"
-                label="Undo"
-                disabled={!changed}
-                onPress={() => align(undo)}
-              />
-              <RoundButton icon="backup-restore" label="Reset" onPress={() => resetTo(linedUp)} />
-              {onPorch && (
-                <RoundButton
-                  icon="home-outline"
-                  label="Use the porch layout"
-                  onPress={() => resetTo(onPorch)}
-                />
-              )}
-              <HelpButton topic={PROJECTOR_HELP.align} />
-            </Panel>
-            <ActionButton
-              label="Done"
-              icon="check"
-              emphasis="main"
-              onPress={() => (show ? setQuestion('save') : save('porch'))}
-            />
-          </PanelRow>
+          <AlignBar
+            alignment={alignment}
+            align={align}
+            onCancel={cancel}
+            onReset={() => resetTo(linedUp)}
+            onPorch={porchLayout ? () => setQuestion('porch') : undefined}
+            onDone={() => (show ? setQuestion('save') : save('porch'))}
+          />
           <AlignTools alignment={alignment} align={align} />
         </Overlay>
       </View>
@@ -94,6 +84,13 @@ export function AlignMode({ show, linedUp, onPorch, alignment, align, onClose }:
         <SavePrompt
           suggested={show?.stageLayout ? 'show' : 'porch'}
           onSave={save}
+          onDismiss={dismiss}
+        />
+      )}
+      {question === 'porch' && porchLayout && (
+        <PorchPrompt
+          onUse={() => resetTo(porchLayout)}
+          onForget={forgetPorch}
           onDismiss={dismiss}
         />
       )}

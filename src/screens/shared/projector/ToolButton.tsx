@@ -8,10 +8,11 @@ interface Props {
   label: string;
   /** Given only when the button is one of a set of choices. */
   chosen?: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
-export function ToolButton({ icon, label, chosen, onPress }: Props) {
+export function ToolButton({ icon, label, chosen, disabled, onPress }: Props) {
   const color = chosen ? colors.lantern : colors.moon;
   return (
     <TouchableRipple
@@ -19,8 +20,9 @@ export function ToolButton({ icon, label, chosen, onPress }: Props) {
       role={chosen === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={chosen}
+      disabled={disabled}
       onPress={onPress}
-      style={[styles.button, chosen && styles.chosen]}
+      style={[styles.button, chosen && styles.chosen, disabled && styles.disabled]}
     >
       <View style={styles.content}>
         <Icon source={icon} size={22} color={color} />
@@ -35,6 +37,7 @@ export function ToolButton({ icon, label, chosen, onPress }: Props) {
 const styles = StyleSheet.create({
   button: { borderRadius: radius.large },
   chosen: { backgroundColor: colors.lanternShade },
+  disabled: { opacity: 0.4 },
   content: {
     alignItems: 'center',
     justifyContent: 'center',

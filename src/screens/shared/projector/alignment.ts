@@ -2,6 +2,8 @@ import { clamp } from '../../../choreography/curves';
 import type { Layout, Placement } from '../../../library/records/layout';
 import { STAGE } from '../../../stage/layout';
 
+export type Light = 'brightness' | 'glow';
+
 /** A layout while it is being lined up. */
 export interface Alignment {
   layout: Layout;
@@ -10,7 +12,7 @@ export interface Alignment {
   /** The chosen pumpkin. */
   pumpkin: number;
   /** The changes of one run, such as a drag, are undone together. */
-  run?: 'gesture' | 'brightness' | 'glow';
+  run?: 'gesture' | Light;
   /** What a drag takes hold of. */
   grip: 'face' | 'width' | 'height';
 }
