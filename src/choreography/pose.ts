@@ -1,4 +1,4 @@
-import { easeInOut, wander } from './curves';
+import { easeInOut, mix, wander } from './curves';
 import { blinkAt, type EyeSettings, type Gaze, glanceAt, STRAIGHT_AHEAD } from './eyes';
 import { type Mouth, RESTING_MOUTH } from './mouth';
 
