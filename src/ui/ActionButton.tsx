@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from 'react-native-paper';
 
 import { HelpButton, type HelpTopic } from './HelpButton';
-import { radius, TOUCH_SIZE } from './theme';
+import { radius, space, TOUCH_SIZE } from './theme';
 
 const MODES = { main: 'contained', filled: 'contained-tonal', plain: 'text' } as const;
 
