@@ -11,7 +11,12 @@ async function editSecondPumpkin() {
   await screen.findByText('Carve pumpkin 2');
 }
 
-const slide = (label, value) => fireEvent(screen.getByLabelText(label), 'valueChange', value);
+/** Drags a slider's thumb to this share of its track. */
+function slide(label, share) {
+  const slider = screen.getByLabelText(label);
+  fireEvent(slider, 'valueChange', share * slider.props.maximumValue);
+}
+
 const secondPlacement = () => stageScene().layout.placements[1];
 
 test('tapping a face has that pumpkin alone rehearse its vowels', async () => {
@@ -46,9 +51,9 @@ test("size and position move the face on the show's stage", async () => {
   await editSecondPumpkin();
   const { x, y, size } = secondPlacement();
 
-  slide('Size', 0.5);
-  slide('Left and right', -0.25);
-  slide('Up and down', 0.25);
+  slide('Size', 0);
+  slide('Left and right', 0.25);
+  slide('Up and down', 0.75);
   await press('Back');
 
   expect(secondPlacement()).toMatchObject({ size: size / 2, x: x - 480, y: y + 270 });
@@ -57,7 +62,7 @@ test("size and position move the face on the show's stage", async () => {
 test('reset puts a moved face back in its spot', async () => {
   await editSecondPumpkin();
   const spot = secondPlacement();
-  slide('Size', 2);
+  slide('Size', 1);
 
   await press('Reset size and position');
 

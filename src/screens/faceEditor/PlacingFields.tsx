@@ -20,7 +20,9 @@ function describeOffset(offset: number, less: string, more: string): string {
 
 /** One face's size and position on the stage. */
 export function PlacingFields({ pumpkin, onChange }: Props) {
-  const moved = pumpkin.scale !== 1 || pumpkin.offsetX !== 0 || pumpkin.offsetY !== 0;
+  const moved = [pumpkin.scale - 1, pumpkin.offsetX, pumpkin.offsetY].some(
+    (change) => percentOf(change) !== 0,
+  );
   return (
     <>
       <SliderField
