@@ -15,7 +15,7 @@ const WAITING_QUERIES = `SELECT pid FROM pg_stat_activity
 
 let child;
 
-afterEach(() => void child.kill('SIGKILL'));
+afterEach(() => void child?.kill('SIGKILL'));
 
 function run(env) {
   child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], { env });

@@ -22,6 +22,7 @@ test.each([
   [{ PORT: 'eighty' }, 'PORT must be a whole number'],
   [{ PORT: '70000' }, 'PORT must be at most 65535'],
   [{ REQUESTS_PER_MINUTE: '0' }, 'REQUESTS_PER_MINUTE must not be 0'],
+  [{ TRUST_PROXY: '1' }, 'TRUST_PROXY must be IP addresses, ranges or "loopback"'],
   [{ SMTP_URL: 'localhost' }, 'SMTP_URL must start with smtp:// or smtps://'],
   [{ SMTP_URL: 'smtp://localhost' }, 'MAIL_FROM is missing'],
 ])('%j is refused with "%s"', (settings, message) => {

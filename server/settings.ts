@@ -5,13 +5,21 @@ const DEFAULT_INSTRUCTIONS = 'Contact the app’s publisher to pay, and quote yo
 const required = z.string('is missing');
 const wholeNumber = required.regex(/^\d+$/, 'must be a whole number').transform(Number);
 
+const proxy = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const proxies = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((each) => proxy.safeParse(each.trim()).success),
+    'must be IP addresses, ranges or "loopback"',
+  );
+
 const settingsShape = z
   .object({
     DATABASE_URL: required,
     PORT: wholeNumber.refine((port) => port <= 65_535, 'must be at most 65535'),
     OPERATOR_TOKEN: required,
     HOST: z.string().default('0.0.0.0'),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: proxies.optional(),
     REQUESTS_PER_MINUTE: wholeNumber.refine((limit) => limit > 0, 'must not be 0').default(120),
     PAYMENT_INSTRUCTIONS: z.string().default(DEFAULT_INSTRUCTIONS),
     PRICE: z.string().optional(),

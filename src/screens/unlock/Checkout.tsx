@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
 import { ActionButton } from '../../ui/ActionButton';
+import { HelpButton } from '../../ui/HelpButton';
 import { Note } from '../../ui/Note';
 import { useNotify } from '../../ui/Notices';
 import { Screen } from '../../ui/Screen';
@@ -52,12 +53,10 @@ export function Checkout({ limit, onUnlocked }: Props) {
     : { label: 'Buy', help: UNLOCK_HELP.buy, onPress: buy };
 
   const restoreButton = (
-    <ActionButton
-      label="Restore"
-      emphasis="plain"
-      help={UNLOCK_HELP.restore}
-      onPress={() => setRestoring(true)}
-    />
+    <>
+      <ActionButton label="Restore" emphasis="plain" onPress={() => setRestoring(true)} />
+      <HelpButton topic={UNLOCK_HELP.restore} />
+    </>
   );
 
   const footer = (
