@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { press } from '../support/press';
 import { listenFor, openProjector, pressControl } from '../support/projector';
-import { stagePoses } from '../support/stagePoses';
+import { stagePoses, stageScene } from '../support/stagePoses';
 
 afterEach(() => {
   jest.useRealTimers();
@@ -26,6 +26,18 @@ test('the projected mouth moves only while there is singing', async () => {
   }
 
   expect(seen).toEqual([false, true, false]);
+});
+
+test('React does not render the stage again while a song plays', async () => {
+  const { services } = await openProjector();
+  await pressControl('Play');
+  fireEvent.press(screen.getByLabelText('Hide controls'));
+  await listenFor(services, 2000);
+  const before = stageScene();
+
+  await listenFor(services, 5000);
+
+  expect(stageScene()).toBe(before);
 });
 
 test('the controls hide three seconds after a tap', async () => {
@@ -75,8 +87,9 @@ test('calling the mouth early makes it wait 20 ms longer for the click', async (
   await press('Play the click');
   const wallClock = stopWallClock();
 
-  await listenFor(services, 1010);
+  await listenFor(services, 1000);
+  wallClock.mockReturnValue(Date.now() + 19);
   expect(mouthIsOpen()).toBe(false);
-  wallClock.mockReturnValue(Date.now() + 10);
+  wallClock.mockReturnValue(Date.now() + 1);
   expect(mouthIsOpen()).toBe(true);
 });
