@@ -7,6 +7,8 @@ import { blobAt, saveBlob } from './files';
 const framesByClip = new Map<string, Blob[]>();
 
 export const previewEncoder: Encoder = {
+  async removeLeftovers() {},
+
   async encodeClip(path, _format, draw) {
     const frames: Blob[] = [];
     await draw(async (jpeg) => void frames.push(new Blob([jpeg.slice()])));

@@ -27,6 +27,8 @@ export interface Encoder {
   ): Promise<void>;
   /** Joins clips and their sound, which all lie in one folder, into an MP4. */
   join(clips: Clip[], wavPath: string, mp4Path: string): Promise<void>;
+  /** Removes what a call was writing when the app was killed. */
+  removeLeftovers(): Promise<void>;
 }
 
 export interface PlayerProps {

@@ -1,13 +1,9 @@
-import type { ImageFormat } from '@shopify/react-native-skia';
-
 import type { Score } from '../choreography/score';
 import type { Size } from '../stage/layout';
 import { drawSprite } from '../stage/porch/drawPorch';
-import type { SkiaApi } from '../stage/skia';
+import { JPEG, type SkiaApi } from '../stage/skia';
 import { buildScene, disposeScene, drawScene, type SceneOptions } from './scene';
 import { paintWatermark } from './watermark';
-
-const JPEG: ImageFormat.JPEG = 3;
 
 /** High enough that H.264, and not this step, sets the video's quality. */
 const JPEG_QUALITY = 92;

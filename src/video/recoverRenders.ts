@@ -1,27 +1,29 @@
 import type { Library } from '../library/library';
 import { VIDEOS_FOLDER } from '../library/paths';
-import type { Files } from '../services/files';
+import type { Services } from '../services';
 import { videoPath } from './format';
 
 const idOf = (path: string) => path.replace(/^.*\/|\.mp4$/g, '');
 
 /** Brings videos and their records back into agreement, after a run that may have been killed. */
 export async function recoverRenders(
-  files: Files,
+  { files, video }: Pick<Services, 'files' | 'video'>,
   { renders, unreadable }: Library,
 ): Promise<void> {
-  for (const { id, state } of renders.all()) {
-    if (state === 'queued' || state === 'rendering') {
-      renders.update(id, { state: 'failed', failure: 'interrupted' });
-    }
-  }
-
   const unclaimed = new Set(await files.list(VIDEOS_FOLDER));
-  for (const job of renders.all().filter(({ state }) => state === 'done')) {
-    const hasFile = unclaimed.delete(videoPath(job));
-    if (!hasFile) renders.remove(job.id);
+  for (const job of renders.all()) {
+    // A video is moved into place only when it is whole.
+    const hasVideo = unclaimed.delete(videoPath(job));
+    if (job.state === 'done') {
+      if (!hasVideo) renders.remove(job.id);
+    } else if (hasVideo) {
+      renders.update(job.id, { state: 'done', failure: null });
+    } else if (job.state !== 'failed') {
+      renders.update(job.id, { state: 'failed', failure: 'interrupted' });
+    }
   }
   for (const path of unclaimed) {
     if (!unreadable.mention(idOf(path))) await files.remove(path);
   }
+  await video.encoder.removeLeftovers();
 }

@@ -7,7 +7,9 @@ import { createPacer, watchForeground } from './pacer';
 import { createProgress } from './progress';
 import { recoverRenders } from './recoverRenders';
 import { type RenderContext, renderJob } from './renderJob';
-import { admit, bytesNeeded, type RenderRequest } from './request';
+import { bytesNeeded, type Refusal, refusalOf, type RenderRequest, withinLimits } from './request';
+
+type Started = { id: string } | { refusal: Refusal };
 
 /** The queue of videos to make. Each job's state is in its record, in `library.renders`. */
 export async function openRenders(context: RenderContext) {
@@ -19,7 +21,7 @@ export async function openRenders(context: RenderContext) {
   const unfinished = new Map<string, AbortController>();
 
   // A file that won't go must not keep the app from opening. The next launch tries again.
-  await recoverRenders(files, library).catch(console.warn);
+  await recoverRenders(context.services, library).catch(console.warn);
 
   async function failureOf(job: RenderJob, error: unknown): Promise<RenderFailure> {
     if (error instanceof SongMissingError) return 'songMissing';
@@ -41,46 +43,46 @@ export async function openRenders(context: RenderContext) {
       await pacer.checkpoint();
       library.renders.update(job.id, { state: 'done' });
     } catch (error) {
-      if (!signal.aborted) {
+      if (signal.aborted) await files.remove(videoPath(job));
+      else
         library.renders.update(job.id, { state: 'failed', failure: await failureOf(job, error) });
-      }
-      await files.remove(videoPath(job));
     } finally {
       letSleep();
     }
   }
 
-  async function enqueue(request: RenderRequest, id: string): Promise<string> {
+  async function enqueue(request: RenderRequest, id: string): Promise<Started> {
     const freeBytes = await files.freeBytes();
-    if (unfinished.has(id)) return id;
-    const show = library.shows.get(request.showId);
-    const song = show && library.songs.get(show.songId);
-    const limits = videoLimits(library.entitlement.get().fullUnlocked);
-    const admitted = admit(request, { songMs: song?.durationMs ?? 0, limits, freeBytes });
+    if (unfinished.has(id)) return { id };
 
+    const limits = videoLimits(library.entitlement.get().fullUnlocked);
     const job: RenderJob = {
-      ...admitted,
+      ...withinLimits(request, limits),
       id,
       state: 'queued',
       failure: null,
       createdAt: Date.now(),
     };
+    const show = library.shows.get(job.showId);
+    const song = show && library.songs.get(show.songId);
+    const refusal = refusalOf(job, { songMs: song?.durationMs ?? 0, limits, freeBytes });
+    if (refusal) return { refusal };
+
     const controller = new AbortController();
     library.renders.put(job);
     unfinished.set(id, controller);
     inTurn(() => run(job, controller.signal))
       .finally(() => unfinished.delete(id))
       .catch(console.warn);
-    return id;
+    return { id };
   }
 
   return {
     progress: { get: progress.get, subscribe: progress.subscribe },
 
-    /** Queues a video and returns its id, or throws a `RenderRefusal`. */
     start: (request: RenderRequest) => enqueue(request, system.newId()),
 
-    /** Queues a failed job again, under the limits that hold now. It can be refused too. */
+    /** Queues a failed job again, under the limits that hold now. */
     retry: (job: RenderJob) => enqueue(job, job.id),
 
     /** Deletes a video, or cancels it. The file goes before the save, which may need the room. */

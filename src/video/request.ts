@@ -10,18 +10,18 @@ export type RenderRequest = Pick<
   'showId' | 'look' | 'shape' | 'resolution' | 'startMs' | 'endMs'
 >;
 
-/** A video that won't be started. Its message is written for the user. */
-export class RenderRefusal extends Error {
-  constructor(
-    readonly reason: 'badRange' | 'tooLong' | 'noSpace',
-    message: string,
-  ) {
-    super(message);
-  }
+/** Why a video won't be started. */
+export interface Refusal {
+  reason: 'badRange' | 'tooLong' | 'noSpace';
+  /** Written for the user. */
+  message: string;
 }
 
 /** Mouths move before the sound, and a breath comes before the first word. */
 const LEAD_IN_MS = 200;
+
+/** A song's record and its analysis can round its length differently. */
+const SONG_END_SLACK_MS = 1000;
 
 // Generous sizes: a porch frame as a JPEG, and a second of sound at 48 kHz in stereo, raw and as AAC.
 const JPEG_BYTES_PER_PIXEL = 0.25;
@@ -50,26 +50,31 @@ interface Circumstances {
   freeBytes: number;
 }
 
-/** Holds a request to the user's limits, or throws a `RenderRefusal`. */
-export function admit(request: RenderRequest, { songMs, limits, freeBytes }: Circumstances) {
+/** The request at the best quality that the user's limits allow. */
+export function withinLimits(request: RenderRequest, { maxResolution, watermark }: VideoLimits) {
+  const resolution = request.resolution > maxResolution ? maxResolution : request.resolution;
+  return { ...request, resolution, watermark };
+}
+
+export function refusalOf(
+  request: RenderRequest,
+  { songMs, limits, freeBytes }: Circumstances,
+): Refusal | null {
   const { startMs, endMs } = request;
-  const isInSong = startMs >= 0 && startMs < endMs && endMs <= songMs;
-  if (!isInSong) throw new RenderRefusal('badRange', 'Choose a start and an end within the song.');
+  const isInSong = startMs >= 0 && startMs < endMs && endMs <= songMs + SONG_END_SLACK_MS;
+  if (!isInSong)
+    return { reason: 'badRange', message: 'Choose a start and an end within the song.' };
 
   if (endMs - startMs > limits.maxDurationMs) {
     const seconds = limits.maxDurationMs / 1000;
     const message = `Free videos can be up to ${seconds} seconds long. Choose a shorter part, or unlock whole songs.`;
-    throw new RenderRefusal('tooLong', message);
+    return { reason: 'tooLong', message };
   }
 
-  const resolution =
-    request.resolution > limits.maxResolution ? limits.maxResolution : request.resolution;
-  const admitted = { ...request, resolution, watermark: limits.watermark };
-
-  const missingMegabytes = Math.ceil((bytesNeeded(admitted) - freeBytes) / 1e6);
+  const missingMegabytes = Math.ceil((bytesNeeded(request) - freeBytes) / 1e6);
   if (missingMegabytes > 0) {
     const message = `This video needs ${missingMegabytes} MB more free space. Free some up, or choose a shorter part.`;
-    throw new RenderRefusal('noSpace', message);
+    return { reason: 'noSpace', message };
   }
-  return admitted;
+  return null;
 }

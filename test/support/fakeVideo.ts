@@ -3,11 +3,13 @@ import { createElement } from 'react';
 
 import { createNodeEncoder } from '../../tools/node/encoder';
 
-/** The phone's encoder over ffmpeg, and a player that only says what it was given. */
+/** The phone's encoder over ffmpeg, and a player that only says which file it was given. */
 export function createFakeVideo(root) {
   return {
+    root,
     skia: JsiSkApi(globalThis.CanvasKit),
     encoder: createNodeEncoder(root),
-    Player: ({ path }) => createElement('View', { testID: 'video-player', path }),
+    Player: ({ path }) =>
+      createElement('View', { testID: 'video-player', file: `${root}/${path}` }),
   };
 }

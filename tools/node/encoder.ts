@@ -1,4 +1,4 @@
-import { mkdir, readdir } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Files } from '../../src/services/files';
@@ -7,16 +7,12 @@ import { createTrimEncoder, type VideoTrim } from '../../src/video/encoder/trimE
 import { ffmpeg } from './ffmpeg';
 import { createNodeFiles } from './files';
 
-/** In place of h264_videotoolbox and h264_mediacodec, which also take only limited-range color. */
-const H264 = ['-c:v', 'libx264', '-preset', 'superfast', '-pix_fmt', 'yuv420p'];
+/** In place of h264_videotoolbox and h264_mediacodec, which use limited-range color and no B-frames. */
+const H264 = ['-c:v', 'libx264', '-preset', 'superfast', '-bf', '0', '-pix_fmt', 'yuv420p'];
 
 /** The phone's own encoder, over app storage in the folder `root`. */
-export function createNodeEncoder(
-  root: string,
-  files: Files = createNodeFiles(root),
-  native: VideoTrim = createNodeVideoTrim(root),
-): Encoder {
-  return createTrimEncoder(native, files, (path) => join(root, path));
+export function createNodeEncoder(root: string, files: Files = createNodeFiles(root)): Encoder {
+  return createTrimEncoder(createNodeVideoTrim(root), files, (path) => join(root, path));
 }
 
 /** Runs the commands that react-native-video-trim's Swift and Kotlin build, and names results as it does. */
@@ -40,9 +36,6 @@ export function createNodeVideoTrim(root: string): VideoTrim {
         ['-map', '0:v', '-c:v', 'copy'],
         ['-map', '[aout]', '-c:a', 'aac', '-shortest'],
       ),
-    listFiles: async () =>
-      (await readdir(cache))
-        .filter((name) => name.startsWith('trimmedVideo'))
-        .map((name) => join(cache, name)),
+    listFiles: () => createNodeFiles(root).namesIn('cache'),
   };
 }

@@ -1,3 +1,11 @@
-export function RenderScreen() {
-  return null;
+import type { ScreenProps } from '../routes';
+import { ReadyShow } from '../shared/ReadyShow';
+import { RenderForm } from './RenderForm';
+
+export function RenderScreen({ route }: ScreenProps<'Render'>) {
+  return (
+    <ReadyShow showId={route.params.showId} title="Render">
+      {(show, analysis) => <RenderForm show={show} analysis={analysis} />}
+    </ReadyShow>
+  );
 }

@@ -1,7 +1,8 @@
-import type { FilterMode, MipmapMode, SkCanvas, SkPaint } from '@shopify/react-native-skia';
+import type { FilterMode, MipmapMode, SkCanvas } from '@shopify/react-native-skia';
 
 import { chance, wander } from '../../choreography/curves';
 import type { Pose } from '../../choreography/pose';
+import { drawBall } from '../drawBall';
 import { moveToPumpkin } from '../drawStage';
 import type { Sprite } from './brush';
 import type { Body, PorchSet } from './porch';
@@ -20,22 +21,6 @@ const FIREFLY_BLINK_MS = 1300;
 export function drawSprite(canvas: SkCanvas, { image, pixels, bounds }: Sprite): void {
   'worklet';
   canvas.drawImageRectOptions(image, pixels, bounds, SMOOTH, NO_MIPMAPS);
-}
-
-function drawGlow(
-  canvas: SkCanvas,
-  paint: SkPaint,
-  x: number,
-  y: number,
-  width: number,
-  height: number,
-) {
-  'worklet';
-  canvas.save();
-  canvas.translate(x, y);
-  canvas.scale(width, height);
-  canvas.drawCircle(0, 0, 1, paint);
-  canvas.restore();
 }
 
 /** Bats fly figures of eight across the moon. */
@@ -66,7 +51,7 @@ function drawFireflies(canvas: SkCanvas, { sky, firefly }: PorchSet, tMs: number
     const x = (sky.width * (index + 0.5)) / FIREFLIES + 90 * wander(3 * index, drift);
     const y = sky.horizonY - 30 + 130 * wander(3 * index + 1, drift + 0.5);
     firefly.setAlphaf(0.55 + 0.45 * wander(3 * index + 2, tMs / FIREFLY_BLINK_MS));
-    drawGlow(canvas, firefly, x, y, 22, 22);
+    drawBall(canvas, firefly, x, y, 22, 22);
   }
 }
 
@@ -76,7 +61,7 @@ function drawSpill(canvas: SkCanvas, { seat, spill }: Body, { flare, flameLean, 
   const reach = seat.width * (0.52 + 0.12 * mouth.openness);
   const depth = Math.min(0.3 * reach, 0.62 * seat.boardsInFront);
   spill.setAlphaf(0.52 + 0.08 * flare + 0.4 * mouth.openness);
-  drawGlow(
+  drawBall(
     canvas,
     spill,
     seat.x - 0.02 * seat.width * flameLean,

@@ -3,9 +3,9 @@ import { type Brush, downward } from './brush';
 
 /** In a face's own units, around the face's center. */
 export const PUMPKIN = {
-  width: 284,
+  width: 266,
   bottom: 112,
-  bounds: { x: -148, y: -170, width: 296, height: 290 },
+  bounds: { x: -136, y: -170, width: 272, height: 290 },
 };
 
 interface Rib {
@@ -17,9 +17,9 @@ interface Rib {
 /** From the far side to the near. Each has a twin on the left. */
 const RIBS: Rib[] = [
   { halfWidth: 70, top: -117, bottom: 60 },
-  { halfWidth: 142, top: -110, bottom: 100 },
-  { halfWidth: 123, top: -108, bottom: 108 },
-  { halfWidth: 87, top: -104, bottom: 113 },
+  { halfWidth: 133, top: -110, bottom: 100 },
+  { halfWidth: 116, top: -108, bottom: 108 },
+  { halfWidth: 83, top: -104, bottom: 113 },
 ];
 const FRONT_RIB =
   'M0 -100 C24 -102 35 -56 35 4 C35 76 27 115 0 115 C-27 115 -35 76 -35 4 C-35 -56 -24 -102 0 -100';
@@ -75,7 +75,7 @@ function paintFreckles(brush: Brush, variety: number) {
     const angle = 2 * Math.PI * chance(variety, freckle);
     const reach = Math.sqrt(chance(variety + 10, freckle));
     const size = 0.4 + 0.7 * chance(variety + 20, freckle);
-    const x = 130 * reach * Math.cos(angle);
+    const x = 120 * reach * Math.cos(angle);
     const y = 98 * reach * Math.sin(angle);
     brush.oval([x, y], [size, 1.8 * size], freckle % 2 ? '#FFD08A30' : '#4A120438');
   }

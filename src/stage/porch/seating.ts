@@ -55,7 +55,7 @@ const SPARE_ROOM_BELOW = 0.2;
 const PUMPKIN_HEIGHT = 0.86;
 const PITCH = { least: 1.06, most: 1.36 };
 /** Low enough to make a heap, and high enough that no pumpkin hides the face behind it. */
-const RISE = 0.72;
+const RISE = 0.76;
 const TREAD_BEHIND = 0.2;
 const TREAD_IN_FRONT = 0.15;
 

@@ -33,12 +33,12 @@ export function createTrimEncoder(
       await readPictureCodec(files, result);
       await files.move(result, path);
     } catch (error) {
-      await removeUnfinishedResults();
+      await removeLeftovers();
       throw error;
     }
   }
 
-  async function removeUnfinishedResults() {
+  async function removeLeftovers() {
     // The library's other files are songs that it is decoding.
     const videos = (await native.listFiles()).filter((path) => path.endsWith('.mp4'));
     for (const video of videos) await files.remove(inCache(video));
@@ -52,6 +52,8 @@ export function createTrimEncoder(
   }
 
   return {
+    removeLeftovers,
+
     async encodeClip(path, format, draw) {
       const aviPath = `${path}.avi`;
       await writeAvi(files, aviPath, format, draw);

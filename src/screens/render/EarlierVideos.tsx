@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+
+import type { RenderJob } from '../../library/records/render';
+import { ActionButton } from '../../ui/ActionButton';
+import { Prompt } from '../../ui/Prompt';
+import { colors, radius, space } from '../../ui/theme';
+import type { Navigation } from '../routes';
+import { useApp } from '../shared/useApp';
+import { useRecords } from '../shared/useStored';
+import { describeVideo, SHAPE_NAMES } from '../shared/videoNames';
+import { RENDER_HELP } from './help';
+
+const WHEN = { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' } as const;
+
+function statusOf({ state, createdAt }: RenderJob): string {
+  if (state === 'done') return new Date(createdAt).toLocaleString(undefined, WHEN);
+  return state === 'failed' ? "Didn't finish" : 'Being made…';
+}
+
+/** A button that lists the show's videos, newest first. It appears with the first one. */
+export function EarlierVideos({ showId }: { showId: string }) {
+  const { navigate } = useNavigation<Navigation>();
+  const [open, setOpen] = useState(false);
+  const jobs = useRecords(useApp().library.renders)
+    .filter((job) => job.showId === showId)
+    .sort((a, b) => b.createdAt - a.createdAt);
+  if (jobs.length === 0) return null;
+
+  function openVideo(renderId: string) {
+    setOpen(false);
+    navigate('Video', { renderId });
+  }
+
+  return (
+    <>
+      <ActionButton
+        emphasis="plain"
+        icon="play-box-multiple-outline"
+        label={`Videos (${jobs.length})`}
+        help={RENDER_HELP.videos}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Prompt
+          title={RENDER_HELP.videos.title}
+          dismissLabel="Close"
+          onDismiss={() => setOpen(false)}
+        >
+          {jobs.map((job) => (
+            <VideoRow key={job.id} job={job} onPress={() => openVideo(job.id)} />
+          ))}
+        </Prompt>
+      )}
+    </>
+  );
+}
+
+function VideoRow({ job, onPress }: { job: RenderJob; onPress: () => void }) {
+  const title = describeVideo(job);
+  const status = statusOf(job);
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={`${title}, ${SHAPE_NAMES[job.shape]}, ${status}`}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <View style={styles.row}>
+        <Icon source={`crop-${job.shape}`} size={28} color={colors.lantern} />
+        <View style={styles.words}>
+          <Text variant="bodyLarge">{title}</Text>
+          <Text variant="bodyMedium" style={job.state === 'failed' ? styles.failed : styles.status}>
+            {status}
+          </Text>
+        </View>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.small, backgroundColor: colors.porch },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.m },
+  words: { flex: 1 },
+  status: { color: colors.mist },
+  failed: { color: colors.danger },
+});

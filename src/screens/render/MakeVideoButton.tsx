@@ -1,0 +1,90 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { ActionButton } from '../../ui/ActionButton';
+import { formatTime } from '../../ui/formatTime';
+import { Prompt } from '../../ui/Prompt';
+import { colors, space } from '../../ui/theme';
+import type { VideoLimits } from '../../unlock/limits';
+import type { Refusal, RenderRequest } from '../../video/request';
+import type { Navigation } from '../routes';
+import { useApp } from '../shared/useApp';
+import { RENDER_HELP } from './help';
+
+const REFUSAL_TITLES: Record<Refusal['reason'], string> = {
+  badRange: 'Nothing to render',
+  tooLong: 'Too long for a free video',
+  noSpace: 'Not enough space',
+};
+
+interface Props {
+  request: RenderRequest;
+  limits: VideoLimits;
+}
+
+/** Starts the video and opens its screen, or says why it can't be made. */
+export function MakeVideoButton({ request, limits }: Props) {
+  const { renders } = useApp();
+  const { navigate } = useNavigation<Navigation>();
+  const focused = useIsFocused();
+  const [refusal, setRefusal] = useState<Refusal>();
+  const lengthMs = request.endMs - request.startMs;
+  const isTooLong = lengthMs > limits.maxDurationMs;
+
+  async function start() {
+    const result = await renders.start(request);
+    if ('refusal' in result) setRefusal(result.refusal);
+    else navigate('Video', { renderId: result.id });
+  }
+
+  function openUnlock() {
+    setRefusal(undefined);
+    navigate('Unlock', { limit: 'video' });
+  }
+
+  return (
+    <View style={styles.row}>
+      <View accessible>
+        <Text variant="titleMedium" style={[styles.length, isTooLong && styles.over]}>
+          {formatTime(lengthMs)} long
+        </Text>
+        {limits.watermark && (
+          <Text variant="bodySmall" style={[styles.terms, isTooLong && styles.over]}>
+            {isTooLong ? `Free up to ${formatTime(limits.maxDurationMs)}` : 'With watermark'}
+          </Text>
+        )}
+      </View>
+      <View style={styles.button}>
+        <ActionButton
+          emphasis="main"
+          label="Make Video"
+          help={RENDER_HELP.make}
+          // A second tap, as the next screen slides in, would make the video twice.
+          disabled={!focused}
+          onPress={() => void start()}
+        />
+      </View>
+      {refusal && (
+        <Prompt
+          title={REFUSAL_TITLES[refusal.reason]}
+          message={refusal.message}
+          confirm={
+            refusal.reason === 'tooLong' ? { label: 'Unlock', onPress: openUnlock } : undefined
+          }
+          dismissLabel="OK"
+          onDismiss={() => setRefusal(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.l },
+  length: { fontVariant: ['lining-nums'] },
+  terms: { color: colors.mist },
+  over: { color: colors.danger },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,37 @@
+import type { Span } from '../../lyrics/spans';
+import { formatTime } from '../../ui/formatTime';
+import { StepperField } from '../../ui/StepperField';
+import { moveEdge, RANGE_STEP_MS } from '../shared/timeline/range';
+import { RENDER_HELP } from './help';
+
+interface Props {
+  range: Span;
+  songMs: number;
+  onChange: (range: Span) => void;
+}
+
+/** Sets the range to the second, which a finger on the timeline of a long song can't. */
+export function RangeFields({ range, songMs, onChange }: Props) {
+  return (
+    <>
+      <StepperField
+        help={RENDER_HELP.start}
+        value={range.startMs}
+        min={0}
+        max={range.endMs - RANGE_STEP_MS}
+        step={RANGE_STEP_MS}
+        format={formatTime}
+        onChange={(tMs) => onChange(moveEdge(range, 'startMs', tMs, songMs))}
+      />
+      <StepperField
+        help={RENDER_HELP.end}
+        value={range.endMs}
+        min={range.startMs + RANGE_STEP_MS}
+        max={songMs}
+        step={RANGE_STEP_MS}
+        format={formatTime}
+        onChange={(tMs) => onChange(moveEdge(range, 'endMs', tMs, songMs))}
+      />
+    </>
+  );
+}

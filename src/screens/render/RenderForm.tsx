@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Analysis } from '../../analysis/types';
+import {
+  type Look,
+  LOOKS,
+  type Resolution,
+  RESOLUTIONS,
+  type Shape,
+  SHAPES,
+} from '../../library/records/render';
+import type { Show } from '../../library/records/show';
+import { ChoiceField } from '../../ui/ChoiceField';
+import { Screen } from '../../ui/Screen';
+import { colors, radius } from '../../ui/theme';
+import { videoLimits } from '../../unlock/limits';
+import { suggestedRange } from '../../video/request';
+import type { Navigation } from '../routes';
+import { Transport } from '../shared/Transport';
+import { useApp } from '../shared/useApp';
+import { useCues } from '../shared/useCues';
+import { useShowPlayback } from '../shared/useShowPlayback';
+import { useSingle } from '../shared/useStored';
+import { VideoFrame } from '../shared/VideoFrame';
+import { LOOK_NAMES, SHAPE_NAMES } from '../shared/videoNames';
+import { VideoPreview } from '../shared/VideoPreview';
+import { EarlierVideos } from './EarlierVideos';
+import { RENDER_HELP } from './help';
+import { MakeVideoButton } from './MakeVideoButton';
+import { RangeFields } from './RangeFields';
+
+const LOOK_CHOICES = LOOKS.map((value) => ({ value, label: LOOK_NAMES[value] }));
+const SHAPE_CHOICES = SHAPES.map((value) => ({ value, label: SHAPE_NAMES[value] }));
+
+export function RenderForm({ show, analysis }: { show: Show; analysis: Analysis }) {
+  const { navigate } = useNavigation<Navigation>();
+  const limits = videoLimits(useSingle(useApp().library.entitlement).fullUnlocked);
+  const playback = useShowPlayback(show);
+  const cues = useCues(show, analysis);
+  const [look, setLook] = useState<Look>('porch');
+  const [shape, setShape] = useState<Shape>('landscape');
+  const [range, setRange] = useState(() => suggestedRange(analysis, limits));
+  // A locked choice is remembered, and takes effect after a purchase.
+  const [wanted, setWanted] = useState<Resolution>(limits.maxResolution);
+
+  const { seek, clock } = playback;
+  useEffect(() => seek(range.startMs), [seek, range.startMs]);
+
+  const isLocked = (value: Resolution) => value > limits.maxResolution;
+  const resolution = isLocked(wanted) ? limits.maxResolution : wanted;
+  const resolutionChoices = RESOLUTIONS.map((value) => ({
+    value,
+    label: `${value}p`,
+    icon: isLocked(value) ? 'lock-outline' : undefined,
+  }));
+
+  function chooseResolution(value: Resolution) {
+    setWanted(value);
+    if (isLocked(value)) navigate('Unlock', { limit: 'video' });
+  }
+
+  const stage = (
+    <>
+      <View style={styles.preview}>
+        <VideoFrame shape={shape}>
+          {(width) => (
+            <VideoPreview
+              show={show}
+              analysis={analysis}
+              look={look}
+              shape={shape}
+              clock={clock}
+              width={width}
+            />
+          )}
+        </VideoFrame>
+      </View>
+      <Transport
+        playback={playback}
+        analysis={analysis}
+        cues={cues}
+        range={{ ...range, onChange: setRange }}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title="Render"
+      actions={<EarlierVideos showId={show.id} />}
+      stage={stage}
+      footer={
+        <MakeVideoButton
+          request={{ showId: show.id, look, shape, resolution, ...range }}
+          limits={limits}
+        />
+      }
+    >
+      <ChoiceField help={RENDER_HELP.look} choices={LOOK_CHOICES} value={look} onChange={setLook} />
+      <ChoiceField
+        help={RENDER_HELP.shape}
+        choices={SHAPE_CHOICES}
+        value={shape}
+        onChange={setShape}
+      />
+      <RangeFields range={range} songMs={analysis.durationMs} onChange={setRange} />
+      <ChoiceField
+        help={RENDER_HELP.resolution}
+        choices={resolutionChoices}
+        value={resolution}
+        onChange={chooseResolution}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    width: '100%',
+    aspectRatio: 16 / 9,
+    borderRadius: radius.large,
+    backgroundColor: colors.porch,
+  },
+});

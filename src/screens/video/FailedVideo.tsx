@@ -1,0 +1,42 @@
+import type { RenderFailure, RenderJob } from '../../library/records/render';
+import { ActionButton } from '../../ui/ActionButton';
+import { Explanation } from '../../ui/Explanation';
+import { useNotify } from '../../ui/Notices';
+import { Screen } from '../../ui/Screen';
+import { useApp } from '../shared/useApp';
+import { VIDEO_HELP } from './help';
+
+const MESSAGES: Record<RenderFailure, string> = {
+  interrupted: 'The app was closed before the video was done.',
+  noSpace: 'This phone ran out of space. Free some up, then try again.',
+  songMissing: 'The song file is missing. Relink it from its card in the Library, then try again.',
+  other: 'Something went wrong. Close any app that uses the camera or plays video, then try again.',
+};
+
+export function FailedVideo({ job, onDelete }: { job: RenderJob; onDelete: () => void }) {
+  const { renders } = useApp();
+  const notify = useNotify();
+
+  async function retry() {
+    const result = await renders.retry(job);
+    if ('refusal' in result) notify(result.refusal.message);
+  }
+
+  return (
+    <Screen title="Video">
+      <Explanation
+        icon="movie-off-outline"
+        title="This video didn't finish"
+        message={MESSAGES[job.failure ?? 'other']}
+      >
+        <ActionButton
+          emphasis="main"
+          label="Retry"
+          help={VIDEO_HELP.retry}
+          onPress={() => void retry()}
+        />
+        <ActionButton label="Delete" help={VIDEO_HELP.remove} onPress={onDelete} />
+      </Explanation>
+    </Screen>
+  );
+}

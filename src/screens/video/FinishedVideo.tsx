@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import type { RenderJob } from '../../library/records/render';
+import { Prompt } from '../../ui/Prompt';
+import { RoundButton } from '../../ui/RoundButton';
+import { colors, space } from '../../ui/theme';
+import { videoPath } from '../../video/format';
+import { useApp } from '../shared/useApp';
+import { describeVideo } from '../shared/videoNames';
+import { VIDEO_HELP } from './help';
+import { SaveButton } from './SaveButton';
+import { ShareButton } from './ShareButton';
+import { Showing } from './Showing';
+
+export function FinishedVideo({ job, onDelete }: { job: RenderJob; onDelete: () => void }) {
+  const { Player } = useApp().services.video;
+  const [asking, setAsking] = useState(false);
+  const path = videoPath(job);
+
+  return (
+    <Showing
+      shape={job.shape}
+      picture={() => <Player path={path} />}
+      actions={
+        <RoundButton
+          icon="trash-can-outline"
+          label="Delete video"
+          onPress={() => setAsking(true)}
+        />
+      }
+    >
+      <Text variant="titleLarge" role="heading" aria-live="polite">
+        Your video is ready
+      </Text>
+      <Text variant="bodyMedium" style={styles.facts}>
+        {describeVideo(job)}
+      </Text>
+      <SaveButton path={path} />
+      <ShareButton path={path} />
+      {asking && (
+        <Prompt
+          title="Delete this video?"
+          message={VIDEO_HELP.remove.body}
+          confirm={{ label: 'Delete', destructive: true, onPress: onDelete }}
+          onDismiss={() => setAsking(false)}
+        />
+      )}
+    </Showing>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { color: colors.mist, marginTop: -space.xs, marginBottom: space.s },
+});

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import { ActionButton } from '../../ui/ActionButton';
+import { useNotify } from '../../ui/Notices';
+import { Prompt } from '../../ui/Prompt';
+import { useApp } from '../shared/useApp';
+import { VIDEO_HELP } from './help';
+
+export function SaveButton({ path }: { path: string }) {
+  const { sharing, system } = useApp().services;
+  const notify = useNotify();
+  const [state, setState] = useState<'ready' | 'saving' | 'saved' | 'denied'>('ready');
+
+  async function save() {
+    setState('saving');
+    try {
+      setState(await sharing.saveVideoToPhotos(path));
+    } catch {
+      setState('ready');
+      notify("Couldn't save to Photos. Check that the phone has free space.");
+    }
+  }
+
+  function openSettings() {
+    setState('ready');
+    void system.openSettings();
+  }
+
+  return (
+    <>
+      <ActionButton
+        icon={state === 'saved' ? 'check' : 'tray-arrow-down'}
+        label={state === 'saved' ? 'Saved to Photos' : 'Save to Photos'}
+        help={VIDEO_HELP.save}
+        loading={state === 'saving'}
+        disabled={state !== 'ready'}
+        onPress={() => void save()}
+      />
+      {state === 'denied' && (
+        <Prompt
+          title="Photos access is off"
+          message="Allow this app to add to Photos in your phone's settings. The video is safe here, and you can still share it."
+          confirm={{ label: 'Open Settings', onPress: openSettings }}
+          dismissLabel="Not Now"
+          onDismiss={() => setState('ready')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Shape } from '../../library/records/render';
+import { Screen } from '../../ui/Screen';
+import { space } from '../../ui/theme';
+import { VideoFrame } from '../shared/VideoFrame';
+
+interface Props {
+  shape: Shape;
+  picture: (width: number) => ReactNode;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen that gives a video all the room that its few controls leave. */
+export function Showing({ shape, picture, actions, children }: Props) {
+  const { width, height } = useWindowDimensions();
+  const sideways = width > height;
+  return (
+    <Screen title="Video" actions={actions} scrolls={false}>
+      <View style={[styles.showing, sideways && styles.sideways]}>
+        <VideoFrame shape={shape}>{picture}</VideoFrame>
+        <ScrollView
+          style={[styles.panel, sideways && styles.panelBeside]}
+          contentContainerStyle={styles.controls}
+        >
+          {children}
+        </ScrollView>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  showing: { flex: 1, gap: space.l, paddingHorizontal: space.l, paddingBottom: space.m },
+  sideways: { flexDirection: 'row' },
+  panel: { flexGrow: 0 },
+  panelBeside: { width: '42%' },
+  controls: { flexGrow: 1, justifyContent: 'center', gap: space.s },
+});

@@ -1,0 +1,71 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSharedValue } from 'react-native-reanimated';
+
+import type { Analysis } from '../../analysis/types';
+import { mix } from '../../choreography/curves';
+import type { RenderJob } from '../../library/records/render';
+import type { Show } from '../../library/records/show';
+import { stoppedAt } from '../../playback/clock';
+import { ActionButton } from '../../ui/ActionButton';
+import { ProgressLine } from '../../ui/ProgressLine';
+import { colors, space } from '../../ui/theme';
+import { useApp } from '../shared/useApp';
+import { useSingle } from '../shared/useStored';
+import { VideoPreview } from '../shared/VideoPreview';
+import { VIDEO_HELP } from './help';
+import { Showing } from './Showing';
+import { timeLeft } from './timeLeft';
+
+interface Props {
+  job: RenderJob;
+  show: Show;
+  analysis: Analysis;
+  onCancel: () => void;
+}
+
+/** Shows the frame that the job has come to, and how long the rest will take. */
+export function UnfinishedVideo({ job, show, analysis, onCancel }: Props) {
+  const progress = useSingle(useApp().renders.progress);
+  const isWaiting = job.state === 'queued';
+  const percent = isWaiting ? 0 : progress.percent;
+
+  const reachedMs = mix(job.startMs, job.endMs, percent / 100);
+  const clock = useSharedValue(stoppedAt(reachedMs));
+  useEffect(() => clock.set(stoppedAt(reachedMs)), [clock, reachedMs]);
+
+  const picture = (width: number) => (
+    <VideoPreview
+      show={show}
+      analysis={analysis}
+      look={job.look}
+      shape={job.shape}
+      clock={clock}
+      width={width}
+    />
+  );
+
+  return (
+    <Showing shape={job.shape} picture={picture}>
+      <Text variant="titleLarge" role="heading">
+        Making your video…
+      </Text>
+      <ProgressLine label="Making your video" progress={percent / 100} />
+      <View style={styles.readout}>
+        <Text variant="bodyMedium" numberOfLines={1} style={styles.figure}>
+          {isWaiting ? 'Waiting its turn…' : timeLeft(progress)}
+        </Text>
+        <Text variant="bodyMedium" style={styles.figure}>
+          {percent}%
+        </Text>
+      </View>
+      <ActionButton label="Cancel" help={VIDEO_HELP.cancel} onPress={onCancel} />
+    </Showing>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: space.s },
+  figure: { flexShrink: 1, color: colors.mist, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,124 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { launchApp } from '../support/launchApp';
+import { openShow } from '../support/openShow';
+import { press } from '../support/press';
+import { hasWatermark, probeVideo } from '../support/probeVideo';
+import { holdNextClip, SMALL_FACE } from '../support/rendering';
+
+/** The song is three frames long, unless a test needs more. */
+async function openRender(options) {
+  const { services } = await openShow({ durationMs: 100, stageLayout: SMALL_FACE, ...options });
+  await press('Render');
+  await press('Projector', 'radio');
+  return services;
+}
+
+/** The file that the preview plays, once the video is ready. */
+async function previewedFile(timeout = 30_000) {
+  await screen.findByText('Your video is ready', {}, { timeout, interval: 500 });
+  fireEvent(screen.getByTestId('video-frame'), 'layout', {
+    nativeEvent: { layout: { width: 320, height: 180 } },
+  });
+  return screen.getByTestId('video-player').props.file;
+}
+
+async function startHeldVideo() {
+  const services = await openRender();
+  const held = holdNextClip(services);
+  await press('Make Video');
+  await screen.findByText('66%');
+  return { services, encoder: await held };
+}
+
+function tap(label, times) {
+  for (let count = 0; count < times; count++) fireEvent.press(screen.getByLabelText(label));
+}
+
+test('the range starts at the first singing', async () => {
+  await openRender({ durationMs: 30_000, phrases: [{ startMs: 12_500, endMs: 15_000 }] });
+
+  expect(screen.getByLabelText('Start: 0:12')).toBeOnTheScreen();
+});
+
+test('the free version refuses a 60-second video', async () => {
+  await openRender({ durationMs: 70_000 });
+  tap('Increase End', 15);
+  expect(screen.getByText('1:00 long')).toBeOnTheScreen();
+
+  await press('Make Video');
+
+  expect(await screen.findByText(/Free videos can be up to 45 seconds/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Videos (1)')).toBeNull();
+});
+
+test('a free 40-second video is 720p with a watermark', async () => {
+  await openRender({ durationMs: 70_000 });
+  tap('Decrease End', 5);
+
+  await press('Make Video');
+
+  const file = await previewedFile(360_000);
+  expect(probeVideo(file).picture).toMatchObject({ width: 1280, height: 720, nb_frames: '1200' });
+  expect(hasWatermark(file)).toBe(true);
+}, 400_000);
+
+test('after buying, a 1080p video has no watermark', async () => {
+  await openRender();
+  await press('1080p', 'radio');
+  await press('Buy');
+  await press('Done');
+
+  await press('Make Video');
+
+  const file = await previewedFile();
+  expect(probeVideo(file).picture).toMatchObject({ width: 1920, height: 1080 });
+  expect(hasWatermark(file)).toBe(false);
+});
+
+test('deleting a show that has a video removes its stems and the video from storage', async () => {
+  const { files } = await openRender();
+  await press('Make Video');
+  await previewedFile();
+  await press('Back');
+  await press('Back');
+  await press('Back');
+
+  await press('Options for Test Show');
+  await press('Delete');
+  await press('Delete');
+
+  await waitFor(async () => expect(await files.list('')).toEqual([]));
+});
+
+test('Cancel says so and goes back, even while the encoder is busy', async () => {
+  await startHeldVideo();
+
+  await press('Cancel');
+
+  expect(await screen.findByText('Video canceled')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Make Video' })).toBeEnabled();
+});
+
+test('a disk that fills up is named as the cause', async () => {
+  const { services, encoder } = await startHeldVideo();
+
+  services.files.freeBytes = async () => 0;
+  encoder.fail(new Error('No space left on device'));
+
+  expect(await screen.findByText(/This phone ran out of space/)).toBeOnTheScreen();
+});
+
+test('a video cut off by a kill can be retried at the next launch', async () => {
+  const { services } = await startHeldVideo();
+  screen.unmount();
+  await launchApp(services);
+  await press('Open Test Show');
+  await press('Render');
+  await press('Videos (1)');
+  await press(/Didn't finish/);
+
+  await press('Retry');
+
+  expect(probeVideo(await previewedFile()).picture.nb_frames).toBe('3');
+});

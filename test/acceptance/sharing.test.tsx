@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+
+import { openLibrary } from '../../src/library/library';
+import { launchApp } from '../support/launchApp';
+import { press } from '../support/press';
+import { seedShow } from '../support/seedShow';
+import { seedVideo } from '../support/seedVideo';
+import { createTestServices } from '../support/services';
+
+async function openEarlierVideo() {
+  const services = createTestServices();
+  const { showId } = await seedShow(services);
+  const { path } = await seedVideo(await openLibrary(services.database), services.files, showId);
+  await launchApp(services);
+  await press('Open Test Show');
+  await press('Render');
+  await press('Videos (1)');
+  await press(/^Porch · 720p/);
+  return { ...services, path };
+}
+
+test('an earlier video can be saved to Photos', async () => {
+  const { sharing, path } = await openEarlierVideo();
+
+  await press('Save to Photos');
+
+  expect(await screen.findByText('Saved to Photos')).toBeOnTheScreen();
+  expect(sharing.saveVideoToPhotos).toHaveBeenCalledWith(path);
+});
+
+test('denied Photos access leads to the system settings', async () => {
+  const { sharing, system } = await openEarlierVideo();
+  sharing.saveVideoToPhotos.mockResolvedValue('denied');
+
+  await press('Save to Photos');
+  await press('Open Settings');
+
+  expect(system.openSettings).toHaveBeenCalled();
+});
+
+test('the rights reminder comes before the first share', async () => {
+  const { sharing } = await openEarlierVideo();
+
+  await press('Share');
+
+  expect(screen.getByText(/music that you hold the rights to/)).toBeOnTheScreen();
+  expect(sharing.shareFile).not.toHaveBeenCalled();
+});
+
+test('the second share goes straight to the share sheet', async () => {
+  const { sharing, path } = await openEarlierVideo();
+  await press('Share');
+  await press('Continue');
+
+  await press('Share');
+
+  expect(sharing.shareFile).toHaveBeenNthCalledWith(2, path, 'video/mp4');
+});
+
+test('deleting a video removes its file', async () => {
+  const { files, path } = await openEarlierVideo();
+
+  await press('Delete video');
+  await press('Delete');
+
+  await screen.findByText('Video deleted');
+  expect(await files.sizeOf(path)).toBeNull();
+});

@@ -1,0 +1,27 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+
+import { hasWatermark, probeVideo } from '../test/support/probeVideo';
+import { tempFolder } from '../test/support/tempFolder';
+import { TEST_SONG } from '../test/support/testSong';
+import { readOptions } from './render/options';
+
+test('the command renders part of a song with no watermark', () => {
+  const out = join(tempFolder(), 'new folder', 'song.mp4');
+  const args = [TEST_SONG.path, '--out', out, '--look', 'projector', '--from', '5', '--to', '5.2'];
+
+  execFileSync(process.execPath, ['--import', 'tsx', join(__dirname, 'render.ts'), ...args]);
+
+  expect(probeVideo(out).picture).toMatchObject({ width: 1280, height: 720, nb_frames: '6' });
+  expect(hasWatermark(out)).toBe(false);
+});
+
+test.each([
+  ['song.mp3', '--out'],
+  ['song.mp3 --out a.mp4 --pumpkins 7', '--pumpkins'],
+  ['song.mp3 --out a.mp4 --resolution 480', '--resolution'],
+  ['song.mp3 --out a.mp4 --from 9 --to 3', '--to'],
+  ['song.mp4 --out song.mp4', '--out'],
+])('"%s" is refused, naming %s', (line, flag) => {
+  expect(() => readOptions(line.split(' '))).toThrow(new RegExp(`^${flag}`));
+});
