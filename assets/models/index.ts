@@ -1,0 +1,5 @@
+import live from './live.onnx';
+import mouth from './mouth.onnx';
+import separator from './separator.onnx';
+
+export const MODEL_ASSETS = { live, mouth, separator };

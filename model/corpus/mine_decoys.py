@@ -1,0 +1,47 @@
+"""Collects the instrumental passages that a half-trained separator most takes for singing."""
+
+import argparse
+from pathlib import Path
+
+import numpy as np
+import soxr
+import torch
+
+from corpus import bank
+from corpus.bank import BANK_RATE, Recording, Samples
+from mixing.effects import RATE
+from nets.separator import Separator, separate
+
+PASSAGE_SECONDS = 5
+MOST_PER_PIECE = 6
+LEAST_BELIEF = 0.45
+
+
+def belief_by_passage(net: Separator, recording: Recording) -> Samples:
+    count = len(recording.audio) // (PASSAGE_SECONDS * BANK_RATE)
+    audio = recording.audio[: count * PASSAGE_SECONDS * BANK_RATE].astype(np.float32) / 32768
+    _, heard = separate(net, torch.from_numpy(soxr.resample(audio, BANK_RATE, RATE).T))
+    belief: Samples = heard.singing[0, :-1].sigmoid().reshape(count, -1).mean(1).numpy()
+    return belief
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--banks", type=Path, required=True)
+    parser.add_argument("--separator", type=Path, required=True)
+    args = parser.parse_args()
+    net = Separator().eval()
+    net.load_state_dict(torch.load(args.separator))
+    length = PASSAGE_SECONDS * BANK_RATE
+    for piece in bank.load(args.banks / "music"):
+        belief = belief_by_passage(net, piece)
+        # A piece that scores very high may really hold a voice, and belongs in no bank.
+        print(f"{belief.max():.2f} {piece.name}")
+        for passage in np.argsort(-belief)[:MOST_PER_PIECE]:
+            if belief[passage] >= LEAST_BELIEF:
+                audio = piece.audio[passage * length : (passage + 1) * length].astype(np.float32)
+                bank.save(args.banks / "decoys", f"{piece.name}_{passage}", audio)
+
+
+if __name__ == "__main__":
+    main()

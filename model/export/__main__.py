@@ -1,0 +1,77 @@
+"""Writes the app's three ONNX files from trained checkpoints."""
+
+import argparse
+from pathlib import Path
+from typing import TypeVar
+
+import torch
+from torch import Tensor, nn
+
+from export.graphs import LiveGraph, MouthGraph, SeparatorGraph
+from mixing.effects import RATE
+from nets.live import LiveMouth
+from nets.mouth import Mouth
+from nets.separator import Separator
+from nets.spectra import BINS
+
+OPSET = 17
+
+Net = TypeVar("Net", bound=nn.Module)
+
+
+def trained(net: Net, checkpoint: Path) -> Net:
+    net.load_state_dict(torch.load(checkpoint))
+    return net
+
+
+def write(graph: nn.Module, examples: dict[str, Tensor], outputs: list[str], path: Path) -> None:
+    """Every axis of every input is left free; the examples serve only to trace the graph."""
+    axes = {
+        name: {axis: f"{name}{axis}" for axis in range(example.ndim)}
+        for name, example in examples.items()
+    }
+    torch.onnx.export(
+        graph.eval(),
+        tuple(examples.values()),
+        path,
+        input_names=list(examples),
+        output_names=outputs,
+        dynamic_axes=axes | {name: {0: f"{name}0"} for name in outputs},
+        opset_version=OPSET,
+        do_constant_folding=False,
+        dynamo=False,
+    )
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    for name in ("separator", "mouth", "live"):
+        parser.add_argument(f"--{name}", type=Path, required=True, help="checkpoint")
+    parser.add_argument("--out", type=Path, required=True, help="folder")
+    args = parser.parse_args()
+
+    resampler = torch.zeros(200, 160)
+    blocks = torch.zeros(600, 200, 2, dtype=torch.int16)
+    stem = torch.zeros(6 * RATE, dtype=torch.int16)
+    write(
+        SeparatorGraph(trained(Separator(), args.separator)),
+        {"blocks": blocks, "filter": resampler, "seam": torch.zeros(BINS)},
+        ["vocals", "accompaniment", "singing", "several", "nextSeam"],
+        args.out / "separator.onnx",
+    )
+    write(
+        MouthGraph(trained(Mouth(), args.mouth)),
+        {"vocals": stem, "accompaniment": stem.clone()},
+        ["shapes", "singing", "loudness", "onsets", "periodicity"],
+        args.out / "mouth.onnx",
+    )
+    write(
+        LiveGraph(trained(LiveMouth(), args.live)),
+        {"blocks": torch.zeros(60, 200), "filter": resampler},
+        ["shape", "voice"],
+        args.out / "live.onnx",
+    )
+
+
+if __name__ == "__main__":
+    main()

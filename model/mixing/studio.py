@@ -1,0 +1,128 @@
+"""Makes training songs: a random voice, produced at random, over a random band."""
+
+from dataclasses import dataclass, replace
+from pathlib import Path
+
+import numpy as np
+from numpy.random import Generator
+
+from corpus.bank import Samples
+from corpus.phones import UNKNOWN, Labels
+from mixing import effects
+from mixing.clips import Clip, Interludes, Music, Source, WetVoices
+from mixing.effects import gain, rms
+
+# A clip quieter than this is a pause or a fade, and is not turned up to full level.
+QUIETEST_LEVEL = 0.01
+
+
+@dataclass(frozen=True)
+class Take:
+    """A produced voice at unit level, with a label per 10 ms."""
+
+    audio: Samples
+    phones: Labels
+    singing: Labels
+    several: Labels
+
+
+def pick(rng: Generator, shares: dict[str, float]) -> str:
+    weights = np.array(list(shares.values()))
+    return list(shares)[rng.choice(len(shares), p=weights / weights.sum())]
+
+
+def _at_unit_level(audio: Samples) -> Samples:
+    return audio / max(rms(audio[0]), QUIETEST_LEVEL)
+
+
+class Studio:
+    def __init__(self, banks: Path, samples: int, rng: Generator) -> None:
+        self._samples, self._rng = samples, rng
+        singing = banks / "singing"
+        self._voices = {
+            "labelled": Source(singing, "pjs*", "nit070*"),
+            "unlabelled": Source(singing, "makam*", "vocadito*", "*excerpts*", "*csd_solo*"),
+            "vowels": Source(singing, "vocalset_*", "karoryfer*", "vocobox*"),
+            "syllables": Source(singing, "utau*"),
+            "sung readers": Source(banks / "sung-speech", "librispeech*"),
+            "sung learners": Source(banks / "sung-speech", "speechocean*"),
+            "sung vowels": Source(banks / "sung-speech", "hillenbrand*"),
+            "readers": Source(banks / "speech", "librispeech*"),
+            "learners": Source(banks / "speech", "speechocean*"),
+            "stems": WetVoices(banks / "stems", "*.vocals"),
+            "harmony": Source(banks / "groups"),
+            "choir": WetVoices(singing, "*csd_multi*"),
+        }
+        self._bands = {
+            "music": Music(banks / "music"),
+            "decoys": Music(banks / "decoys" if (banks / "decoys").exists() else banks / "music"),
+            "guitars": Music(banks / "music", "fretsonfire*"),
+            "stems": Music(banks / "stems", "*.band"),
+            "backings": Music(banks / "backings"),
+            "leads": Music(banks / "leads"),
+            "interludes": Interludes(banks / "songs"),
+        }
+
+    def voice(self, kind: str, polish: float = 0.8) -> Take:
+        rng = self._rng
+        take = self._duet() if kind == "duet" else self._dry_take(kind)
+        if kind == "stems":
+            polish /= 4
+        audio, several = take.audio, take.several
+        if rng.random() < 0.12 * polish:
+            audio, several = effects.double(rng, audio), np.where(several == 1, several, UNKNOWN)
+        audio = effects.produce_voice(rng, audio, polish)
+        if rng.random() < 0.2:
+            audio = effects.pan(audio, rng.normal(0, 0.25))
+        sung_share = float(np.mean(take.singing != 0))
+        return replace(take, audio=audio * (sung_share**0.5 / rms(audio[0])), several=several)
+
+    def band(self, shares: dict[str, float], lead_chance: float = 0.35) -> Samples:
+        """An accompaniment at unit level, often with a lead instrument where a singer would be."""
+        rng = self._rng
+        band = self._band_clip(pick(rng, shares))
+        if rng.random() < 0.2:
+            band += self._band_clip(pick(rng, shares)) * gain(rng.uniform(-12, 0))
+        if rng.random() < lead_chance:
+            band += self._lead() * gain(rng.uniform(-9, 4))
+        band[1] *= gain(rng.uniform(-8, 3))
+        band = effects.equalise(rng, band, 3, rng.uniform(-3, 7))
+        return _at_unit_level(band)
+
+    def _lead(self) -> Samples:
+        rng = self._rng
+        lead = self._band_clip(pick(rng, {"leads": 5, "guitars": 2, "decoys": 1}))
+        lead[1] *= rng.choice([0, 0.3, 1])
+        if rng.random() < 0.2:
+            lead = effects.saturate(lead, rng.uniform(1, 6))
+        if rng.random() < 0.25:
+            lead = effects.bend(rng, lead)
+        if rng.random() < 0.15:
+            lead = effects.wah(rng, lead)
+        return _at_unit_level(effects.produce_voice(rng, lead))
+
+    def _band_clip(self, kind: str) -> Samples:
+        clip = self._bands[kind].draw(self._rng, self._samples, self._rng.uniform(-3, 3))
+        return _at_unit_level(clip.audio)
+
+    def _voice_clip(self, kind: str) -> Clip:
+        semitones = self._rng.triangular(-3.5, 0, 3.5)
+        return self._voices[kind].draw(self._rng, self._samples, semitones)
+
+    def _dry_take(self, kind: str) -> Take:
+        clip = self._voice_clip(kind)
+        several = {"harmony": 1, "choir": 1, "stems": UNKNOWN}.get(kind, 0)
+        labels = np.where(clip.singing == 1, several, UNKNOWN).astype(np.int8)
+        return Take(clip.audio, clip.phones, clip.singing, labels)
+
+    def _duet(self) -> Take:
+        rng = self._rng
+        kinds = {"labelled": 1.0, "unlabelled": 3.0, "vowels": 1.0, "sung readers": 1.0}
+        first, second = (self._voice_clip(pick(rng, kinds)) for _ in range(2))
+        joined = effects.pan(_at_unit_level(second.audio), rng.uniform(-0.6, 0.6))
+        audio = _at_unit_level(first.audio) + joined * gain(rng.uniform(-7, 0))
+        both = np.stack([first.singing, second.singing])
+        voices, silent = (both == 1).sum(axis=0), (both == 0).sum(axis=0)
+        singing = np.select([voices > 0, silent == 2], [1, 0], UNKNOWN).astype(np.int8)
+        several = np.select([voices == 2, (voices == 1) & (silent == 1)], [1, 0], UNKNOWN)
+        return Take(audio, np.full_like(singing, UNKNOWN), singing, several.astype(np.int8))

@@ -1,0 +1,54 @@
+"""Trains the live model on what a phone hears: a voice, a room, and music from a speaker."""
+
+from pathlib import Path
+
+import numpy as np
+import torch
+from numpy.random import Generator
+
+from mixing import effects
+from mixing.effects import gain
+from mixing.studio import Studio, pick
+from nets.live import HEARD_FRAMES, LiveMouth
+from nets.spectra import mel_power
+from train.loop import Losses, train, training_arguments
+from train.phone_lessons import SAMPLES, VOICES, Example, Replay, labels_of, phone_losses
+from train.separator import BANDS
+
+BATCH = 24
+NEW_PER_STEP = 6
+
+
+def example(rng: Generator, studio: Studio) -> Example:
+    take = studio.voice(pick(rng, VOICES | {"unlabelled": 4}), polish=0.35)
+    heard = effects.room_noise(rng, SAMPLES) * gain(rng.uniform(-60, -12))
+    if rng.random() < 0.35:
+        heard += studio.band(BANDS)[0] * gain(rng.uniform(-28, -2))
+    labels = labels_of(take)
+    if rng.random() < 0.88:
+        heard += take.audio[0]
+    else:
+        heard *= gain(rng.uniform(0, 15))
+        labels = torch.zeros_like(labels)
+    audio = torch.from_numpy(heard * gain(rng.uniform(-52, -10))).float()
+    return mel_power(audio, rng.uniform(0.93, 1.07)), labels
+
+
+def main() -> None:
+    parser = training_arguments(__doc__)
+    parser.add_argument("--banks", type=Path, required=True)
+    args = parser.parse_args()
+    rng = np.random.default_rng()
+    studio, replay, net = Studio(args.banks, SAMPLES, rng), Replay(rng), LiveMouth()
+
+    def next_losses() -> Losses:
+        replay.examples.extend(example(rng, studio) for _ in range(NEW_PER_STEP))
+        mels, labels = replay.batch(BATCH)
+        phones, singing = net(mels)
+        return phone_losses(phones, singing, labels[..., HEARD_FRAMES - 1 :: 2])
+
+    train(net, next_losses, args)
+
+
+if __name__ == "__main__":
+    main()

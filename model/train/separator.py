@@ -1,0 +1,140 @@
+"""Trains the separator on songs mixed as it goes, and its voice detector on real songs too."""
+
+from pathlib import Path
+
+import numpy as np
+import torch
+from numpy.random import Generator
+from torch import Tensor
+
+from corpus.phones import LABEL_RATE, UNKNOWN
+from mixing import effects
+from mixing.clips import Songs
+from mixing.effects import RATE, gain, rms
+from mixing.shelf import Shelf
+from mixing.studio import Studio, pick
+from nets.pitch import BIN_HERTZ, PITCH_HERTZ, PITCHES
+from nets.separator import Separator
+from nets.spectra import HOP, power_of, stft
+from train.loop import Losses, train, training_arguments, yes_no_loss
+
+SAMPLES = 3 * RATE
+MIXES_PER_STEP = 7
+SONGS_PER_STEP = 1
+VOICES = {
+    "stems": 5.0, "unlabelled": 20, "labelled": 10, "vowels": 4, "syllables": 3,
+    "sung readers": 19, "sung learners": 8, "readers": 10, "learners": 3,
+    "harmony": 10, "choir": 3, "duet": 7,
+}  # fmt: skip
+BANDS = {"music": 40.0, "decoys": 22, "guitars": 6, "stems": 3, "backings": 17, "interludes": 12}
+
+_FRAME_LABELS = np.arange(SAMPLES // HOP + 1) * HOP * LABEL_RATE // RATE
+
+
+class Examples:
+    """Each example is (mid, side and voice as rows; singing and several as rows)."""
+
+    def __init__(self, banks: Path, rng: Generator) -> None:
+        self._rng = rng
+        studio = Studio(banks, SAMPLES, rng)
+        self._voices = Shelf(rng, lambda: studio.voice(pick(rng, VOICES)))
+        self._bands = Shelf(rng, lambda: studio.band(BANDS))
+        self._solos = Shelf(rng, lambda: studio.band(BANDS, lead_chance=0.6))
+        self._songs = Songs(banks / "songs")
+
+    def mix(self) -> tuple[Tensor, Tensor]:
+        rng = self._rng
+        take = self._voices.take()
+        voice, labels = take.audio, np.stack([take.singing, take.several])
+        kind = pick(rng, {"both": 73, "instrumental": 21, "unaccompanied": 6})
+        if kind == "instrumental":
+            voice, band = np.zeros_like(voice), self._solos.take()
+            labels[0], labels[1] = 0, UNKNOWN
+        elif kind == "unaccompanied":
+            band = effects.room_noise(rng, SAMPLES) * gain(rng.uniform(-80, -20))
+        else:
+            band = self._bands.take() * gain(rng.triangular(-7, 3, 11))
+        return self._master(np.vstack([voice + band, voice[0]]), labels)
+
+    def song(self) -> tuple[Tensor, Tensor]:
+        rng = self._rng
+        clip = self._songs.draw(rng, SAMPLES, rng.uniform(-3.5, 3.5))
+        audio = effects.equalise(rng, clip.audio, 3)
+        if rng.random() < 0.6:
+            audio += self._bands.take() * (rms(audio[0]) * gain(rng.uniform(-15, -1)))
+        labels = np.stack([clip.singing, np.full_like(clip.singing, UNKNOWN)])
+        return self._master(np.vstack([audio, np.zeros_like(audio[0])]), labels)
+
+    def _master(self, rows: np.ndarray, labels: np.ndarray) -> tuple[Tensor, Tensor]:
+        if self._rng.random() < 0.15:
+            rows[1] = 0
+        rows *= gain(self._rng.uniform(-5, 3)) / rms(rows[0])
+        frame_labels = labels.take(_FRAME_LABELS, axis=1, mode="clip")
+        return torch.from_numpy(rows).float(), torch.from_numpy(frame_labels)
+
+
+def _pitch_templates() -> Tensor:
+    """[bin, pitch]: rewards energy at the first seven harmonics and punishes it between them."""
+    harmonic = BIN_HERTZ / PITCH_HERTZ
+    lobes = torch.cos(2 * torch.pi * harmonic) * ((harmonic > 0.25) & (harmonic < 7.25))
+    templates = lobes * torch.where(harmonic < 0.75, 0.5, 1) / (BIN_HERTZ + 1).sqrt()
+    return (templates / templates.clamp(min=0).square().sum(1, keepdim=True).sqrt()).T
+
+
+_PITCH_TEMPLATES = _pitch_templates()
+
+
+def pitch_loss(logits: Tensor, voice_power: Tensor) -> Tensor:
+    """The true pitch is read off the clean voice, wherever that is loud and harmonic."""
+    clarity, pitch = (voice_power.sqrt().sqrt() @ _PITCH_TEMPLATES).max(-1)
+    level = voice_power.sum(-1)
+    pitched = (clarity > 4) & (level > 0.1 * level.mean(1, keepdim=True))
+    target = (-1.3 * (torch.arange(PITCHES) - pitch[..., None]).square()).softmax(-1)
+    return -((target * logits.log_softmax(-1)).sum(-1) * pitched).mean()
+
+
+def separation_losses(mask: Tensor, mix: Tensor, voice: Tensor) -> Losses:
+    """Error energy in bels, as SDR counts it, and a compressed error that hears consonants."""
+    mix_power, voice_power = power_of(mix), power_of(voice)
+    overlap = mix.real * voice.real + mix.imag * voice.imag
+    error = (mask * (mask * mix_power - 2 * overlap) + voice_power).sum((1, 2))
+    bels = (error / (mix_power.sum((1, 2)) + 1) + 0.01).log10()
+    detail = (mask + 1e-4).sqrt() * mix_power.sqrt().sqrt() - voice_power.sqrt().sqrt()
+    return {"bels": bels.mean(), "detail": 0.6 * detail.abs().mean()}
+
+
+def leak_loss(mask: Tensor, song: Tensor, singing: Tensor) -> Tensor:
+    """A real song's voice is unknown, except that between its words there is none."""
+    power = power_of(song)
+    leak = (mask.square() * power).sum(2) * (singing == 0)
+    return (leak.sum(1) / (power.sum((1, 2)) + 1) + 0.01).log10().mean()
+
+
+def step_losses(net: Separator, examples: Examples) -> Losses:
+    batch = [examples.mix() for _ in range(MIXES_PER_STEP)]
+    batch += [examples.song() for _ in range(SONGS_PER_STEP)]
+    spectra = stft(torch.stack([rows for rows, _ in batch]))
+    labels = torch.stack([labels for _, labels in batch])
+    heard = net(power_of(spectra[:, :2]))
+    mixes, songs = slice(MIXES_PER_STEP), slice(MIXES_PER_STEP, None)
+    mix, _, voice = spectra[mixes].unbind(1)
+    return {
+        **separation_losses(heard.mask[mixes], mix, voice),
+        "leak": 0.1 * leak_loss(heard.mask[songs], spectra[songs, 0], labels[songs, 0]),
+        "pitch": 0.06 * pitch_loss(heard.pitch[mixes], power_of(voice)),
+        "singing": 1.0 * yes_no_loss(heard.singing, labels[:, 0]),
+        "several": 0.3 * yes_no_loss(heard.several, labels[:, 1]),
+    }
+
+
+def main() -> None:
+    parser = training_arguments(__doc__)
+    parser.add_argument("--banks", type=Path, required=True)
+    args = parser.parse_args()
+    examples = Examples(args.banks, np.random.default_rng())
+    net = Separator()
+    train(net, lambda: step_losses(net, examples), args)
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,103 @@
+import type { Files } from '../services/files';
+import type { Models } from '../services/models';
+import { openWav, type Wav, writeWav } from '../sound/wav';
+import { findBeat } from './beat';
+import { stopIfCancelled, type Watch } from './chunks';
+import { hearStems } from './hearStems';
+import { buildMouthTrack } from './mouthTrack';
+import { findPhrases } from './phrases';
+import { MODEL_RATE } from './resampling';
+import { separateVoice, type VoiceOdds } from './separateVoice';
+import { toMs } from './series';
+import { type Analysis, FRAME_RATE_HZ } from './types';
+import { findSinging } from './voiceGate';
+
+export interface AnalysisServices {
+  files: Files;
+  models: Models;
+}
+
+export interface AnalysisProgress {
+  stage: 'separating' | 'shaping';
+  /** From 0 to 1 within the stage. */
+  fraction: number;
+}
+
+export interface AnalysisJob {
+  /** The song as 16-bit PCM WAV, at any rate and channel count. */
+  wavPath: string;
+  vocalsPath: string;
+  accompanimentPath: string;
+  signal?: AbortSignal;
+  onProgress?: (progress: AnalysisProgress) => void;
+}
+
+const STEM_FORMAT = { sampleRate: MODEL_RATE, channels: 1 };
+
+/** Writes the two stems and returns what the song holds. If it fails or is cancelled, no stem is left. */
+export async function analyzeSong(services: AnalysisServices, job: AnalysisJob): Promise<Analysis> {
+  try {
+    return await analyze(services, job);
+  } catch (error) {
+    await services.files.remove(job.vocalsPath);
+    await services.files.remove(job.accompanimentPath);
+    throw error;
+  }
+}
+
+async function analyze({ files, models }: AnalysisServices, job: AnalysisJob): Promise<Analysis> {
+  const song = await openWav(files, job.wavPath);
+  const odds = await writeStems({ files, models }, song, job);
+  const stems = {
+    vocals: await openWav(files, job.vocalsPath),
+    accompaniment: await openWav(files, job.accompanimentPath),
+  };
+  const { voice, rhythm } = await hearStems(models, stems, watchStage(job, 'shaping'));
+
+  const frameCount = Math.ceil((song.durationMs * FRAME_RATE_HZ) / 1000);
+  const shapes = voice.shapes.subarray(0, frameCount);
+  const loudness = voice.loudness.subarray(0, frameCount);
+  const inMix = odds.singing.subarray(0, frameCount);
+  const singing = findSinging({ inMix, inStem: voice.singing, loudness });
+  await letUiRun(job);
+  const phrases = findPhrases(singing, odds.several);
+  const mouth = buildMouthTrack({ shapes, loudness, singing, phrases });
+  await letUiRun(job);
+
+  return {
+    durationMs: song.durationMs,
+    mouth,
+    phrases: phrases.map(({ start, end, voiceCount }) => ({
+      startMs: toMs(start),
+      endMs: Math.min(toMs(end), song.durationMs),
+      voiceCount,
+    })),
+    beat: findBeat(rhythm),
+  };
+}
+
+async function writeStems({ files, models }: AnalysisServices, song: Wav, job: AnalysisJob) {
+  let odds: VoiceOdds = { singing: new Float32Array(0), several: new Float32Array(0) };
+  let samplesLeft = Math.ceil((song.frameCount * MODEL_RATE) / song.sampleRate);
+  await writeWav(files, job.vocalsPath, STEM_FORMAT, (appendVocals) =>
+    writeWav(files, job.accompanimentPath, STEM_FORMAT, async (appendAccompaniment) => {
+      const appendStems = async (vocals: Int16Array, accompaniment: Int16Array) => {
+        await appendVocals(vocals.subarray(0, samplesLeft));
+        await appendAccompaniment(accompaniment.subarray(0, samplesLeft));
+        samplesLeft -= vocals.length;
+      };
+      odds = await separateVoice(models, song, appendStems, watchStage(job, 'separating'));
+    }),
+  );
+  return odds;
+}
+
+function watchStage({ signal, onProgress }: AnalysisJob, stage: AnalysisProgress['stage']): Watch {
+  return { signal, onProgress: (fraction) => onProgress?.({ stage, fraction }) };
+}
+
+/** The passes over a 15-minute track would together hold up several frames. */
+async function letUiRun({ signal }: AnalysisJob): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  stopIfCancelled(signal);
+}

@@ -1,0 +1,55 @@
+import type { InferenceSession, Tensor } from 'onnxruntime-common';
+
+import type { Models } from '../services/models';
+
+/** What each graph takes and gives; model/export/graphs.py defines them. */
+interface Signatures {
+  separator: {
+    inputs: 'blocks' | 'filter' | 'seam';
+    outputs: {
+      vocals: Int16Array;
+      accompaniment: Int16Array;
+      singing: Float32Array;
+      several: Float32Array;
+      nextSeam: Float32Array;
+    };
+  };
+  mouth: {
+    inputs: 'vocals' | 'accompaniment';
+    outputs: {
+      shapes: Uint8Array;
+      singing: Float32Array;
+      loudness: Float32Array;
+      onsets: Float32Array;
+      periodicity: Float32Array;
+    };
+  };
+  live: {
+    inputs: 'blocks' | 'filter';
+    outputs: { shape: Uint8Array; voice: Float32Array };
+  };
+}
+
+export interface Graph<Name extends keyof Signatures> {
+  /** Each input must own its whole buffer: the phone's runtime ignores a view's offset. */
+  run(inputs: Record<Signatures[Name]['inputs'], Tensor>): Promise<Signatures[Name]['outputs']>;
+  release(): Promise<void>;
+}
+
+/** On graphs this small, further threads mostly spin, which costs battery and saves little time. */
+const SESSION_OPTIONS: InferenceSession.SessionOptions = { intraOpNumThreads: 1 };
+
+export async function openGraph<Name extends keyof Signatures>(
+  models: Models,
+  name: Name,
+): Promise<Graph<Name>> {
+  const session = await models.open(name, SESSION_OPTIONS);
+  return {
+    async run(inputs) {
+      const tensors = Object.entries(await session.run(inputs));
+      const outputs = tensors.map(([output, tensor]) => [output, tensor.data]);
+      return Object.fromEntries(outputs) as Signatures[Name]['outputs'];
+    },
+    release: () => session.release(),
+  };
+}

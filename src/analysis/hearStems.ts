@@ -1,0 +1,68 @@
+import type { Models } from '../services/models';
+import type { Wav } from '../sound/wav';
+import { ONSET_RATE_HZ, type Rhythm } from './beat';
+import {
+  type Chunk,
+  CONTEXT_SECONDS,
+  inChunks,
+  readPadded,
+  type Watch,
+  wholeSeconds,
+} from './chunks';
+import { openGraph } from './graph';
+import { MODEL_RATE } from './resampling';
+import { FRAME_RATE_HZ } from './types';
+
+/** What the vocal stem holds at each frame of the mouth track. */
+export interface HeardVoice {
+  /** Indexes into `VISEMES`, never `rest`. */
+  shapes: Uint8Array;
+  /** Log-odds that the stem holds a voice, and not a leak or an echo. */
+  singing: Float32Array;
+  /** RMS, where full scale is 1. */
+  loudness: Float32Array;
+}
+
+export async function hearStems(
+  models: Models,
+  stems: { vocals: Wav; accompaniment: Wav },
+  watch: Watch,
+): Promise<{ voice: HeardVoice; rhythm: Rhythm }> {
+  const seconds = wholeSeconds(stems.vocals);
+  const voice = {
+    shapes: new Uint8Array(seconds * FRAME_RATE_HZ),
+    singing: new Float32Array(seconds * FRAME_RATE_HZ),
+    loudness: new Float32Array(seconds * FRAME_RATE_HZ),
+  };
+  const onsets = new Float32Array(seconds * ONSET_RATE_HZ);
+  let periodicity: Float32Array = new Float32Array(0);
+
+  const read = async (stem: Wav, chunk: Chunk) => {
+    const start = (chunk.startSecond - CONTEXT_SECONDS) * MODEL_RATE;
+    const frames = (chunk.seconds + 2 * CONTEXT_SECONDS) * MODEL_RATE;
+    return new models.Tensor(await readPadded(stem, start, frames));
+  };
+
+  const graph = await openGraph(models, 'mouth');
+  try {
+    await inChunks(
+      seconds,
+      watch,
+      async (chunk) =>
+        graph.run({
+          vocals: await read(stems.vocals, chunk),
+          accompaniment: await read(stems.accompaniment, chunk),
+        }),
+      ({ startSecond }, heard) => {
+        voice.shapes.set(heard.shapes, startSecond * FRAME_RATE_HZ);
+        voice.singing.set(heard.singing, startSecond * FRAME_RATE_HZ);
+        voice.loudness.set(heard.loudness, startSecond * FRAME_RATE_HZ);
+        onsets.set(heard.onsets, startSecond * ONSET_RATE_HZ);
+        periodicity = heard.periodicity.map((value, lag) => value + (periodicity[lag] ?? 0));
+      },
+    );
+  } finally {
+    await graph.release();
+  }
+  return { voice, rhythm: { onsets, periodicity } };
+}

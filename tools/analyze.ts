@@ -1,0 +1,52 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join, parse } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { toMs } from '../src/analysis/series';
+import { type Analysis, FULLY_OPEN, VISEMES } from '../src/analysis/types';
+import { analyzeFile } from './node/analyzeFile';
+
+const USAGE = 'Usage: npm run analyze -- --out DIR FILE...';
+
+function describe({ durationMs, beat, mouth, phrases }: Analysis) {
+  const frames = Array.from(mouth.visemes, (viseme, frame) => ({
+    tMs: toMs(frame),
+    viseme: VISEMES[viseme],
+    openness: Number(((mouth.openness[frame] ?? 0) / FULLY_OPEN).toFixed(3)),
+    voiceCount: mouth.voiceCounts[frame],
+  }));
+  return { durationMs, tempoBpm: Number(beat.tempoBpm.toFixed(2)), frames, phrases };
+}
+
+async function analyzeInto(out: string, path: string): Promise<void> {
+  const { analysis, vocalsWav } = await analyzeFile(path);
+  const base = join(out, parse(path).name);
+  await writeFile(`${base}.json`, JSON.stringify(describe(analysis)));
+  await writeFile(`${base}.vocals.wav`, vocalsWav);
+  const { length } = analysis.phrases;
+  const singing = length === 0 ? 'no singing found' : `phrases: ${length}`;
+  console.log(`${base}.json: ${analysis.beat.tempoBpm.toFixed(1)} BPM, ${singing}`);
+}
+
+function fail(subject: string, error: unknown): void {
+  console.error(`${subject}: ${error instanceof Error ? error.message : String(error)}`);
+  process.exitCode = 1;
+}
+
+async function main(): Promise<void> {
+  const { values, positionals: paths } = parseArgs({
+    options: { out: { type: 'string' } },
+    allowPositionals: true,
+  });
+  if (!values.out || paths.length === 0) throw new Error(USAGE);
+  const names = paths.map((path) => parse(path).name);
+  const repeated = names.find((name, index) => names.indexOf(name) !== index);
+  if (repeated) throw new Error(`Two files would both be written as ${repeated}.json`);
+
+  await mkdir(values.out, { recursive: true });
+  for (const path of paths) {
+    await analyzeInto(values.out, path).catch((error) => fail(`Couldn't analyze ${path}`, error));
+  }
+}
+
+main().catch((error) => fail('analyze', error));

@@ -1,0 +1,37 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+import { type AnalysisJob, analyzeSong } from '../../src/analysis/analyzeSong';
+import type { Analysis } from '../../src/analysis/types';
+import type { Files } from '../../src/services/files';
+import { createNodeDecoder } from './decoder';
+import { createNodeFiles } from './files';
+import { nodeModels } from './models';
+
+const JOB: AnalysisJob = {
+  wavPath: 'song.wav',
+  vocalsPath: 'vocals.wav',
+  accompanimentPath: 'accompaniment.wav',
+};
+
+/** Decodes any audio file into app storage of its own, which lasts as long as `work` does. */
+export async function withDecoded<Result>(
+  path: string,
+  work: (files: Files, job: AnalysisJob) => Promise<Result>,
+): Promise<Result> {
+  const root = await mkdtemp(join(tmpdir(), 'pumpkin-analysis-'));
+  try {
+    await createNodeDecoder(root).decodeToWav(resolve(path), JOB.wavPath);
+    return await work(createNodeFiles(root), JOB);
+  } finally {
+    await rm(root, { recursive: true, force: true });
+  }
+}
+
+export function analyzeFile(path: string): Promise<{ analysis: Analysis; vocalsWav: Uint8Array }> {
+  return withDecoded(path, async (files, job) => ({
+    analysis: await analyzeSong({ files, models: nodeModels }, job),
+    vocalsWav: await files.read(job.vocalsPath),
+  }));
+}
