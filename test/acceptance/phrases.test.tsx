@@ -37,7 +37,7 @@ test('a split phrase can be joined again', async () => {
   const { services } = await openLyrics();
   await splitFirstPhrase(services);
 
-  await press('Join Phrase 2 to the one before');
+  await press('Join Phrase 2');
 
   expect(screen.getByLabelText('Play from Phrase 2')).toHaveTextContent(/^0:04\.0/);
 });

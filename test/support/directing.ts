@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 
-import './measureLists';
 import { openShow } from './openShow';
 import { press } from './press';
 import { stagePoses } from './stagePoses';

@@ -73,12 +73,14 @@ export function PartList<Part extends Span>({
       maintainVisibleContentPosition={{ disabled: true }}
       onTouchStart={onTouch}
       onScrollEndDrag={onTouch}
+      style={styles.list}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: space.l, paddingVertical: space.s },
+  list: { marginTop: space.s },
+  header: { paddingHorizontal: space.l, paddingTop: space.xs, paddingBottom: space.s },
   content: { paddingBottom: space.l },
 });

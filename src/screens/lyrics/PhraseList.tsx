@@ -1,10 +1,12 @@
 import { memo, type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from 'react-native-paper';
 
 import type { Phrase } from '../../analysis/types';
 import type { PhraseEdit } from '../../library/records/direction';
 import { type DirectedPhrase, directPhrases, editPhrase, joinPhrase } from '../../lyrics/phrases';
 import { Explanation } from '../../ui/Explanation';
-import { RoundButton } from '../../ui/RoundButton';
+import { colors, TOUCH_SIZE } from '../../ui/theme';
 import { formatSeconds } from './formatSeconds';
 import { PartList, type RowProps } from './PartList';
 import { PartRow } from './PartRow';
@@ -46,6 +48,7 @@ const PhraseRow = memo(function PhraseRow({
   const length = formatSeconds(endMs - startMs);
   const edit = (changes: Partial<PhraseEdit>) =>
     rehearsal.direct({ phraseEdits: editPhrase(edits, { ...phrase, ...changes }) });
+  const join = () => rehearsal.direct({ phraseEdits: joinPhrase(edits, startMs) });
 
   return (
     <PartRow
@@ -55,20 +58,38 @@ const PhraseRow = memo(function PhraseRow({
       aside={muted ? `Muted, ${length}` : ''}
       onAssign={muted ? undefined : (singers) => edit({ singers })}
     >
-      {splitOff && (
-        <RoundButton
-          emphasis="quiet"
-          icon="link-variant"
-          label={`Join ${name} to the one before`}
-          onPress={() => rehearsal.direct({ phraseEdits: joinPhrase(edits, startMs) })}
-        />
-      )}
-      <RoundButton
-        emphasis={muted ? 'plain' : 'quiet'}
-        icon={muted ? 'microphone-off' : 'microphone-outline'}
-        label={`${muted ? 'Unmute' : 'Mute'} ${name}`}
+      {splitOff && <RowAction action="Join" name={name} onPress={join} />}
+      <RowAction
+        action={muted ? 'Unmute' : 'Mute'}
+        name={name}
         onPress={() => edit({ muted: !muted })}
       />
     </PartRow>
   );
+});
+
+function RowAction({
+  action,
+  name,
+  onPress,
+}: {
+  action: string;
+  name: string;
+  onPress: () => void;
+}) {
+  return (
+    <Button
+      compact
+      accessibilityLabel={`${action} ${name}`}
+      textColor={colors.mist}
+      contentStyle={styles.action}
+      onPress={onPress}
+    >
+      {action}
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
 });

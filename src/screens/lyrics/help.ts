@@ -20,7 +20,7 @@ export const LYRICS_HELP = {
   },
   split: {
     title: 'Split a phrase',
-    body: 'Drag this close-up of the voice until the needle is where another pumpkin should take over, then tap the scissors. The link button on the second half joins them again.',
+    body: 'Drag this close-up of the voice until the needle is where another pumpkin should take over, then tap the scissors. Join, on the second half, puts them back together.',
   },
   undo: {
     title: 'Undo and redo',

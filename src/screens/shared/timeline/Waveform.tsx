@@ -45,7 +45,7 @@ export const Waveform = memo(function Waveform({ analysis, cues, barMs, width, s
 
   return (
     <View style={styles.well}>
-      <Canvas style={styles.canvas}>
+      <Canvas colorSpace="srgb" style={styles.canvas}>
         <Group transform={transform}>
           <Picture picture={picture} />
         </Group>
