@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
 import type { AnalysisProgress } from '../../analysis/analyzeSong';
 import { DEFAULT_PUMPKINS } from '../../library/defaultPumpkins';
 import { HelpButton } from '../../ui/HelpButton';
+import { ProgressLine } from '../../ui/ProgressLine';
 import { colors, radius, space } from '../../ui/theme';
 import { FacePicture } from '../shared/FacePicture';
 import { ANALYSIS_HELP } from './help';
@@ -38,14 +39,7 @@ export function Progress({ title, progress }: { title: string; progress: Analysi
         </Text>
         <HelpButton topic={ANALYSIS_HELP.analysis} />
       </View>
-      <View>
-        <ProgressBar
-          aria-label={label}
-          key={step}
-          progress={progress.fraction}
-          style={styles.bar}
-        />
-      </View>
+      <ProgressLine key={step} label={label} progress={progress.fraction} />
       <View style={styles.row}>
         <Text variant="bodyMedium" numberOfLines={1} style={[styles.quiet, styles.fill]}>
           {title}
@@ -69,6 +63,5 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   fill: { flex: 1 },
-  bar: { height: 8, borderRadius: radius.round, backgroundColor: colors.line },
   quiet: { color: colors.mist, fontVariant: ['tabular-nums'] },
 });

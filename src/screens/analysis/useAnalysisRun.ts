@@ -23,7 +23,10 @@ export function useAnalysisRun(songId: string) {
     songs
       .analyze(songId, (progress) => setRun({ status: 'running', progress }))
       .then((outcome) => outcome === 'ready' && setRun({ status: 'ready' }))
-      .catch((error: unknown) => setRun({ status: 'failed', message: describeImportError(error) }))
+      .catch((error: unknown) => {
+        console.warn('The analysis failed:', error);
+        setRun({ status: 'failed', message: describeImportError(error) });
+      })
       .finally(allowSleep);
     return () => void songs.stopAnalysis(songId);
   }, [services, songs, songId, attempt]);

@@ -1,14 +1,13 @@
-import { DEFAULT_PUMPKINS } from '../../library/defaultPumpkins';
 import { ActionButton } from '../../ui/ActionButton';
 import { HelpButton } from '../../ui/HelpButton';
 import { RoundButton } from '../../ui/RoundButton';
 import { Screen } from '../../ui/Screen';
 import type { ScreenProps } from '../routes';
-import { IdleStage } from '../shared/IdleStage';
 import { useApp } from '../shared/useApp';
 import { useRecords } from '../shared/useStored';
 import { LIBRARY_HELP } from './help';
 import { ImportPrompt } from './ImportPrompt';
+import { PorchPicture } from './PorchPicture';
 import { Shortcuts } from './Shortcuts';
 import { ShowList } from './ShowList';
 import { UnreadableNote } from './UnreadableNote';
@@ -36,7 +35,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
           />
         </>
       }
-      stage={isEmpty && <IdleStage pumpkins={DEFAULT_PUMPKINS} count={3} />}
+      stage={isEmpty && <PorchPicture />}
       footer={
         <ActionButton
           emphasis="main"

@@ -26,7 +26,8 @@ export function RenamePrompt({ show, onDismiss }: { show: Show; onDismiss: () =>
         label={isBlank ? 'A show needs a name' : 'Show name'}
         aria-label="Show name"
         error={isBlank}
-        value={name}
+        // A controlled value would cross the dialog's portal a render late, and drop keystrokes.
+        defaultValue={show.name}
         onChangeText={setName}
         onSubmitEditing={save}
         maxLength={MAX_NAME_LENGTH}

@@ -9,14 +9,15 @@ import type { Navigation } from '../routes';
 const MAX_FONT_SCALE_IN_ONE_ROW = 1.2;
 
 interface Props {
-  /** Two rows of wide tiles, in place of one row of small ones. */
+  /** Two rows of wide tiles on an upright phone, in place of one row of small ones. */
   roomy?: boolean;
   onDemo: () => void;
 }
 
 export function Shortcuts({ roomy = false, onDemo }: Props) {
   const { navigate } = useNavigation<Navigation>();
-  const wide = useWindowDimensions().fontScale > MAX_FONT_SCALE_IN_ONE_ROW || roomy;
+  const { width, height, fontScale } = useWindowDimensions();
+  const wide = fontScale > MAX_FONT_SCALE_IN_ONE_ROW || (roomy && height > width);
   const shortcuts = [
     { icon: 'music-note', label: 'Try the demo song', onPress: onDemo },
     { icon: 'account-voice', label: 'Record a greeting', onPress: () => navigate('Greeting') },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
@@ -30,6 +30,7 @@ interface Props {
 export const ShowCard = memo(function ShowCard({ show, onAction }: Props) {
   const navigation = useNavigation<Navigation>();
   const { song, problem } = useSongStatus(show.songId);
+  const [swiped, setSwiped] = useState(false);
   const pumpkins = show.pumpkinCount === 1 ? '1 pumpkin' : `${show.pumpkinCount} pumpkins`;
   const facts = song ? ` · ${formatTime(song.durationMs)} · ${pumpkins}` : pumpkins;
 
@@ -43,12 +44,14 @@ export const ShowCard = memo(function ShowCard({ show, onAction }: Props) {
     <SwipeActions
       onDuplicate={() => onAction('duplicate', show)}
       onDelete={() => onAction('delete', show)}
+      onSwipedChange={setSwiped}
     >
       <View style={styles.card}>
         <TouchableRipple
           role="button"
           aria-label={`Open ${show.name}`}
           accessibilityHint={`${song?.title ?? ''}${facts}`}
+          disabled={swiped}
           onPress={open}
         >
           <View>

@@ -60,8 +60,8 @@ export function ShowList({ shows, header, onRelink }: Props) {
           </View>
         }
         initialNumToRender={CARDS_PER_SCREEN}
-        maxToRenderPerBatch={CARDS_PER_SCREEN}
-        windowSize={5}
+        maxToRenderPerBatch={2}
+        windowSize={3}
         contentContainerStyle={styles.content}
       />
       {asking?.action === 'options' && (

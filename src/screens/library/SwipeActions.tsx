@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon, Text } from 'react-native-paper';
@@ -8,12 +8,13 @@ import { colors, radius, space } from '../../ui/theme';
 interface Props {
   onDuplicate: () => void;
   onDelete: () => void;
+  /** True from the start of a swipe until the card slides back. */
+  onSwipedChange: (swiped: boolean) => void;
   children: ReactNode;
 }
 
 /** Slides a card aside to offer Duplicate and Delete. Screen readers use the card's menu. */
-export function SwipeActions({ onDuplicate, onDelete, children }: Props) {
-  const [swiped, setSwiped] = useState(false);
+export function SwipeActions({ onDuplicate, onDelete, onSwipedChange, children }: Props) {
   const actions = [
     {
       label: 'Duplicate',
@@ -25,16 +26,16 @@ export function SwipeActions({ onDuplicate, onDelete, children }: Props) {
     {
       label: 'Delete',
       icon: 'trash-can-outline',
-      color: colors.onDanger,
-      ground: colors.danger,
+      color: colors.danger,
+      ground: colors.onDanger,
       act: onDelete,
     },
   ];
   return (
     <Swipeable
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwiped(true)}
-      onSwipeableWillClose={() => setSwiped(false)}
+      onSwipeableOpenStartDrag={() => onSwipedChange(true)}
+      onSwipeableWillClose={() => onSwipedChange(false)}
       containerStyle={styles.card}
       renderRightActions={(_progress, _translation, swipeable) => (
         <View aria-hidden style={styles.actions}>
@@ -60,15 +61,13 @@ export function SwipeActions({ onDuplicate, onDelete, children }: Props) {
         </View>
       )}
     >
-      <View style={swiped && styles.swiped}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.large },
-  // Letting go of a swipe must not count as a tap on the card.
-  swiped: { pointerEvents: 'none' },
   actions: { flexDirection: 'row' },
   action: {
     minWidth: 96,

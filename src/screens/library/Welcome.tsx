@@ -17,7 +17,7 @@ export function Welcome() {
 }
 
 const styles = StyleSheet.create({
-  welcome: { flexGrow: 1, justifyContent: 'center', gap: space.s, paddingVertical: space.s },
+  welcome: { flexGrow: 1, justifyContent: 'center', gap: space.s },
   title: { textAlign: 'center' },
   message: { textAlign: 'center', color: colors.mist },
 });

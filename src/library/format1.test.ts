@@ -1,0 +1,76 @@
+import { cpSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { createFakeDatabase } from '../../test/support/fakeDatabase';
+import { flawsIn } from '../../test/support/faults';
+import { createTestServices } from '../../test/support/services';
+import { tempFolder } from '../../test/support/tempFolder';
+import { VISEMES } from '../analysis/types';
+import { openApp } from '../openApp';
+
+// What the first release saved. If a test here fails, write a migration: never edit these files.
+const SAVED = join(__dirname, '../../test/fixtures/library-format-1');
+
+let app, library, show, filesBefore;
+
+beforeAll(async () => {
+  const root = tempFolder();
+  cpSync(join(SAVED, 'files'), root, { recursive: true });
+  const database = createFakeDatabase(readFileSync(join(SAVED, 'store.json'), 'utf8'));
+  const services = { ...createTestServices(root), database };
+  filesBefore = await services.files.list('');
+  app = await openApp(services);
+  library = app.library;
+  show = library.shows.all().find(({ name }) => name === 'Front Porch 🎃');
+});
+
+describe('a library of format 1', () => {
+  test('opens with every record readable and every show whole', async () => {
+    expect(await flawsIn(app)).toEqual([]);
+  });
+
+  test('loses no file', async () => {
+    expect(await app.services.files.list('')).toEqual(expect.arrayContaining(filesBefore));
+  });
+
+  test('keeps its carvings and alignment', () => {
+    expect(show).toMatchObject({ shareMode: 'turns', stageLayout: { mirrored: true } });
+    expect(show.pumpkins[0]).toMatchObject({ face: { eyeStyle: 'cat' }, scale: 1.5 });
+  });
+
+  test('keeps who sings what', () => {
+    expect(library.directions.get(show.id)).toMatchObject({
+      lyrics: { lines: [{ text: 'Boo', singers: [2] }] },
+      phraseEdits: [{ startMs: 500, singers: [1] }],
+    });
+  });
+
+  test('still plays its song', async () => {
+    expect((await app.songs.soundOf(show.songId)).durationMs).toBe(1000);
+  });
+
+  test('still reads its mouth track', async () => {
+    const { mouth } = await app.songs.analysisOf(show.songId);
+
+    expect([VISEMES[mouth.visemes[20]], mouth.openness[20]]).toEqual(['oh', 223]);
+  });
+
+  test('keeps its videos', () => {
+    expect(library.renders.all().map(({ state }) => state)).toEqual(['done', 'failed']);
+  });
+
+  test('keeps its porch layout and playlist', () => {
+    expect(library.porch.get()).toMatchObject({
+      layout: { brightness: 0.8 },
+      playlist: { showIds: [expect.any(String), show.id], stopMinute: 1320 },
+    });
+  });
+
+  test('keeps its settings', () => {
+    expect(library.settings.get()).toMatchObject({ offsetMs: 120, blink: false });
+  });
+
+  test('stays unlocked', () => {
+    expect(library.entitlement.get().fullUnlocked).toBe(true);
+  });
+});
