@@ -27,9 +27,9 @@ export interface Mouth extends MouthShape {
 // Exaggerated, so that each has its own outline from across a street.
 // prettier-ignore
 const SHAPES: Record<Viseme, MouthShape> = {
-  rest: { width: 0.92, lip: 0,    jaw: 0.35,  pucker: 0,    grin: 1,    upperTeeth: 0.7,  lowerTeeth: 0.6,  tongue: 0 },
+  rest: { width: 0.92, lip: 0,    jaw: 0.32,  pucker: 0,    grin: 1,    upperTeeth: 0.7,  lowerTeeth: 0.6,  tongue: 0 },
   ah:   { width: 0.82, lip: 0.36, jaw: 1,     pucker: 0.45, grin: 0.7,  upperTeeth: 1,    lowerTeeth: 0.8,  tongue: 0 },
-  ee:   { width: 1.08, lip: 0.26, jaw: 0.52,  pucker: 0.6,  grin: 0.62, upperTeeth: 1,    lowerTeeth: 1,    tongue: 0 },
+  ee:   { width: 1.08, lip: 0.3,  jaw: 0.66,  pucker: 0.65, grin: 0.62, upperTeeth: 1,    lowerTeeth: 1,    tongue: 0 },
   oh:   { width: 0.42, lip: 1,    jaw: 0.72,  pucker: 1,    grin: 0,    upperTeeth: 0.4,  lowerTeeth: 0,    tongue: 0 },
   oo:   { width: 0.24, lip: 0.58, jaw: 0.38,  pucker: 1,    grin: 0,    upperTeeth: 0,    lowerTeeth: 0,    tongue: 0 },
   mbp:  { width: 0.66, lip: 0.1,  jaw: 0.1,   pucker: 0.6,  grin: 0.2,  upperTeeth: 0.15, lowerTeeth: 0.15, tongue: 0 },
@@ -40,7 +40,7 @@ const SHAPES: Record<Viseme, MouthShape> = {
 export const RESTING_MOUTH: Mouth = { viseme: 'rest', openness: 0, ...SHAPES.rest };
 
 /** Between two words. Going back to the full grin for an instant would look like a twitch. */
-export const PAUSING_MOUTH: Mouth = { ...RESTING_MOUTH, width: 0.7, jaw: 0.27, grin: 0.6 };
+export const PAUSING_MOUTH: Mouth = { ...RESTING_MOUTH, width: 0.7, jaw: 0.25, grin: 0.6 };
 
 /** The quietest note opens this share of the loudest's height, or it would look like rest. */
 const QUIET_HEIGHT = 0.58;

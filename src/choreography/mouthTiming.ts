@@ -11,6 +11,7 @@ const HOLD_FRAMES = Math.ceil(70 / FRAME_MS);
 /** What is heard of a b or a p is the lips parting, so they must have met before it. */
 const CLOSE_EARLY_FRAMES = 2;
 
+const AT_REST = VISEMES.indexOf('rest');
 const LIPS_CLOSED = VISEMES.indexOf('mbp');
 
 /** Starts each m, b and p early enough to be held without delaying the vowel after it. */
@@ -27,10 +28,11 @@ export function closeLipsEarly(visemes: Uint8Array): Uint8Array {
   return timed;
 }
 
-/** The shape in the middle of a hold stands for all of it, but closed lips are never dropped. */
+/** A hold takes the shape in its middle. None starts where it would keep the lips from closing. */
 function shapeToHold(visemes: Uint8Array, start: number): number | undefined {
-  for (let frame = start; frame < start + HOLD_FRAMES; frame++) {
-    if (visemes[frame] === LIPS_CLOSED) return LIPS_CLOSED;
+  if (visemes[start] === LIPS_CLOSED) return LIPS_CLOSED;
+  for (let frame = start + 1; frame < start + HOLD_FRAMES; frame++) {
+    if (visemes[frame] === LIPS_CLOSED) return undefined;
   }
   return visemes[start + Math.floor(HOLD_FRAMES / 2)];
 }
@@ -39,10 +41,10 @@ function shapeToHold(visemes: Uint8Array, start: number): number | undefined {
 export function holdShapes(visemes: Uint8Array): Uint8Array {
   const { length } = visemes;
   const timed = new Uint8Array(visemes);
-  let held: number | undefined;
+  let held = AT_REST;
   for (let frame = 0; frame < length; frame++) {
     if (visemes[frame] === held) continue;
-    const next = shapeToHold(visemes, frame) ?? held ?? 0;
+    const next = shapeToHold(visemes, frame) ?? held;
     const frames = next === held ? 1 : HOLD_FRAMES;
     timed.fill(next, frame, frame + frames);
     frame += frames - 1;

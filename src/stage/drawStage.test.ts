@@ -66,7 +66,9 @@ const differences = (a, b) => a.filter((pixel, at) => pixel >= BRIGHT !== b[at] 
 
 test('every pixel beyond the glow is pure black', () => {
   const pixels = drawn();
-  expect(boxOf(pixels, 1).width - boxOf(pixels).width).toBeLessThan(36);
+  const [light, cutOuts] = [boxOf(pixels, 1), boxOf(pixels)];
+  const reach = Math.max(light.width - cutOuts.width, light.height - cutOuts.height) / 2;
+  expect(reach).toBeLessThan(18);
 });
 
 test('with the glow off, the rind between the eyes is pure black', () => {

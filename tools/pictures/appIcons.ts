@@ -48,7 +48,7 @@ export const icon: Picture = {
 };
 
 /** Android may crop all but a circle 61% as wide as the picture. */
-export const adaptiveIcon: Picture = { ...SQUARE, draw: (studio) => drawSinger(studio, 0.5) };
+export const adaptiveIcon: Picture = { ...SQUARE, draw: (studio) => drawSinger(studio, 0.47) };
 
 /** With room around it, since Android crops this to a circle too. */
 export const splash: Picture = { ...SQUARE, draw: (studio) => drawSinger(studio, 0.72) };

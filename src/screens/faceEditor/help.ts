@@ -1,5 +1,5 @@
 const PLACING =
-  'It applies here and in videos. Once you align the faces on real pumpkins, the projector follows that alignment instead.';
+  'Once you align the faces on real pumpkins, the projector follows that alignment instead. Porch videos seat the pumpkins on their own steps.';
 
 export const FACE_HELP = {
   character: {
