@@ -1,10 +1,10 @@
+// These stay real under fake timers.
+import { clearTimeout, setImmediate, setTimeout } from 'node:timers';
+
 const STEP_MS = 250;
 
 /** Long enough for a player that was just started to open its file and the speaker. */
-const OPENING_MS = 500;
-
-// Taken now, so that they stay real under fake timers.
-const { setTimeout, clearTimeout, setImmediate } = require('node:timers');
+const OPENING_MS = 2000;
 
 /** A speaker whose clock moves only when a test says so. */
 export function createFakeAudio() {
