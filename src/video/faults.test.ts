@@ -1,13 +1,10 @@
 import { FAULTS, flawsIn, relaunchesAfter } from '../../test/support/faults';
 import { SMALL_FACE, THREE_FRAMES } from '../../test/support/rendering';
 import { seedShow } from '../../test/support/seedShow';
-import { createNodeEncoder } from '../../tools/node/encoder';
 
 const prepare = (services) => seedShow(services, { durationMs: 2000, stageLayout: SMALL_FACE });
 
-async function render({ library, renders, services: { files, video } }, { showId }) {
-  // So that the fault strikes the encoder's own writes too.
-  video.encoder = createNodeEncoder(video.root, files);
+async function render({ library, renders }, { showId }) {
   const { id } = await renders.start({ ...THREE_FRAMES, showId });
   return new Promise((onEnded) => {
     library.renders.subscribe(() => {
@@ -24,11 +21,7 @@ async function renderAndDelete(app, seeded) {
 test.each(FAULTS)(
   'a %s at any write of making or deleting a video leaves nothing half done',
   async (fault) => {
-    const relaunches = await relaunchesAfter(fault, {
-      prepare,
-      act: renderAndDelete,
-      moreWrites: ({ video }) => ({ video: { ...video } }),
-    });
+    const relaunches = await relaunchesAfter(fault, { prepare, act: renderAndDelete });
 
     for (const { app } of relaunches) {
       const states = app.library.renders.all().map(({ state }) => state);

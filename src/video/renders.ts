@@ -43,9 +43,11 @@ export async function openRenders(context: RenderContext) {
       await pacer.checkpoint();
       library.renders.update(job.id, { state: 'done' });
     } catch (error) {
-      if (signal.aborted) await files.remove(videoPath(job));
-      else
+      if (signal.aborted) {
+        await files.remove(videoPath(job));
+      } else {
         library.renders.update(job.id, { state: 'failed', failure: await failureOf(job, error) });
+      }
     } finally {
       letSleep();
     }

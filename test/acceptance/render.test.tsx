@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../support/launchApp';
 import { openShow } from '../support/openShow';
@@ -39,6 +39,16 @@ test('the range starts at the first singing', async () => {
   await openRender({ durationMs: 30_000, phrases: [{ startMs: 12_500, endMs: 15_000 }] });
 
   expect(screen.getByLabelText('Start: 0:12')).toBeOnTheScreen();
+});
+
+test('the preview stops at the end of the range', async () => {
+  const { audio } = await openRender({ durationMs: 10_000 });
+  tap('Decrease End', 8);
+
+  await press('Play');
+  await act(() => audio.advance(3000));
+
+  expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });
 
 test('the free version refuses a 60-second video', async () => {

@@ -9,16 +9,14 @@ export const FAULTS = ['kill', 'full disk'];
  * Runs `act(app, prepared)` once for each write that it makes, with the fault striking that write.
  * Each run is on a new phone, set up by `prepare(services)`. Returns a `{ app, prepared }` for
  * each run, with the app launched again on the healthy phone. The last run met no fault.
- *
- * `moreWrites(services, write)` can wrap other services, passing each of their writes to `write`.
  */
-export async function relaunchesAfter(fault, { prepare = () => {}, act, moreWrites = () => {} }) {
+export async function relaunchesAfter(fault, { prepare = () => {}, act }) {
   const relaunches = [];
   for (let struck = true; struck;) {
     const healthy = createTestServices();
     const prepared = await prepare(healthy);
     const faulty = withFault(healthy, fault);
-    const app = await openApp({ ...faulty.services, ...moreWrites(healthy, faulty.write) });
+    const app = await openApp(faulty.services);
     await app.library.saved();
 
     faulty.strikeAfter(relaunches.length);

@@ -1,3 +1,5 @@
+import { createNodeEncoder } from '../../tools/node/encoder';
+
 const NEVER = new Promise(() => {});
 
 /**
@@ -6,7 +8,7 @@ const NEVER = new Promise(() => {});
  * On a 'full disk' every write that needs space throws.
  */
 export function withFault(services, fault) {
-  const { files, decoder, database } = services;
+  const { files, decoder, database, video } = services;
   const openWriters = new Set();
   const started = [];
   let writes = 0;
@@ -45,17 +47,20 @@ export function withFault(services, fault) {
   }
 
   const hasStruck = () => writes > faultAt;
+  const faultyFiles = {
+    ...files,
+    create: (path) => write(() => create(path)),
+    move: (from, to) => write(() => files.move(from, to)),
+    remove: (path) =>
+      write(() => files.remove(path), { half: () => removeFirstIn(path), needsSpace: false }),
+    freeBytes: async () => (hasStruck() ? 0 : files.freeBytes()),
+  };
+
   return {
     services: {
       ...services,
-      files: {
-        ...files,
-        create: (path) => write(() => create(path)),
-        move: (from, to) => write(() => files.move(from, to)),
-        remove: (path) =>
-          write(() => files.remove(path), { half: () => removeFirstIn(path), needsSpace: false }),
-        freeBytes: async () => (hasStruck() ? 0 : files.freeBytes()),
-      },
+      files: faultyFiles,
+      video: { ...video, encoder: createNodeEncoder(video.root, faultyFiles) },
       decoder: {
         ...decoder,
         decodeToWav: (from, to) =>
@@ -66,7 +71,6 @@ export function withFault(services, fault) {
           database.persisterFor(store, onError, () => write(async () => {})),
       },
     },
-    write,
     killed,
     hasStruck,
     strikeAfter: (goodWrites) => void (faultAt = writes + goodWrites),

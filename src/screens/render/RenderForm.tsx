@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 
 import type { Analysis } from '../../analysis/types';
 import {
@@ -14,22 +13,17 @@ import {
 import type { Show } from '../../library/records/show';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Screen } from '../../ui/Screen';
-import { colors, radius } from '../../ui/theme';
 import { videoLimits } from '../../unlock/limits';
 import { suggestedRange } from '../../video/request';
 import type { Navigation } from '../routes';
-import { Transport } from '../shared/Transport';
 import { useApp } from '../shared/useApp';
-import { useCues } from '../shared/useCues';
-import { useShowPlayback } from '../shared/useShowPlayback';
 import { useSingle } from '../shared/useStored';
-import { VideoFrame } from '../shared/VideoFrame';
 import { LOOK_NAMES, SHAPE_NAMES } from '../shared/videoNames';
-import { VideoPreview } from '../shared/VideoPreview';
 import { EarlierVideos } from './EarlierVideos';
 import { RENDER_HELP } from './help';
 import { MakeVideoButton } from './MakeVideoButton';
 import { RangeFields } from './RangeFields';
+import { RenderStage } from './RenderStage';
 
 const LOOK_CHOICES = LOOKS.map((value) => ({ value, label: LOOK_NAMES[value] }));
 const SHAPE_CHOICES = SHAPES.map((value) => ({ value, label: SHAPE_NAMES[value] }));
@@ -37,16 +31,11 @@ const SHAPE_CHOICES = SHAPES.map((value) => ({ value, label: SHAPE_NAMES[value] 
 export function RenderForm({ show, analysis }: { show: Show; analysis: Analysis }) {
   const { navigate } = useNavigation<Navigation>();
   const limits = videoLimits(useSingle(useApp().library.entitlement).fullUnlocked);
-  const playback = useShowPlayback(show);
-  const cues = useCues(show, analysis);
   const [look, setLook] = useState<Look>('porch');
   const [shape, setShape] = useState<Shape>('landscape');
   const [range, setRange] = useState(() => suggestedRange(analysis, limits));
   // A locked choice is remembered, and takes effect after a purchase.
   const [wanted, setWanted] = useState<Resolution>(limits.maxResolution);
-
-  const { seek, clock } = playback;
-  useEffect(() => seek(range.startMs), [seek, range.startMs]);
 
   const isLocked = (value: Resolution) => value > limits.maxResolution;
   const resolution = isLocked(wanted) ? limits.maxResolution : wanted;
@@ -61,36 +50,19 @@ export function RenderForm({ show, analysis }: { show: Show; analysis: Analysis 
     if (isLocked(value)) navigate('Unlock', { limit: 'video' });
   }
 
-  const stage = (
-    <>
-      <View style={styles.preview}>
-        <VideoFrame shape={shape}>
-          {(width) => (
-            <VideoPreview
-              show={show}
-              analysis={analysis}
-              look={look}
-              shape={shape}
-              clock={clock}
-              width={width}
-            />
-          )}
-        </VideoFrame>
-      </View>
-      <Transport
-        playback={playback}
-        analysis={analysis}
-        cues={cues}
-        range={{ ...range, onChange: setRange }}
-      />
-    </>
-  );
-
   return (
     <Screen
       title="Render"
       actions={<EarlierVideos showId={show.id} />}
-      stage={stage}
+      stage={
+        <RenderStage
+          show={show}
+          analysis={analysis}
+          look={look}
+          shape={shape}
+          range={{ ...range, onChange: setRange }}
+        />
+      }
       footer={
         <MakeVideoButton
           request={{ showId: show.id, look, shape, resolution, ...range }}
@@ -115,12 +87,3 @@ export function RenderForm({ show, analysis }: { show: Show; analysis: Analysis 
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: {
-    width: '100%',
-    aspectRatio: 16 / 9,
-    borderRadius: radius.large,
-    backgroundColor: colors.porch,
-  },
-});

@@ -1,19 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Canvas, createPicture, Picture, Skia } from '@shopify/react-native-skia';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
-import {
-  type SharedValue,
-  useDerivedValue,
-  useFrameCallback,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { type DerivedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import type { Analysis } from '../../analysis/types';
 import type { Look, Shape } from '../../library/records/render';
 import type { Show } from '../../library/records/show';
-import { clockNow, type ClockReading, positionAt } from '../../playback/clock';
 import { buildScene, disposeScene, drawScene, type VideoScene } from '../../video/scene';
 import { useApp } from './useApp';
 import { useScore } from './useScore';
@@ -24,7 +17,8 @@ interface Props {
   analysis: Analysis;
   look: Look;
   shape: Shape;
-  clock: SharedValue<ClockReading>;
+  /** The moment of the song to show. */
+  tMs: DerivedValue<number>;
   width: number;
 }
 
@@ -34,6 +28,7 @@ function useScene({ show, look, shape, width }: Props) {
   useEffect(() => {
     const pixelWidth = PixelRatio.getPixelSizeForLayoutSize(width);
     const built = buildScene(Skia, { show, porchLayout, look, shape }, pixelWidth);
+    // Both steps queue on the UI thread, so neither falls in the middle of a frame.
     scheduleOnUI(() => scene.set(built));
     return () =>
       scheduleOnUI(() => {
@@ -44,25 +39,11 @@ function useScene({ show, look, shape, width }: Props) {
   return scene;
 }
 
-/** The clock's time, which changes only while the song plays or is scrubbed. */
-function useSongTime(clock: SharedValue<ClockReading>) {
-  const focused = useIsFocused();
-  const tMs = useSharedValue(0);
-  const tick = useCallback(() => {
-    'worklet';
-    tMs.set(positionAt(clock.get(), clockNow()));
-  }, [clock, tMs]);
-  const frames = useFrameCallback(tick, false);
-  useEffect(() => frames.setActive(focused), [focused, frames]);
-  return tMs;
-}
-
-/** What a video will show at the clock's time, drawn on the UI thread. It goes in a `<VideoFrame>`. */
+/** What a video will show, drawn on the UI thread. It goes in a `<VideoFrame>`. */
 export function VideoPreview(props: Props) {
-  const { show, analysis, clock, width } = props;
+  const { show, analysis, tMs, width } = props;
   const score = useScore(show, analysis);
   const scene = useScene(props);
-  const tMs = useSongTime(clock);
 
   const picture = useDerivedValue(() => {
     const current = scene.get();

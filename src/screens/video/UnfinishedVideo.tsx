@@ -1,13 +1,11 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useSharedValue } from 'react-native-reanimated';
+import { useDerivedValue } from 'react-native-reanimated';
 
 import type { Analysis } from '../../analysis/types';
 import { mix } from '../../choreography/curves';
 import type { RenderJob } from '../../library/records/render';
 import type { Show } from '../../library/records/show';
-import { stoppedAt } from '../../playback/clock';
 import { ActionButton } from '../../ui/ActionButton';
 import { ProgressLine } from '../../ui/ProgressLine';
 import { colors, space } from '../../ui/theme';
@@ -32,8 +30,7 @@ export function UnfinishedVideo({ job, show, analysis, onCancel }: Props) {
   const percent = isWaiting ? 0 : progress.percent;
 
   const reachedMs = mix(job.startMs, job.endMs, percent / 100);
-  const clock = useSharedValue(stoppedAt(reachedMs));
-  useEffect(() => clock.set(stoppedAt(reachedMs)), [clock, reachedMs]);
+  const tMs = useDerivedValue(() => reachedMs);
 
   const picture = (width: number) => (
     <VideoPreview
@@ -41,7 +38,7 @@ export function UnfinishedVideo({ job, show, analysis, onCancel }: Props) {
       analysis={analysis}
       look={job.look}
       shape={job.shape}
-      clock={clock}
+      tMs={tMs}
       width={width}
     />
   );
