@@ -63,6 +63,14 @@ describe('lyrics', () => {
     ]);
   });
 
+  test('a line stamped a moment late still gets the start of its phrase', () => {
+    expect(singersOf({ voices: [1], lrc: '[00:01.15]v2: Mine' })).toEqual([[2]]);
+  });
+
+  test('a line stamped a moment early lets the phrase before it finish', () => {
+    expect(singersOf({ voices: [1, 1], lrc: '[00:02.85]v3: Mine' })).toEqual([[1], [3]]);
+  });
+
   test('shifted lyrics take over that much later', () => {
     expect(cast({ voices: [1], lrc: '[00:02]v2: Mine', shiftMs: 300 })[1].startMs).toBe(2300);
   });

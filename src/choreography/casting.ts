@@ -6,6 +6,12 @@ import { directPhrases } from '../lyrics/phrases';
 import { firstPumpkins, sameSingers, tidySingers } from '../lyrics/singers';
 import { overlapping, type Span, spanAt, startingInside } from '../lyrics/spans';
 
+/**
+ * Lyrics are timed by ear, and often miss a phrase's edge by up to this much.
+ * Taken literally, they would make the wrong pumpkin twitch for the difference.
+ */
+const SPILL_MS = 200;
+
 /** Who sings one stretch of the song. A muted stretch has no singers. */
 export interface Cue {
   startMs: number;
@@ -60,14 +66,15 @@ export function castSong({ phrases, shareMode, pumpkinCount, direction }: Castin
   return cues;
 }
 
-/** Lyrics are timed by ear, so a line often catches this much of its neighbours' singing. */
-const SPILL_MS = 300;
-
 /** Everyone who sings in a lyric line or a phrase. */
-export function singersDuring(cues: readonly Cue[], { startMs, endMs }: Span): number[] {
-  const marginMs = Math.min(SPILL_MS, (endMs - startMs) / 4);
-  const heart = { startMs: startMs + marginMs, endMs: endMs - marginMs };
-  return tidySingers(overlapping(cues, heart).flatMap((cue) => cue.singers));
+export function singersDuring(cues: readonly Cue[], part: Span): number[] {
+  return tidySingers(overlapping(cues, heartOf(part)).flatMap((cue) => cue.singers));
+}
+
+/** A span without its edges, where lines and phrases spill into their neighbours. */
+function heartOf({ startMs, endMs }: Span): Span {
+  const marginMs = Math.min(SPILL_MS, (endMs - startMs) / 2);
+  return { startMs: startMs + marginMs, endMs: endMs - marginMs };
 }
 
 /** Cuts a phrase's cue wherever a lyric line hands it to other singers. */
@@ -75,9 +82,10 @@ function followLines(phrase: Cue, lines: readonly SungLine[], pumpkinCount: numb
   const singersOf = (line?: SungLine) =>
     onStage(line?.singers ?? [], pumpkinCount) ?? phrase.singers;
 
-  let cue = { ...phrase, singers: singersOf(spanAt(lines, phrase.startMs)) };
+  const heart = heartOf(phrase);
+  let cue = { ...phrase, singers: singersOf(spanAt(lines, heart.startMs)) };
   const cues = [cue];
-  for (const line of startingInside(lines, phrase)) {
+  for (const line of startingInside(lines, heart)) {
     const singers = singersOf(line);
     if (sameSingers(singers, cue.singers)) continue;
     cue.endMs = line.startMs;

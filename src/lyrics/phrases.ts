@@ -48,7 +48,7 @@ export function splitPhrase(
   const phrase = spanAt(directPhrases(phrases, edits), tMs);
   if (!phrase || Math.min(tMs - phrase.startMs, phrase.endMs - tMs) < SHORTEST_PIECE_MS)
     return null;
-  return editPhrase(edits, { ...phrase, startMs: Math.round(tMs) });
+  return editPhrase(edits, { ...phrase, startMs: Math.floor(tMs) });
 }
 
 /** Takes back the split at `startMs`. The joined phrase keeps its first half's direction. */

@@ -35,6 +35,7 @@ export function readLrc(file: string): LyricLine[] {
   let carriedSingers: number[] = [];
 
   file.split(LINE_END).forEach((row, index) => {
+    if (row === '') return;
     const { tags, times, words } = splitRow(tidyRow(row), index + 1);
     const offset = OFFSET_TAG.exec(tags);
     if (offset) offsetMs = Math.round(Number(offset[1]));

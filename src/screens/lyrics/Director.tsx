@@ -79,14 +79,7 @@ export function Director({ show, analysis }: { show: Show; analysis: Analysis })
   );
 
   const header = lyrics ? (
-    <>
-      <LyricsFileCard
-        lyrics={lyrics}
-        onChange={(changed) => direct({ lyrics: changed })}
-        onReplace={picker.pick}
-      />
-      <ChoiceField help={LYRICS_HELP.singers} choices={TABS} value={tab} onChange={setTab} />
-    </>
+    <ChoiceField help={LYRICS_HELP.singers} choices={TABS} value={tab} onChange={setTab} />
   ) : (
     <>
       <ActionButton
@@ -103,7 +96,15 @@ export function Director({ show, analysis }: { show: Show; analysis: Analysis })
   return (
     <Screen title="Lyrics" actions={actions} stage={stage} scrolls={false}>
       {listsLines ? (
-        <LineList lyrics={lyrics} rehearsal={rehearsal} header={header} />
+        <>
+          {/* Outside the list, so that the timing stays in reach while the lines follow the song. */}
+          <LyricsFileCard
+            lyrics={lyrics}
+            onChange={(changed) => direct({ lyrics: changed })}
+            onReplace={picker.pick}
+          />
+          <LineList lyrics={lyrics} rehearsal={rehearsal} header={header} />
+        </>
       ) : (
         <PhraseList
           phrases={analysis.phrases}

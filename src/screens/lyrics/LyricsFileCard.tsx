@@ -74,7 +74,12 @@ export function LyricsFileCard({ lyrics, onChange, onReplace }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.large, backgroundColor: colors.porch },
+  card: {
+    marginTop: space.s,
+    marginHorizontal: space.l,
+    borderRadius: radius.large,
+    backgroundColor: colors.porch,
+  },
   row: { flexDirection: 'row', alignItems: 'center' },
   fold: { flex: 1, borderRadius: radius.large },
   file: { gap: space.m, minHeight: TOUCH_SIZE, paddingLeft: space.l },

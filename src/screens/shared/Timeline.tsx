@@ -32,6 +32,7 @@ export interface TimelineProps {
 export function Timeline({ playback, analysis, cues, range }: TimelineProps) {
   const { durationMs } = analysis;
   const [width, setWidth] = useState(0);
+  const measured = width > 0;
   const msPerPoint = durationMs / width;
   const scrubbing = useScrubbing(playback, durationMs);
   const handles = useHandles(range, durationMs);
@@ -43,10 +44,12 @@ export function Timeline({ playback, analysis, cues, range }: TimelineProps) {
   }));
 
   const tap = Gesture.Tap()
+    .enabled(measured)
     .runOnJS(true)
     .onStart(({ x }) => scrubbing.moveTo(x * msPerPoint));
   const drag = Gesture.Pan()
     .withTestId('timeline')
+    .enabled(measured)
     .runOnJS(true)
     .activeOffsetX(DRAG_SLOP)
     .onStart(({ x }) => {
