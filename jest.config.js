@@ -24,7 +24,7 @@ module.exports = {
       ...shared,
       displayName: 'screens',
       preset: 'jest-expo',
-      resolver: 'react-native-worklets/jest/resolver.js',
+      resolver: '<rootDir>/test/support/resolver.js',
       testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreens.ts'],
     },
