@@ -54,7 +54,7 @@ test('a song of exactly 15 minutes is taken', async () => {
   expect(song.durationMs).toBe(15 * MINUTE_MS);
 });
 
-test('an over-long song is refused without being decoded', async () => {
+test('an over-long WAV is refused without being decoded', async () => {
   const { services } = await importFrom((phone) => {
     jest.spyOn(phone.decoder, 'decodeToWav');
     return pickTone(phone, { durationMs: 16 * MINUTE_MS });
@@ -63,15 +63,40 @@ test('an over-long song is refused without being decoded', async () => {
   expect(services.decoder.decodeToWav).not.toHaveBeenCalled();
 });
 
-test('raw AAC is not refused on a wrong guess at its length', async () => {
-  const bytes = await encodeSound('aac');
+test.each([
+  ['mp3', 'Quiet opening.mp3'],
+  ['aac', 'Quiet opening.aac'],
+  ['aac', 'Quiet opening.m4a'],
+])('%s named %s is not refused on a wrong guess at its length', async (format, name) => {
+  const bytes = await encodeSound(format);
 
   const { song } = await importFrom((phone) => {
     phone.decoder.statedDurationMs = async () => 90 * MINUTE_MS;
-    return pick(phone, 'Quiet opening.aac', bytes);
+    return pick(phone, name, bytes);
   });
 
   expect(song.title).toBe('Quiet opening');
+});
+
+test('an mp3 too big for 15 minutes is refused on its stated length', async () => {
+  const bytes = await encodeSound('mp3');
+
+  const { error } = await importFrom((phone) => {
+    phone.decoder.statedDurationMs = async () => 90 * MINUTE_MS;
+    phone.files.sizeOf = async () => 86_000_000;
+    return pick(phone, 'Podcast.mp3', bytes);
+  });
+
+  expect(error.reason).toBe('tooLong');
+});
+
+test('an mp3 that was cut short is as long as what is left of it', async () => {
+  const whole = await encodeSound('mp3', { source: 'sine=duration=10' });
+  const half = whole.slice(0, whole.length / 2);
+
+  const { song } = await importFrom((phone) => pick(phone, 'Half.mp3', half));
+
+  expect(song.durationMs / 1000).toBeCloseTo(5, 0);
 });
 
 describe.each([
