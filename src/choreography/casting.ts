@@ -6,16 +6,11 @@ import { directPhrases } from '../lyrics/phrases';
 import { firstPumpkins, sameSingers, tidySingers } from '../lyrics/singers';
 import { overlapping, type Span, spanAt, startingInside } from '../lyrics/spans';
 
-/**
- * Lyrics are timed by ear, and often miss a phrase's edge by up to this much.
- * Taken literally, they would make the wrong pumpkin twitch for the difference.
- */
+/** Lyrics are timed by ear, and often miss a phrase's edge by up to this much. */
 const SPILL_MS = 200;
 
 /** Who sings one stretch of the song. A muted stretch has no singers. */
-export interface Cue {
-  startMs: number;
-  endMs: number;
+export interface Cue extends Span {
   singers: number[];
 }
 
@@ -39,12 +34,12 @@ export function singersFor(
 }
 
 /** In Auto a chorus costs nobody their turn. */
-export function takesTurn(shareMode: ShareMode, voiceCount: number): boolean {
+function takesTurn(shareMode: ShareMode, voiceCount: number): boolean {
   return shareMode === 'turns' || (shareMode === 'auto' && voiceCount <= 1);
 }
 
 /**
- * The cues of a whole song, in order and covering exactly its phrases.
+ * The cues of a whole song, in order and within its phrases.
  * A mute outranks a lyric line's singers, which outrank a phrase's, which outrank the mode.
  */
 export function castSong({ phrases, shareMode, pumpkinCount, direction }: Casting): Cue[] {
@@ -60,7 +55,7 @@ export function castSong({ phrases, shareMode, pumpkinCount, direction }: Castin
     const singers =
       onStage(phrase.singers, pumpkinCount) ??
       singersFor(shareMode, pumpkinCount, turn, voiceCount);
-    cues.push(...followLines({ startMs, endMs, singers }, lines, pumpkinCount));
+    cues.push(...withoutTwitches(followLines({ startMs, endMs, singers }, lines, pumpkinCount)));
     if (takesTurn(shareMode, voiceCount)) turn += 1;
   }
   return cues;
@@ -71,7 +66,7 @@ export function singersDuring(cues: readonly Cue[], part: Span): number[] {
   return tidySingers(overlapping(cues, heartOf(part)).flatMap((cue) => cue.singers));
 }
 
-/** A span without its edges, where lines and phrases spill into their neighbours. */
+/** A span without its edges, where lines and phrases spill into their neighbors. */
 function heartOf({ startMs, endMs }: Span): Span {
   const marginMs = Math.min(SPILL_MS, (endMs - startMs) / 2);
   return { startMs: startMs + marginMs, endMs: endMs - marginMs };
@@ -82,10 +77,9 @@ function followLines(phrase: Cue, lines: readonly SungLine[], pumpkinCount: numb
   const singersOf = (line?: SungLine) =>
     onStage(line?.singers ?? [], pumpkinCount) ?? phrase.singers;
 
-  const heart = heartOf(phrase);
-  let cue = { ...phrase, singers: singersOf(spanAt(lines, heart.startMs)) };
+  let cue = { ...phrase, singers: singersOf(spanAt(lines, phrase.startMs)) };
   const cues = [cue];
-  for (const line of startingInside(lines, heart)) {
+  for (const line of startingInside(lines, phrase)) {
     const singers = singersOf(line);
     if (sameSingers(singers, cue.singers)) continue;
     cue.endMs = line.startMs;
@@ -93,6 +87,20 @@ function followLines(phrase: Cue, lines: readonly SungLine[], pumpkinCount: numb
     cues.push(cue);
   }
   return cues;
+}
+
+/**
+ * A timestamp that just misses a phrase's edge cuts a sliver off it, in which another pumpkin would
+ * twitch. So a sliver is sung only by those who also sing the cue beside it.
+ */
+function withoutTwitches(cues: readonly Cue[]): Cue[] {
+  const isSliver = ({ startMs, endMs }: Cue) => endMs - startMs < SPILL_MS;
+  return cues.flatMap((cue, index) => {
+    const beside = cues[index + 1] ?? cues[index - 1];
+    if (!beside || !isSliver(cue) || isSliver(beside)) return [cue];
+    const singers = cue.singers.filter((pumpkin) => beside.singers.includes(pumpkin));
+    return singers.length > 0 ? [{ ...cue, singers }] : [];
+  });
 }
 
 /** Null if none of the chosen singers is on stage, so that the part isn't left unsung. */
