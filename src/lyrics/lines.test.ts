@@ -17,6 +17,11 @@ test('a translation is sung with its line, by the same singers', () => {
   ]);
 });
 
+test('a blank line that ends one part adds no singer to the next', () => {
+  const lines = sungLines(lyricsOf('[00:01]M: His\n[00:04]\n[00:04]F: Hers'));
+  expect(lines.map((line) => line.singers)).toEqual([[1], [2]]);
+});
+
 test('assigning a line assigns its translation too', () => {
   const { lines } = assignLine(lyricsOf(TRANSLATED), 1000, [3]);
   expect(lines.map((line) => line.singers)).toEqual([[3], [3]]);

@@ -20,14 +20,17 @@ export function shiftedLines(lyrics: Lyrics): LyricLine[] {
 export function sungLines(lyrics: Lyrics): SungLine[] {
   const sung: SungLine[] = [];
   for (const line of lyrics.lines) {
+    const { text, singers } = line;
     const startMs = shiftedTime(line, lyrics);
     const previous = sung.at(-1);
-    if (previous?.startMs === startMs) {
-      previous.texts.push(line.text);
-      previous.singers = tidySingers([...previous.singers, ...line.singers]);
-    } else {
+    if (previous?.startMs !== startMs) {
       if (previous) previous.endMs = startMs;
-      sung.push({ startMs, endMs: Infinity, texts: [line.text], singers: line.singers });
+      sung.push({ startMs, endMs: Infinity, texts: text === '' ? [] : [text], singers });
+    } else if (text !== '') {
+      // A blank line at the same time only ends the line before, so its singers don't count.
+      const others = previous.texts.length > 0 ? previous.singers : [];
+      previous.singers = tidySingers([...others, ...singers]);
+      previous.texts.push(text);
     }
   }
   return sung;

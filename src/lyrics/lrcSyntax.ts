@@ -3,7 +3,8 @@ import { EVERYONE, isEveryone, tidySingers } from './singers';
 // A time is up to three whole numbers and a fraction. A lone whole number, as in "[2]", isn't one.
 const TIME = String.raw`\d{1,9}(?:(?::\d{1,3}){1,2}(?:[.,]\d{1,9})?|\.\d{1,3})`;
 
-export const LEADING_STAMP = new RegExp(String.raw`^\[ *(${TIME}) *\]\s*`);
+/** NetEase Cloud Music numbers some of its stamps, as in `[00:00.00-1]`. */
+export const LEADING_STAMP = new RegExp(String.raw`^\[ *(${TIME})(?:-\d)? *\]\s*`);
 
 /** Times single words, or the end of a line: `<01:02.30>` or `[01:02.30]` among the words. */
 export const WORD_TAGS = new RegExp(String.raw`<${TIME}>|\[${TIME}\]`, 'g');
