@@ -27,3 +27,15 @@ test('an edit where a new analysis finds no singing is ignored', () => {
   const stale = [{ startMs: 5000, singers: [2], muted: true }];
   expect(directPhrases(PHRASES, stale)).toEqual(directPhrases(PHRASES, []));
 });
+
+describe.each([967, 1033])('when a new analysis moves a phrase from 1000 to %i ms', (startMs) => {
+  test('it keeps its singers', () => {
+    const moved = [{ startMs, endMs: 3000, voiceCount: 1 }];
+    expect(directPhrases(moved, GIVEN_TO_TWO)).toMatchObject([{ startMs, singers: [2] }]);
+  });
+
+  test('its new edit replaces the old one', () => {
+    const muted = { startMs, singers: [], muted: true };
+    expect(editPhrase(GIVEN_TO_TWO, muted)).toEqual([muted]);
+  });
+});

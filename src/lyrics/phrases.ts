@@ -2,7 +2,10 @@ import type { Phrase } from '../analysis/types';
 import type { PhraseEdit } from '../library/records/direction';
 import { spanAt, startingInside } from './spans';
 
-/** A shorter piece couldn't hold one syllable. */
+/**
+ * A shorter piece couldn't hold one syllable. An edit any nearer to a phrase's start is therefore
+ * that phrase's own, which keeps it in force when a new analysis moves the start a little.
+ */
 const SHORTEST_PIECE_MS = 100;
 
 /** A phrase that analysis found, or a piece of one, with what the user has said about it. */
@@ -11,17 +14,19 @@ export interface DirectedPhrase extends Phrase, PhraseEdit {
   splitOff: boolean;
 }
 
+function isAt(edit: PhraseEdit, tMs: number): boolean {
+  return Math.abs(edit.startMs - tMs) < SHORTEST_PIECE_MS;
+}
+
 export function directPhrases(
   phrases: readonly Phrase[],
   edits: readonly PhraseEdit[],
 ): DirectedPhrase[] {
-  const editsByStart = new Map(edits.map((edit) => [edit.startMs, edit]));
-  return phrases.flatMap((phrase) => {
-    const { startMs, endMs, voiceCount } = phrase;
-    const pieces = [
-      editsByStart.get(startMs) ?? { startMs, singers: [], muted: false },
-      ...startingInside(edits, phrase),
-    ];
+  return phrases.flatMap(({ startMs, endMs, voiceCount }) => {
+    const within = startingInside(edits, { startMs: startMs - SHORTEST_PIECE_MS, endMs });
+    const own = within.find((edit) => isAt(edit, startMs));
+    const splits = within.filter((edit) => !isAt(edit, startMs));
+    const pieces = [{ singers: [], muted: false, ...own, startMs }, ...splits];
     return pieces.map((piece, index) => ({
       ...piece,
       endMs: pieces[index + 1]?.startMs ?? endMs,
@@ -35,7 +40,7 @@ export function editPhrase(
   edits: readonly PhraseEdit[],
   { startMs, singers, muted }: PhraseEdit,
 ): PhraseEdit[] {
-  const others = edits.filter((edit) => edit.startMs !== startMs);
+  const others = edits.filter((edit) => !isAt(edit, startMs));
   return [...others, { startMs, singers, muted }].sort((a, b) => a.startMs - b.startMs);
 }
 
@@ -46,8 +51,9 @@ export function splitPhrase(
   tMs: number,
 ): PhraseEdit[] | null {
   const phrase = spanAt(directPhrases(phrases, edits), tMs);
-  if (!phrase || Math.min(tMs - phrase.startMs, phrase.endMs - tMs) < SHORTEST_PIECE_MS)
+  if (!phrase || Math.min(tMs - phrase.startMs, phrase.endMs - tMs) < SHORTEST_PIECE_MS) {
     return null;
+  }
   return editPhrase(edits, { ...phrase, startMs: Math.floor(tMs) });
 }
 
