@@ -1,11 +1,12 @@
-import { once } from 'node:events';
-
 import { readSettings } from './settings';
 import { startServer } from './startServer';
 
 async function main() {
   const settings = readSettings(process.env);
-  const askedToStop = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // The listeners stay, because under npm one Ctrl-C arrives twice.
+  const askedToStop = new Promise((resolve) =>
+    process.on('SIGTERM', resolve).on('SIGINT', resolve),
+  );
   const server = await startServer(settings, process.stdout);
   await askedToStop;
   await server.stop();
