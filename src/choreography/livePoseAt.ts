@@ -4,7 +4,7 @@ import { type Mouth, RESTING_MOUTH } from './mouth';
 import { noteOf, type Pose, strikePose } from './pose';
 
 /** A performance that isn't known in advance. */
-export interface LiveScene {
+interface LiveScene {
   pumpkinCount: number;
   shareMode: ShareMode;
   eyes: EyeSettings;

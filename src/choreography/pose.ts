@@ -49,7 +49,7 @@ interface Moment {
   eyes: EyeSettings;
   /** How many beats of the music have gone by. */
   beats: number;
-  /** How far each pumpkin is the centre of attention, from 0 to 1. */
+  /** How far each pumpkin is the center of attention, from 0 to 1. */
   spotlight: readonly number[];
 }
 

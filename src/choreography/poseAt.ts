@@ -61,7 +61,7 @@ function spotlightOn({ watched }: Score, bit: number, current: number): number {
 export function poseAt(score: Score, tMs: number, aliveMs?: number): Pose[] {
   'worklet';
   const { beat, eyes, seed } = score;
-  // A frame is centred on its time, so it begins half a frame sooner.
+  // A frame is centered on its time, so it begins half a frame sooner.
   const position = (tMs + LEAD_MS) / FRAME_MS + 0.5;
   const frame = Math.floor(position);
   const spotlight = score.sways.map((_, index) => spotlightOn(score, bitOf(index + 1), frame));

@@ -68,8 +68,8 @@ export function buildScore({
   return {
     visemes: holdShapes(closeLipsEarly(visemes)),
     openness,
-    singers: castTrack(noSinging ? [] : cues, visemes.length),
-    watched: castTrack(noSinging ? [] : cues, visemes.length, WATCH_BEFORE_MS, WATCH_AFTER_MS),
+    singers: castTrack(cues, visemes.length),
+    watched: castTrack(cues, visemes.length, WATCH_BEFORE_MS, WATCH_AFTER_MS),
     sways: Array.from(
       { length: pumpkinCount },
       (_, index) => noSinging || (shareMode === 'solo' && index > 0),

@@ -1,8 +1,10 @@
 import type { Store } from 'tinybase';
 
+import { createListeners } from '../services/listeners';
+
 /** Saves after every change. Changes made during a save, as in a drag, share the next one. */
 export function startAutosave(store: Store, save: () => Promise<void>) {
-  const listeners = new Set<() => void>();
+  const { notify, subscribe } = createListeners();
   let hasUnsaved = false;
   let failed = false;
   let saving: Promise<void> | undefined;
@@ -20,7 +22,7 @@ export function startAutosave(store: Store, save: () => Promise<void>) {
       throw error;
     } finally {
       saving = undefined;
-      listeners.forEach((listener) => listener());
+      notify();
     }
   }
 
@@ -41,12 +43,6 @@ export function startAutosave(store: Store, save: () => Promise<void>) {
     /** Resolves once every change is stored. Tries a failed save again, and rejects if it fails. */
     saved,
     /** True from a failed save until one succeeds. */
-    saveFailed: {
-      get: () => failed,
-      subscribe(listener: () => void) {
-        listeners.add(listener);
-        return () => void listeners.delete(listener);
-      },
-    },
+    saveFailed: { get: () => failed, subscribe },
   };
 }

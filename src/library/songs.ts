@@ -7,8 +7,6 @@ import { removeSongFiles } from './songFiles';
 import { createSongImporter } from './songImporter';
 import { createSongReader } from './songReader';
 
-export type Songs = ReturnType<typeof createSongs>;
-
 export function createSongs(
   services: Pick<Services, 'assets' | 'decoder' | 'files' | 'models' | 'system'>,
   library: Library,

@@ -1,5 +1,6 @@
 import type { Playlist } from '../library/records/porch';
 import type { Show } from '../library/records/show';
+import { createListeners } from '../services/listeners';
 import type { Wav } from '../sound/wav';
 import type { Meter } from '../unlock/meter';
 import { chargeMeter } from './chargeMeter';
@@ -20,7 +21,7 @@ export interface NightState {
 }
 
 /** A playlist that is played like one song. Playing a night that is over starts it again. */
-export interface Night extends Player {
+interface Night extends Player {
   state(): NightState;
   skip(): void;
 }
@@ -36,8 +37,7 @@ interface NightOptions {
 
 export function createNight(services: PlayerServices, options: NightOptions): Night {
   const { shows, playlist, meter } = options;
-  const listeners = new Set<() => void>();
-  const notify = () => listeners.forEach((listener) => listener());
+  const { notify, subscribe } = createListeners();
   let state: NightState = { show: shows[0], phase: 'song', skipped: [] };
   let player: Player | undefined;
   let stopAtMs = Infinity;
@@ -118,9 +118,6 @@ export function createNight(services: PlayerServices, options: NightOptions): Ni
     status: () => player?.status() ?? 'paused',
     reading: () => player?.reading() ?? stoppedAt(0),
     state: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

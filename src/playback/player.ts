@@ -1,4 +1,5 @@
 import type { Services } from '../services';
+import { createListeners } from '../services/listeners';
 import type { Wav } from '../sound/wav';
 import { clockNow, type ClockReading, follow, stoppedAt } from './clock';
 import { feedSpeaker } from './feedSpeaker';
@@ -42,7 +43,7 @@ export type PlayerServices = Pick<Services, 'audio'> & {
 };
 
 export function createPlayer({ audio, system }: PlayerServices, options: PlayerOptions): Player {
-  const listeners = new Set<() => void>();
+  const { notify, subscribe } = createListeners();
   let status: PlayerStatus = 'paused';
   let positionMs = 0;
   let reading = stoppedAt(0);
@@ -54,7 +55,7 @@ export function createPlayer({ audio, system }: PlayerServices, options: PlayerO
 
   function publish(next: ClockReading) {
     reading = next;
-    listeners.forEach((listener) => listener());
+    notify();
   }
 
   function enter(next: PlayerStatus) {
@@ -65,12 +66,16 @@ export function createPlayer({ audio, system }: PlayerServices, options: PlayerO
   }
 
   function start() {
-    let cancelled = false;
+    let canceled = false;
     enter('playing');
-    cancel = () => (cancelled = true);
+    cancel = () => (canceled = true);
     session?.sound.then(
-      (sound) => cancelled || feed(sound),
-      (error: unknown) => cancelled || onError(error),
+      (sound) => {
+        if (!canceled) feed(sound);
+      },
+      (error: unknown) => {
+        if (!canceled) onError(error);
+      },
     );
   }
 
@@ -154,9 +159,6 @@ export function createPlayer({ audio, system }: PlayerServices, options: PlayerO
     positionMs: () => positionMs,
     status: () => status,
     reading: () => reading,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -2,7 +2,7 @@
 export const FREE_PLAYBACK_MS = 60_000;
 
 /** The longest free video. */
-export const FREE_VIDEO_MS = 45_000;
+const FREE_VIDEO_MS = 45_000;
 
 export interface VideoLimits {
   maxDurationMs: number;

@@ -1,5 +1,6 @@
 import type { Single } from '../library/collection';
 import type { Entitlement } from '../library/records/entitlement';
+import { createListeners } from '../services/listeners';
 import { FREE_PLAYBACK_MS } from './limits';
 
 /** Counts the sound played in one free minute. */
@@ -13,12 +14,12 @@ export interface Meter {
 }
 
 export function createMeter(entitlement: Single<Entitlement>): Meter {
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   let leftMs = FREE_PLAYBACK_MS;
 
   function setLeft(ms: number) {
     leftMs = ms;
-    listeners.forEach((listener) => listener());
+    listeners.notify();
   }
 
   return {
@@ -28,12 +29,8 @@ export function createMeter(entitlement: Single<Entitlement>): Meter {
     },
     renew: () => setLeft(FREE_PLAYBACK_MS),
     subscribe(listener) {
-      listeners.add(listener);
-      const stopWatchingEntitlement = entitlement.subscribe(listener);
-      return () => {
-        listeners.delete(listener);
-        stopWatchingEntitlement();
-      };
+      const stops = [listeners.subscribe(listener), entitlement.subscribe(listener)];
+      return () => stops.forEach((stop) => stop());
     },
   };
 }

@@ -3,8 +3,6 @@ import type { Services } from '../services';
 import { createCheckout } from './checkout';
 import { createMeter, type Meter } from './meter';
 
-export type Unlock = ReturnType<typeof createUnlock>;
-
 export function createUnlock(services: Pick<Services, 'purchases' | 'system'>, library: Library) {
   const meters = new Map<string, Meter>();
   return {

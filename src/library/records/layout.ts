@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 /** Where a face lands on the 1920 by 1080 stage. */
 export const placementRecord = z.object({
-  /** The face's centre. */
+  /** The face's center. */
   x: z.number(),
   y: z.number(),
   /** The side of the square that the face fills. */

@@ -18,7 +18,7 @@ export const porchRecord = z.object({
   layout: layoutRecord.nullable(),
   playlist: playlistRecord,
 });
-export type Porch = z.infer<typeof porchRecord>;
+type Porch = z.infer<typeof porchRecord>;
 
 export const EMPTY_PORCH: Porch = {
   layout: null,
