@@ -5,9 +5,10 @@ import type { Pose } from '../choreography/pose';
 import { drawCandle, drawEyeballs, drawLids, drawTongue } from './drawInside';
 import { type Easel, trace } from './easel';
 import { mirror } from './outline';
+import { setBlur } from './setBlur';
 import { type ShapedEye, shapeEye } from './shapeEye';
 import { type ShapedMouth, shapeMouth } from './shapeMouth';
-import { INTERSECT, MODULATE, NORMAL_BLUR, TRIANGLE_STRIP } from './skia';
+import { INTERSECT, MODULATE, TRIANGLE_STRIP } from './skia';
 import type { NoseStyle } from './styles/noses';
 import { type Hole, wallsOf } from './walls';
 
@@ -32,11 +33,9 @@ function drawBlurred(
   alpha: number,
 ) {
   'worklet';
-  const blur = skia.MaskFilter.MakeBlur(NORMAL_BLUR, radius, true);
-  paint.setMaskFilter(blur);
+  setBlur(skia, paint, radius);
   paint.setAlphaf(alpha);
   canvas.drawPath(path, paint);
-  blur.dispose();
 }
 
 function drawWalls({ skia, canvas, lantern }: Easel, holes: Hole[], pose: Pose, gaze: Gaze) {
