@@ -1,7 +1,6 @@
 import type * as Ort from 'onnxruntime-common';
 
-import type { Assets } from '../../src/services/assets';
-import { createModels, type Models } from '../../src/services/models';
+import { createModels, type ModelName, type Models } from '../../src/services/models';
 
 declare const ort: typeof Ort;
 
@@ -15,7 +14,7 @@ function copyOf(feeds: Ort.InferenceSession.FeedsType) {
   );
 }
 
-export async function loadPreviewModels(assets: Assets): Promise<Models> {
+export async function loadPreviewModels(urlOf: (name: ModelName) => string): Promise<Models> {
   await new Promise((onload, onerror) => {
     const script = document.createElement('script');
     document.head.append(Object.assign(script, { src: '/ort.wasm.min.js', onload, onerror }));
@@ -23,7 +22,7 @@ export async function loadPreviewModels(assets: Assets): Promise<Models> {
   // Off the UI thread, as on a phone.
   ort.env.wasm.proxy = true;
 
-  const models = createModels(ort, assets);
+  const models = createModels(ort, urlOf);
   return {
     ...models,
     async open(name, options) {

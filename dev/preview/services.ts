@@ -3,7 +3,7 @@ import { Asset } from 'expo-asset';
 
 import { BUNDLED_ASSETS } from '../../assets';
 import type { DeviceServices } from '../../src/services';
-import type { Assets } from '../../src/services/assets';
+import type { AssetName, Assets } from '../../src/services/assets';
 import { createPreviewAudio } from './audio';
 import { previewDatabase } from './database';
 import { previewDecoder } from './decoder';
@@ -16,16 +16,18 @@ import { previewStudio } from './studio';
 import { previewSystem } from './system';
 import { createPreviewVideo } from './video';
 
+const urlOf = (name: AssetName) => Asset.fromModule(BUNDLED_ASSETS[name]).uri;
+
 const assets: Assets = {
   async read(name) {
-    const response = await fetch(Asset.fromModule(BUNDLED_ASSETS[name]).uri);
+    const response = await fetch(urlOf(name));
     return new Uint8Array(await response.arrayBuffer());
   },
 };
 
 export async function loadPreviewServices(): Promise<DeviceServices> {
   const [models] = await Promise.all([
-    loadPreviewModels(assets),
+    loadPreviewModels(urlOf),
     LoadSkiaWeb({ locateFile: (file) => `/${file}` }),
   ]);
   return {

@@ -2,7 +2,7 @@ import { InferenceSession, Tensor } from 'onnxruntime-react-native';
 
 import type { DeviceServices } from '../services';
 import { createModels } from '../services/models';
-import { phoneAssets } from './assets';
+import { assetPath, phoneAssets } from './assets';
 import { createPhoneAudio } from './audio';
 import { phoneDatabase } from './database';
 import { phoneDecoder } from './decoder';
@@ -22,7 +22,7 @@ export function createPhoneServices(): DeviceServices {
     decoder: phoneDecoder,
     files: phoneFiles,
     microphone: createPhoneMicrophone(),
-    models: createModels({ InferenceSession, Tensor }, phoneAssets),
+    models: createModels({ InferenceSession, Tensor }, assetPath),
     picker: phonePicker,
     sharing: phoneSharing,
     studio: phoneStudio,

@@ -5,7 +5,6 @@ import type {
 } from 'onnxruntime-common';
 
 import type { MODEL_ASSETS } from '../../assets/models';
-import type { Assets } from './assets';
 
 export type ModelName = keyof typeof MODEL_ASSETS;
 
@@ -21,10 +20,13 @@ export interface OnnxRuntime {
   Tensor: TensorConstructor;
 }
 
-export function createModels(runtime: OnnxRuntime, assets: Assets): Models {
+/** Models are opened by path: given bytes, the phone's runtime ignores the session's options. */
+export function createModels(
+  runtime: OnnxRuntime,
+  pathOf: (name: ModelName) => string | Promise<string>,
+): Models {
   return {
-    open: async (name, options) =>
-      runtime.InferenceSession.create(await assets.read(name), options),
+    open: async (name, options) => runtime.InferenceSession.create(await pathOf(name), options),
     Tensor: runtime.Tensor,
   };
 }

@@ -5,7 +5,7 @@ import type { AssetName, Assets } from '../../src/services/assets';
 
 const ASSETS_FOLDER = join(__dirname, '../../assets');
 
-function pathOf(name: AssetName): string {
+export function assetPath(name: AssetName): string {
   switch (name) {
     case 'demoSong':
       return join(ASSETS_FOLDER, 'demo-song.m4a');
@@ -17,5 +17,5 @@ function pathOf(name: AssetName): string {
 }
 
 export const nodeAssets: Assets = {
-  read: async (name) => new Uint8Array(await readFile(pathOf(name))),
+  read: async (name) => new Uint8Array(await readFile(assetPath(name))),
 };

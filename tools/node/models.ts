@@ -1,6 +1,6 @@
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
 import { createModels } from '../../src/services/models';
-import { nodeAssets } from './assets';
+import { assetPath } from './assets';
 
-export const nodeModels = createModels({ InferenceSession, Tensor }, nodeAssets);
+export const nodeModels = createModels({ InferenceSession, Tensor }, assetPath);
