@@ -20,7 +20,7 @@ interface Slot {
 
 /**
  * Sources don't resample, so a song plays on a context of its own rate and the system converts.
- * Each context starts a JavaScript runtime, so one per rate is kept, and suspended while unused.
+ * Each context starts several threads, so one per rate is kept, and suspended while unused.
  */
 export function createSpeaker({ claimSession, createContext }: Device): Audio['open'] {
   const slots = new Map<number, Slot>();
