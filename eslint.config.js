@@ -20,6 +20,28 @@ const DEVICE_MODULES = {
   message: 'Device modules live in src/phone, behind a service.',
 };
 const REACT = { regex: '^(react|@react|@shopify)', message: 'This folder is plain TypeScript.' };
+const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+
+// Jest or the preview has each of these, so no test would fail.
+const message = "A phone doesn't have this, or has only part of it.";
+const NOT_ON_PHONES = {
+  globals: [
+    'Buffer',
+    'crypto',
+    'document',
+    'localStorage',
+    'navigator',
+    'TextDecoder',
+    'WebAssembly',
+    'window',
+  ].map((name) => ({ name, message })),
+  properties: [
+    { property: 'toSorted', message },
+    { property: 'throwIfAborted', message },
+    { object: 'signal', property: 'reason', message },
+    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'], message },
+  ],
+};
 
 module.exports = defineConfig([
   globalIgnores(['dist', 'android', 'ios', 'dev/public', '**/.expo', '**/.venv']),
@@ -71,11 +93,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': ['error', ...NOT_ON_PHONES.globals],
+      'no-restricted-properties': ['error', ...NOT_ON_PHONES.properties],
+    },
+  },
+  {
     // Nothing is uploaded: only the purchase client may reach the network.
     files: ['src/**'],
     ignores: [...TESTS, 'src/unlock/purchaseClient.ts'],
     rules: {
-      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'],
+      'no-restricted-globals': ['error', ...NOT_ON_PHONES.globals, ...NETWORK],
     },
   },
   {

@@ -16,7 +16,8 @@ export async function saveBlob(path: string, blob: Blob): Promise<void> {
 }
 
 async function pathsAt(fileOrFolder: string): Promise<string[]> {
-  const paths = await Array.fromAsync((await root()).keys(), decodeURIComponent);
+  const paths: string[] = [];
+  for await (const name of (await root()).keys()) paths.push(decodeURIComponent(name));
   return paths.filter((path) => fileOrFolder === '' || `${path}/`.startsWith(`${fileOrFolder}/`));
 }
 
