@@ -17,11 +17,19 @@ export const RESTING_FACE: LiveFace = {
   heardAtMs: 0,
 };
 
-export function liveMouthAt(face: LiveFace, nowMs: number): Mouth {
+/** A sound is about this old when it is handed over, so the mouth is drawn that far into its move. */
+const HEAD_START_MS = 8;
+
+function easedMouth(face: LiveFace, nowMs: number): Mouth {
   'worklet';
   return easeMouth(face.from, mouthOf(face.viseme, face.openness), nowMs - face.heardAtMs);
 }
 
+export function liveMouthAt(face: LiveFace, nowMs: number): Mouth {
+  'worklet';
+  return easedMouth(face, nowMs + HEAD_START_MS);
+}
+
 export function followVoice(face: LiveFace, voice: Voice, nowMs: number): LiveFace {
-  return { ...voice, from: liveMouthAt(face, nowMs), heardAtMs: nowMs };
+  return { ...voice, from: easedMouth(face, nowMs), heardAtMs: nowMs };
 }

@@ -21,7 +21,7 @@ async function inQuietRoom() {
     return voice;
   }
   const sing = (samples, viseme = 'ah') => hear(samples, { viseme, voice: 1 });
-  const noise = (samples) => hear(samples, { viseme: 'ah', voice: 0 });
+  const noise = (samples) => hear(samples, { viseme: 'mbp', voice: 0 });
   await noise(room(1000));
   return { hear, sing, noise, shape };
 }
@@ -29,7 +29,7 @@ async function inQuietRoom() {
 test('the jaw opens on the first buffer of a note, before the model has heard it', async () => {
   const { hear } = await inQuietRoom();
 
-  expect((await hear(note(8))).openness).toBeGreaterThan(0.5);
+  expect(await hear(note(8))).toMatchObject({ viseme: 'ah', openness: 1 });
 });
 
 test('the shape is the one that the model hears', async () => {

@@ -33,6 +33,9 @@ const VOICE_CHANCE = 0.5;
 const QUIET_SHAPES: Viseme[] = ['mbp', 'fv'];
 const CONSONANT_MS = 160;
 
+/** As a phrase begins the model still takes the silence for shut lips, which must not hold the jaw. */
+const MODEL_CATCH_UP_MS = 32;
+
 const WITHOUT_MODEL: LiveShape = { viseme: 'ah', voice: 1 };
 const METER_RANGE_DB = 60;
 
@@ -52,10 +55,13 @@ export function createLiveMouth(onVoice: (voice: Voice) => void) {
   let phraseMs = 0;
   let gapMs = Infinity;
 
-  function report() {
-    const shown = openness > 0 || (gapMs < CONSONANT_MS && QUIET_SHAPES.includes(heard.viseme));
-    onVoice({ viseme: shown ? heard.viseme : 'rest', openness, level, turn });
+  function visemeNow(): Viseme {
+    const isQuietShape = QUIET_SHAPES.includes(heard.viseme);
+    if (openness === 0) return isQuietShape && gapMs < CONSONANT_MS ? heard.viseme : 'rest';
+    return isQuietShape && phraseMs < MODEL_CATCH_UP_MS ? WITHOUT_MODEL.viseme : heard.viseme;
   }
+
+  const report = () => onVoice({ viseme: visemeNow(), openness, level, turn });
 
   function moveJaw(samples: Float32Array, elapsedMs: number) {
     if (powers.push(powerOf(samples)) > LOUDNESS_BUFFERS) powers.shift();

@@ -22,7 +22,7 @@ const TITLE = 'Record a greeting';
 const MAX_GREETING_MS = 60_000;
 
 const INVITATION = {
-  heading: 'Lend the pumpkin your voice',
+  heading: 'Lend it your voice',
   message: 'Try: “Welcome, brave visitors.\nTake one candy… if you dare!”',
 };
 const RECORDED = {

@@ -41,7 +41,7 @@ export function LevelMeter({ face, singAlong }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -space.m },
   track: {
     flex: 1,
     height: 8,
