@@ -30,7 +30,7 @@ test('a complete paid answer gives the purchase id', async () => {
   expect(await client.buy(ORDER)).toEqual({ status: 'paid', id: ID });
 });
 
-test.each([
+describe.each([
   ['paid with no id', 200, '{"status":"paid"}'],
   ['paid with an empty id', 200, '{"status":"paid","purchaseId":""}'],
   ['paid with half an id', 200, '{"status":"paid","purchaseId":"7Q2M-K01D"}'],
@@ -40,11 +40,18 @@ test.each([
   ['cut short', 200, PAID.slice(0, -1)],
   ["a hotel Wi-Fi's sign-in page", 200, '<html>Sign in</html>'],
   ["a proxy's own not-found", 404, '{"error":"No such route"}'],
-])('an answer that is %s is no answer', async (_, code, body) => {
-  const client = createPurchaseClient(await serveText(code, body));
+])('an answer that is %s', (_, code, body) => {
+  test('buys nothing', async () => {
+    const client = createPurchaseClient(await serveText(code, body));
 
-  await expect(client.buy(ORDER)).rejects.toThrow();
-  await expect(client.restore(ID)).rejects.toThrow();
+    await expect(client.buy(ORDER)).rejects.toThrow();
+  });
+
+  test('restores nothing', async () => {
+    const client = createPurchaseClient(await serveText(code, body));
+
+    await expect(client.restore(ID)).rejects.toThrow();
+  });
 });
 
 test.each([

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { openShow } from '../support/openShow';
 import { press } from '../support/press';
 import { listenFor, openProjector, pressControl } from '../support/projector';
-import { stagePoses } from '../support/stagePoses';
+import { posesAfter } from '../support/stagePoses';
 
 const LONG_SONG = { durationMs: 90_000, phrases: [{ startMs: 500, endMs: 30_000 }] };
 
@@ -36,9 +36,9 @@ test('after the limit a new minute begins at the top of the song', async () => {
   expect(await screen.findByText('1:00 of free play left')).toBeOnTheScreen();
 
   await pressControl('Play');
-  await listenFor(services, 1000);
+  const [pose] = await posesAfter(services, 1000);
 
-  expect(stagePoses()[0].singing).toBe(true);
+  expect(pose.singing).toBe(true);
 });
 
 test('pausing and restarting do not reset the minute', async () => {

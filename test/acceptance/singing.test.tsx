@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ffmpeg } from '../../tools/node/ffmpeg';
 import { launchApp } from '../support/launchApp';
 import { press } from '../support/press';
-import { stagePoses } from '../support/stagePoses';
+import { posesAfter, stagePoses } from '../support/stagePoses';
 import { tempFolder } from '../support/tempFolder';
 import { TEST_SONG } from '../support/testSong';
 
@@ -36,12 +36,11 @@ async function castSix(mode) {
 }
 
 /** Plays the test song in the editor, and returns what the stage showed along the way. */
-async function watch({ audio }) {
+async function watch(services) {
   const frames = [];
   await press('Play');
   for (let tMs = STEP_MS; tMs < TEST_SONG.phrases.at(-1).endMs; tMs += STEP_MS) {
-    await act(() => audio.advance(STEP_MS));
-    frames.push({ tMs, poses: stagePoses() });
+    frames.push({ tMs, poses: await posesAfter(services, STEP_MS) });
   }
   return frames;
 }

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { openShow } from './openShow';
 import { press } from './press';
-import { stagePoses } from './stagePoses';
+import { posesAfter } from './stagePoses';
 
 /** Opens the Lyrics screen of a show with three pumpkins and phrases at 1, 4, 7 and 10 s. */
 export async function openLyrics(options = {}) {
@@ -14,8 +14,8 @@ export async function openLyrics(options = {}) {
 /** Plays half a second of a line or phrase, and tells whose mouths are open. */
 export async function singersFrom(part, services) {
   await press(`Play from ${part}`);
-  await act(() => services.audio.advance(500));
-  return stagePoses().flatMap((pose, index) => (pose.mouth.openness > 0 ? [index + 1] : []));
+  const poses = await posesAfter(services, 500);
+  return poses.flatMap((pose, index) => (pose.mouth.openness > 0 ? [index + 1] : []));
 }
 
 export async function isChosen(name) {

@@ -1,21 +1,24 @@
 // These stay real under fake timers.
-import { clearTimeout, setImmediate, setTimeout } from 'node:timers';
+import { setImmediate, setTimeout } from 'node:timers';
 
 const STEP_MS = 250;
 
-/** Long enough for a player that was just started to open its file and the speaker. */
-const OPENING_MS = 2000;
+/**
+ * How long a player gets to open or read its file. It is counted in naps and not by the clock, so
+ * that a test which is held up on a busy machine doesn't use it up.
+ */
+const NAPS = 2000;
+const NAP_MS = 2;
+
+async function waitUntil(isSo) {
+  for (let nap = 0; nap < NAPS && !isSo(); nap++) {
+    await new Promise((resolve) => setTimeout(resolve, NAP_MS));
+  }
+}
 
 /** A speaker whose clock moves only when a test says so. */
 export function createFakeAudio() {
   const interruptionListeners = new Set();
-  let wake = () => {};
-
-  const change = (withinMs) =>
-    new Promise((resolve) => {
-      const timer = setTimeout(resolve, withinMs);
-      wake = () => resolve(clearTimeout(timer));
-    });
 
   const audio = {
     /** The streams that are open. */
@@ -27,16 +30,11 @@ export function createFakeAudio() {
       if (audio.busy) throw new Error('The speaker is busy');
       const stream = { format, onProgress, queuedFrames: 0, playedFrames: 0 };
       audio.streams.add(stream);
-      wake();
       return {
         async append(samples) {
           stream.queuedFrames += samples.length / format.channels;
-          wake();
         },
-        close() {
-          audio.streams.delete(stream);
-          wake();
-        },
+        close: () => void audio.streams.delete(stream),
       };
     },
 
@@ -50,7 +48,7 @@ export function createFakeAudio() {
     /** Plays this much sound, or until nothing is left playing. Screens need it inside `act`. */
     async advance(ms) {
       for (let leftMs = ms; leftMs > 0; leftMs -= STEP_MS) {
-        if (audio.streams.size === 0) await change(OPENING_MS);
+        await waitUntil(() => audio.streams.size > 0);
         if (audio.streams.size === 0) return;
         for (const stream of [...audio.streams]) await play(stream, Math.min(STEP_MS, leftMs));
         await new Promise((resolve) => setImmediate(resolve));
@@ -59,7 +57,7 @@ export function createFakeAudio() {
   };
 
   async function play(stream, ms) {
-    if (stream.playedFrames === stream.queuedFrames) await change(OPENING_MS);
+    await waitUntil(() => stream.playedFrames < stream.queuedFrames || !audio.streams.has(stream));
     const wanted = stream.playedFrames + Math.round((ms * stream.format.sampleRate) / 1000);
     stream.playedFrames = Math.min(wanted, stream.queuedFrames);
     if (audio.streams.has(stream)) stream.onProgress(stream.playedFrames);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { clockNow } from '../../src/playback/clock';
 import { Stage } from '../../src/screens/shared/Stage';
@@ -13,4 +13,16 @@ export function stageScene() {
 /** The poses that the stage in front is drawing now. */
 export function stagePoses() {
   return stageScene().posesAt(clockNow());
+}
+
+/** The poses after this much sound. The wall clock stands still, however slowly the test runs. */
+export async function posesAfter({ audio }, ms) {
+  const nowMs = Date.now();
+  const wallClock = jest.spyOn(Date, 'now').mockReturnValue(nowMs);
+  try {
+    await act(() => audio.advance(ms));
+    return stagePoses();
+  } finally {
+    wallClock.mockRestore();
+  }
 }
