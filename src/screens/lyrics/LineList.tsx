@@ -25,7 +25,7 @@ const LineRow = memo(function LineRow({
   ...row
 }: RowProps<SungLine> & { lyrics: Lyrics }) {
   const { part: line, rehearsal } = row;
-  const [words = '', ...translations] = line.texts.filter((text) => text !== '');
+  const [words = '', ...translations] = line.texts;
   return (
     <PartRow
       {...row}
