@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from 'react-native-paper';
 
 import { HelpButton, type HelpTopic } from './HelpButton';
-import { radius, space, TOUCH_SIZE } from './theme';
+import { MAX_LABEL_SCALE, radius, space, TOUCH_SIZE } from './theme';
 
 const MODES = { main: 'contained', filled: 'contained-tonal', plain: 'text' } as const;
 
@@ -24,6 +24,7 @@ export function ActionButton({ label, emphasis = 'filled', help, ...button }: Pr
         {...button}
         mode={MODES[emphasis]}
         accessibilityLabel={label}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         style={styles.button}
         contentStyle={styles.content}
       >

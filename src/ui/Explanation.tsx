@@ -31,6 +31,9 @@ export function Explanation({ icon, title, message, children }: Props) {
 const styles = StyleSheet.create({
   explanation: {
     flexGrow: 1,
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.m,

@@ -13,7 +13,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A labelled setting with its help button. */
+/** A labeled setting with its help button. */
 export function Field({ help, trailing, children }: Props) {
   return (
     <View>

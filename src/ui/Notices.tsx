@@ -1,5 +1,8 @@
 import { createContext, type ReactNode, use, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+
+import { radius, space, TOUCH_SIZE } from './theme';
 
 type Notify = (message: string) => void;
 
@@ -18,6 +21,7 @@ export function Notices({ children }: { children: ReactNode }) {
         onDismiss={dismiss}
         onIconPress={dismiss}
         iconAccessibilityLabel="Dismiss"
+        style={styles.notice}
       >
         {message}
       </Snackbar>
@@ -30,3 +34,12 @@ export function useNotify(): Notify {
   if (!notify) throw new Error('useNotify must be called inside <Notices>');
   return notify;
 }
+
+const styles = StyleSheet.create({
+  // High enough to leave a screen's main action free.
+  notice: {
+    marginBottom: TOUCH_SIZE + space.xxl,
+    marginHorizontal: space.l,
+    borderRadius: radius.small,
+  },
+});

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 
 import { colors, radius } from './theme';
 
@@ -10,14 +9,29 @@ interface Props {
   progress: number;
 }
 
+/** Paper's bar starts its easing over at every update, so it trails the figure beside it. */
 export function ProgressLine({ label, progress }: Props) {
   return (
-    <View>
-      <ProgressBar aria-label={label} progress={progress} style={styles.bar} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(100 * progress)}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${100 * progress}%` }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 8, borderRadius: radius.round, backgroundColor: colors.line },
+  track: {
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: radius.round,
+    backgroundColor: colors.line,
+  },
+  fill: { flex: 1, backgroundColor: colors.lantern },
 });

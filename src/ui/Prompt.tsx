@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { Button, Dialog, Portal, Text } from 'react-native-paper';
 
-import { colors, space, TOUCH_SIZE } from './theme';
+import { colors, MAX_LABEL_SCALE, space, TOUCH_SIZE } from './theme';
 
 interface Props {
   title: string;
@@ -26,7 +26,7 @@ export function Prompt({
     <Portal>
       <KeyboardAvoidingView behavior="height" style={styles.fill}>
         <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-          <Dialog.Title>{title}</Dialog.Title>
+          <Dialog.Title maxFontSizeMultiplier={MAX_LABEL_SCALE}>{title}</Dialog.Title>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {message && (
               <Text variant="bodyLarge" style={styles.message}>
@@ -36,11 +36,16 @@ export function Prompt({
             {children}
           </ScrollView>
           <Dialog.Actions style={styles.actions}>
-            <Button contentStyle={styles.button} onPress={onDismiss}>
+            <Button
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              contentStyle={styles.button}
+              onPress={onDismiss}
+            >
               {dismissLabel}
             </Button>
             {confirm && (
               <Button
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
                 contentStyle={styles.button}
                 textColor={confirm.destructive ? colors.danger : colors.lantern}
                 disabled={confirm.disabled}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -11,6 +11,13 @@ import { Appbar } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colors, MAX_CONTENT_WIDTH, space } from './theme';
+import { useSideways } from './useSideways';
+
+/** At the usual text size. With less room the stage scrolls too, or it would crowd out the controls. */
+const LEAST_HEIGHT_FOR_FIXED_STAGE = 480;
+
+/** The most at which the app's name still fits a small phone's bar. */
+const MAX_TITLE_SCALE = 1.15;
 
 interface Props {
   title: string;
@@ -36,8 +43,10 @@ export function Screen({
   children,
 }: Props) {
   const navigation = useNavigation();
-  const { width, height } = useWindowDimensions();
-  const sideways = width > height;
+  const { height, fontScale } = useWindowDimensions();
+  const sideways = useSideways();
+  const [scrolled, setScrolled] = useState(false);
+  const stageScrolls = scrolls && !sideways && height < LEAST_HEIGHT_FOR_FIXED_STAGE * fontScale;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -45,26 +54,31 @@ export function Screen({
         {canGoBack && (
           <Appbar.BackAction accessibilityLabel="Back" onPress={() => navigation.goBack()} />
         )}
-        <Appbar.Content title={title} titleMaxFontSizeMultiplier={1.3} />
+        <Appbar.Content title={title} titleMaxFontSizeMultiplier={MAX_TITLE_SCALE} />
         {actions}
       </Appbar.Header>
       <SafeAreaView
         edges={['left', 'right', 'bottom']}
         style={[styles.fill, sideways && styles.row]}
       >
-        {stage && <View style={[styles.stage, sideways && styles.stageBeside]}>{stage}</View>}
+        {stage && !stageScrolls && (
+          <View style={[styles.stage, sideways && styles.stageBeside]}>{stage}</View>
+        )}
         <View style={styles.fill}>
           {scrolls ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+              style={[styles.edge, !scrolled && styles.unseenEdge]}
               contentContainerStyle={[styles.column, styles.content]}
             >
+              {stageScrolls && stage}
               {children}
             </ScrollView>
           ) : (
             <View style={[styles.column, styles.fill]}>{children}</View>
           )}
-          {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+          {footer && <View style={[styles.column, styles.edge, styles.footer]}>{footer}</View>}
         </View>
       </SafeAreaView>
     </KeyboardAvoidingView>
@@ -77,8 +91,11 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   stage: { paddingHorizontal: space.l, paddingBottom: space.s, gap: space.s },
-  stageBeside: { width: '47%', paddingRight: 0, justifyContent: 'center' },
+  stageBeside: { width: '47%', paddingRight: space.xs, justifyContent: 'center' },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, paddingHorizontal: space.l, paddingVertical: space.s, gap: space.m },
+  // Marks where scrolling content passes out of sight.
+  edge: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.line },
+  unseenEdge: { borderTopColor: colors.night },
   footer: { paddingHorizontal: space.l, paddingVertical: space.m, gap: space.s },
 });

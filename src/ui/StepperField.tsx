@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.porch,
   },
-  value: { minWidth: 32, textAlign: 'center', fontVariant: ['lining-nums'] },
+  // Wide enough for a time, so that the buttons hold still under a thumb.
+  value: { minWidth: 44, textAlign: 'center', fontVariant: ['lining-nums'] },
 });

@@ -20,7 +20,7 @@ export const colors = {
 
 const SINGER_COLORS = ['#FFB648', '#92DE7C', '#C6A5FF', '#7CCBFF', '#FF93AC', '#F2E86D'];
 
-/** The colour that marks a pumpkin, numbered from 1, on toggles and timelines. */
+/** The color that marks a pumpkin, numbered from 1, on toggles and timelines. */
 export function singerColor(pumpkin: number): string {
   return SINGER_COLORS[pumpkin - 1] ?? colors.mist;
 }
@@ -30,6 +30,9 @@ export const radius = { small: 10, large: 20, round: 999 } as const;
 
 /** The least width and height of anything that can be tapped. */
 export const TOUCH_SIZE = 48;
+
+/** How far one-line labels and big headings follow the phone's text size. Other text has no limit. */
+export const MAX_LABEL_SCALE = 1.4;
 
 /** Lines longer than this are hard to read on a phone held sideways. */
 export const MAX_CONTENT_WIDTH = 640;

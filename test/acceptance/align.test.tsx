@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { press } from '../support/press';
@@ -6,6 +6,8 @@ import { openProjector, pressControl } from '../support/projector';
 import { seedShow } from '../support/seedShow';
 import { createTestServices } from '../support/services';
 import { stageScene } from '../support/stagePoses';
+
+afterEach(() => jest.useRealTimers());
 
 const firstFace = () => stageScene().layout.placements[0];
 
@@ -103,4 +105,15 @@ test('canceling asks before it discards an alignment', async () => {
   await press('Discard');
 
   expect(firstFace().x).toBe(960);
+});
+
+test('Play is waiting after a long spell of aligning', async () => {
+  await openProjector();
+  jest.useFakeTimers();
+  fireEvent.press(screen.getByLabelText('Align'));
+  act(() => jest.advanceTimersByTime(5000));
+
+  fireEvent.press(screen.getByLabelText('Cancel aligning'));
+
+  expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });

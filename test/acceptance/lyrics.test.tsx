@@ -10,7 +10,7 @@ const LINE_3_TO_PUMPKIN_2 = PLAIN.replace('Boo', 'v2: Boo');
 async function importLyrics(content) {
   const { services } = await openLyrics({ shareMode: 'together' });
   services.picker.willPick('song.lrc', content);
-  await press('Import .lrc File');
+  await press('Import .lrc file');
   return services;
 }
 

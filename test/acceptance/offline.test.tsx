@@ -24,7 +24,7 @@ test('in airplane mode a show is made, edited and played', async () => {
   await act(() => audio.advance(2_500));
 
   expect(screen.getByLabelText('Pumpkins: 2')).toBeOnTheScreen();
-  expect(screen.getByText('0:58 of free play left')).toBeOnTheScreen();
+  expect(screen.getByText('0:58 free')).toBeOnTheScreen();
   expect(fetch).not.toHaveBeenCalled();
 });
 

@@ -18,7 +18,7 @@ test('after buying, a song plays on past the free minute', async () => {
   await act(() => services.audio.advance(65_000));
 
   expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
-  expect(screen.queryByText(/of free play left/)).toBeNull();
+  expect(screen.queryByLabelText(/of free play left/)).toBeNull();
 });
 
 test('after a reinstall, the copied purchase id unlocks again', async () => {
@@ -99,7 +99,7 @@ test('an unlock that cannot be saved says so', async () => {
   await press('Restore');
   await enterPurchaseId(TEST_PURCHASE_ID);
 
-  expect(await screen.findByText(/Couldn’t save to this phone/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Couldn't save to this phone/)).toBeOnTheScreen();
 });
 
 describe('a pending order', () => {

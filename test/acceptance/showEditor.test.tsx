@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { launchApp } from '../support/launchApp';
 import { openShow } from '../support/openShow';
@@ -13,6 +13,16 @@ test('an edit is still there at the next launch, without being saved by hand', a
   await press(`Open ${show.name}`);
 
   expect(await screen.findByLabelText('Pumpkins: 2')).toBeOnTheScreen();
+});
+
+test('a show can be renamed without leaving its editor', async () => {
+  await openShow();
+
+  await press('Rename');
+  fireEvent.changeText(screen.getByLabelText('Show name'), 'Front Porch');
+  await press('Save');
+
+  expect(screen.getByText('Front Porch')).toBeOnTheScreen();
 });
 
 test('a seventh pumpkin cannot be added', async () => {

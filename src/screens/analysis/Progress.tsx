@@ -33,7 +33,7 @@ export function Progress({ title, progress }: { title: string; progress: Analysi
           </View>
         ))}
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.heading]}>
         <Text variant="titleLarge" role="heading" aria-live="polite" style={styles.fill}>
           {label}
         </Text>
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.stage,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  heading: { marginRight: -space.m },
   fill: { flex: 1 },
   quiet: { color: colors.mist, fontVariant: ['tabular-nums'] },
 });

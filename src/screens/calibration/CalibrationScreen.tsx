@@ -1,15 +1,14 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import { clamp } from '../../choreography/curves';
 import { MAX_OFFSET_MS } from '../../library/records/settings';
 import { clicks } from '../../playback/madeSounds';
 import { createPlayer } from '../../playback/player';
 import { ActionButton } from '../../ui/ActionButton';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Field } from '../../ui/Field';
 import { useNotify } from '../../ui/Notices';
 import { Screen } from '../../ui/Screen';
-import { colors, space } from '../../ui/theme';
 import { useApp } from '../shared/useApp';
 import { SPEAKER_BUSY, usePlayback } from '../shared/usePlayback';
 import { ClickStage } from './ClickStage';
@@ -26,7 +25,7 @@ export function CalibrationScreen() {
     createPlayer(services, {
       openSound: async () => clicks(),
       onSpeakerBusy: () => notify(SPEAKER_BUSY),
-      onError: () => notify('Couldn’t play the click. Try again.'),
+      onError: () => notify("Couldn't play the click. Try again."),
     }),
   );
   const { clock, playing, play, pause } = usePlayback(player);
@@ -48,24 +47,13 @@ export function CalibrationScreen() {
 
   return (
     <Screen title="Sync the sound" stage={<ClickStage clock={clock} />} footer={playButton}>
-      <Text variant="bodyLarge" style={styles.question}>
-        The mouth should open right on the click. Does it open early or late?
-      </Text>
-      <View style={styles.answers}>
-        <View style={styles.answer}>
+      <Field help={CALIBRATION_HELP.verdict}>
+        <ButtonRow>
           <ActionButton label="Too early" onPress={() => nudge(NUDGE_MS)} />
-        </View>
-        <View style={styles.answer}>
           <ActionButton label="Too late" onPress={() => nudge(-NUDGE_MS)} />
-        </View>
-      </View>
+        </ButtonRow>
+      </Field>
       <OffsetField />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  question: { color: colors.mist },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  answer: { flexGrow: 1 },
-});

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 
 import { Field } from '../../ui/Field';
 import type { HelpTopic } from '../../ui/HelpButton';
-import { colors, radius, space } from '../../ui/theme';
+import { colors, MAX_LABEL_SCALE, radius, space } from '../../ui/theme';
 
 interface PictureChoice {
   name: string;
@@ -18,7 +18,7 @@ interface Props {
   choices: PictureChoice[];
 }
 
-/** Two rows of labelled pictures to choose from. */
+/** Two rows of labeled pictures to choose from. */
 export function PictureChoices({ help, choices }: Props) {
   // Rounded down, or a third of the row could wrap.
   const width = `${Math.floor(1000 / Math.ceil(choices.length / 2)) / 10}%` as const;
@@ -37,7 +37,7 @@ export function PictureChoices({ help, choices }: Props) {
             <View style={[styles.frame, chosen && styles.chosenFrame]}>{picture}</View>
             <Text
               variant="labelMedium"
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
               style={[styles.name, chosen && styles.chosenName]}
             >
               {name}

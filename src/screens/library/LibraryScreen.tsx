@@ -2,6 +2,7 @@ import { ActionButton } from '../../ui/ActionButton';
 import { HelpButton } from '../../ui/HelpButton';
 import { RoundButton } from '../../ui/RoundButton';
 import { Screen } from '../../ui/Screen';
+import { useSideways } from '../../ui/useSideways';
 import type { ScreenProps } from '../routes';
 import { useApp } from '../shared/useApp';
 import { useRecords } from '../shared/useStored';
@@ -17,6 +18,7 @@ import { Welcome } from './Welcome';
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const shows = useRecords(useApp().library.shows);
   const { state, actions } = useSongImport();
+  const sideways = useSideways();
   const isEmpty = shows.length === 0;
   const isOpening = state.step === 'opening';
 
@@ -35,7 +37,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
           />
         </>
       }
-      stage={isEmpty && <PorchPicture />}
+      stage={isEmpty ? <PorchPicture /> : sideways && <Shortcuts roomy onDemo={actions.demo} />}
       footer={
         <ActionButton
           emphasis="main"
@@ -51,12 +53,12 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
         <>
           <UnreadableNote />
           <Welcome />
-          <Shortcuts roomy onDemo={actions.demo} />
+          <Shortcuts roomy={!sideways} onDemo={actions.demo} />
         </>
       ) : (
         <ShowList
           shows={shows}
-          header={<Shortcuts onDemo={actions.demo} />}
+          header={!sideways && <Shortcuts onDemo={actions.demo} />}
           onRelink={actions.relink}
         />
       )}

@@ -2,22 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
-import { colors, radius, space } from '../../ui/theme';
+import { colors, MAX_LABEL_SCALE, radius, space } from '../../ui/theme';
 import type { Navigation } from '../routes';
 
 /** Past this text size, four labels no longer fit side by side. */
 const MAX_FONT_SCALE_IN_ONE_ROW = 1.2;
 
 interface Props {
-  /** Two rows of wide tiles on an upright phone, in place of one row of small ones. */
+  /** Two rows of wide tiles, in place of one row of small ones. */
   roomy?: boolean;
   onDemo: () => void;
 }
 
 export function Shortcuts({ roomy = false, onDemo }: Props) {
   const { navigate } = useNavigation<Navigation>();
-  const { width, height, fontScale } = useWindowDimensions();
-  const wide = fontScale > MAX_FONT_SCALE_IN_ONE_ROW || (roomy && height > width);
+  const { fontScale } = useWindowDimensions();
+  const wide = roomy || fontScale > MAX_FONT_SCALE_IN_ONE_ROW;
   const shortcuts = [
     { icon: 'music-note', label: 'Try the demo song', onPress: onDemo },
     { icon: 'account-voice', label: 'Record a greeting', onPress: () => navigate('Greeting') },
@@ -39,6 +39,7 @@ export function Shortcuts({ roomy = false, onDemo }: Props) {
             <Icon source={icon} size={24} color={colors.lantern} />
             <Text
               variant={wide ? 'labelLarge' : 'labelMedium'}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
               style={wide ? styles.wideLabel : styles.label}
             >
               {label}
@@ -68,9 +69,8 @@ const styles = StyleSheet.create({
   wideContent: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.m,
-    paddingVertical: space.m,
-    paddingHorizontal: space.l,
+    gap: space.s,
+    padding: space.m,
   },
   label: { textAlign: 'center', letterSpacing: 0 },
   wideLabel: { flex: 1 },

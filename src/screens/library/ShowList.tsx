@@ -1,14 +1,14 @@
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Show } from '../../library/records/show';
 import { newestFirst } from '../../library/shows';
 import { Field } from '../../ui/Field';
 import { space } from '../../ui/theme';
+import { RenamePrompt } from '../shared/RenamePrompt';
 import { useApp } from '../shared/useApp';
 import { DeletePrompt } from './DeletePrompt';
 import { LIBRARY_HELP } from './help';
-import { RenamePrompt } from './RenamePrompt';
 import { type ShowAction, ShowCard } from './ShowCard';
 import { ShowOptions } from './ShowOptions';
 import { UnreadableNote } from './UnreadableNote';
@@ -19,7 +19,7 @@ const CARDS_PER_SCREEN = 4;
 interface Props {
   shows: readonly Show[];
   /** Scrolls away above the cards. */
-  header: ReactElement;
+  header: ReactNode;
   onRelink: (songId: string) => void;
 }
 

@@ -1,12 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { colors, space } from '../../ui/theme';
+import { colors, MAX_LABEL_SCALE, space } from '../../ui/theme';
 
 export function Welcome() {
   return (
     <View style={styles.welcome}>
-      <Text variant="headlineMedium" role="heading" style={styles.title}>
+      <Text
+        variant="headlineMedium"
+        role="heading"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={styles.title}
+      >
         Make your first singing pumpkin show
       </Text>
       <Text variant="bodyLarge" style={styles.message}>

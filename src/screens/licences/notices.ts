@@ -23,7 +23,7 @@ export const NOTICES = [
       },
       {
         title: '“Pumpkins on the Porch”',
-        body: 'The demo song’s words, tune and arrangement are our own. Its singer is synthesized from Piper’s “john” voice, made from public-domain LibriVox recordings, and tuned with the WORLD vocoder. Its band plays the FluidR3 GM sound font by Frank Wen (MIT).',
+        body: "The demo song's words, tune and arrangement are our own. Its singer is synthesized from Piper's “john” voice, made from public-domain LibriVox recordings, and tuned with the WORLD vocoder. Its band plays the FluidR3 GM sound font by Frank Wen (MIT).",
       },
     ],
   },

@@ -84,7 +84,7 @@ export function Director({ show, analysis }: { show: Show; analysis: Analysis })
     <>
       <ActionButton
         icon="script-text-outline"
-        label="Import .lrc File"
+        label="Import .lrc file"
         help={LYRICS_HELP.file}
         onPress={picker.pick}
       />

@@ -1,7 +1,14 @@
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { EVERYONE, isEveryone, toggleSinger } from '../../lyrics/singers';
-import { colors, paperTheme, radius, singerColor, TOUCH_SIZE } from '../../ui/theme';
+import {
+  colors,
+  MAX_LABEL_SCALE,
+  paperTheme,
+  radius,
+  singerColor,
+  TOUCH_SIZE,
+} from '../../ui/theme';
 
 interface Props {
   /** What a screen reader calls the line or phrase. */
@@ -70,7 +77,7 @@ function Toggle({ text, label, color, chosen, singing, offStage, onPress }: Togg
         ]}
       >
         <Text
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
           style={[
             styles.text,
             offStage && styles.offStageText,
@@ -101,8 +108,8 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     backgroundColor: colors.raised,
   },
-  offStage: { backgroundColor: colors.night },
+  offStage: { backgroundColor: 'transparent' },
   text: { ...paperTheme.fonts.labelLarge, color: colors.moon },
-  offStageText: { color: colors.edge },
+  offStageText: { color: colors.mist, fontWeight: '400' },
   chosenText: { color: colors.night },
 });

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { ActionButton } from '../../ui/ActionButton';
+import { Chapter } from '../../ui/Chapter';
 import { Explanation } from '../../ui/Explanation';
 import { Field } from '../../ui/Field';
 import { Screen } from '../../ui/Screen';
@@ -78,7 +78,11 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
   );
 
   return (
-    <Screen title="Playlist" footer={start}>
+    <Screen
+      title="Playlist"
+      actions={<FreeTimeLeft compact meterKey={PLAYLIST_METER} />}
+      footer={start}
+    >
       <Field help={PLAYLIST_HELP.shows}>
         <View style={styles.rows}>
           {shows.map((show, index) => (
@@ -93,12 +97,11 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
         </View>
       </Field>
       <NightFields playlist={playlist} onChange={update} />
-      <Divider />
-      <View>
-        <Field help={PROJECTOR_HELP.mirroring} />
-        <Field help={PROJECTOR_HELP.doNotDisturb} />
-      </View>
-      <FreeTimeLeft meterKey={PLAYLIST_METER} />
+      <Chapter
+        title="Before you start"
+        icon="projector"
+        topics={[PROJECTOR_HELP.mirroring, PROJECTOR_HELP.doNotDisturb]}
+      />
       {addPrompt}
     </Screen>
   );

@@ -1,7 +1,7 @@
 export const PLAYLIST_HELP = {
   shows: {
-    title: 'Tonight’s shows',
-    body: 'These play one after another, from the top, on your porch layout. A show whose song is missing is skipped.',
+    title: "Tonight's shows",
+    body: 'These play one after another, from the top, on your porch layout. The arrow moves a show earlier, and × takes it off the list. A show whose song is missing is skipped.',
   },
   loop: {
     title: 'Loop',

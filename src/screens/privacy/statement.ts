@@ -2,7 +2,7 @@ export const PRIVACY_STATEMENT = [
   {
     icon: 'cellphone-lock',
     title: 'It all happens on your phone',
-    body: 'Your songs, lyrics, shows and videos are kept in the app’s own storage, and the app never uploads them. A video leaves only when you save or share it.',
+    body: "Your songs, lyrics, shows and videos are kept in the app's own storage, and the app never uploads them. A video leaves only when you save or share it.",
   },
   {
     icon: 'eye-off-outline',
@@ -24,14 +24,14 @@ export const PRIVACY_STATEMENT = [
     title: 'Buying and restoring',
     body: [
       'The app goes online only to open or check an order, or to restore a purchase. It sends a random order number or your purchase ID, and your email address if you ask for a receipt.',
-      'Our server keeps those with the order’s price, dates and payment reference. It holds your IP address for about a minute, to limit abuse, and doesn’t log it. You pay outside the app, which never sees your card or bank details.',
+      "Our server keeps those with the order's price, dates and payment reference. It holds your IP address for about a minute, to limit abuse, and doesn't log it. You pay outside the app, which never sees your card or bank details.",
     ].join('\n\n'),
   },
   {
     icon: 'cloud-outline',
     title: 'Phone backups',
     body: [
-      'If you back up your iPhone to iCloud or a computer, the backup includes this app’s songs, recordings, shows, videos and purchase ID. You can leave the app out of iCloud Backup in the iPhone’s settings.',
+      "If you back up your iPhone to iCloud or a computer, the backup includes this app's songs, recordings, shows, videos and purchase ID. You can leave the app out of iCloud Backup in the iPhone's settings.",
       'On Android, cloud backup is turned off for this app. A direct transfer to a new phone may still bring its data along.',
     ].join('\n\n'),
   },

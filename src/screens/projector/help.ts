@@ -7,12 +7,12 @@ export const PROJECTOR_HELP = {
     title: 'Connecting a projector',
     body: [
       'The projector shows whatever the phone shows. An HDMI adapter is the steadiest link; choose one that also charges the phone.',
-      'Without a cable, use Screen Mirroring in an iPhone’s Control Center, or Cast, Screen Cast or Smart View in Android’s quick settings.',
+      "Without a cable, use Screen Mirroring in an iPhone's Control Center, or Cast, Screen Cast or Smart View in Android's quick settings.",
     ].join('\n\n'),
   },
   doNotDisturb: {
     title: 'Do Not Disturb',
-    body: 'Calls and messages would appear on your pumpkins for the whole street to read. Turn on Do Not Disturb first: it is under Focus in an iPhone’s Control Center, and in Android’s quick settings. Alarms still ring, and the show carries on by itself afterward.',
+    body: "Calls and messages would appear on your pumpkins for the whole street to read. Turn on Do Not Disturb first: it is under Focus in an iPhone's Control Center, and in Android's quick settings. Alarms still ring, and the show carries on by itself afterward.",
   },
   align: {
     title: 'Align',

@@ -17,7 +17,7 @@ export function ClearCacheRow() {
   const [bytes, setBytes] = useState<number>();
 
   useEffect(() => {
-    cache.sizeBytes().then(setBytes, () => notify('Couldn’t measure the cache.'));
+    cache.sizeBytes().then(setBytes, () => notify("Couldn't measure the cache."));
   }, [cache, notify]);
 
   async function clear() {
@@ -28,7 +28,7 @@ export function ClearCacheRow() {
       setBytes(after);
       notify(`Freed ${formatBytes(before - after)}`);
     } catch {
-      notify('Couldn’t clear the cache. Try again.');
+      notify("Couldn't clear the cache. Try again.");
     }
   }
 

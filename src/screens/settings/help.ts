@@ -10,7 +10,7 @@ export const SETTINGS_HELP = {
   },
   followSinger: {
     title: 'Follow the singer',
-    body: 'Pumpkins that aren’t singing look toward the ones that are.',
+    body: "Pumpkins that aren't singing look toward the ones that are.",
   },
   sync: {
     title: 'Sync the sound',

@@ -6,7 +6,7 @@ import { createThumbnails, type Crop, WHOLE_FACE } from '../../stage/thumbnails'
 
 interface Props {
   face: Face;
-  /** The picture's width. */
+  /** The picture's width, unless its row has less room. */
   size: number;
   crop?: Crop;
 }
@@ -17,5 +17,12 @@ const thumbnailOf = createThumbnails(Skia);
 export function FacePicture({ face, size, crop = WHOLE_FACE }: Props) {
   const uri = thumbnailOf(face, crop, PixelRatio.getPixelSizeForLayoutSize(size));
   const height = (size * crop.height) / crop.width;
-  return <Image source={{ uri }} fadeDuration={0} style={{ width: size, height }} />;
+  return (
+    <Image
+      source={{ uri }}
+      fadeDuration={0}
+      resizeMode="contain"
+      style={{ width: size, height, flexShrink: 1 }}
+    />
+  );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
 import { formatTime } from '../../ui/formatTime';
-import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
+import { colors, MAX_LABEL_SCALE, radius, space, TOUCH_SIZE } from '../../ui/theme';
 import type { Meter } from '../../unlock/meter';
 import type { Navigation } from '../routes';
 import { useApp } from './useApp';
@@ -15,8 +15,14 @@ function readTimeLeft(meter: Meter): string | null {
   return leftMs === null ? null : formatTime(Math.ceil(leftMs / 1000) * 1000);
 }
 
+interface Props {
+  meterKey: string;
+  /** Two short lines, for a top bar. */
+  compact?: boolean;
+}
+
 /** What is left of the free minute. It opens Unlock, and is gone in the full version. */
-export function FreeTimeLeft({ meterKey }: { meterKey: string }) {
+export function FreeTimeLeft({ meterKey, compact = false }: Props) {
   const navigation = useNavigation<Navigation>();
   const meter = useApp().unlock.meterFor(meterKey);
   const timeLeft = useSyncExternalStore(meter.subscribe, () => readTimeLeft(meter));
@@ -31,12 +37,16 @@ export function FreeTimeLeft({ meterKey }: { meterKey: string }) {
       onPress={() => navigation.navigate('Unlock')}
       style={styles.button}
     >
-      <View style={styles.line}>
-        <Icon source="timer-sand" size={16} color={colors.mist} />
-        <Text variant="bodyMedium" style={styles.time}>
-          {message}
+      <View style={[styles.content, !compact && styles.line]}>
+        {!compact && <Icon source="timer-sand" size={16} color={colors.mist} />}
+        <Text
+          variant={compact ? 'bodySmall' : 'bodyMedium'}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          style={styles.time}
+        >
+          {compact ? `${timeLeft} free` : message}
         </Text>
-        <Text variant="labelLarge" style={styles.unlock}>
+        <Text variant="labelLarge" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.unlock}>
           Unlock
         </Text>
       </View>
@@ -46,13 +56,13 @@ export function FreeTimeLeft({ meterKey }: { meterKey: string }) {
 
 const styles = StyleSheet.create({
   button: { alignSelf: 'center', maxWidth: '100%', borderRadius: radius.round },
-  line: {
-    flexDirection: 'row',
+  content: {
     alignItems: 'center',
-    gap: space.s,
+    justifyContent: 'center',
     minHeight: TOUCH_SIZE,
     paddingHorizontal: space.m,
   },
+  line: { flexDirection: 'row', gap: space.s },
   time: { flexShrink: 1, color: colors.mist, fontVariant: ['tabular-nums'] },
   unlock: { color: colors.lantern },
 });

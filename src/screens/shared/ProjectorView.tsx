@@ -56,6 +56,11 @@ export function ProjectorView(props: Props) {
     setAlignment(startAligning(layout));
   }
 
+  function closeAlign() {
+    setAlignment(undefined);
+    controls.welcomeBack();
+  }
+
   const actions = [...props.actions, { icon: 'crop-free', label: 'Align', onPress: openAlign }];
   // A live voice has no recorded sound to be matched to.
   if (show) {
@@ -73,7 +78,7 @@ export function ProjectorView(props: Props) {
           porchLayout={porchLayout && projectorLayout({ ...cast, stageLayout: null }, porchLayout)}
           alignment={alignment}
           align={align}
-          onClose={() => setAlignment(undefined)}
+          onClose={closeAlign}
         />
       ) : (
         <Pressable

@@ -12,7 +12,7 @@ interface Props {
   onPressFace: (pumpkin: number) => void;
 }
 
-/** Each face over its number, in the colour that marks its lines on the timeline. */
+/** Each face over its number, in the color that marks its lines on the timeline. */
 export function FacesField({ show, onPressFace }: Props) {
   return (
     <Field help={EDITOR_HELP.faces}>

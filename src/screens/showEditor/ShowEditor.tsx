@@ -19,6 +19,7 @@ import { useScore } from '../shared/useScore';
 import { useShowPlayback } from '../shared/useShowPlayback';
 import { FacesField } from './FacesField';
 import { EDITOR_HELP } from './help';
+import { NameField } from './NameField';
 
 export function ShowEditor({ show, analysis }: { show: Show; analysis: Analysis }) {
   const { library } = useApp();
@@ -51,7 +52,12 @@ export function ShowEditor({ show, analysis }: { show: Show; analysis: Analysis 
   );
 
   return (
-    <Screen title={show.name} stage={stage} footer={footer}>
+    <Screen
+      title={show.name}
+      actions={<FreeTimeLeft compact meterKey={showId} />}
+      stage={stage}
+      footer={footer}
+    >
       {analysis.phrases.length === 0 && (
         <Note icon="microphone-off">No singing found. The pumpkins sway to the music instead.</Note>
       )}
@@ -63,7 +69,7 @@ export function ShowEditor({ show, analysis }: { show: Show; analysis: Analysis 
         }
       />
       <FacesField show={show} onPressFace={editFace} />
-      <FreeTimeLeft meterKey={showId} />
+      <NameField show={show} />
     </Screen>
   );
 }

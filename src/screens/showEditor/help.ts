@@ -1,3 +1,5 @@
+import { MAX_NAME_LENGTH } from '../../library/records/show';
+
 export const EDITOR_HELP = {
   faces: {
     title: 'Faces',
@@ -7,12 +9,16 @@ export const EDITOR_HELP = {
     title: 'Line by line',
     body: 'Choose which pumpkins sing each line. Use the phrases that the app found, or import a timed lyrics file (.lrc). Your choices come before “Who sings”.',
   },
+  name: {
+    title: 'Name',
+    body: `What this show is called in the Library and the playlist, in up to ${MAX_NAME_LENGTH} characters.`,
+  },
   projector: {
     title: 'Projector',
     body: 'Plays the show full screen with only the faces lit. Mirror your phone to a projector, aim it at real pumpkins and line the faces up with Align.',
   },
   render: {
     title: 'Render',
-    body: 'Makes a video of the show, to send to friends or to play from a projector’s USB port. The videos you have made are there too.',
+    body: "Makes a video of the show, to send to friends or to play from a projector's USB port. The videos you have made are there too.",
   },
 };

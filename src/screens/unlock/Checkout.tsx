@@ -1,11 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { Text } from 'react-native-paper';
 
 import { ActionButton } from '../../ui/ActionButton';
 import { HelpButton } from '../../ui/HelpButton';
 import { Note } from '../../ui/Note';
 import { useNotify } from '../../ui/Notices';
 import { Screen } from '../../ui/Screen';
+import { colors } from '../../ui/theme';
 import { receiptAddress } from '../../unlock/protocol';
 import type { Routes } from '../routes';
 import { useApp } from '../shared/useApp';
@@ -45,7 +47,7 @@ export function Checkout({ limit, onUnlocked }: Props) {
   }
 
   async function checkPayment() {
-    if ((await follow(unlock.buy())) === 'pending') notify('Your payment isn’t confirmed yet.');
+    if ((await follow(unlock.buy())) === 'pending') notify("Your payment isn't confirmed yet.");
   }
 
   const action = payment
@@ -65,6 +67,11 @@ export function Checkout({ limit, onUnlocked }: Props) {
         <Note icon="alert-circle-outline" tone="problem">
           {problem}
         </Note>
+      )}
+      {!payment && !problem && (
+        <Text variant="bodySmall" style={styles.hint}>
+          Buy shows the price first. Nothing is charged yet.
+        </Text>
       )}
       <ActionButton {...action} emphasis="main" loading={busy} disabled={busy} />
     </>
@@ -92,3 +99,7 @@ export function Checkout({ limit, onUnlocked }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { textAlign: 'center', color: colors.mist },
+});

@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { ActionButton } from '../../ui/ActionButton';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Field } from '../../ui/Field';
 import type { HelpTopic } from '../../ui/HelpButton';
 import { useNotify } from '../../ui/Notices';
 import { colors, radius, space } from '../../ui/theme';
 import { useApp } from '../shared/useApp';
-import { ButtonRow } from './ButtonRow';
 
 interface Props {
   help: HelpTopic;
@@ -24,10 +24,10 @@ export function CodeField({ help, code, message }: Props) {
   const copy = () =>
     system.copyText(code).then(
       () => notify(`${help.title} copied`),
-      () => notify('Couldn’t copy it. Try again.'),
+      () => notify("Couldn't copy it. Try again."),
     );
   const share = () =>
-    sharing.shareText(message).catch(() => notify('Couldn’t share it. Try again.'));
+    sharing.shareText(message).catch(() => notify("Couldn't share it. Try again."));
 
   return (
     <Field help={help}>

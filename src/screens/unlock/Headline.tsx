@@ -3,19 +3,20 @@ import { Text } from 'react-native-paper';
 
 import { CHARACTERS } from '../../library/defaultPumpkins';
 import { colors, radius, space } from '../../ui/theme';
+import { useSideways } from '../../ui/useSideways';
 import { FacePicture } from '../shared/FacePicture';
 
 /** The middle face's share of the window's height, which leaves a small phone room for the offer. */
-const FACE_SHARE = 0.13;
+const FACE_SHARE = 0.12;
 const SIDE_FACE_SCALE = 0.8;
 
 /** Three faces over a heading. They scroll away, unlike a stage, to make room for the keyboard. */
 export function Headline({ title, message }: { title: string; message: string }) {
-  const { width, height } = useWindowDimensions();
-  const size = height * FACE_SHARE;
+  const sideways = useSideways();
+  const size = useWindowDimensions().height * FACE_SHARE;
   return (
     <View style={styles.headline}>
-      {height > width && (
+      {!sideways && (
         <View aria-hidden style={styles.faces}>
           <FacePicture face={CHARACTERS.Hazel} size={size * SIDE_FACE_SCALE} />
           <FacePicture face={CHARACTERS.Jack} size={size} />

@@ -1,7 +1,7 @@
 import { Passage } from '../../ui/Passage';
 import { Headline } from './Headline';
 
-const PAY_ONCE = 'Pay once. You’ll see the price first.';
+const PAY_ONCE = 'Pay once. There is no subscription.';
 
 const HEADLINES = {
   none: { title: 'Let them sing all night', message: PAY_ONCE },

@@ -3,10 +3,13 @@ import { useState } from 'react';
 import { Note } from '../../ui/Note';
 import { useNotify } from '../../ui/Notices';
 import { Prompt } from '../../ui/Prompt';
+import { PromptInput } from '../../ui/PromptInput';
 import { useApp } from '../shared/useApp';
 import { useSingle } from '../shared/useStored';
-import { PurchaseIdInput } from './PurchaseIdInput';
 import { useAttempt } from './useAttempt';
+
+/** Room for an id with a space after every character. */
+const MAX_TYPED_LENGTH = 64;
 
 interface Props {
   /** While hidden it keeps what was typed, so that a stray tap outside loses nothing. */
@@ -38,10 +41,16 @@ export function RestorePrompt({ visible, onClose, onUnlocked }: Props) {
       confirm={{ label: busy ? 'Checking…' : 'Unlock', disabled: !ready, onPress: restore }}
       onDismiss={onClose}
     >
-      <PurchaseIdInput
+      <PromptInput
+        label="Purchase ID"
+        placeholder="From your receipt or notes"
         initialText={purchaseId}
-        onChange={setTyped}
-        onSubmit={ready ? restore : undefined}
+        onChangeText={setTyped}
+        onSubmitEditing={ready ? restore : undefined}
+        maxLength={MAX_TYPED_LENGTH}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
       />
       {problem && (
         <Note icon="alert-circle-outline" tone="problem">

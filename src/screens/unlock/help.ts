@@ -13,7 +13,7 @@ export const UNLOCK_HELP = {
   },
   reference: {
     title: 'Payment reference',
-    body: 'Quote this when you pay, so that your payment can be matched to your order. It can’t unlock anything by itself.',
+    body: "Quote this when you pay, so that your payment can be matched to your order. It can't unlock anything by itself.",
   },
   checkPayment: {
     title: 'Check payment',
@@ -25,6 +25,6 @@ export const UNLOCK_HELP = {
   },
   restore: {
     title: 'Restore purchase',
-    body: 'Unlocks the full version again after a reinstall or on a new phone. Enter the purchase ID that you kept, or the one in your receipt. Letter case, spaces and dashes don’t matter.',
+    body: "Unlocks the full version again after a reinstall or on a new phone. Enter the purchase ID that you kept, or the one in your receipt. Letter case, spaces and dashes don't matter.",
   },
 };

@@ -17,7 +17,7 @@ function problemWith(outcome: Outcome): string | null {
     case 'unknown':
       return 'No purchase has that ID. Check it and try again.';
     case 'unsaved':
-      return 'Couldn’t save to this phone. Free up some space and try again.';
+      return "Couldn't save to this phone. Free up some space and try again.";
   }
 }
 

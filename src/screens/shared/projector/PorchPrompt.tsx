@@ -27,7 +27,7 @@ export function PorchPrompt({ onUse, onForget, onDismiss }: Props) {
         onPress={onUse}
       />
       <ActionButton
-        icon="delete-outline"
+        icon="trash-can-outline"
         label="Forget it"
         emphasis="plain"
         onPress={() => setForgetting(true)}

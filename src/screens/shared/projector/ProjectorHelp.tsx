@@ -1,9 +1,5 @@
-import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
-
+import { Passage } from '../../../ui/Passage';
 import { Prompt } from '../../../ui/Prompt';
-import { colors } from '../../../ui/theme';
 import { PROJECTOR_HELP } from '../../projector/help';
 
 const { controls, mirroring, doNotDisturb } = PROJECTOR_HELP;
@@ -16,20 +12,8 @@ export function ProjectorHelp({ onDismiss }: { onDismiss: () => void }) {
       dismissLabel="Got it"
       onDismiss={onDismiss}
     >
-      {[mirroring, doNotDisturb].map(({ title, body }) => (
-        <Fragment key={title}>
-          <Text variant="titleMedium" role="heading">
-            {title}
-          </Text>
-          <Text variant="bodyLarge" style={styles.body}>
-            {body}
-          </Text>
-        </Fragment>
-      ))}
+      <Passage {...mirroring} />
+      <Passage {...doNotDisturb} />
     </Prompt>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { color: colors.mist },
-});

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
-import { colors, radius, space, TOUCH_SIZE } from '../../../ui/theme';
+import { colors, MAX_LABEL_SCALE, radius, space, TOUCH_SIZE } from '../../../ui/theme';
 
 interface Props {
   icon: string;
@@ -26,7 +26,7 @@ export function ToolButton({ icon, label, chosen, disabled, onPress }: Props) {
     >
       <View style={styles.content}>
         <Icon source={icon} size={22} color={color} />
-        <Text variant="labelSmall" maxFontSizeMultiplier={1.4} style={{ color }}>
+        <Text variant="labelSmall" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={{ color }}>
           {label}
         </Text>
       </View>

@@ -23,9 +23,13 @@ export function useControls(playing: boolean) {
     return () => clearTimeout(timer);
   }, [shown, stays]);
 
+  const showAgain = (cause: Cause) =>
+    show(shown?.cause === 'screenReader' ? 'screenReader' : cause);
+
   return {
     visible: shown !== undefined,
     toggle: (cause: Cause) => (shown ? setShown(undefined) : show(cause)),
-    prolong: () => show(shown?.cause === 'screenReader' ? 'screenReader' : 'tap'),
+    prolong: () => showAgain('tap'),
+    welcomeBack: () => showAgain('arrival'),
   };
 }

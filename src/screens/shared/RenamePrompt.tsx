@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native-paper';
 
 import { MAX_NAME_LENGTH, type Show } from '../../library/records/show';
 import { Prompt } from '../../ui/Prompt';
-import { useApp } from '../shared/useApp';
+import { PromptInput } from '../../ui/PromptInput';
+import { useApp } from './useApp';
 
 export function RenamePrompt({ show, onDismiss }: { show: Show; onDismiss: () => void }) {
   const { shows } = useApp();
@@ -22,17 +22,14 @@ export function RenamePrompt({ show, onDismiss }: { show: Show; onDismiss: () =>
       confirm={{ label: 'Save', disabled: isBlank, onPress: save }}
       onDismiss={onDismiss}
     >
-      <TextInput
-        label={isBlank ? 'A show needs a name' : 'Show name'}
-        aria-label="Show name"
+      <PromptInput
+        label="Show name"
+        placeholder="A show needs a name"
         error={isBlank}
-        // A controlled value would cross the dialog's portal a render late, and drop keystrokes.
-        defaultValue={show.name}
+        initialText={show.name}
         onChangeText={setName}
         onSubmitEditing={save}
         maxLength={MAX_NAME_LENGTH}
-        returnKeyType="done"
-        autoFocus
         selectTextOnFocus
       />
     </Prompt>

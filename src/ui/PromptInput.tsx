@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+
+import { colors, radius } from './theme';
+
+interface Props extends Omit<TextInputProps, 'value' | 'defaultValue'> {
+  label: string;
+  initialText: string;
+  onChangeText: (text: string) => void;
+}
+
+/** A dialog's one field. It holds its own text: props reach a dialog a render late, which would drop keystrokes. */
+export function PromptInput({ initialText, onChangeText, ...input }: Props) {
+  const [text, setText] = useState(initialText);
+  return (
+    <TextInput
+      {...input}
+      aria-label={input.label}
+      value={text}
+      onChangeText={(typed) => {
+        setText(typed);
+        onChangeText(typed);
+      }}
+      returnKeyType="done"
+      autoFocus
+      style={styles.input}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    borderTopLeftRadius: radius.small,
+    borderTopRightRadius: radius.small,
+    backgroundColor: colors.porch,
+  },
+});
