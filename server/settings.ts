@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const DEFAULT_INSTRUCTIONS = 'Contact the app’s publisher to pay, and quote your reference.';
+const DEFAULT_INSTRUCTIONS = "Contact the app's publisher to pay, and quote your reference.";
 
 const required = z.string('is missing');
 const wholeNumber = required.regex(/^\d+$/, 'must be a whole number').transform(Number);

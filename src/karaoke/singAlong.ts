@@ -1,6 +1,7 @@
 import { clockNow } from '../playback/clock';
 import { feedSpeaker } from '../playback/feedSpeaker';
 import type { Services } from '../services';
+import { createListeners } from '../services/listeners';
 import type { Backing } from './backing';
 import { feedSynthesizer } from './synth/feedSynthesizer';
 import { createTake, MAX_TAKE_MS, type Take } from './take';
@@ -38,8 +39,7 @@ export function createSingAlong(
   { backing, reachesLimit, onBackingLost }: SingAlongOptions,
 ): SingAlong {
   const take = createTake();
-  const listeners = new Set<() => void>();
-  const publish = () => listeners.forEach((listener) => listener());
+  const { notify, subscribe } = createListeners();
   let status: SingAlongStatus = 'ready';
   let positionMs = 0;
   let movedAtMs = 0;
@@ -58,7 +58,7 @@ export function createSingAlong(
       audio.onInterruption((interrupted) => interrupted && pause()),
     ];
     if (backing) stops.push(play(backing));
-    publish();
+    notify();
   }
 
   function play(music: Backing) {
@@ -83,7 +83,7 @@ export function createSingAlong(
     const sungMs = nextMs - positionMs;
     positionMs = nextMs;
     if (reachesLimit(sungMs, positionMs) || positionMs >= MAX_TAKE_MS) finish();
-    else publish();
+    else notify();
   }
 
   function onLost() {
@@ -97,7 +97,7 @@ export function createSingAlong(
     take.cut();
     status = take.recordedMs() > 0 ? next : 'ready';
     if (status !== 'paused') positionMs = 0;
-    publish();
+    notify();
   }
 
   function pause() {
@@ -120,9 +120,6 @@ export function createSingAlong(
     },
     status: () => status,
     positionMs: () => positionMs,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -3,7 +3,6 @@ import type { Show } from '../library/records/show';
 import { createListeners } from '../services/listeners';
 import type { Wav } from '../sound/wav';
 import type { Meter } from '../unlock/meter';
-import { chargeMeter } from './chargeMeter';
 import { stoppedAt } from './clock';
 import { silence } from './madeSounds';
 import { createPlayer, type Player, type PlayerOptions, type PlayerServices } from './player';
@@ -61,7 +60,7 @@ export function createNight(services: PlayerServices, options: NightOptions): Ni
     playPhase('song', show, {
       openSound: () => options.openSound(show),
       onPlayed(ms) {
-        if (!chargeMeter(meter, ms)) return;
+        if (!meter.charge(ms)) return;
         player?.pause();
         player?.seek(0);
         options.onLimit();

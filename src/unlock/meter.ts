@@ -5,11 +5,10 @@ import { FREE_PLAYBACK_MS } from './limits';
 
 /** Counts the sound played in one free minute. */
 export interface Meter {
-  /** Zero at the limit, and null in the full version, which has none. */
+  /** Null in the full version, which has no limit. */
   leftMs(): number | null;
-  spend(ms: number): void;
-  /** Begins a new minute. */
-  renew(): void;
+  /** True if that used the minute up, and then a new one begins. */
+  charge(playedMs: number): boolean;
   subscribe(listener: () => void): () => void;
 }
 
@@ -17,17 +16,15 @@ export function createMeter(entitlement: Single<Entitlement>): Meter {
   const listeners = createListeners();
   let leftMs = FREE_PLAYBACK_MS;
 
-  function setLeft(ms: number) {
-    leftMs = ms;
-    listeners.notify();
-  }
-
   return {
     leftMs: () => (entitlement.get().fullUnlocked ? null : leftMs),
-    spend(ms) {
-      if (ms > 0) setLeft(Math.max(0, leftMs - ms));
+    charge(playedMs) {
+      if (entitlement.get().fullUnlocked) return false;
+      const usedUp = playedMs >= leftMs;
+      leftMs = usedUp ? FREE_PLAYBACK_MS : leftMs - playedMs;
+      listeners.notify();
+      return usedUp;
     },
-    renew: () => setLeft(FREE_PLAYBACK_MS),
     subscribe(listener) {
       const stops = [listeners.subscribe(listener), entitlement.subscribe(listener)];
       return () => stops.forEach((stop) => stop());

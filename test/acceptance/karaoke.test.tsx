@@ -69,6 +69,15 @@ test('a take that is started on the projector carries on after leaving it', asyn
   expect(screen.getByLabelText('0:02 recorded')).toBeOnTheScreen();
 });
 
+test('singing to the projector without a take uses up the free minute too', async () => {
+  const services = await openKaraoke();
+  await press('Projector');
+
+  for (let note = 0; note < 42; note++) await sing(services, 2000);
+
+  expect(screen.getByRole('button', { name: 'Buy' })).toBeOnTheScreen();
+});
+
 test('leaving Karaoke releases the microphone', async () => {
   const { microphone } = await openKaraoke();
 

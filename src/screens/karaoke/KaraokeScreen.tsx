@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { chargeMeter } from '../../playback/chargeMeter';
+import { MICROPHONE_RATE } from '../../services/microphone';
 import { HelpButton } from '../../ui/HelpButton';
 import { Note } from '../../ui/Note';
 import { RoundButton } from '../../ui/RoundButton';
@@ -31,13 +31,22 @@ export function KaraokeScreen({ navigation }: ScreenProps<'Karaoke'>) {
   const { unlock } = useApp();
   const [projecting, setProjecting] = useState(false);
   const { cast, changeCast } = useLiveCast(3);
-  const { singAlong, status, startOver } = useSingAlong((sungMs) => {
-    const usedUp = chargeMeter(unlock.meterFor(METER_KEY), sungMs);
+
+  function chargeFreeMinute(sungMs: number): boolean {
+    const usedUp = unlock.meterFor(METER_KEY).charge(sungMs);
     if (usedUp) navigation.navigate('Unlock', { limit: 'playback' });
     return usedUp;
-  });
+  }
+
+  const { singAlong, status, startOver } = useSingAlong(chargeFreeMinute);
   const { backing } = singAlong;
-  const { face, microphone } = useLiveFace(singAlong.hear);
+  const { face, microphone } = useLiveFace((samples, isVoiced) => {
+    // Projected pumpkins perform without a take too, and that is no more free than with one.
+    if (projecting && isVoiced && singAlong.status() !== 'singing') {
+      chargeFreeMinute((samples.length * 1000) / MICROPHONE_RATE);
+    }
+    singAlong.hear(samples);
+  });
   const saving = useSaveTake(singAlong);
   const unsaved = status === 'singing' || (status !== 'ready' && !saving.song);
   const discard = useDiscardPrompt(singAlong, unsaved);

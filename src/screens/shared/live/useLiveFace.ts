@@ -9,7 +9,7 @@ import { clockNow } from '../../../playback/clock';
 import { useApp } from '../useApp';
 
 /** Listens while the screen is in front, and hands the singer's face to the UI thread. */
-export function useLiveFace(onSamples: (samples: Float32Array) => void) {
+export function useLiveFace(onSamples: (samples: Float32Array, isVoiced: boolean) => void) {
   const { services } = useApp();
   const face = useSharedValue(RESTING_FACE);
   const [microphone, setMicrophone] = useState<MicrophoneStatus>();
@@ -26,7 +26,7 @@ export function useLiveFace(onSamples: (samples: Float32Array) => void) {
     face.set(latest);
     return followSinger(services, {
       onStatus: setMicrophone,
-      onSamples: (samples) => record.current(samples),
+      onSamples: (samples) => record.current(samples, latest.viseme !== 'rest'),
       onVoice(voice) {
         latest = followVoice(latest, voice, clockNow());
         face.set(latest);
