@@ -1,4 +1,4 @@
-import { Canvas, createPicture, Picture, Skia } from '@shopify/react-native-skia';
+import { Canvas, Picture, Skia } from '@shopify/react-native-skia';
 import { useEffect, useMemo } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { type DerivedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 import type { Analysis } from '../../analysis/types';
 import type { Look, Shape } from '../../library/records/render';
 import type { Show } from '../../library/records/show';
+import { recordPicture } from '../../stage/recordPicture';
 import { buildScene, disposeScene, drawScene, type VideoScene } from '../../video/scene';
 import { useApp } from './useApp';
 import { useScore } from './useScore';
@@ -48,7 +49,7 @@ export function VideoPreview(props: Props) {
   const picture = useDerivedValue(() => {
     const current = scene.get();
     const atMs = tMs.get();
-    return createPicture((canvas) => {
+    return recordPicture(Skia, (canvas) => {
       if (!current) return;
       canvas.scale(width / current.size.width, width / current.size.width);
       drawScene(Skia, canvas, current, score, atMs);

@@ -8,7 +8,8 @@ import type {
   StrokeCap,
 } from '@shopify/react-native-skia';
 
-import { CLAMP, INTERSECT, NORMAL_BLUR, type SkiaApi, STROKE } from '../skia';
+import { setBlur } from '../setBlur';
+import { CLAMP, INTERSECT, type SkiaApi, STROKE } from '../skia';
 
 const ROUND: StrokeCap.Round = 1;
 const SOURCE_ATOP: BlendMode.SrcATop = 9;
@@ -88,10 +89,8 @@ export function paintSprite(
 function createBrush(skia: SkiaApi, canvas: SkCanvas) {
   function withPaint(ink: Ink, blur: number, draw: (paint: SkPaint) => void) {
     const paint = paintOf(skia, ink);
-    const mask = blur > 0 ? skia.MaskFilter.MakeBlur(NORMAL_BLUR, blur, true) : null;
-    paint.setMaskFilter(mask);
+    if (blur > 0) setBlur(skia, paint, blur);
     draw(paint);
-    mask?.dispose();
     paint.dispose();
   }
 

@@ -70,7 +70,7 @@ function paintRiser(brush: Brush, width: number, top: number, bottom: number) {
     top,
     width,
     bottom - top + 1,
-    downward(top, bottom, { 0: '#08060F', 40: '#1A1322', 100: '#241A28' }),
+    downward(top, bottom, { 0: '#08060F', 40: '#1A1322', 90: '#241A28', 100: '#0E0914' }),
   );
   for (let line = 0; line * 9 < bottom - top; line++) {
     const y = top + (bottom - top) * chance(21, line);
