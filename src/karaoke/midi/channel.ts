@@ -41,6 +41,9 @@ const DEFAULT_BEND_SEMITONES = 2;
 /** Smooth to the ear and, at two events each, within what a native parameter can queue. */
 export const MAX_CHANGES_PER_NOTE = 30;
 
+/** A repeated note may be struck this long before the one ahead of it is let go. */
+const OVERLAP_MS = 100;
+
 const CONTROL = {
   dataEntry: 6,
   volume: 7,
@@ -58,6 +61,8 @@ const CONTROL = {
 
 interface Sounding {
   note: Note;
+  /** Zero once the key is up, and two if it was struck while still down. */
+  releasesDue: number;
   /** Where the note's own changes start among the channel's. */
   firstVolume: number;
   firstBend: number;
@@ -66,8 +71,6 @@ interface Sounding {
 /** Follows one channel's events, and adds each note to `notes` as it starts. */
 export function createChannel(number: number, notes: Note[]) {
   const sounding = new Map<number, Sounding>();
-  // Counted, since a repeated note may be struck just before the one ahead of it is let go.
-  const pressesByKey = new Map<number, number>();
   const volumes: Change[] = [];
   const bends: Change[] = [];
   let program = 0;
@@ -80,6 +83,7 @@ export function createChannel(number: number, notes: Note[]) {
   const parameter = { high: MAX_VALUE, low: MAX_VALUE };
 
   function start(key: number, velocity: number, tMs: number) {
+    const releasesDue = sounding.get(key)?.releasesDue ? 2 : 1;
     end(key, tMs);
     const note: Note = {
       startMs: tMs,
@@ -93,7 +97,7 @@ export function createChannel(number: number, notes: Note[]) {
       bend: { initial: bends.at(-1)?.value ?? 0, changes: [] },
     };
     notes.push(note);
-    sounding.set(key, { note, firstVolume: volumes.length, firstBend: bends.length });
+    sounding.set(key, { note, releasesDue, firstVolume: volumes.length, firstBend: bends.length });
   }
 
   function end(key: number, tMs: number) {
@@ -105,17 +109,21 @@ export function createChannel(number: number, notes: Note[]) {
     ending.note.bend.changes = spreadSample(bends, ending.firstBend);
   }
 
-  function countPress(key: number, step: number) {
-    pressesByKey.set(key, Math.max(0, (pressesByKey.get(key) ?? 0) + step));
+  /** Files lose releases, so only a prompt one is taken to be the earlier note's. */
+  function release(key: number, tMs: number) {
+    const held = sounding.get(key);
+    if (!held) return;
+    const isEarlierNotes = held.releasesDue === 2 && tMs - held.note.startMs <= OVERLAP_MS;
+    held.releasesDue = isEarlierNotes ? 1 : 0;
+    endReleased(tMs);
   }
 
   function endReleased(tMs: number) {
     if (pedalDown) return;
-    for (const key of sounding.keys()) if (!pressesByKey.get(key)) end(key, tMs);
+    for (const [key, { releasesDue }] of sounding) if (releasesDue === 0) end(key, tMs);
   }
 
   function endAll(tMs: number) {
-    pressesByKey.clear();
     for (const key of sounding.keys()) end(key, tMs);
   }
 
@@ -163,12 +171,10 @@ export function createChannel(number: number, notes: Note[]) {
   function follow(event: MidiEvent, tMs: number) {
     switch (event.type) {
       case 'noteOn':
-        countPress(event.noteNumber, 1);
         start(event.noteNumber, event.velocity, tMs);
         break;
       case 'noteOff':
-        countPress(event.noteNumber, -1);
-        endReleased(tMs);
+        release(event.noteNumber, tMs);
         break;
       case 'programChange':
         program = event.programNumber;

@@ -77,6 +77,16 @@ describe('notes', () => {
     expect(read(strike, note(0, 800)).notes[0].endMs).toBe(800);
   });
 
+  test('one lost release does not make the later notes of that key drone', () => {
+    const [strike] = note(0, 1);
+
+    expect(spansOf(read(strike, note(1000, 300), note(5000, 300)))).toEqual([
+      [0, 1000],
+      [1000, 1300],
+      [5000, 5300],
+    ]);
+  });
+
   test('a file can widen the range of its pitch bend', () => {
     const octaveRange = [control(0, 101, 0), control(0, 100, 0), control(0, 6, 12)];
 
