@@ -27,6 +27,16 @@ test('the voice stays in step with the backing after the microphone drops out', 
   expect(await clapsIn(take)).toEqual([500, 4000]);
 });
 
+test('the first word after a dropout is in step too', async () => {
+  const take = createTake();
+
+  record(take, 0, 1200);
+  take.markPosition(2700);
+  record(take, 2700, 5000, 2800);
+
+  expect(await clapsIn(take)).toEqual([2800]);
+});
+
 test('buffers that arrive late are not taken for a dropout', async () => {
   const take = createTake();
 

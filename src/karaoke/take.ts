@@ -37,6 +37,9 @@ const JITTER_MS = 30;
 /** With fewer marks than this, all of a block's may have been made while its samples were late. */
 const TRUSTED_MARKS = 3;
 
+/** If the backing gains this much on the recording, the microphone may have dropped out. */
+const DROPOUT_MS = 200;
+
 export function createTake(): Take {
   const blocks: Block[] = [];
   let open: Block | undefined;
@@ -57,7 +60,12 @@ export function createTake(): Take {
       open.length += samples.length;
       sampleCount += samples.length;
     },
-    markPosition: (positionMs) => open?.lagsMs.push(positionMs - sampleCount / SAMPLES_PER_MS),
+    markPosition(positionMs) {
+      if (!open) return;
+      const lagMs = positionMs - sampleCount / SAMPLES_PER_MS;
+      open.lagsMs.push(lagMs);
+      if (lagMs - Math.min(...open.lagsMs) > DROPOUT_MS) open = undefined;
+    },
     cut() {
       open = undefined;
     },
@@ -75,15 +83,11 @@ function place(blocks: Block[], delayMs: number): Placed[] {
   let lagMs = 0;
   return blocks.map(({ samples, length, firstSample, lagsMs }) => {
     // Samples arrive late but never early, so the least lag is the true one.
-    const measuredMs = lagsMs.length >= TRUSTED_MARKS ? leastOf(lagsMs) : lagMs;
+    const measuredMs = lagsMs.length >= TRUSTED_MARKS ? Math.min(...lagsMs) : lagMs;
     if (firstSample === 0 || Math.abs(measuredMs - lagMs) > JITTER_MS) lagMs = measuredMs;
     const start = firstSample + Math.round((lagMs - delayMs) * SAMPLES_PER_MS);
     return { start, samples: samples.subarray(0, length) };
   });
-}
-
-function leastOf(values: number[]): number {
-  return values.reduce((least, value) => Math.min(least, value));
 }
 
 function soundOf(placed: Placed[]): Wav {
