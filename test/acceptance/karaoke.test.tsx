@@ -143,6 +143,34 @@ describe('backing tracks', () => {
 
     await waitFor(async () => expect(await services.files.list('cache')).toEqual([]));
   });
+
+  describe('while an audio file is being decoded', () => {
+    async function startDecoding() {
+      const services = await openKaraoke();
+      const { decodeToWav } = services.decoder;
+      let finishDecoding;
+      services.decoder.decodeToWav = (...paths) =>
+        new Promise((resolve) => (finishDecoding = () => decodeToWav(...paths).then(resolve)));
+      await chooseBacking(services, 'Porch.m4a', TEST_SONG.bytes);
+      await waitFor(() => expect(finishDecoding).toBeDefined());
+      return { files: services.files, finishDecoding };
+    }
+
+    test.each(['Sing', 'Projector'])('%s waits for it', async (name) => {
+      await startDecoding();
+
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    });
+
+    test('leaving leaves none of it in storage', async () => {
+      const { files, finishDecoding } = await startDecoding();
+
+      await press('Back');
+      await finishDecoding();
+
+      await waitFor(async () => expect(await files.list('cache')).toEqual([]));
+    });
+  });
 });
 
 describe('the recording', () => {

@@ -80,7 +80,13 @@ export function KaraokeScreen({ navigation }: ScreenProps<'Karaoke'>) {
         title={TITLE}
         actions={
           <>
-            <RoundButton icon="projector" label="Projector" onPress={() => setProjecting(true)} />
+            <RoundButton
+              icon="projector"
+              label="Projector"
+              // A take begun on the projector would be dropped when the backing arrived.
+              disabled={music.loading}
+              onPress={() => setProjecting(true)}
+            />
             <HelpButton topic={KARAOKE_HELP.projector} />
           </>
         }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { type Backing, loadBacking, type MidiFile, readMidiBacking } from '../../karaoke/backing';
 import { MidiError } from '../../karaoke/midi/parseMidiFile';
@@ -15,6 +15,15 @@ export function useBackingPicker(onRead: (backing: Backing) => void) {
   const [failure, setFailure] = useState<{ error: unknown; file?: MidiFile }>();
   const dismiss = () => setFailure(undefined);
 
+  // A long song takes seconds to decode, and the user may leave meanwhile.
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   function readMidi(file: MidiFile, encoding?: string) {
     try {
       onRead(readMidiBacking(file, encoding));
@@ -28,8 +37,9 @@ export function useBackingPicker(onRead: (backing: Backing) => void) {
     const picked = await services.picker.pick('backing');
     if (!picked) return;
     const loaded = await loadBacking(services, picked);
-    if (loaded.kind === 'audio') onRead(loaded);
-    else readMidi(loaded);
+    if (loaded.kind === 'midiFile') readMidi(loaded);
+    else if (isMounted.current) onRead(loaded);
+    else await services.files.remove(loaded.path);
   }
 
   function pick() {
