@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Button, Dialog, Portal, Text } from 'react-native-paper';
 
+import { ScrollArea } from './ScrollArea';
 import { colors, MAX_LABEL_SCALE, space, TOUCH_SIZE } from './theme';
 
 interface Props {
@@ -27,14 +28,14 @@ export function Prompt({
       <KeyboardAvoidingView behavior="height" style={styles.fill}>
         <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
           <Dialog.Title maxFontSizeMultiplier={MAX_LABEL_SCALE}>{title}</Dialog.Title>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollArea contentContainerStyle={styles.content}>
             {message && (
               <Text variant="bodyLarge" style={styles.message}>
                 {message}
               </Text>
             )}
             {children}
-          </ScrollView>
+          </ScrollArea>
           <Dialog.Actions style={styles.actions}>
             <Button
               maxFontSizeMultiplier={MAX_LABEL_SCALE}

@@ -10,7 +10,7 @@ interface Props extends Omit<TextInputProps, 'value' | 'defaultValue'> {
   onChangeText: (text: string) => void;
 }
 
-/** A dialog's one field. It holds its own text: props reach a dialog a render late, which would drop keystrokes. */
+/** It holds its own text: props reach a dialog a render late, which would drop keystrokes. */
 export function PromptInput({ initialText, onChangeText, ...input }: Props) {
   const [text, setText] = useState(initialText);
   return (

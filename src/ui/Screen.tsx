@@ -1,19 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { ScrollArea } from './ScrollArea';
 import { colors, MAX_CONTENT_WIDTH, space } from './theme';
 import { useSideways } from './useSideways';
 
-/** At the usual text size. With less room the stage scrolls too, or it would crowd out the controls. */
+/** At the usual text size. With less, a fixed stage would crowd out the controls. */
 const LEAST_HEIGHT_FOR_FIXED_STAGE = 480;
 
 /** The most at which the app's name still fits a small phone's bar. */
@@ -45,7 +40,6 @@ export function Screen({
   const navigation = useNavigation();
   const { height, fontScale } = useWindowDimensions();
   const sideways = useSideways();
-  const [scrolled, setScrolled] = useState(false);
   const stageScrolls = scrolls && !sideways && height < LEAST_HEIGHT_FOR_FIXED_STAGE * fontScale;
 
   return (
@@ -66,19 +60,14 @@ export function Screen({
         )}
         <View style={styles.fill}>
           {scrolls ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-              style={[styles.edge, !scrolled && styles.unseenEdge]}
-              contentContainerStyle={[styles.column, styles.content]}
-            >
+            <ScrollArea contentContainerStyle={[styles.column, styles.content]}>
               {stageScrolls && stage}
               {children}
-            </ScrollView>
+            </ScrollArea>
           ) : (
             <View style={[styles.column, styles.fill]}>{children}</View>
           )}
-          {footer && <View style={[styles.column, styles.edge, styles.footer]}>{footer}</View>}
+          {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
         </View>
       </SafeAreaView>
     </KeyboardAvoidingView>
@@ -94,8 +83,11 @@ const styles = StyleSheet.create({
   stageBeside: { width: '47%', paddingRight: space.xs, justifyContent: 'center' },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, paddingHorizontal: space.l, paddingVertical: space.s, gap: space.m },
-  // Marks where scrolling content passes out of sight.
-  edge: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.line },
-  unseenEdge: { borderTopColor: colors.night },
-  footer: { paddingHorizontal: space.l, paddingVertical: space.m, gap: space.s },
+  footer: {
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    gap: space.s,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.line,
+  },
 });

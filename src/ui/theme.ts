@@ -31,7 +31,7 @@ export const radius = { small: 10, large: 20, round: 999 } as const;
 /** The least width and height of anything that can be tapped. */
 export const TOUCH_SIZE = 48;
 
-/** How far one-line labels and big headings follow the phone's text size. Other text has no limit. */
+/** How far one-line labels and big headings grow with the phone's text size. */
 export const MAX_LABEL_SCALE = 1.4;
 
 /** Lines longer than this are hard to read on a phone held sideways. */
@@ -52,6 +52,7 @@ export const paperTheme: MD3Theme = {
       titleMedium: { ...heading, fontSize: 17 },
       bodyLarge: { letterSpacing: 0 },
       bodyMedium: { letterSpacing: 0 },
+      bodySmall: { letterSpacing: 0, fontSize: 13 },
       labelLarge: { fontWeight: '600', fontSize: 15 },
     },
   }),
@@ -75,9 +76,10 @@ export const paperTheme: MD3Theme = {
     outlineVariant: colors.line,
     error: colors.danger,
     onError: colors.onDanger,
-    inverseSurface: colors.moon,
-    inverseOnSurface: colors.night,
-    inversePrimary: colors.lanternShade,
+    // Passing messages are dark too, since they can land on the porch.
+    inverseSurface: colors.line,
+    inverseOnSurface: colors.moon,
+    inversePrimary: colors.lantern,
     backdrop: colors.scrim,
     elevation: {
       level0: 'transparent',

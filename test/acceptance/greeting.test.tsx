@@ -14,7 +14,7 @@ test('a greeting becomes a show, and Back from its editor leads to the Library',
   await recordFor(2000);
   await press('Stop');
 
-  await press('Make Show');
+  await press('Make show');
   await screen.findByLabelText('Edit pumpkin 1');
   await press('Back');
 
@@ -41,5 +41,5 @@ test('with the microphone denied, the greeting offers the settings', async () =>
 
   await press('Record a greeting');
 
-  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });

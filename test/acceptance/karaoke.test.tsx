@@ -15,7 +15,7 @@ const openMouths = () => stagePoses().map(({ mouth }) => mouth.viseme !== 'rest'
 
 async function chooseBacking(services, name, bytes) {
   services.picker.willPick(name, bytes);
-  await press('Choose Audio or MIDI');
+  await press('Choose audio or MIDI');
 }
 
 async function recordTake() {
@@ -31,7 +31,7 @@ test('with the microphone denied, Karaoke explains why and offers the settings',
   services.microphone.allowed = false;
 
   await press('Karaoke');
-  await press('Open Settings');
+  await press('Open settings');
 
   expect(screen.getByText(/They need the microphone/)).toBeOnTheScreen();
   expect(services.system.openSettings).toHaveBeenCalled();
@@ -125,7 +125,7 @@ describe('backing tracks', () => {
     const services = await openKaraoke();
     await chooseBacking(services, 'Porch.m4a', TEST_SONG.bytes);
     services.picker.willPick('Porch.lrc', '[00:00.50]One\n[00:01.50]Two\n[00:09.00]Three');
-    await press('Choose an .lrc File');
+    await press('Choose an .lrc file');
     await screen.findByText('One');
     await press('Sing');
 
@@ -188,13 +188,13 @@ describe('the recording', () => {
     expect(services.database.beforeSave).not.toHaveBeenCalled();
   });
 
-  test.each(['Back', 'Start Over', 'Choose Audio or MIDI'])(
+  test.each(['Back', 'Start over', 'Choose audio or MIDI'])(
     '%s asks before discarding it',
     async (button) => {
       await recordTake();
 
       await press(button);
-      await press('Keep It');
+      await press('Keep it');
 
       expect(screen.getByLabelText('0:02 recorded')).toBeOnTheScreen();
     },
@@ -211,10 +211,10 @@ describe('the recording', () => {
     expect(await screen.findByLabelText('1:00 recorded')).toBeOnTheScreen();
   });
 
-  test('Make Video takes it through analysis to Render', async () => {
+  test('Make video takes it through analysis to Render', async () => {
     await recordTake();
 
-    await press('Make Video');
+    await press('Make video');
 
     expect(await screen.findByRole('radio', { name: /720p/ })).toBeOnTheScreen();
   });
@@ -224,7 +224,7 @@ describe('the recording', () => {
     jest.spyOn(files, 'create').mockRejectedValue(new Error('ENOSPC'));
     jest.spyOn(files, 'freeBytes').mockResolvedValue(0);
 
-    await press('Make Video');
+    await press('Make video');
 
     expect(await screen.findByText(/isn't enough free space/)).toBeOnTheScreen();
     expect(screen.getByLabelText('0:02 recorded')).toBeOnTheScreen();

@@ -26,7 +26,7 @@ async function previewedFile(timeout = 30_000) {
 async function startHeldVideo() {
   const services = await openRender();
   const held = holdNextClip(services);
-  await press('Make Video');
+  await press('Make video');
   await screen.findByText('66%');
   return { services, encoder: await held };
 }
@@ -56,7 +56,7 @@ test('the free version refuses a 60-second video', async () => {
   tap('Increase End', 15);
   expect(screen.getByText('1:00 long')).toBeOnTheScreen();
 
-  await press('Make Video');
+  await press('Make video');
 
   expect(await screen.findByText(/Free videos can be up to 45 seconds/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Videos (1)')).toBeNull();
@@ -66,7 +66,7 @@ test('a free 40-second video is 720p with a watermark', async () => {
   await openRender({ durationMs: 70_000 });
   tap('Decrease End', 5);
 
-  await press('Make Video');
+  await press('Make video');
 
   const file = await previewedFile(360_000);
   expect(probeVideo(file).picture).toMatchObject({ width: 1280, height: 720, nb_frames: '1200' });
@@ -79,7 +79,7 @@ test('after buying, a 1080p video has no watermark', async () => {
   await press('Buy');
   await press('Done');
 
-  await press('Make Video');
+  await press('Make video');
 
   const file = await previewedFile();
   expect(probeVideo(file).picture).toMatchObject({ width: 1920, height: 1080 });
@@ -88,7 +88,7 @@ test('after buying, a 1080p video has no watermark', async () => {
 
 test('deleting a show that has a video removes its stems and the video from storage', async () => {
   const { files } = await openRender();
-  await press('Make Video');
+  await press('Make video');
   await previewedFile();
   await press('Back');
   await press('Back');
@@ -107,7 +107,7 @@ test('Cancel says so and goes back, even while the encoder is busy', async () =>
   await press('Cancel');
 
   expect(await screen.findByText('Video canceled')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Make Video' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Make video' })).toBeEnabled();
 });
 
 test('a disk that fills up is named as the cause', async () => {

@@ -33,7 +33,7 @@ test('denied Photos access leads to the system settings', async () => {
   sharing.saveVideoToPhotos.mockResolvedValue('denied');
 
   await press('Save to Photos');
-  await press('Open Settings');
+  await press('Open settings');
 
   expect(system.openSettings).toHaveBeenCalled();
 });

@@ -66,14 +66,14 @@ export function GreetingScreen({ navigation, route }: ScreenProps<'Greeting'>) {
       <RoundButton
         emphasis="filled"
         icon="replay"
-        label="Start Over"
+        label="Start over"
         onPress={() => discard.ask(() => startOver(null))}
       />
       <View style={styles.fill}>
         <ActionButton
           emphasis="main"
           icon="halloween"
-          label="Make Show"
+          label="Make show"
           help={GREETING_HELP.makeShow}
           onPress={() => saving.save({ title: 'My greeting', cast })}
         />

@@ -29,7 +29,7 @@ export function KaraokeProjector({ cast, face, controls, onExit }: Props) {
 
   const sing = { icon: 'microphone', label: 'Sing', onPress: controls.onSing, main: true };
   const pause = { icon: 'pause', label: 'Pause', onPress: controls.onPause, main: true };
-  const startOver = { icon: 'replay', label: 'Start Over', onPress: controls.onStartOver };
+  const startOver = { icon: 'replay', label: 'Start over', onPress: controls.onStartOver };
   const actions = {
     ready: [sing],
     singing: [pause, startOver],

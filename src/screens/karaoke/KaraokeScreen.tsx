@@ -88,6 +88,7 @@ export function KaraokeScreen({ navigation }: ScreenProps<'Karaoke'>) {
               onPress={() => setProjecting(true)}
             />
             <HelpButton topic={KARAOKE_HELP.projector} />
+            <FreeTimeLeft compact meterKey={METER_KEY} />
           </>
         }
         stage={
@@ -98,10 +99,7 @@ export function KaraokeScreen({ navigation }: ScreenProps<'Karaoke'>) {
         }
         footer={<SingButtons {...controls} onMakeVideo={makeVideo} />}
       >
-        <View>
-          <LevelMeter face={face} singAlong={singAlong} />
-          {status !== 'ready' && <FreeTimeLeft meterKey={METER_KEY} />}
-        </View>
+        <LevelMeter face={face} singAlong={singAlong} />
         {microphone === 'busy' && <MicrophoneBusy />}
         {music.fields}
         <Note icon="headphones">

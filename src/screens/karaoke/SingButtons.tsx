@@ -33,12 +33,12 @@ export function SingButtons({
   }
   return (
     <View style={styles.row}>
-      <RoundButton emphasis="filled" icon="replay" label="Start Over" onPress={onStartOver} />
+      <RoundButton emphasis="filled" icon="replay" label="Start over" onPress={onStartOver} />
       {status === 'paused' && (
         <RoundButton
           emphasis="filled"
-          icon="play"
-          label="Keep Singing"
+          icon="microphone"
+          label="Keep singing"
           disabled={!canSing}
           onPress={onSing}
         />
@@ -46,7 +46,7 @@ export function SingButtons({
       <View style={styles.fill}>
         <ActionButton
           emphasis="main"
-          label="Make Video"
+          label="Make video"
           help={KARAOKE_HELP.makeVideo}
           onPress={onMakeVideo}
         />
@@ -56,6 +56,6 @@ export function SingButtons({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
   fill: { flexGrow: 1 },
 });

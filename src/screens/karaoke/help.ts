@@ -20,7 +20,7 @@ export const KARAOKE_HELP = {
     body: 'Fills the screen with the faces on black, aligned as on your porch. They go on following your voice. Tap the screen for the controls.',
   },
   makeVideo: {
-    title: 'Make Video',
+    title: 'Make video',
     body: 'Mixes your voice with the backing track and saves it as a show in your Library, ready to render as a video.\n\nThe round buttons beside it start the song over, or carry on from where you paused.',
   },
 };

@@ -52,7 +52,7 @@ export function useBacking({ backing, askFirst, onChange }: Options) {
         help={KARAOKE_HELP.backing}
         icon={backing?.kind === 'midi' ? 'piano' : 'music-note'}
         name={backing?.title}
-        chooseLabel="Choose Audio or MIDI"
+        chooseLabel="Choose audio or MIDI"
         loading={picker.loading}
         onChoose={() => askFirst(picker.pick)}
         onRemove={() => askFirst(() => replace(null))}
@@ -72,7 +72,7 @@ export function useBacking({ backing, askFirst, onChange }: Options) {
           help={KARAOKE_HELP.words}
           icon="text"
           name={lyrics?.sourceName}
-          chooseLabel="Choose an .lrc File"
+          chooseLabel="Choose an .lrc file"
           onChoose={lyricsPicker.pick}
           onRemove={() => setLyrics(undefined)}
         />

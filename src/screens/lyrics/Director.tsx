@@ -53,7 +53,7 @@ export function Director({ show, analysis }: { show: Show; analysis: Analysis })
   function splitAt(tMs: number) {
     const edits = splitPhrase(analysis.phrases, phraseEdits, tMs);
     if (edits) direct({ phraseEdits: edits });
-    else notify('Move the needle into the middle of a phrase to split it.');
+    else notify('Move the playhead into the middle of a phrase to split it.');
   }
 
   const actions = (

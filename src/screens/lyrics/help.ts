@@ -20,7 +20,7 @@ export const LYRICS_HELP = {
   },
   split: {
     title: 'Split a phrase',
-    body: 'Drag this close-up of the voice until the needle is where another pumpkin should take over, then tap the scissors. Join, on the second half, puts them back together.',
+    body: 'Drag this close-up of the voice until the playhead is where another pumpkin should take over, then tap the scissors. Join, on the second half, puts them back together.',
   },
   undo: {
     title: 'Undo and redo',

@@ -5,6 +5,7 @@ import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
 import type { RenderJob } from '../../library/records/render';
 import { ActionButton } from '../../ui/ActionButton';
+import { HelpButton } from '../../ui/HelpButton';
 import { Prompt } from '../../ui/Prompt';
 import { colors, radius, space } from '../../ui/theme';
 import type { Navigation } from '../routes';
@@ -40,9 +41,9 @@ export function EarlierVideos({ showId }: { showId: string }) {
         emphasis="plain"
         icon="play-box-multiple-outline"
         label={`Videos (${jobs.length})`}
-        help={RENDER_HELP.videos}
         onPress={() => setOpen(true)}
       />
+      <HelpButton topic={RENDER_HELP.videos} />
       {open && (
         <Prompt
           title={RENDER_HELP.videos.title}

@@ -59,7 +59,7 @@ export function MakeVideoButton({ request, limits }: Props) {
       <View style={styles.button}>
         <ActionButton
           emphasis="main"
-          label="Make Video"
+          label="Make video"
           help={RENDER_HELP.make}
           // A second tap, as the next screen slides in, would make the video twice.
           disabled={!focused}
@@ -82,7 +82,13 @@ export function MakeVideoButton({ request, limits }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.l },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.l,
+    rowGap: space.s,
+  },
   length: { fontVariant: ['lining-nums'] },
   terms: { color: colors.mist },
   over: { color: colors.danger },

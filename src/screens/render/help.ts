@@ -23,7 +23,7 @@ export const RENDER_HELP = {
     body: '720p is sharp on a phone and quick to send. 1080p suits a TV or a projector, takes about twice the space, and comes with the full version.',
   },
   make: {
-    title: 'Make Video',
+    title: 'Make video',
     body: "Makes an MP4 on this phone, with the song's own sound. Nothing is uploaded. If you switch to another app, it waits, and carries on when you come back.",
   },
   videos: {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import type { RenderJob } from '../../library/records/render';
+import { HelpButton } from '../../ui/HelpButton';
 import { Prompt } from '../../ui/Prompt';
 import { RoundButton } from '../../ui/RoundButton';
 import { colors, space } from '../../ui/theme';
@@ -24,11 +25,14 @@ export function FinishedVideo({ job, onDelete }: { job: RenderJob; onDelete: () 
       shape={job.shape}
       picture={() => <Player path={path} />}
       actions={
-        <RoundButton
-          icon="trash-can-outline"
-          label="Delete video"
-          onPress={() => setAsking(true)}
-        />
+        <>
+          <RoundButton
+            icon="trash-can-outline"
+            label="Delete video"
+            onPress={() => setAsking(true)}
+          />
+          <HelpButton topic={VIDEO_HELP.remove} />
+        </>
       }
     >
       <Text variant="titleLarge" role="heading" aria-live="polite">

@@ -40,8 +40,8 @@ export function SaveButton({ path }: { path: string }) {
         <Prompt
           title="Photos access is off"
           message="Allow this app to add to Photos in your phone's settings. The video is safe here, and you can still share it."
-          confirm={{ label: 'Open Settings', onPress: openSettings }}
-          dismissLabel="Not Now"
+          confirm={{ label: 'Open settings', onPress: openSettings }}
+          dismissLabel="Not now"
           onDismiss={() => setState('ready')}
         />
       )}

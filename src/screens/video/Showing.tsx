@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Shape } from '../../library/records/render';
 import { Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
+import { useSideways } from '../../ui/useSideways';
 import { VideoFrame } from '../shared/VideoFrame';
 
 interface Props {
@@ -15,8 +16,7 @@ interface Props {
 
 /** A screen that gives a video all the room that its few controls leave. */
 export function Showing({ shape, picture, actions, children }: Props) {
-  const { width, height } = useWindowDimensions();
-  const sideways = width > height;
+  const sideways = useSideways();
   return (
     <Screen title="Video" actions={actions} scrolls={false}>
       <View style={[styles.showing, sideways && styles.sideways]}>

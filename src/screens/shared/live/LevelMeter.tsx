@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     marginHorizontal: space.m,
     overflow: 'hidden',
     borderRadius: radius.round,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.line,
   },
   level: { flex: 1, transformOrigin: 'left', backgroundColor: colors.lantern },
   time: { color: colors.mist, fontVariant: ['tabular-nums'] },

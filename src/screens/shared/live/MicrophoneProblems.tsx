@@ -15,7 +15,7 @@ export function MicrophoneDenied({ title }: { title: string }) {
       >
         <ActionButton
           emphasis="main"
-          label="Open Settings"
+          label="Open settings"
           onPress={() => void system.openSettings()}
         />
       </Explanation>

@@ -24,7 +24,7 @@ export function useDiscardPrompt(singAlong: SingAlong, unsaved: boolean) {
       title="Discard your recording?"
       message="It hasn't been saved, and can't be brought back."
       confirm={{ label: 'Discard', destructive: true, onPress: discard }}
-      dismissLabel="Keep It"
+      dismissLabel="Keep it"
       onDismiss={dismiss}
     />
   );

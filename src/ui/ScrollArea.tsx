@@ -1,0 +1,27 @@
+import { useRef, useState } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+
+import { colors } from './theme';
+
+type Props = Pick<ScrollViewProps, 'contentContainerStyle' | 'children'>;
+
+/** Shows that there is more: a line where content has passed out of sight, and the scroll bar. */
+export function ScrollArea(props: Props) {
+  const view = useRef<ScrollView>(null);
+  const [scrolled, setScrolled] = useState(false);
+  return (
+    <ScrollView
+      {...props}
+      ref={view}
+      keyboardShouldPersistTaps="handled"
+      onLayout={() => view.current?.flashScrollIndicators()}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+      style={[styles.area, scrolled && styles.scrolled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: 'transparent' },
+  scrolled: { borderTopColor: colors.line },
+});
