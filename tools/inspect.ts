@@ -4,6 +4,7 @@ import { basename, dirname, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import {
+  isMidiName,
   looksLikeMidi,
   MAX_MIDI_BYTES,
   MIDI_SIGNATURE_BYTES,
@@ -15,7 +16,6 @@ import { loadLyricsFile, readLyrics } from '../src/lyrics/lyricsFile';
 import { createNodeFiles } from './node/files';
 
 const USAGE = 'Usage: npm run inspect -- FILE [--encoding LABEL]';
-const MIDI_NAME = /\.(midi?|kar|rmi)$/i;
 
 async function inspect(file: string, encoding?: string) {
   const { size: sizeBytes } = await stat(file);
@@ -23,7 +23,7 @@ async function inspect(file: string, encoding?: string) {
   const path = basename(file);
   const readStart = (length: number) => files.read(path, { offset: 0, length });
 
-  if (MIDI_NAME.test(path) || looksLikeMidi(await readStart(MIDI_SIGNATURE_BYTES))) {
+  if (isMidiName(path) || looksLikeMidi(await readStart(MIDI_SIGNATURE_BYTES))) {
     // One byte over the limit is enough for the reader to refuse it.
     const { durationMs, lines } = readMidi(await readStart(MAX_MIDI_BYTES + 1), encoding);
     return {

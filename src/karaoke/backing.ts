@@ -1,11 +1,12 @@
 import { decodeSong } from '../library/decodeSong';
-import { extensionOf, titleOf } from '../library/names';
+import { titleOf } from '../library/names';
 import { workPath } from '../library/paths';
 import type { Services } from '../services';
 import type { Files } from '../services/files';
 import type { PickedFile } from '../services/picker';
 import type { Wav } from '../sound/wav';
 import {
+  isMidiName,
   looksLikeMidi,
   MAX_MIDI_BYTES,
   MIDI_PROBLEMS,
@@ -61,7 +62,7 @@ export async function loadBacking(
 }
 
 async function isMeantAsMidi(files: Files, { name, path }: PickedFile): Promise<boolean> {
-  if (['mid', 'midi', 'kar', 'rmi'].includes(extensionOf(name))) return true;
+  if (isMidiName(name)) return true;
   return looksLikeMidi(await files.read(path, { offset: 0, length: MIDI_SIGNATURE_BYTES }));
 }
 

@@ -3,7 +3,7 @@ import { sungLines } from '../lyrics/lines';
 
 export interface Syllable {
   startMs: number;
-  /** With the space that parts it from its neighbour, if there is one. */
+  /** With the space that parts it from its neighbor, if there is one. */
   text: string;
 }
 
@@ -13,7 +13,7 @@ export interface PromptLine {
 }
 
 /** What the teleprompter shows from one moment on. */
-export interface Prompt {
+interface Prompt {
   startMs: number;
   /** The line up to and including the syllable that is due, and the rest of it. */
   sung: string;

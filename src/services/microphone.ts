@@ -1,8 +1,8 @@
-/** Clear enough for a video, and 58 MB for the longest recording. */
-export const MICROPHONE_RATE = 32_000;
+/** The rate of most phones' own microphones, so nothing is resampled on the way in. */
+export const MICROPHONE_RATE = 48_000;
 
-/** 8 ms. A sound waits at most this long to be handed over. */
-export const MICROPHONE_BUFFER_SAMPLES = 256;
+/** 11 ms. iOS gives 1,024 samples at a time, and any left over would wait for the next lot. */
+export const MICROPHONE_BUFFER_SAMPLES = 512;
 
 export interface OpenMicrophone {
   /** False once a headset has come or gone, after which it must be opened afresh. */

@@ -1,4 +1,6 @@
-export function sine({ hz = 220, ms, level = 0.3, sampleRate = 32_000 }) {
+import { MICROPHONE_RATE } from '../../src/services/microphone';
+
+export function sine({ hz = 220, ms, level = 0.3, sampleRate = MICROPHONE_RATE }) {
   const length = (ms * sampleRate) / 1000;
   return Float32Array.from(
     { length },

@@ -29,6 +29,8 @@ interface Chunk {
   complete: boolean;
 }
 
+export const isMidiName = (name: string) => /\.(midi?|kar|rmi)$/i.test(name);
+
 export function looksLikeMidi(bytes: Uint8Array): boolean {
   return idAt(bytes, 0) === 'MThd' || (idAt(bytes, 0) === 'RIFF' && idAt(bytes, 8) === 'RMID');
 }

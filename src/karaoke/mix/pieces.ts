@@ -17,7 +17,7 @@ export const GRID_MS = 40;
 const LONGEST_PIECE_MS = 10_000;
 
 /** At eight nodes and connections each, these fit in an offline graph with the rest of the mix. */
-export const MAX_TONES_PER_PIECE = 115;
+const MAX_TONES_PER_PIECE = 115;
 
 const gridBefore = (ms: number) => Math.floor(ms / GRID_MS) * GRID_MS;
 const firstHeardMs = (tone?: Tone) => gridBefore((tone?.startMs ?? Infinity) - RUN_UP_MS);

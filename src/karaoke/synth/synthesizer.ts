@@ -8,7 +8,7 @@ import type {
 import type { Curve } from '../midi/channel';
 import { gainOf, heldLevelAt, type Sweep, type Tone } from './tones';
 
-/** Tones share a panner for each of this many places on either side of the centre. */
+/** Tones share a panner for each of this many places on either side of the center. */
 const PAN_STEPS = 4;
 
 /** Smooths the steps of a volume change or a bend. */

@@ -17,19 +17,18 @@ export const RESTING_FACE: LiveFace = {
   heardAtMs: 0,
 };
 
-/** A sound is about this old when it is handed over, so the mouth is drawn that far into its move. */
-const HEAD_START_MS = 8;
+/** A voice that is this many times as open as the mouth has struck a new note. */
+const NEW_NOTE_RISE = 2;
 
-function easedMouth(face: LiveFace, nowMs: number): Mouth {
+export function liveMouthAt(face: LiveFace, nowMs: number): Mouth {
   'worklet';
   return easeMouth(face.from, mouthOf(face.viseme, face.openness), nowMs - face.heardAtMs);
 }
 
-export function liveMouthAt(face: LiveFace, nowMs: number): Mouth {
-  'worklet';
-  return easedMouth(face, nowMs + HEAD_START_MS);
-}
-
+/** A show's mouth sets off ahead of the note. A live one is late already, so it opens at once. */
 export function followVoice(face: LiveFace, voice: Voice, nowMs: number): LiveFace {
-  return { ...voice, from: easedMouth(face, nowMs), heardAtMs: nowMs };
+  const drawn = liveMouthAt(face, nowMs);
+  const heard = mouthOf(voice.viseme, voice.openness);
+  const from = heard.openness > NEW_NOTE_RISE * drawn.openness ? heard : drawn;
+  return { ...voice, from, heardAtMs: nowMs };
 }

@@ -1,7 +1,7 @@
 import { sine } from '../../../test/support/measureSound';
+import { MICROPHONE_BUFFER_SAMPLES } from '../../services/microphone';
 import { createLiveMouth } from './liveMouth';
 
-const BUFFER_SAMPLES = 256;
 const room = (ms) => sine({ ms, hz: 50, level: 0.001 });
 const note = (ms, level = 0.3) => sine({ ms, level });
 
@@ -14,8 +14,8 @@ async function inQuietRoom() {
 
   async function hear(samples, verdict) {
     if (verdict) shape.mockResolvedValue(verdict);
-    for (let start = 0; start < samples.length; start += BUFFER_SAMPLES) {
-      mouth.hear(samples.subarray(start, start + BUFFER_SAMPLES));
+    for (let start = 0; start < samples.length; start += MICROPHONE_BUFFER_SAMPLES) {
+      mouth.hear(samples.subarray(start, start + MICROPHONE_BUFFER_SAMPLES));
       await new Promise(setImmediate);
     }
     return voice;
@@ -30,6 +30,13 @@ test('the jaw opens on the first buffer of a note, before the model has heard it
   const { hear } = await inQuietRoom();
 
   expect(await hear(note(8))).toMatchObject({ viseme: 'ah', openness: 1 });
+});
+
+test('a slow model does not shut the lips on a note that it has yet to hear', async () => {
+  const { hear, shape } = await inQuietRoom();
+  shape.mockReturnValue(new Promise(() => {}));
+
+  expect((await hear(note(80))).viseme).toBe('ah');
 });
 
 test('the shape is the one that the model hears', async () => {
@@ -76,6 +83,29 @@ test('a loud hum that starts up is soon ignored', async () => {
   const { noise } = await inQuietRoom();
 
   expect((await noise(sine({ ms: 400, hz: 60, level: 0.1 }))).viseme).toBe('rest');
+});
+
+describe('with drums coming from the speaker', () => {
+  async function afterDrumming() {
+    const mouth = await inQuietRoom();
+    for (let beat = 0; beat < 8; beat++) {
+      await mouth.noise(note(80));
+      await mouth.noise(room(400));
+    }
+    return mouth;
+  }
+
+  test('the next beat leaves the mouth at rest', async () => {
+    const { noise } = await afterDrumming();
+
+    expect((await noise(note(40))).viseme).toBe('rest');
+  });
+
+  test('a voice still opens it', async () => {
+    const { sing } = await afterDrumming();
+
+    expect((await sing(note(40))).viseme).toBe('ah');
+  });
 });
 
 test('the room is still quiet after the microphone has been muted', async () => {

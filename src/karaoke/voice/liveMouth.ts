@@ -4,6 +4,7 @@ import type { Viseme } from '../../analysis/types';
 import { clamp } from '../../choreography/curves';
 import { MICROPHONE_RATE } from '../../services/microphone';
 import { createJaw } from './jaw';
+import { createVoiceGate } from './voiceGate';
 
 /** What the singer is doing now. */
 export interface Voice {
@@ -19,14 +20,12 @@ export interface Voice {
 /** A cough or a click is shorter than this, and costs nobody their turn. */
 const SHORTEST_PHRASE_MS = 200;
 
-/** Loudness is taken over three buffers, which span a whole period of a bass voice or mains hum. */
-const LOUDNESS_BUFFERS = 3;
+/** Loudness is taken over two buffers, which span a whole period of a bass voice or mains hum. */
+const LOUDNESS_BUFFERS = 2;
 
 /** The screen couldn't show shapes any more often. */
 const SHAPE_EVERY_MS = 16;
 
-/** The jaw doesn't wait for the model, but shuts if the model hears no voice for this long. */
-const TRUST_LOUDNESS_MS = 200;
 const VOICE_CHANCE = 0.5;
 
 /** The lips meet in near silence, so these shapes may outlast the voice by a consonant's length. */
@@ -34,7 +33,7 @@ const QUIET_SHAPES: Viseme[] = ['mbp', 'fv'];
 const CONSONANT_MS = 160;
 
 /** As a phrase begins the model still takes the silence for shut lips, which must not hold the jaw. */
-const MODEL_CATCH_UP_MS = 32;
+const MODEL_CATCH_UP_MS = 50;
 
 const WITHOUT_MODEL: LiveShape = { viseme: 'ah', voice: 1 };
 const METER_RANGE_DB = 60;
@@ -42,13 +41,14 @@ const METER_RANGE_DB = 60;
 /** Follows a live voice. The jaw needs only loudness, so it works before the shaper has loaded. */
 export function createLiveMouth(onVoice: (voice: Voice) => void) {
   const followJaw = createJaw();
+  const admits = createVoiceGate();
   const powers: number[] = [];
   let shaper: LiveShaper | undefined;
   let window = new Float32Array(0);
   let shaping: Promise<void> | undefined;
   let sinceShapeMs = 0;
   let heard = WITHOUT_MODEL;
-  let doubtedMs = 0;
+  let modelHeardPhrase = false;
   let openness = 0;
   let level = 0;
   let turn = 0;
@@ -58,7 +58,7 @@ export function createLiveMouth(onVoice: (voice: Voice) => void) {
   function visemeNow(): Viseme {
     const isQuietShape = QUIET_SHAPES.includes(heard.viseme);
     if (openness === 0) return isQuietShape && gapMs < CONSONANT_MS ? heard.viseme : 'rest';
-    return isQuietShape && phraseMs < MODEL_CATCH_UP_MS ? WITHOUT_MODEL.viseme : heard.viseme;
+    return isQuietShape && !modelHeardPhrase ? WITHOUT_MODEL.viseme : heard.viseme;
   }
 
   const report = () => onVoice({ viseme: visemeNow(), openness, level, turn });
@@ -68,8 +68,7 @@ export function createLiveMouth(onVoice: (voice: Voice) => void) {
     const levelDb = 10 * Math.log10(powers.reduce((sum, power) => sum + power) / powers.length);
     const isVoice = heard.voice >= VOICE_CHANCE;
     const jaw = followJaw(levelDb, elapsedMs, isVoice);
-    doubtedMs = jaw > 0 && !isVoice ? doubtedMs + elapsedMs : 0;
-    openness = doubtedMs > TRUST_LOUDNESS_MS ? 0 : jaw;
+    openness = admits(jaw > 0, isVoice, elapsedMs) ? jaw : 0;
     level = clamp(1 + levelDb / METER_RANGE_DB, 0, 1);
   }
 
@@ -94,7 +93,9 @@ export function createLiveMouth(onVoice: (voice: Voice) => void) {
 
   async function findShape(model: LiveShaper) {
     sinceShapeMs = 0;
+    const isInPhrase = gapMs < PHRASE_GAP_MS && phraseMs >= MODEL_CATCH_UP_MS;
     heard = await model.shape(window.slice()).catch(giveUpShapes);
+    modelHeardPhrase = isInPhrase;
     report();
     // Buffers come in bursts on iOS, so the answer may be out of date already.
     shaping = shaper && sinceShapeMs > 0 ? findShape(shaper) : undefined;
