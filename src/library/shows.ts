@@ -6,9 +6,11 @@ import { DECODED_FOLDER, videoFolder } from './paths';
 import type { Show } from './records/show';
 import { removeSongFiles } from './songFiles';
 
-/** The jobs that write a show's files. Each call resolves once the job will write no more. */
+/** The jobs that write a show's files. */
 interface Jobs {
-  cancelRenders(showId: string): Promise<void>;
+  /** A canceled render removes whatever it still writes. */
+  cancelRenders(showId: string): void;
+  /** Resolves once the analysis will write no more. */
   stopAnalysis(songId: string): Promise<void>;
 }
 
@@ -54,7 +56,7 @@ export function createShows(
 
     /** Files go only once the records are saved, so a show is never left without its song. */
     async remove(show: Show): Promise<void> {
-      await jobs.cancelRenders(show.id);
+      jobs.cancelRenders(show.id);
       removeRecords(show);
       const wasLastUse = !isInUse(show.songId);
       if (wasLastUse) await jobs.stopAnalysis(show.songId);

@@ -55,7 +55,7 @@ export function drawLids(easel: Easel, eye: ShapedEye): void {
   for (const side of [-1, 1]) {
     // The lash line is a dark copy of the lid, showing just below it.
     canvas.save();
-    canvas.translate(side * eye.centre.x, eye.centre.y + LASH_WIDTH);
+    canvas.translate(side * eye.center.x, eye.center.y + LASH_WIDTH);
     canvas.scale(side * LID_RADIUS, LID_RADIUS);
     canvas.drawPath(lid, lantern.paints.lash);
     canvas.translate(0, -LASH_WIDTH / LID_RADIUS);

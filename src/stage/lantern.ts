@@ -13,7 +13,7 @@ export interface Lantern {
   eye: EyeStyle;
   nose: NoseStyle;
   mouth: MouthStyle;
-  /** Its colour at even steps of heat. */
+  /** Its color at even steps of heat. */
   shades: SkColor[];
   paints: Paints;
 }

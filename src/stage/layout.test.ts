@@ -27,7 +27,7 @@ test('an offset moves a face by a share of the stage', () => {
   expect(alone({ offsetX: 0.25, offsetY: -0.25 })).toMatchObject({ x: 1440, y: 270 });
 });
 
-test("no offset takes a face's centre off the stage", () => {
+test("no offset takes a face's center off the stage", () => {
   expect(alone({ offsetX: 0.9 }).x).toBe(STAGE.width);
 });
 

@@ -30,7 +30,7 @@ function rowsFor(count: number, stage: Size): number {
   return best;
 }
 
-/** The first `count` pumpkins in centred rows, each then moved and scaled as its owner asked. */
+/** The first `count` pumpkins in centered rows, each then moved and scaled as its owner asked. */
 export function lineUp(pumpkins: readonly Pumpkin[], count: number, stage = STAGE): Layout {
   const rows = rowsFor(count, stage);
   const columns = Math.ceil(count / rows);
@@ -42,7 +42,7 @@ export function lineUp(pumpkins: readonly Pumpkin[], count: number, stage = STAG
     const across = 0.5 + ((index % columns) - (inRow - 1) / 2) / columns;
     const down = (row + 0.5) / rows;
     return {
-      // Its centre stays on the stage, where it can still be tapped.
+      // Its center stays on the stage, where it can still be tapped.
       x: stage.width * clamp(across + pumpkin.offsetX, 0, 1),
       y: stage.height * clamp(down + pumpkin.offsetY, 0, 1),
       size: size * pumpkin.scale,

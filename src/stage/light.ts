@@ -4,11 +4,11 @@ import type { SkColor } from '@shopify/react-native-skia';
 const LEAST_EXPOSURE = 0.09;
 const EXPOSURE_STOPS = 10;
 
-/** A little of the flame's own red, green and blue gets into every colour. */
+/** A little of the flame's own red, green and blue gets into every color. */
 const FIRELIGHT = [0.05, 0.028, 0.014];
 
 /**
- * A glow colour as a camera sees it, from 0 (almost dark) to 1 (the flame). Channels fill up one
+ * A glow color as a camera sees it, from 0 (almost dark) to 1 (the flame). Channels fill up one
  * after another, so orange runs from deep red through gold to white, as fire does.
  */
 export function lit(color: SkColor, heat: number, alpha = 1): SkColor {

@@ -1,4 +1,4 @@
-/** Faces are carved in a square of this side, centred on 0, with y downward. */
+/** Faces are carved in a square of this side, centered on 0, with y downward. */
 export const FACE_SIZE = 200;
 
 export interface Point {

@@ -12,7 +12,7 @@ type Ring = [radius: number, heat: number, alpha?: number];
 const KNIFE_MARKS = 16;
 const ORIGIN = { x: 0, y: 0 };
 
-/** Darkens toward red, since a grey shadow on yellow looks green. */
+/** Darkens toward red, since a gray shadow on yellow looks green. */
 const dim = (level: number, alpha = 1) => Float32Array.of(level ** 0.4, level, level ** 1.5, alpha);
 
 /** Cut flesh: x runs along the cut, and y from the skin at 0 to a soft inner edge at 1. */
@@ -34,7 +34,7 @@ function fleshTexture(skia: SkiaApi): SkShader {
   return texture;
 }
 
-/** Everything that a face of this colour is painted with. The caller disposes of each. */
+/** Everything that a face of this color is painted with. The caller disposes of each. */
 export function mixPaints(skia: SkiaApi, color: SkColor) {
   function flat(heat: number, alpha?: number): SkPaint {
     const paint = skia.Paint();

@@ -33,7 +33,7 @@ const SKIN_HEAT = 0.405;
 const INNER_EDGE_HEAT = 0.085;
 const FACING_HEAT = 0.085;
 
-/** Neighbouring strokes whose light differs by more than this meet at a crease. */
+/** Neighboring strokes whose light differs by more than this meet at a crease. */
 const CREASE = 0.035;
 
 /** Adds the line across a wall, from the skin to the inner edge. */

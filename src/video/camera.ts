@@ -1,6 +1,6 @@
 import type { Score } from '../choreography/score';
 import type { Size } from '../stage/layout';
-import { drawSprite } from '../stage/porch/drawPorch';
+import { drawSprite } from '../stage/porch/sprite';
 import { JPEG, type SkiaApi } from '../stage/skia';
 import { buildScene, disposeScene, drawScene, type SceneOptions } from './scene';
 import { paintWatermark } from './watermark';

@@ -24,3 +24,8 @@ export function pictureFormat({
 export function framesIn({ startMs, endMs }: Span): number {
   return Math.ceil(((endMs - startMs) * FRAMES_PER_SECOND) / 1000);
 }
+
+/** The moment of the song that a video's frame shows. */
+export function timeOfFrame({ startMs }: Span, frame: number): number {
+  return startMs + (frame * 1000) / FRAMES_PER_SECOND;
+}

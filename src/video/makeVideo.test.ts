@@ -6,8 +6,9 @@ import { tempFolder } from '../../test/support/tempFolder';
 import { plainJpeg, TINY } from '../../test/support/tinyFrames';
 import { createNodeEncoder } from '../../tools/node/encoder';
 import { createNodeFiles } from '../../tools/node/files';
+import { watchForeground } from './foreground';
 import { makeVideo } from './makeVideo';
-import { createPacer, watchForeground } from './pacer';
+import { createPacer } from './pacer';
 
 const FRAME_MS = 1000 / 30;
 const BEEP_MS = 50;

@@ -3,8 +3,7 @@ import type { Span } from '../lyrics/spans';
 import type { Files } from '../services/files';
 import { type Clip, type Encoder, FRAMES_PER_SECOND, type PictureFormat } from '../services/video';
 import type { Wav } from '../sound/wav';
-import type { Camera } from './camera';
-import { framesIn } from './format';
+import { framesIn, timeOfFrame } from './format';
 import type { Pacer } from './pacer';
 import { writeSoundtrack } from './soundtrack';
 
@@ -19,7 +18,7 @@ const SOUNDTRACK = `${FOLDER}/sound.wav`;
 const JOINED = `${FOLDER}/joined.mp4`;
 
 export interface VideoOrder {
-  camera: Pick<Camera, 'frameAt'>;
+  camera: { frameAt(tMs: number): Uint8Array | Promise<Uint8Array> };
   song: Wav;
   range: Span;
   format: PictureFormat;
@@ -42,7 +41,7 @@ export async function makeVideo(files: Files, encoder: Encoder, order: VideoOrde
         for (let frame = first; frame < end; frame++) {
           onProgress(frame / frameCount);
           await checkpoint();
-          await addFrame(camera.frameAt(range.startMs + (frame * 1000) / FRAMES_PER_SECOND));
+          await addFrame(await camera.frameAt(timeOfFrame(range, frame)));
         }
       }),
     );

@@ -1,7 +1,8 @@
 import { setImmediate as settle } from 'node:timers/promises';
 
 import { createFakeSystem } from '../../test/support/fakeSystem';
-import { createPacer, watchForeground } from './pacer';
+import { watchForeground } from './foreground';
+import { createPacer } from './pacer';
 
 function openPacer() {
   const system = createFakeSystem();

@@ -1,4 +1,4 @@
-import type { System } from '../services/system';
+import type { Foreground } from './foreground';
 
 /** A phone draws and writes on the JavaScript thread, which must get back to taps this often. */
 const LONGEST_BUSY_MS = 80;
@@ -14,30 +14,6 @@ export interface Pacer {
    * If the app goes there, the step starts over when the app comes back.
    */
   inForeground(step: (checkpoint: Checkpoint) => Promise<void>): Promise<void>;
-}
-
-export type Foreground = ReturnType<typeof watchForeground>;
-
-/** Follows the app in and out of the foreground, for as long as the app lives. */
-export function watchForeground(system: Pick<System, 'onForegroundChange'>) {
-  let inForeground = true;
-  let departures = 0;
-  const waiting: (() => void)[] = [];
-
-  system.onForegroundChange((isBack) => {
-    inForeground = isBack;
-    if (isBack) waiting.splice(0).forEach((resume) => resume());
-    else departures += 1;
-  });
-
-  return {
-    /** Waits for the foreground. The visit ends when the app next leaves it. */
-    async visit() {
-      while (!inForeground) await new Promise<void>((resume) => waiting.push(resume));
-      const departuresBefore = departures;
-      return { hasEnded: () => departures > departuresBefore };
-    },
-  };
 }
 
 export function createPacer(foreground: Foreground, signal: AbortSignal): Pacer {

@@ -1,3 +1,5 @@
+import { createListeners } from '../services/listeners';
+
 /** Any sooner, and a guess at the time left would jump about. */
 const FIRST_ESTIMATE_MS = 2000;
 
@@ -9,7 +11,7 @@ export interface RenderProgress {
 
 /** How far the running job has come. It changes too often to be stored with the job. */
 export function createProgress(now = () => performance.now()) {
-  const listeners = new Set<() => void>();
+  const { notify, subscribe } = createListeners();
   let progress: RenderProgress = { percent: 0, secondsLeft: null };
   let lastFraction = Infinity;
   let timedFrom = { fraction: 0, atMs: 0 };
@@ -29,12 +31,9 @@ export function createProgress(now = () => performance.now()) {
       const next = { percent: Math.floor(fraction * 100), secondsLeft: secondsLeftAt(fraction) };
       if (next.percent === progress.percent && next.secondsLeft === progress.secondsLeft) return;
       progress = next;
-      listeners.forEach((listener) => listener());
+      notify();
     },
     get: () => progress,
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -2,8 +2,9 @@ import type { RenderFailure, RenderJob } from '../library/records/render';
 import { SongMissingError } from '../library/songErrors';
 import { oneAtATime } from '../services/oneAtATime';
 import { videoLimits } from '../unlock/limits';
+import { watchForeground } from './foreground';
 import { videoPath } from './format';
-import { createPacer, watchForeground } from './pacer';
+import { createPacer } from './pacer';
 import { createProgress } from './progress';
 import { recoverRenders } from './recoverRenders';
 import { type RenderContext, renderJob } from './renderJob';
@@ -95,7 +96,7 @@ export async function openRenders(context: RenderContext) {
     },
 
     /** Doesn't wait for the encoder: a canceled job removes whatever it still writes. */
-    async cancelForShow(showId: string) {
+    cancelForShow(showId: string) {
       for (const job of library.renders.all()) {
         if (job.showId === showId) unfinished.get(job.id)?.abort();
       }

@@ -1,5 +1,6 @@
 import type { Size } from '../stage/layout';
-import { paintOf, paintSprite, type Sprite } from '../stage/porch/brush';
+import { paintOf } from '../stage/porch/brush';
+import { paintSprite, type Sprite } from '../stage/porch/sprite';
 import type { SkiaApi } from '../stage/skia';
 
 const APP_NAME = 'Singing Pumpkin Video';

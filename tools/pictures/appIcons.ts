@@ -2,9 +2,9 @@ import { mouthOf } from '../../src/choreography/mouth';
 import { stillPose } from '../../src/choreography/pose';
 import { CHARACTERS } from '../../src/library/defaultPumpkins';
 import { FACE_SIZE } from '../../src/stage/outline';
-import { type Brush, paintSprite } from '../../src/stage/porch/brush';
-import { drawSprite } from '../../src/stage/porch/drawPorch';
+import type { Brush } from '../../src/stage/porch/brush';
 import { paintPumpkin, PUMPKIN } from '../../src/stage/porch/paintPumpkin';
+import { drawSprite, paintSprite } from '../../src/stage/porch/sprite';
 import { drawPortrait } from '../../src/stage/snapshot';
 import type { Picture, Studio } from './picture';
 

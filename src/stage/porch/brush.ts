@@ -1,12 +1,4 @@
-import type {
-  BlendMode,
-  SkCanvas,
-  SkImage,
-  SkPaint,
-  SkPath,
-  SkRect,
-  StrokeCap,
-} from '@shopify/react-native-skia';
+import type { BlendMode, SkCanvas, SkPaint, SkPath, StrokeCap } from '@shopify/react-native-skia';
 
 import { setBlur } from '../setBlur';
 import { CLAMP, INTERSECT, type SkiaApi, STROKE } from '../skia';
@@ -24,14 +16,6 @@ export type Ink =
   | string
   | { from: Point; to: Point; stops: Stops }
   | { center: Point; radius: number; stops: Stops };
-
-/** A picture that is painted once and drawn in every frame. */
-export interface Sprite {
-  image: SkImage;
-  pixels: SkRect;
-  /** Where it is drawn. */
-  bounds: SkRect;
-}
 
 export type Brush = ReturnType<typeof createBrush>;
 
@@ -65,28 +49,8 @@ export function pathOf(skia: SkiaApi, svgPath: string): SkPath {
   return path;
 }
 
-/** Paints on the CPU, so that any thread and any GPU context can draw the result. */
-export function paintSprite(
-  skia: SkiaApi,
-  bounds: SkRect,
-  pixelsPerUnit: number,
-  paint: (brush: Brush) => void,
-): Sprite {
-  const width = Math.round(bounds.width * pixelsPerUnit);
-  const height = Math.round(bounds.height * pixelsPerUnit);
-  const surface = skia.Surface.Make(width, height);
-  if (!surface) throw new Error(`Skia couldn't make a ${width} by ${height} sprite`);
-  const canvas = surface.getCanvas();
-  canvas.scale(width / bounds.width, height / bounds.height);
-  canvas.translate(-bounds.x, -bounds.y);
-  paint(createBrush(skia, canvas));
-  const image = surface.makeImageSnapshot();
-  surface.dispose();
-  return { image, pixels: { x: 0, y: 0, width, height }, bounds };
-}
-
 /** Paints shapes given as SVG paths, and frees each of Skia's objects after use. */
-function createBrush(skia: SkiaApi, canvas: SkCanvas) {
+export function createBrush(skia: SkiaApi, canvas: SkCanvas) {
   function withPaint(ink: Ink, blur: number, draw: (paint: SkPaint) => void) {
     const paint = paintOf(skia, ink);
     if (blur > 0) setBlur(skia, paint, blur);

@@ -1,14 +1,11 @@
-import type { FilterMode, MipmapMode, SkCanvas } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { chance, wander } from '../../choreography/curves';
 import type { Pose } from '../../choreography/pose';
 import { drawBall } from '../drawBall';
 import { moveToPumpkin } from '../drawStage';
-import type { Sprite } from './brush';
 import type { Body, PorchSet } from './porch';
-
-const SMOOTH: FilterMode.Linear = 1;
-const NO_MIPMAPS: MipmapMode.None = 0;
+import { drawSprite } from './sprite';
 
 const BATS = 3;
 const BAT_LAP_MS = 17_000;
@@ -17,11 +14,6 @@ const WINGBEAT_MS = 420;
 const FIREFLIES = 9;
 const FIREFLY_DRIFT_MS = 3500;
 const FIREFLY_BLINK_MS = 1300;
-
-export function drawSprite(canvas: SkCanvas, { image, pixels, bounds }: Sprite): void {
-  'worklet';
-  canvas.drawImageRectOptions(image, pixels, bounds, SMOOTH, NO_MIPMAPS);
-}
 
 /** Bats fly figures of eight across the moon. */
 function drawBats(canvas: SkCanvas, { sky: { moon }, bat }: PorchSet, tMs: number) {

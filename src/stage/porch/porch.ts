@@ -6,12 +6,13 @@ import type { Pumpkin } from '../../library/records/pumpkin';
 import type { Shape } from '../../library/records/render';
 import { FACE_SIZE } from '../outline';
 import type { SkiaApi } from '../skia';
-import { type Brush, downward, paintOf, paintSprite, pathOf, type Sprite } from './brush';
+import { type Brush, downward, paintOf, pathOf } from './brush';
 import { paintNight, type Sky } from './paintNight';
 import { paintPumpkin, PUMPKIN } from './paintPumpkin';
 import { paintCobweb, paintLights } from './paintTrimmings';
 import { paintRailing, paintSteps } from './paintWoodwork';
 import { SCENE_SIZES, type Seat, type Seating, seatPumpkins } from './seating';
+import { paintSprite, type Sprite } from './sprite';
 
 export interface Body {
   /** Which pumpkin this is, counted from 0. */

@@ -1,7 +1,7 @@
 import type { Face } from '../../library/records/pumpkin';
 import { cut, type Outline, oval } from '../outline';
 
-/** The eye on the viewer's right, around its own centre. The other is its mirror image. */
+/** The eye on the viewer's right, around its own center. The other is its mirror image. */
 export interface EyeStyle {
   name: string;
   outline: Outline;
