@@ -1,6 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-
 import { Portal } from 'react-native-paper';
 
 import { navigationTheme } from '../ui/theme';
