@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
 
 import { hasWatermark, probeVideo } from '../test/support/probeVideo';
@@ -6,14 +6,26 @@ import { tempFolder } from '../test/support/tempFolder';
 import { TEST_SONG } from '../test/support/testSong';
 import { readOptions } from './render/options';
 
+const render = (args) =>
+  spawnSync(process.execPath, ['--import', 'tsx', join(__dirname, 'render.ts'), ...args], {
+    encoding: 'utf8',
+  });
+
 test('the command renders part of a song with no watermark', () => {
   const out = join(tempFolder(), 'new folder', 'song.mp4');
   const args = [TEST_SONG.path, '--out', out, '--look', 'projector', '--from', '5', '--to', '5.2'];
 
-  execFileSync(process.execPath, ['--import', 'tsx', join(__dirname, 'render.ts'), ...args]);
+  expect(render(args)).toMatchObject({ status: 0 });
 
   expect(probeVideo(out).picture).toMatchObject({ width: 1280, height: 720, nb_frames: '6' });
   expect(hasWatermark(out)).toBe(false);
+});
+
+test('a folder given as --out is refused', () => {
+  const { status, stderr } = render([TEST_SONG.path, '--out', tempFolder()]);
+
+  expect(stderr).toMatch('--out must name a file');
+  expect(status).toBe(1);
 });
 
 test.each([

@@ -1,31 +1,43 @@
 // Renders a song as the app does, unlocked and in landscape.
-import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { accessSync, constants, mkdirSync, rmSync, statSync } from 'node:fs';
+import { cp, mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { extname, join } from 'node:path';
+import { dirname, extname, join } from 'node:path';
 
 import { analyzeSong } from '../src/analysis/analyzeSong';
 import { scoreFor } from '../src/choreography/scoreFor';
 import { decodeSong } from '../src/library/decodeSong';
 import { DEFAULT_PUMPKINS } from '../src/library/defaultPumpkins';
 import { DEFAULT_SETTINGS } from '../src/library/records/settings';
-import { openCamera } from '../src/video/camera';
-import { pictureFormat } from '../src/video/format';
+import type { Subject } from '../src/video/camera';
+import { framesIn, pictureFormat, timeOfFrame } from '../src/video/format';
 import { makeVideo } from '../src/video/makeVideo';
 import { createNodeDecoder } from './node/decoder';
 import { createNodeEncoder } from './node/encoder';
 import { createNodeFiles } from './node/files';
 import { nodeModels } from './node/models';
 import { nonstop } from './node/nonstop';
-import { premultiplySurfaces } from './node/premultiplySurfaces';
-import { loadSkia } from './node/skia';
+import { openCrew } from './render/crew';
 import { readOptions, type RenderOptions } from './render/options';
 
 const STEMS = { vocalsPath: 'vocals.wav', accompanimentPath: 'accompaniment.wav' };
 const WAV = 'decoded.wav';
 const VIDEO = 'video.mp4';
 
-function showProgress(fraction: number) {
+/** The exit code that shells expect after Ctrl-C. */
+const INTERRUPTED = 130;
+
+function onProgress(fraction: number) {
   if (process.stderr.isTTY) process.stderr.write(`${Math.floor(fraction * 100)}%\r`);
+}
+
+/** A render takes minutes, so a path that won't do is refused before it. */
+function checkPaths({ song, out }: RenderOptions) {
+  const statOf = (path: string) => statSync(path, { throwIfNoEntry: false });
+  if (!statOf(song)?.isFile()) throw new Error(`There is no file at ${song}`);
+  if (statOf(out)?.isDirectory()) throw new Error('--out must name a file, not a folder');
+  mkdirSync(dirname(out), { recursive: true });
+  accessSync(dirname(out), constants.W_OK);
 }
 
 /** Works in the folder `root`, which stands for app storage. */
@@ -42,29 +54,19 @@ async function render(options: RenderOptions, root: string) {
   const analysis = await analyzeSong({ files, models: nodeModels }, { wavPath: WAV, ...STEMS });
   const show = { ...options.cast, pumpkins: DEFAULT_PUMPKINS, stageLayout: null };
   const score = scoreFor({ show, analysis, eyes: DEFAULT_SETTINGS });
-  const picture = {
-    look: options.look,
-    resolution: options.resolution,
-    shape: 'landscape',
-  } as const;
-  const format = pictureFormat(picture);
+  const { look, resolution } = options;
+  const shape = 'landscape';
+  const format = pictureFormat({ shape, resolution });
+  const timesMs = Array.from({ length: framesIn(range) }, (_, frame) => timeOfFrame(range, frame));
 
-  const skia = await loadSkia();
-  premultiplySurfaces(CanvasKit);
-  const camera = openCamera(
-    skia,
-    { ...picture, show, score, porchLayout: null, watermarkFont: null },
-    format,
-  );
-  await makeVideo(files, createNodeEncoder(root), {
-    camera,
-    song,
-    range,
-    format,
-    path: VIDEO,
-    pacer: nonstop,
-    onProgress: showProgress,
-  });
+  const subject: Subject = { show, score, look, shape, porchLayout: null, watermarkFont: null };
+  const camera = openCrew(subject, format, timesMs);
+  try {
+    const order = { camera, song, range, format, path: VIDEO, pacer: nonstop, onProgress };
+    await makeVideo(files, createNodeEncoder(root), order);
+  } finally {
+    camera.dispose();
+  }
   await cp(join(root, VIDEO), options.out);
   console.log(
     `${options.out}: ${format.width} by ${format.height}, ${(range.endMs - range.startMs) / 1000} s`,
@@ -73,12 +75,12 @@ async function render(options: RenderOptions, root: string) {
 
 async function main() {
   const options = readOptions(process.argv.slice(2));
+  checkPaths(options);
   const root = await mkdtemp(join(tmpdir(), 'pumpkin-render-'));
-  try {
-    await render(options, root);
-  } finally {
-    await rm(root, { recursive: true, force: true });
-  }
+  process.on('exit', () => rmSync(root, { recursive: true, force: true }));
+  // Ctrl-C would otherwise skip the line above, and leave gigabytes behind.
+  process.on('SIGINT', () => process.exit(INTERRUPTED));
+  await render(options, root);
 }
 
 main().catch((error: unknown) => {
