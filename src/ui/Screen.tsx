@@ -5,7 +5,7 @@ import { Appbar } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ScrollArea } from './ScrollArea';
-import { colors, MAX_CONTENT_WIDTH, space } from './theme';
+import { colors, MAX_CONTENT_WIDTH, space, TOUCH_SIZE } from './theme';
 import { useSideways } from './useSideways';
 
 /** At the usual text size. With less, a fixed stage would crowd out the controls. */
@@ -46,7 +46,11 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Appbar.Header mode="small" style={sideways && styles.lowBar}>
         {canGoBack && (
-          <Appbar.BackAction accessibilityLabel="Back" onPress={() => navigation.goBack()} />
+          <Appbar.BackAction
+            accessibilityLabel="Back"
+            onPress={() => navigation.goBack()}
+            style={styles.back}
+          />
         )}
         <Appbar.Content title={title} titleMaxFontSizeMultiplier={MAX_TITLE_SCALE} />
         {actions}
@@ -77,6 +81,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.night },
   lowBar: { height: 48 },
+  back: { width: TOUCH_SIZE, height: TOUCH_SIZE, borderRadius: TOUCH_SIZE / 2, margin: 0 },
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   stage: { paddingHorizontal: space.l, paddingBottom: space.s, gap: space.s },

@@ -1,7 +1,9 @@
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { Field } from './Field';
 import type { HelpTopic } from './HelpButton';
+import { TOUCH_SIZE } from './theme';
 
 interface Props {
   help: HelpTopic;
@@ -10,10 +12,26 @@ interface Props {
 }
 
 export function SwitchField({ help, value, onChange }: Props) {
-  return (
-    <Field
-      help={help}
-      trailing={<Switch accessibilityLabel={help.title} value={value} onValueChange={onChange} />}
-    />
+  const control = (
+    <View style={styles.target}>
+      {/* A switch is smaller than a thumb, so a near miss counts too. */}
+      <Pressable
+        aria-hidden
+        focusable={false}
+        onPress={() => onChange(!value)}
+        style={StyleSheet.absoluteFill}
+      />
+      <Switch accessibilityLabel={help.title} value={value} onValueChange={onChange} />
+    </View>
   );
+  return <Field help={help} trailing={control} />;
 }
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

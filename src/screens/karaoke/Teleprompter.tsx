@@ -13,7 +13,7 @@ import { useSingle } from '../shared/useStored';
 const MAX_FONT_SCALE = 1.3;
 
 /** Room for two rows and the next line, so that the controls below never jump. */
-const HEIGHT = 88;
+const HEIGHT = 100;
 
 interface Props {
   lines: PromptLine[];
