@@ -4,7 +4,7 @@ import type { Viseme } from '../../analysis/types';
 import { clamp } from '../../choreography/curves';
 import { MICROPHONE_RATE } from '../../services/microphone';
 import { createJaw } from './jaw';
-import { createVoiceGate } from './voiceGate';
+import { createNoiseGuard } from './noiseGuard';
 
 /** What the singer is doing now. */
 export interface Voice {
@@ -23,9 +23,6 @@ const SHORTEST_PHRASE_MS = 200;
 /** Loudness is taken over two buffers, which span a whole period of a bass voice or mains hum. */
 const LOUDNESS_BUFFERS = 2;
 
-/** The screen couldn't show shapes any more often. */
-const SHAPE_EVERY_MS = 16;
-
 const VOICE_CHANCE = 0.5;
 
 /** The lips meet in near silence, so these shapes may outlast the voice by a consonant's length. */
@@ -41,12 +38,12 @@ const METER_RANGE_DB = 60;
 /** Follows a live voice. The jaw needs only loudness, so it works before the shaper has loaded. */
 export function createLiveMouth(onVoice: (voice: Voice) => void) {
   const followJaw = createJaw();
-  const admits = createVoiceGate();
+  const admits = createNoiseGuard();
   const powers: number[] = [];
   let shaper: LiveShaper | undefined;
   let window = new Float32Array(0);
   let shaping: Promise<void> | undefined;
-  let sinceShapeMs = 0;
+  let hasNewSound = false;
   let heard = WITHOUT_MODEL;
   let modelHeardPhrase = false;
   let openness = 0;
@@ -56,9 +53,9 @@ export function createLiveMouth(onVoice: (voice: Voice) => void) {
   let gapMs = Infinity;
 
   function visemeNow(): Viseme {
-    const isQuietShape = QUIET_SHAPES.includes(heard.viseme);
-    if (openness === 0) return isQuietShape && gapMs < CONSONANT_MS ? heard.viseme : 'rest';
-    return isQuietShape && !modelHeardPhrase ? WITHOUT_MODEL.viseme : heard.viseme;
+    const { viseme } = heard;
+    if (openness > 0) return viseme === 'mbp' && !modelHeardPhrase ? WITHOUT_MODEL.viseme : viseme;
+    return QUIET_SHAPES.includes(viseme) && gapMs < CONSONANT_MS ? viseme : 'rest';
   }
 
   const report = () => onVoice({ viseme: visemeNow(), openness, level, turn });
@@ -92,13 +89,13 @@ export function createLiveMouth(onVoice: (voice: Voice) => void) {
   }
 
   async function findShape(model: LiveShaper) {
-    sinceShapeMs = 0;
+    hasNewSound = false;
     const isInPhrase = gapMs < PHRASE_GAP_MS && phraseMs >= MODEL_CATCH_UP_MS;
     heard = await model.shape(window.slice()).catch(giveUpShapes);
     modelHeardPhrase = isInPhrase;
     report();
     // Buffers come in bursts on iOS, so the answer may be out of date already.
-    shaping = shaper && sinceShapeMs > 0 ? findShape(shaper) : undefined;
+    shaping = shaper && hasNewSound ? findShape(shaper) : undefined;
   }
 
   return {
@@ -111,9 +108,9 @@ export function createLiveMouth(onVoice: (voice: Voice) => void) {
       if (!shaper) return;
       const latest = samples.subarray(-window.length);
       window.copyWithin(0, latest.length).set(latest, window.length - latest.length);
-      sinceShapeMs += elapsedMs;
+      hasNewSound = true;
       // While the model is busy, sound slides past it. Nothing is queued.
-      if (sinceShapeMs >= SHAPE_EVERY_MS) shaping ??= findShape(shaper);
+      shaping ??= findShape(shaper);
     },
 
     /** Resolves once the earlier shaper is idle, and can be released. */

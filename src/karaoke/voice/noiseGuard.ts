@@ -11,7 +11,7 @@ const MOST_DOUBT_MS = 600;
  * Says whether a loud sound may move the mouth. In a quiet room it may at once, since the model
  * lags. Where music or a hum has been setting it off, it waits for the model to hear a voice.
  */
-export function createVoiceGate() {
+export function createNoiseGuard() {
   let doubtMs = 0;
   return function admits(isLoud: boolean, isVoice: boolean, elapsedMs: number): boolean {
     const changeMs = isLoud && !isVoice ? elapsedMs : -FORGETTING * elapsedMs;
