@@ -9,7 +9,12 @@ const ANDROID_PERMISSIONS = [
   'RECORD_AUDIO', // Karaoke and greetings.
   'WRITE_EXTERNAL_STORAGE', // Save to Photos, up to Android 10.
 ];
-const IOS_PERMISSIONS = ['Microphone', 'PhotoLibrary', 'PhotoLibraryAdd'];
+const IOS_PERMISSIONS = [
+  'LocalNetwork', // Development builds find Metro with it; a build phase strips it from releases.
+  'Microphone',
+  'PhotoLibrary', // Never asked for, but App Review wants it because a library links the API.
+  'PhotoLibraryAdd',
+];
 
 const matches = (text: string, pattern: RegExp) =>
   [...text.matchAll(pattern)].map((match) => match[1]).sort();
@@ -35,6 +40,8 @@ function checkInfoPlist() {
   const plist = readFileSync('ios/SingingPumpkinVideo/Info.plist', 'utf8');
   assert.deepEqual(matches(plist, /<key>NS(\w+)UsageDescription</g), IOS_PERMISSIONS);
   assert.doesNotMatch(plist, /UIBackgroundModes/);
+  const project = readFileSync('ios/SingingPumpkinVideo.xcodeproj/project.pbxproj', 'utf8');
+  assert.match(project, /Strip Local Network Keys for Release/);
 }
 
 checkBundle('ios');
