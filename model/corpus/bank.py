@@ -23,7 +23,7 @@ class Recording:
     audio: NDArray[np.int16]
     """Samples by channel: mid alone, or mid and side."""
     labels: Labels
-    """One per 10 ms: a phone for a voice, or whether a word is being sung for a mixed song."""
+    """A phone per 10 ms. In a real song, silence means that no word is being sung."""
 
 
 def decode(path: Path, *, stereo: bool, start: float = 0, seconds: float = 3600) -> Samples:

@@ -8,7 +8,7 @@ from subprocess import CalledProcessError
 import numpy as np
 
 from corpus import bank
-from corpus.phones import LABEL_RATE, read_phones
+from corpus.phones import LABEL_RATE, SILENCE, UNKNOWN, read_phones
 
 # Many short pieces teach more than a few long ones, and the bank must fit in memory.
 MUSIC_SECONDS = 90
@@ -37,10 +37,10 @@ def add_stem(path: Path, out: Path) -> None:
 
 def add_song(path: Path, out: Path) -> None:
     audio = bank.decode(path, stereo=True)
-    in_word = np.zeros(len(audio) // bank.LABEL_HOP, np.int8)
+    labels = np.full(len(audio) // bank.LABEL_HOP, SILENCE, np.int8)
     for start, end in np.loadtxt(path.with_suffix(".tsv")):
-        in_word[round(start * LABEL_RATE) : round(end * LABEL_RATE)] = 1
-    bank.save(out / "songs", path.stem, audio, in_word)
+        labels[round(start * LABEL_RATE) : round(end * LABEL_RATE)] = UNKNOWN
+    bank.save(out / "songs", path.stem, audio, labels)
 
 
 def add_music(path: Path, package: str, out: Path) -> None:

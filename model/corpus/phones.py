@@ -9,12 +9,15 @@ Labels = NDArray[np.int8]
 
 LABEL_RATE = 100
 UNKNOWN = -1
+FAINT = -2
+"""In a real song, a word too far down in the mix to learn from."""
 
 # "a" to "u" are the pure vowels of Japanese, Turkish and classical singing; the rest is ARPAbet.
 VOWELS = "aa ae ah ao aw ay eh er ey ih iy ow oy uh uw a e i o u".split()
 CONSONANTS = "b ch d dh f g hh jh k l m n ng p r s sh t th v w y z".split()
 PHONES = ["sil", *VOWELS, *CONSONANTS]
 SILENCE = PHONES.index("sil")
+SONORANTS = [PHONES.index(name) for name in ("l", "m", "n", "ng", "r", "w", "y")]
 
 _ALIASES = {
     "pau": "sil", "br": "sil", "N": "ng", "h": "hh", "hy": "hh", "j": "jh", "ts": "s", "zh": "sh",

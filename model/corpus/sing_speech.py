@@ -13,12 +13,11 @@ from scipy.ndimage import gaussian_filter1d
 
 from corpus import bank, melody, vocoder
 from corpus.bank import Recording, Samples
-from corpus.phones import PHONES, SILENCE, VOWELS, Labels, is_vowel
+from corpus.phones import PHONES, SILENCE, SONORANTS, VOWELS, Labels, is_vowel
 from corpus.vocoder import Voice
 
 PASSAGE_FRAMES = 1000
 DIPHTHONGS = {PHONES.index(name) for name in ("aw", "ay", "ey", "ow", "oy")}
-SONORANTS = [PHONES.index(name) for name in ("l", "m", "n", "ng", "r", "w", "y")]
 
 
 def _hold(start: int, length: int, sung_length: int, phone: int) -> Samples:
@@ -30,7 +29,7 @@ def _hold(start: int, length: int, sung_length: int, phone: int) -> Samples:
     return start + np.interp(np.arange(sung_length), sung, spoken)
 
 
-def set_rhythm(rng: Generator, labels: Labels) -> tuple[Samples, Labels, list[int]]:
+def set_rhythm(rng: Generator, labels: Labels, held: float) -> tuple[Samples, Labels, list[int]]:
     """For each sung frame its place in the speech and its phone; and where the notes start."""
     places: list[Samples] = []
     phones: list[int] = []
@@ -42,6 +41,8 @@ def set_rhythm(rng: Generator, labels: Labels) -> tuple[Samples, Labels, list[in
             # A brief vowel never reaches its true colour, so it gets only a brief note.
             longest = min(length**2 // 2, 200)
             sung_length = max(length, min(round(rng.lognormal(0, 0.7) * note_frames), longest))
+            if length >= 9 and rng.random() < held:
+                sung_length = length + int(rng.integers(60, 260))
             places.append(_hold(start, length, sung_length, phone))
             onsets.append(max(len(phones) - 5, 0))
         else:
@@ -55,9 +56,9 @@ def set_rhythm(rng: Generator, labels: Labels) -> tuple[Samples, Labels, list[in
     return np.concatenate(places), np.array(phones, np.int8), onsets
 
 
-def sing(rng: Generator, speech: Voice, labels: Labels) -> tuple[Samples, Labels]:
-    places, phones, onsets = set_rhythm(rng, labels)
-    effort = rng.uniform(-0.7, 1)
+def sing(rng: Generator, speech: Voice, labels: Labels, held: float) -> tuple[Samples, Labels]:
+    places, phones, onsets = set_rhythm(rng, labels, held)
+    effort = rng.uniform(2 * held - 0.7, 1)
     voice = vocoder.recolour(rng, vocoder.retime(speech, places), effort)
     frames = len(phones)
     vowel = (phones >= 1) & (phones <= len(VOWELS))
@@ -81,7 +82,7 @@ def sing(rng: Generator, speech: Voice, labels: Labels) -> tuple[Samples, Labels
     return vocoder.synthesise(sung), phones
 
 
-def sing_recording(out: Path, takes: int, recording: Recording) -> None:
+def sing_recording(out: Path, takes: int, held: float, recording: Recording) -> None:
     rng = np.random.default_rng(zlib.crc32(recording.name.encode()))
     frames = len(recording.labels)
     for passage in np.array_split(np.arange(frames), max(1, round(frames / PASSAGE_FRAMES))):
@@ -92,7 +93,7 @@ def sing_recording(out: Path, takes: int, recording: Recording) -> None:
         audio = recording.audio[first * bank.LABEL_HOP : last * bank.LABEL_HOP, 0] / 32768
         speech = vocoder.analyse(audio)
         for take in range(takes):
-            bank.save(out, f"{recording.name}_{first}_{take}", *sing(rng, speech, labels))
+            bank.save(out, f"{recording.name}_{first}_{take}", *sing(rng, speech, labels, held))
 
 
 def main() -> None:
@@ -100,10 +101,12 @@ def main() -> None:
     parser.add_argument("--banks", type=Path, required=True)
     parser.add_argument("--speakers", default="*")
     parser.add_argument("--takes", type=int, default=2)
+    parser.add_argument("--held", type=float, default=0, help="share of full vowels held long")
+    parser.add_argument("--bank", default="sung-speech", help="the bank to write")
     args = parser.parse_args()
     speech = bank.load(args.banks / "speech", args.speakers)
     with Pool() as pool:
-        pool.map(partial(sing_recording, args.banks / "sung-speech", args.takes), speech, 1)
+        pool.map(partial(sing_recording, args.banks / args.bank, args.takes, args.held), speech, 1)
 
 
 if __name__ == "__main__":

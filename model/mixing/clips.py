@@ -10,7 +10,7 @@ from scipy.ndimage import maximum_filter1d, minimum_filter1d
 
 from corpus import bank
 from corpus.bank import BANK_RATE, LABEL_HOP, Recording, Samples
-from corpus.phones import LABEL_RATE, SILENCE, UNKNOWN, Labels
+from corpus.phones import FAINT, LABEL_RATE, SILENCE, UNKNOWN, Labels
 from mixing.effects import RATE
 
 # A stop consonant's silence is part of the singing.
@@ -96,13 +96,19 @@ class Music(Source):
         return int(rng.integers(max(len(singing) - frames, 1)))
 
 
-class Songs(Music):
-    """Recordings labelled with word times."""
+class SongVoices(Source):
+    """Voices separated from real songs, whose word times say when they sing."""
 
     def label(self, recording: Recording) -> tuple[Labels, Labels]:
-        near_word = maximum_filter1d(recording.labels, 21) == 1
-        singing = np.select([recording.labels == 1, near_word], [1, UNKNOWN], 0)
-        return np.full_like(recording.labels, UNKNOWN), singing.astype(np.int8)
+        in_word = recording.labels != SILENCE
+        heard, near_word = in_word & (recording.labels != FAINT), maximum_filter1d(in_word, 21)
+        singing = np.select([heard, near_word], [1, UNKNOWN], 0).astype(np.int8)
+        return np.where(singing == UNKNOWN, UNKNOWN, recording.labels), singing
+
+
+class Songs(SongVoices):
+    def pick_start(self, rng: Generator, singing: Labels, frames: int) -> int:
+        return int(rng.integers(len(singing) - frames))
 
 
 class Interludes(Songs):

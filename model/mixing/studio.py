@@ -5,15 +5,19 @@ from pathlib import Path
 
 import numpy as np
 from numpy.random import Generator
+from scipy.ndimage import gaussian_filter1d, uniform_filter1d
 
 from corpus.bank import Samples
-from corpus.phones import UNKNOWN, Labels
+from corpus.phones import SONORANTS, UNKNOWN, VOWELS, Labels
 from mixing import effects
-from mixing.clips import Clip, Interludes, Music, Source, WetVoices
+from mixing.clips import Clip, Interludes, Music, SongVoices, Source, WetVoices
 from mixing.effects import gain, rms
 
 # A clip quieter than this is a pause or a fade, and is not turned up to full level.
 QUIETEST_LEVEL = 0.01
+GROUPS = {"harmony", "choir"}
+# These come with effects of their own, and nobody has counted their voices.
+PRODUCED = {"stems", "song voices"}
 
 
 @dataclass(frozen=True)
@@ -35,6 +39,17 @@ def _at_unit_level(audio: Samples) -> Samples:
     return audio / max(rms(audio[0]), QUIETEST_LEVEL)
 
 
+def _soften_consonants(rng: Generator, audio: Samples, phones: Labels) -> Samples:
+    """A singer's vowels are far louder than a speaker's, but the consonants are not."""
+    depth = np.select([np.isin(phones, SONORANTS), phones > len(VOWELS)], [0.35, 1], 0)
+    decibels = gaussian_filter1d(depth, 1.5) * rng.uniform(-18, 0)
+    hop = audio.shape[1] // len(phones)
+    envelope: Samples = uniform_filter1d(
+        (10 ** (decibels / 20)).astype(np.float32).repeat(hop), hop
+    )
+    return audio * envelope
+
+
 class Studio:
     def __init__(self, banks: Path, samples: int, rng: Generator) -> None:
         self._samples, self._rng = samples, rng
@@ -47,15 +62,17 @@ class Studio:
             "sung readers": Source(banks / "sung-speech", "librispeech*"),
             "sung learners": Source(banks / "sung-speech", "speechocean*"),
             "sung vowels": Source(banks / "sung-speech", "hillenbrand*"),
+            "ballads": Source(banks / "ballads"),
             "readers": Source(banks / "speech", "librispeech*"),
             "learners": Source(banks / "speech", "speechocean*"),
             "stems": WetVoices(banks / "stems", "*.vocals"),
+            "song voices": SongVoices(banks / "song-voices"),
             "harmony": Source(banks / "groups"),
             "choir": WetVoices(singing, "*csd_multi*"),
         }
         self._bands = {
             "music": Music(banks / "music"),
-            "decoys": Music(banks / "decoys" if (banks / "decoys").exists() else banks / "music"),
+            "decoys": Music(banks / "decoys"),
             "guitars": Music(banks / "music", "fretsonfire*"),
             "stems": Music(banks / "stems", "*.band"),
             "backings": Music(banks / "backings"),
@@ -63,35 +80,45 @@ class Studio:
             "interludes": Interludes(banks / "songs"),
         }
 
-    def voice(self, kind: str, polish: float = 0.8) -> Take:
-        rng = self._rng
+    def voice(self, shares: dict[str, float], polish: float = 0.8) -> Take:
+        rng, kind = self._rng, self._pick(shares)
         take = self._duet() if kind == "duet" else self._dry_take(kind)
-        if kind == "stems":
+        if kind in PRODUCED:
             polish /= 4
         audio, several = take.audio, take.several
+        if rng.random() < 0.6:
+            audio[1] = 0  # Otherwise width alone would give a group away.
         if rng.random() < 0.12 * polish:
             audio, several = effects.double(rng, audio), np.where(several == 1, several, UNKNOWN)
+        if rng.random() < 0.6 * (1 - polish) and kind not in PRODUCED:
+            audio = _soften_consonants(rng, audio, take.phones)
         audio = effects.produce_voice(rng, audio, polish)
         if rng.random() < 0.2:
             audio = effects.pan(audio, rng.normal(0, 0.25))
         sung_share = float(np.mean(take.singing != 0))
         return replace(take, audio=audio * (sung_share**0.5 / rms(audio[0])), several=several)
 
-    def band(self, shares: dict[str, float], lead_chance: float = 0.35) -> Samples:
+    def band(self, shares: dict[str, float], lead_chance: float = 0.2) -> Samples:
         """An accompaniment at unit level, often with a lead instrument where a singer would be."""
         rng = self._rng
-        band = self._band_clip(pick(rng, shares))
+        band = self._band_clip(self._pick(shares))
         if rng.random() < 0.2:
-            band += self._band_clip(pick(rng, shares)) * gain(rng.uniform(-12, 0))
+            band += self._band_clip(self._pick(shares)) * gain(rng.uniform(-12, 0))
         if rng.random() < lead_chance:
             band += self._lead() * gain(rng.uniform(-9, 4))
         band[1] *= gain(rng.uniform(-8, 3))
         band = effects.equalise(rng, band, 3, rng.uniform(-3, 7))
         return _at_unit_level(band)
 
+    def _pick(self, shares: dict[str, float]) -> str:
+        """Two banks are made with half-trained models, so a first run does without them."""
+        sources = self._voices | self._bands
+        empty = {kind: 0.0 for kind, source in sources.items() if not source.recordings}
+        return pick(self._rng, shares | empty)
+
     def _lead(self) -> Samples:
         rng = self._rng
-        lead = self._band_clip(pick(rng, {"leads": 5, "guitars": 2, "decoys": 1}))
+        lead = self._band_clip(self._pick({"leads": 5, "guitars": 2, "decoys": 1}))
         lead[1] *= rng.choice([0, 0.3, 1])
         if rng.random() < 0.2:
             lead = effects.saturate(lead, rng.uniform(1, 6))
@@ -111,7 +138,7 @@ class Studio:
 
     def _dry_take(self, kind: str) -> Take:
         clip = self._voice_clip(kind)
-        several = {"harmony": 1, "choir": 1, "stems": UNKNOWN}.get(kind, 0)
+        several = UNKNOWN if kind in PRODUCED else int(kind in GROUPS)
         labels = np.where(clip.singing == 1, several, UNKNOWN).astype(np.int8)
         return Take(clip.audio, clip.phones, clip.singing, labels)
 

@@ -8,7 +8,7 @@ from numpy.random import Generator
 
 from mixing import effects
 from mixing.effects import gain
-from mixing.studio import Studio, pick
+from mixing.studio import Studio
 from nets.live import HEARD_FRAMES, LiveMouth
 from nets.spectra import mel_power
 from train.loop import Losses, train, training_arguments
@@ -20,7 +20,7 @@ NEW_PER_STEP = 6
 
 
 def example(rng: Generator, studio: Studio) -> Example:
-    take = studio.voice(pick(rng, VOICES | {"unlabelled": 4}), polish=0.35)
+    take = studio.voice(VOICES | {"unlabelled": 3, "song voices": 8}, polish=0.35)
     heard = effects.room_noise(rng, SAMPLES) * gain(rng.uniform(-60, -12))
     if rng.random() < 0.35:
         heard += studio.band(BANDS)[0] * gain(rng.uniform(-28, -2))

@@ -23,7 +23,7 @@ def training_arguments(description: str | None) -> argparse.ArgumentParser:
     parser.add_argument("--out", type=Path, required=True, help="checkpoint to write")
     parser.add_argument("--start-from", type=Path, help="checkpoint to continue")
     parser.add_argument("--minutes", type=float, required=True)
-    parser.add_argument("--rate", type=float, default=4e-3, help="peak learning rate")
+    parser.add_argument("--rate", type=float, default=2e-3, help="peak learning rate")
     parser.add_argument("--cooling", type=float, default=0.6, help="share spent lowering the rate")
     parser.add_argument("--threads", type=int, default=1)
     return parser

@@ -7,7 +7,7 @@ import torch
 from torch import Tensor, nn
 
 MOMENTUM = 0.93
-WEIGHT_DECAY = 0.05
+WEIGHT_DECAY = 0.25
 NEWTON_SCHULZ = (3.4445, -4.7750, 2.0315)
 
 

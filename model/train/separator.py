@@ -19,14 +19,17 @@ from nets.spectra import HOP, power_of, stft
 from train.loop import Losses, train, training_arguments, yes_no_loss
 
 SAMPLES = 3 * RATE
-MIXES_PER_STEP = 7
+MIXES_PER_STEP = 9
 SONGS_PER_STEP = 1
 VOICES = {
-    "stems": 5.0, "unlabelled": 20, "labelled": 10, "vowels": 4, "syllables": 3,
-    "sung readers": 19, "sung learners": 8, "readers": 10, "learners": 3,
-    "harmony": 10, "choir": 3, "duet": 7,
+    "stems": 5.0, "unlabelled": 19, "labelled": 8, "vowels": 8, "syllables": 3, "ballads": 15,
+    "sung readers": 14, "sung learners": 4, "readers": 8, "learners": 2,
+    "harmony": 13, "choir": 4, "duet": 8, "song voices": 8,
 }  # fmt: skip
-BANDS = {"music": 40.0, "decoys": 22, "guitars": 6, "stems": 3, "backings": 17, "interludes": 12}
+BANDS = {"music": 48.0, "decoys": 12, "guitars": 6, "stems": 3, "backings": 19, "interludes": 12}
+# Errors below this share of the mix's energy count for little. A lower floor pays so well for
+# silencing instrumentals that the separator drops held notes too.
+ERROR_FLOOR = 0.06
 
 _FRAME_LABELS = np.arange(SAMPLES // HOP + 1) * HOP * LABEL_RATE // RATE
 
@@ -37,7 +40,7 @@ class Examples:
     def __init__(self, banks: Path, rng: Generator) -> None:
         self._rng = rng
         studio = Studio(banks, SAMPLES, rng)
-        self._voices = Shelf(rng, lambda: studio.voice(pick(rng, VOICES)))
+        self._voices = Shelf(rng, lambda: studio.voice(VOICES))
         self._bands = Shelf(rng, lambda: studio.band(BANDS))
         self._solos = Shelf(rng, lambda: studio.band(BANDS, lead_chance=0.6))
         self._songs = Songs(banks / "songs")
@@ -46,7 +49,7 @@ class Examples:
         rng = self._rng
         take = self._voices.take()
         voice, labels = take.audio, np.stack([take.singing, take.several])
-        kind = pick(rng, {"both": 73, "instrumental": 21, "unaccompanied": 6})
+        kind = pick(rng, {"both": 78, "instrumental": 13, "unaccompanied": 9})
         if kind == "instrumental":
             voice, band = np.zeros_like(voice), self._solos.take()
             labels[0], labels[1] = 0, UNKNOWN
@@ -94,20 +97,25 @@ def pitch_loss(logits: Tensor, voice_power: Tensor) -> Tensor:
 
 
 def separation_losses(mask: Tensor, mix: Tensor, voice: Tensor) -> Losses:
-    """Error energy in bels, as SDR counts it, and a compressed error that hears consonants."""
+    """The error in bels, as SDR counts it; in consonants' detail; and in the jaw's loudness."""
     mix_power, voice_power = power_of(mix), power_of(voice)
     overlap = mix.real * voice.real + mix.imag * voice.imag
     error = (mask * (mask * mix_power - 2 * overlap) + voice_power).sum((1, 2))
-    bels = (error / (mix_power.sum((1, 2)) + 1) + 0.01).log10()
+    bels = (error / (mix_power.sum((1, 2)) + 1) + ERROR_FLOOR).log10()
     detail = (mask + 1e-4).sqrt() * mix_power.sqrt().sqrt() - voice_power.sqrt().sqrt()
-    return {"bels": bels.mean(), "detail": 0.6 * detail.abs().mean()}
+    loudness = ((mask.square() * mix_power).mean(2) + 1).sqrt() - (voice_power.mean(2) + 1).sqrt()
+    return {
+        "bels": 1.6 * bels.mean(),
+        "loudness": 0.06 * loudness.abs().mean(),
+        "detail": 0.6 * detail.abs().mean(),
+    }
 
 
 def leak_loss(mask: Tensor, song: Tensor, singing: Tensor) -> Tensor:
     """A real song's voice is unknown, except that between its words there is none."""
     power = power_of(song)
     leak = (mask.square() * power).sum(2) * (singing == 0)
-    return (leak.sum(1) / (power.sum((1, 2)) + 1) + 0.01).log10().mean()
+    return (leak.sum(1) / (power.sum((1, 2)) + 1) + ERROR_FLOOR).log10().mean()
 
 
 def step_losses(net: Separator, examples: Examples) -> Losses:
@@ -122,8 +130,8 @@ def step_losses(net: Separator, examples: Examples) -> Losses:
         **separation_losses(heard.mask[mixes], mix, voice),
         "leak": 0.1 * leak_loss(heard.mask[songs], spectra[songs, 0], labels[songs, 0]),
         "pitch": 0.06 * pitch_loss(heard.pitch[mixes], power_of(voice)),
-        "singing": 1.0 * yes_no_loss(heard.singing, labels[:, 0]),
-        "several": 0.3 * yes_no_loss(heard.several, labels[:, 1]),
+        "singing": 0.6 * yes_no_loss(heard.singing, labels[:, 0]),
+        "several": 0.5 * yes_no_loss(heard.several, labels[:, 1]),
     }
 
 

@@ -1,0 +1,140 @@
+import { join } from 'node:path';
+
+import { tempFolder } from '../../test/support/tempFolder';
+import { TEST_SONG } from '../../test/support/testSong';
+import { ffmpeg } from '../../tools/node/ffmpeg';
+import { createNodeFiles } from '../../tools/node/files';
+import { nodeModels } from '../../tools/node/models';
+import { openWav } from '../sound/wav';
+import { analyzeSong } from './analyzeSong';
+import { VISEMES } from './types';
+
+const PATHS = { wavPath: 'song.wav', vocalsPath: 'vocals.wav', accompanimentPath: 'band.wav' };
+const SONG = ['-i', TEST_SONG.path];
+/** Two sung lines, which take two chunks. */
+const OPENING = [...SONG, '-t', '11.6'];
+
+const generated = (source) => ['-f', 'lavfi', '-i', source];
+
+async function storageWith(ffmpegArgs) {
+  const root = tempFolder();
+  await ffmpeg([...ffmpegArgs, join(root, PATHS.wavPath)]);
+  return createNodeFiles(root);
+}
+
+async function analyze(ffmpegArgs, job = {}) {
+  const files = await storageWith(ffmpegArgs);
+  const analysis = await analyzeSong({ files, models: nodeModels }, { ...PATHS, ...job });
+  const read = async (path) => (await openWav(files, path)).read(0, Infinity);
+  const [song, vocals, band] = await Promise.all(Object.values(PATHS).map(read));
+  return { ...analysis, song, vocals, band, stems: vocals.map((sample, n) => sample + band[n]) };
+}
+
+function level(samples, fromMs = 0, toMs = Infinity) {
+  const part = samples.subarray(fromMs * 16, toMs * 16);
+  return Math.sqrt(part.reduce((sum, sample) => sum + sample * sample, 0) / part.length);
+}
+
+describe('the test song', () => {
+  const progress = [];
+  let result;
+
+  beforeAll(async () => {
+    result = await analyze(SONG, { onProgress: (step) => progress.push(step) });
+  });
+
+  test('has a phrase for each sung line, within a quarter of a second', () => {
+    const near = (ms) => expect.closeTo(ms, -Math.log10(2 * 250));
+    expect(result.phrases).toMatchObject(
+      TEST_SONG.phrases.map(({ startMs, endMs }) => ({
+        startMs: near(startMs),
+        endMs: near(endMs),
+      })),
+    );
+  });
+
+  test('has one voice in its solo lines and several in its harmonies', () => {
+    const areShared = (phrases) => phrases.map(({ voiceCount }) => voiceCount > 1);
+    expect(areShared(result.phrases)).toEqual(areShared(TEST_SONG.phrases));
+  });
+
+  test('uses all eight mouth shapes', () => {
+    expect(new Set(result.mouth.visemes).size).toBe(VISEMES.length);
+  });
+
+  test('has sixty frames a second', () => {
+    expect(result.mouth.visemes.length).toBe(Math.ceil((result.durationMs * 60) / 1000));
+  });
+
+  test('has the tempo of its backing', () => {
+    expect(result.beat.tempoBpm).toBeCloseTo(TEST_SONG.tempoBpm, 0);
+  });
+
+  test('keeps its instrumental opening out of the vocal stem', () => {
+    expect(level(result.vocals, 0, 3500)).toBeLessThan(level(result.band, 0, 3500) / 10);
+  });
+
+  test('reports each stage from start to finish, in order', () => {
+    const ends = progress.filter(({ fraction }) => fraction === 0 || fraction === 1);
+    expect(ends.map(({ stage, fraction }) => `${stage} ${fraction}`).join(', ')).toBe(
+      'separating 0, separating 1, shaping 0, shaping 1',
+    );
+  });
+});
+
+test.each([
+  ['mono at 8 kHz', ['-ac', '1', '-ar', '8000']],
+  ['5.1 at 96 kHz', ['-ac', '6', '-ar', '96000']],
+  ['30 dB quieter', ['-af', 'volume=-30dB']],
+])('the same lines are found when the song is %s', async (_, conversion) => {
+  expect((await analyze([...OPENING, ...conversion])).phrases).toHaveLength(2);
+});
+
+test('the two stems add up to the song, across chunks too', async () => {
+  const { song, stems } = await analyze([...OPENING, '-ac', '1', '-ar', '16000']);
+  expect(level(song.map((sample, n) => sample - stems[n]))).toBeLessThan(1);
+});
+
+test('a sound shorter than a model window gives stems of its own length', async () => {
+  expect((await analyze(generated('sine=d=0.05'))).vocals).toHaveLength(800);
+});
+
+test('sound in only the centre channel of 5.1 is heard', async () => {
+  const { stems } = await analyze(generated('sine=d=0.5,pan=5.1|FC=c0'));
+  expect(level(stems)).toBeGreaterThan(100);
+});
+
+test.each([
+  ['an instrumental', [...SONG, '-t', '3.5']],
+  ['silence', generated('anullsrc=d=3')],
+  ['noise', generated('anoisesrc=d=3:c=pink:seed=1')],
+  ['a beep', generated('sine=f=1000:d=0.5')],
+])('%s has no singing', async (_, sound) => {
+  expect((await analyze(sound)).phrases).toEqual([]);
+});
+
+describe.each(['separating', 'shaping'])('cancelling while %s', (cancelledStage) => {
+  const releases = [];
+  let files;
+
+  beforeAll(async () => {
+    files = await storageWith(OPENING);
+    const open = async (...args) => {
+      const session = await nodeModels.open(...args);
+      releases.push(jest.spyOn(session, 'release'));
+      return session;
+    };
+    const controller = new AbortController();
+    const onProgress = ({ stage }) => stage === cancelledStage && controller.abort();
+    const job = { ...PATHS, signal: controller.signal, onProgress };
+    await analyzeSong({ files, models: { ...nodeModels, open } }, job).catch(() => {});
+  });
+
+  test('leaves no stems', async () => {
+    expect(await files.list('')).toEqual([PATHS.wavPath]);
+  });
+
+  test('releases every model session', () => {
+    expect(new Set(releases.map((release) => release.mock.calls.length))).toEqual(new Set([1]));
+  });
+});

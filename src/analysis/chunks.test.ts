@@ -1,0 +1,38 @@
+import { inChunks } from './chunks';
+
+async function chunksKept(totalSeconds, compute = async () => {}, signal = undefined) {
+  const kept = [];
+  await inChunks(totalSeconds, { signal, onProgress() {} }, compute, ({ startSecond, seconds }) => {
+    kept.push([startSecond, startSecond + seconds]);
+  });
+  return kept;
+}
+
+const withMemoryFor = (mostSeconds) => async (chunk) => {
+  if (chunk.seconds > mostSeconds) throw new Error('Failed to allocate memory for buffer');
+};
+
+test('chunks cover the song end to end', async () => {
+  expect((await chunksKept(19)).join(' ')).toBe('0,8 8,16 16,19');
+});
+
+test('when memory runs short the same stretch is done in smaller chunks', async () => {
+  expect((await chunksKept(9, withMemoryFor(5))).join(' ')).toBe('0,4 4,8 8,9');
+});
+
+test('it gives up when even one second does not fit in memory', async () => {
+  await expect(chunksKept(9, withMemoryFor(0))).rejects.toThrow('allocate');
+});
+
+test('a failure that is not about memory is not retried', async () => {
+  const compute = jest.fn().mockRejectedValue(new Error('The disk is gone'));
+  await expect(chunksKept(9, compute)).rejects.toThrow('disk');
+  expect(compute).toHaveBeenCalledTimes(1);
+});
+
+test('cancelling stops after the chunk in hand', async () => {
+  const controller = new AbortController();
+  const compute = jest.fn(async () => controller.abort());
+  await expect(chunksKept(60, compute, controller.signal)).rejects.toThrow('cancelled');
+  expect(compute).toHaveBeenCalledTimes(1);
+});
