@@ -29,7 +29,7 @@ const VOICE_CHANCE = 0.5;
 const QUIET_SHAPES: Viseme[] = ['mbp', 'fv'];
 const CONSONANT_MS = 160;
 
-/** As a phrase begins the model still takes the silence for shut lips, which must not hold the jaw. */
+/** As a phrase begins the model still gives the shape of the silence, which must not hold the jaw. */
 const MODEL_CATCH_UP_MS = 50;
 
 const WITHOUT_MODEL: LiveShape = { viseme: 'ah', voice: 1 };
@@ -54,7 +54,7 @@ export function createLiveMouth(onVoice: (voice: Voice) => void) {
 
   function visemeNow(): Viseme {
     const { viseme } = heard;
-    if (openness > 0) return viseme === 'mbp' && !modelHeardPhrase ? WITHOUT_MODEL.viseme : viseme;
+    if (openness > 0) return modelHeardPhrase ? viseme : WITHOUT_MODEL.viseme;
     return QUIET_SHAPES.includes(viseme) && gapMs < CONSONANT_MS ? viseme : 'rest';
   }
 
