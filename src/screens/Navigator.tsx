@@ -10,7 +10,7 @@ import { GreetingScreen } from './greeting/GreetingScreen';
 import { HelpScreen } from './help/HelpScreen';
 import { KaraokeScreen } from './karaoke/KaraokeScreen';
 import { LibraryScreen } from './library/LibraryScreen';
-import { LicencesScreen } from './licences/LicencesScreen';
+import { LicensesScreen } from './licenses/LicensesScreen';
 import { LyricsScreen } from './lyrics/LyricsScreen';
 import { NightScreen } from './night/NightScreen';
 import { PlaylistScreen } from './playlist/PlaylistScreen';
@@ -49,7 +49,7 @@ export function Navigator() {
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Help" component={HelpScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
-          <Stack.Screen name="Licences" component={LicencesScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
         </Stack.Navigator>
       </Portal.Host>
     </NavigationContainer>

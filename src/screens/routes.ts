@@ -24,7 +24,7 @@ export type Routes = {
   Settings: undefined;
   Help: undefined;
   Privacy: undefined;
-  Licences: undefined;
+  Licenses: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

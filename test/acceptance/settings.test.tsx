@@ -94,7 +94,7 @@ test('the privacy statement covers iPhone backups', async () => {
   expect(screen.getByText(/back up your iPhone/)).toBeOnTheScreen();
 });
 
-test("the licences page names FFmpeg's licence", async () => {
+test("the licenses page names FFmpeg's license", async () => {
   await openSettings();
   await press('Licenses');
 

@@ -3,7 +3,7 @@ const { TestEnvironment } = require('jest-environment-node');
 
 const canvasKit = loadCanvasKit();
 
-// CanvasKit is loaded out here, and must recognise the arrays made in a test's sandbox.
+// CanvasKit is loaded out here, and must recognize the arrays made in a test's sandbox.
 Object.defineProperty(Array, Symbol.hasInstance, { value: Array.isArray, configurable: true });
 
 module.exports = class extends TestEnvironment {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { clockNow } from '../../src/playback/clock';
-import { Stage } from '../../src/screens/shared/Stage';
+import { Stage } from '../../src/screens/common/stage/Stage';
 
 /** The `faces`, `layout` and `posesAt` of the stage on the screen in front. */
 export function stageScene() {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 const path = join(__dirname, '../../assets/demo-song.m4a');
 
-/** The demo song, with the times at which its lines were synthesised. No model is trained on it. */
+/** The demo song, with the times at which its lines were synthesized. No model is trained on it. */
 export const TEST_SONG = {
   path,
   bytes: readFileSync(path),

@@ -12,7 +12,7 @@ const LABELS = { width: 190, height: 50 };
 const { eyeStyle, noseStyle, mouthStyle } = faceRecord.shape;
 const colors = Object.values(GLOW_COLORS);
 
-/** Between them, these have every style and colour. */
+/** Between them, these have every style and color. */
 const FACES: Face[] = mouthStyle.options.map((mouth, row) =>
   faceRecord.parse({
     mouthStyle: mouth,

@@ -13,7 +13,7 @@ export interface Picture extends Size {
   draw(studio: Studio): void;
 }
 
-/** Writes a line of text centred on `x`. */
+/** Writes a line of text centered on `x`. */
 export function caption({ skia, canvas, font }: Studio, text: string, x: number, y: number): void {
   const width = font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, glyph) => sum + glyph, 0);
   const paint = skia.Paint();

@@ -6,7 +6,7 @@ import { DEFAULT_PUMPKINS } from '../../library/defaultPumpkins';
 import { HelpButton } from '../../ui/HelpButton';
 import { ProgressLine } from '../../ui/ProgressLine';
 import { colors, radius, space } from '../../ui/theme';
-import { FacePicture } from '../shared/FacePicture';
+import { FacePicture } from '../common/stage/FacePicture';
 import { ANALYSIS_HELP } from './help';
 
 const STAGES = {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { AnalysisProgress } from '../../analysis/analyzeSong';
 import { describeImportError } from '../../library/songErrors';
-import { useApp } from '../shared/useApp';
+import { useApp } from '../common/useApp';
 
 type Run =
   | { status: 'running'; progress: AnalysisProgress }

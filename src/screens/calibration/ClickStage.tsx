@@ -6,8 +6,8 @@ import { DEFAULT_PUMPKINS } from '../../library/defaultPumpkins';
 import { positionAt } from '../../playback/clock';
 import { CLICK_INTERVAL_MS } from '../../playback/madeSounds';
 import { lineUp } from '../../stage/layout';
-import { Stage } from '../shared/Stage';
-import type { Playback } from '../shared/usePlayback';
+import { Stage } from '../common/stage/Stage';
+import type { Playback } from '../common/playback/usePlayback';
 
 const OPEN_FOR_MS = 100;
 const WIDE_OPEN = mouthOf('ah', 1);

@@ -1,7 +1,7 @@
 import { MAX_OFFSET_MS } from '../../library/records/settings';
 import { SliderField } from '../../ui/SliderField';
-import { useApp } from '../shared/useApp';
-import { useSingle } from '../shared/useStored';
+import { useApp } from '../common/useApp';
+import { useSingle } from '../common/useStored';
 import { CALIBRATION_HELP } from './help';
 
 const STEP_MS = 10;

@@ -7,7 +7,7 @@ import { MOUTH_STYLES } from '../../stage/styles/mouths';
 import { NOSE_STYLES } from '../../stage/styles/noses';
 import type { Crop } from '../../stage/thumbnails';
 import { radius, space } from '../../ui/theme';
-import { FacePicture } from '../shared/FacePicture';
+import { FacePicture } from '../common/stage/FacePicture';
 import { FACE_HELP } from './help';
 import { PictureChoices } from './PictureChoices';
 

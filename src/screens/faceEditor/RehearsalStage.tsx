@@ -4,8 +4,8 @@ import { livePoseAt } from '../../choreography/livePoseAt';
 import { vowelLoopAt } from '../../choreography/vowelLoop';
 import type { Show } from '../../library/records/show';
 import { lineUp } from '../../stage/layout';
-import { Stage } from '../shared/Stage';
-import { useEyes } from '../shared/useEyes';
+import { Stage } from '../common/stage/Stage';
+import { useEyes } from '../common/stage/useEyes';
 
 interface Props {
   show: Show;

@@ -5,9 +5,9 @@ import type { SharedValue } from 'react-native-reanimated';
 import type { LiveFace } from '../../karaoke/voice/liveFace';
 import type { Navigation } from '../routes';
 import { ORDINARY, PROJECTED } from '../screenOptions';
-import { LiveStage } from '../shared/live/LiveStage';
-import type { LiveCast } from '../shared/live/useLiveCast';
-import { ProjectorView } from '../shared/ProjectorView';
+import { LiveStage } from '../common/live/LiveStage';
+import type { LiveCast } from '../common/live/useLiveCast';
+import { ProjectorView } from '../common/projector/ProjectorView';
 import type { SingControls } from './SingButtons';
 
 export const METER_KEY = 'karaoke';

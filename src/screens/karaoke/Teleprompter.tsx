@@ -6,8 +6,8 @@ import { type PromptLine, promptsOf } from '../../karaoke/prompter';
 import type { SingAlong } from '../../karaoke/singAlong';
 import { countStarted } from '../../lyrics/spans';
 import { colors, HEADING_FONT } from '../../ui/theme';
-import { useApp } from '../shared/useApp';
-import { useSingle } from '../shared/useStored';
+import { useApp } from '../common/useApp';
+import { useSingle } from '../common/useStored';
 
 /** Larger text than this would push the controls off a small phone. */
 const MAX_FONT_SCALE = 1.3;

@@ -5,8 +5,8 @@ import { MidiError } from '../../karaoke/midi/parseMidiFile';
 import { describeImportError } from '../../library/songErrors';
 import { NotUnicodeError } from '../../lyrics/decodeText';
 import { Prompt } from '../../ui/Prompt';
-import { EncodingPrompt } from '../shared/EncodingPrompt';
-import { useApp } from '../shared/useApp';
+import { EncodingPrompt } from '../common/lyrics/EncodingPrompt';
+import { useApp } from '../common/useApp';
 
 /** Picks and reads a backing track. Render `prompt`: it asks for an encoding, or names a problem. */
 export function useBackingPicker(onRead: (backing: Backing) => void) {

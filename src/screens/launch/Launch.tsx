@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { setLibraryAside } from '../../library/setLibraryAside';
 import { openApp, type OpenApp } from '../../openApp';
 import type { Services } from '../../services';
-import { AppContext } from '../shared/useApp';
+import { AppContext } from '../common/useApp';
 import { SaveWarning } from './SaveWarning';
 import { UnreadableLibrary } from './UnreadableLibrary';
 

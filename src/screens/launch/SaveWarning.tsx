@@ -5,8 +5,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ActionButton } from '../../ui/ActionButton';
 import { colors, space } from '../../ui/theme';
-import { useApp } from '../shared/useApp';
-import { useSingle } from '../shared/useStored';
+import { useApp } from '../common/useApp';
+import { useSingle } from '../common/useStored';
 
 const RETRY_EVERY_MS = 5000;
 

@@ -1,6 +1,6 @@
 import type { Show } from '../../library/records/show';
 import { Prompt } from '../../ui/Prompt';
-import { useDeleteShow } from '../shared/useDeleteShow';
+import { useDeleteShow } from '../common/useDeleteShow';
 
 export function DeletePrompt({ show, onDismiss }: { show: Show; onDismiss: () => void }) {
   const deleteShow = useDeleteShow();

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Show } from '../../library/records/show';
 import { colors, space } from '../../ui/theme';
-import { FacePicture } from '../shared/FacePicture';
+import { FacePicture } from '../common/stage/FacePicture';
 
 /** A face is drawn once for each size, so every card uses this one and scales it to fit. */
 const FACE_SIZE = 104;

@@ -1,5 +1,5 @@
 import { Note } from '../../ui/Note';
-import { useApp } from '../shared/useApp';
+import { useApp } from '../common/useApp';
 
 export function UnreadableNote() {
   const count = useApp().library.unreadable.count();

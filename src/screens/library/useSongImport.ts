@@ -5,7 +5,7 @@ import type { Song } from '../../library/records/song';
 import { areSameLength } from '../../library/relink';
 import { describeImportError } from '../../library/songErrors';
 import type { Navigation } from '../routes';
-import { useApp } from '../shared/useApp';
+import { useApp } from '../common/useApp';
 
 export type ImportState =
   | { step: 'idle' }

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { useApp } from '../shared/useApp';
-import { useRecord } from '../shared/useStored';
+import { useApp } from '../common/useApp';
+import { useRecord } from '../common/useStored';
 
 export type ShowProblem = 'missing' | 'unfinished' | 'failed';
 

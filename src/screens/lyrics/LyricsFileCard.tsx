@@ -8,7 +8,7 @@ import { ActionButton } from '../../ui/ActionButton';
 import { HelpButton } from '../../ui/HelpButton';
 import { useNotify } from '../../ui/Notices';
 import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
-import { useApp } from '../shared/useApp';
+import { useApp } from '../common/useApp';
 import { LYRICS_HELP } from './help';
 import { TimingField } from './TimingField';
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { type Span, spanAt } from '../../lyrics/spans';
 import { space } from '../../ui/theme';
-import { useAtPlayhead } from '../shared/timeline/usePlayhead';
+import { useAtPlayhead } from '../common/timeline/usePlayhead';
 import type { Rehearsal } from './rehearsal';
 
 /** A list that was touched this recently stays put, so that no row slips from under a thumb. */

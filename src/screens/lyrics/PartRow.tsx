@@ -7,7 +7,7 @@ import { absentSingers } from '../../lyrics/singers';
 import type { Span } from '../../lyrics/spans';
 import { formatTime } from '../../ui/formatTime';
 import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
-import { singersName } from '../shared/singerMarks';
+import { singersName } from '../common/timeline/singerMarks';
 import type { RowProps } from './PartList';
 import { SingerToggles } from './SingerToggles';
 

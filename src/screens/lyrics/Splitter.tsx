@@ -6,12 +6,12 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { HelpButton } from '../../ui/HelpButton';
 import { RoundButton } from '../../ui/RoundButton';
 import { space } from '../../ui/theme';
-import type { TimelineProps } from '../shared/Timeline';
-import { BAR_PITCH } from '../shared/timeline/drawBars';
-import { Playhead } from '../shared/timeline/Playhead';
-import { usePlayhead } from '../shared/timeline/usePlayhead';
-import { DRAG_SLOP, useScrubbing } from '../shared/timeline/useScrubbing';
-import { Waveform } from '../shared/timeline/Waveform';
+import type { TimelineProps } from '../common/timeline/Timeline';
+import { BAR_PITCH } from '../common/timeline/drawBars';
+import { Playhead } from '../common/timeline/Playhead';
+import { usePlayhead } from '../common/timeline/usePlayhead';
+import { DRAG_SLOP, useScrubbing } from '../common/timeline/useScrubbing';
+import { Waveform } from '../common/timeline/Waveform';
 import { LYRICS_HELP } from './help';
 
 /** Close enough to show the breath between two words. */

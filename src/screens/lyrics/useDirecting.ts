@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 
 import { editShow } from '../../library/editShow';
 import { type Direction, emptyDirection } from '../../library/records/direction';
-import { useApp } from '../shared/useApp';
-import { useRecord } from '../shared/useStored';
+import { useApp } from '../common/useApp';
+import { useRecord } from '../common/useStored';
 
 /** A show's direction, and changes to it that are saved at once and can be undone. */
 export function useDirecting(showId: string) {

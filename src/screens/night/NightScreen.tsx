@@ -7,11 +7,11 @@ import { createNight } from '../../playback/night';
 import { PLAYLIST_METER, usePlaylist } from '../playlist/usePlaylist';
 import { ProjectedStage } from '../projector/ProjectedStage';
 import type { Navigation } from '../routes';
-import { transportActions } from '../shared/projector/transportActions';
-import { ProjectorView } from '../shared/ProjectorView';
-import { useApp } from '../shared/useApp';
-import { usePlayback } from '../shared/usePlayback';
-import { useRecord } from '../shared/useStored';
+import { transportActions } from '../common/projector/transportActions';
+import { ProjectorView } from '../common/projector/ProjectorView';
+import { useApp } from '../common/useApp';
+import { usePlayback } from '../common/playback/usePlayback';
+import { useRecord } from '../common/useStored';
 import { describeNight } from './describeNight';
 
 export function NightScreen() {

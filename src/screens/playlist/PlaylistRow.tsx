@@ -6,9 +6,9 @@ import { formatTime } from '../../ui/formatTime';
 import { RoundButton } from '../../ui/RoundButton';
 import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
 import { useSongStatus } from '../library/useSongStatus';
-import { FacePicture } from '../shared/FacePicture';
-import { useApp } from '../shared/useApp';
-import { useSingle } from '../shared/useStored';
+import { FacePicture } from '../common/stage/FacePicture';
+import { useApp } from '../common/useApp';
+import { useSingle } from '../common/useStored';
 
 interface Props {
   show: Show;

@@ -9,7 +9,7 @@ import { Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
 import { PROJECTOR_HELP } from '../projector/help';
 import type { ScreenProps } from '../routes';
-import { FreeTimeLeft } from '../shared/FreeTimeLeft';
+import { FreeTimeLeft } from '../common/FreeTimeLeft';
 import { AddShowsPrompt } from './AddShowsPrompt';
 import { PLAYLIST_HELP } from './help';
 import { NightFields } from './NightFields';

@@ -1,6 +1,6 @@
 import type { Playlist } from '../../library/records/porch';
-import { useApp } from '../shared/useApp';
-import { useRecords, useSingle } from '../shared/useStored';
+import { useApp } from '../common/useApp';
+import { useRecords, useSingle } from '../common/useStored';
 
 /** The whole playlist shares one free minute, however many shows it holds. */
 export const PLAYLIST_METER = 'playlist';

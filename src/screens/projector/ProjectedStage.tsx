@@ -6,10 +6,10 @@ import { poseAt } from '../../choreography/poseAt';
 import type { Layout } from '../../library/records/layout';
 import type { Show } from '../../library/records/show';
 import { positionAt } from '../../playback/clock';
-import { Stage } from '../shared/Stage';
-import { useAnalysis } from '../shared/useAnalysis';
-import type { Playback } from '../shared/usePlayback';
-import { useScore } from '../shared/useScore';
+import { Stage } from '../common/stage/Stage';
+import { useAnalysis } from '../common/useAnalysis';
+import type { Playback } from '../common/playback/usePlayback';
+import { useScore } from '../common/stage/useScore';
 
 const NO_FRAMES = new Uint8Array(0);
 const NOT_YET_READ: Analysis = {

@@ -1,10 +1,10 @@
 import type { Show } from '../../library/records/show';
 import type { ScreenProps } from '../routes';
-import { transportActions } from '../shared/projector/transportActions';
-import { ProjectorView } from '../shared/ProjectorView';
-import { useApp } from '../shared/useApp';
-import { useShowPlayback } from '../shared/useShowPlayback';
-import { useRecord } from '../shared/useStored';
+import { transportActions } from '../common/projector/transportActions';
+import { ProjectorView } from '../common/projector/ProjectorView';
+import { useApp } from '../common/useApp';
+import { useShowPlayback } from '../common/playback/useShowPlayback';
+import { useRecord } from '../common/useStored';
 import { ProjectedStage } from './ProjectedStage';
 
 export function ProjectorScreen({ navigation, route }: ScreenProps<'Projector'>) {

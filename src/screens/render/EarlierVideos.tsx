@@ -9,9 +9,9 @@ import { HelpButton } from '../../ui/HelpButton';
 import { Prompt } from '../../ui/Prompt';
 import { colors, radius, space } from '../../ui/theme';
 import type { Navigation } from '../routes';
-import { useApp } from '../shared/useApp';
-import { useRecords } from '../shared/useStored';
-import { describeVideo, SHAPE_NAMES } from '../shared/videoNames';
+import { useApp } from '../common/useApp';
+import { useRecords } from '../common/useStored';
+import { describeVideo, SHAPE_NAMES } from '../common/video/videoNames';
 import { RENDER_HELP } from './help';
 
 const WHEN = { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' } as const;

@@ -10,7 +10,7 @@ import { colors, space } from '../../ui/theme';
 import type { VideoLimits } from '../../unlock/limits';
 import type { Refusal, RenderRequest } from '../../video/request';
 import type { Navigation } from '../routes';
-import { useApp } from '../shared/useApp';
+import { useApp } from '../common/useApp';
 import { RENDER_HELP } from './help';
 
 const REFUSAL_TITLES: Record<Refusal['reason'], string> = {

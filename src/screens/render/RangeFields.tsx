@@ -1,7 +1,7 @@
 import type { Span } from '../../lyrics/spans';
 import { formatTime } from '../../ui/formatTime';
 import { StepperField } from '../../ui/StepperField';
-import { moveEdge, RANGE_STEP_MS } from '../shared/timeline/range';
+import { moveEdge, RANGE_STEP_MS } from '../common/timeline/range';
 import { RENDER_HELP } from './help';
 
 interface Props {

@@ -5,13 +5,13 @@ import type { Analysis } from '../../analysis/types';
 import type { Look, Shape } from '../../library/records/render';
 import type { Show } from '../../library/records/show';
 import { colors, radius } from '../../ui/theme';
-import type { Range } from '../shared/timeline/range';
-import { useAtPlayhead, usePlayhead } from '../shared/timeline/usePlayhead';
-import { Transport } from '../shared/Transport';
-import { useCues } from '../shared/useCues';
-import { useShowPlayback } from '../shared/useShowPlayback';
-import { VideoFrame } from '../shared/VideoFrame';
-import { VideoPreview } from '../shared/VideoPreview';
+import type { Range } from '../common/timeline/range';
+import { useAtPlayhead, usePlayhead } from '../common/timeline/usePlayhead';
+import { Transport } from '../common/timeline/Transport';
+import { useCues } from '../common/timeline/useCues';
+import { useShowPlayback } from '../common/playback/useShowPlayback';
+import { VideoFrame } from '../common/video/VideoFrame';
+import { VideoPreview } from '../common/video/VideoPreview';
 
 interface Props {
   show: Show;

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { formatBytes } from '../../ui/formatBytes';
 import { useNotify } from '../../ui/Notices';
-import { useApp } from '../shared/useApp';
+import { useApp } from '../common/useApp';
 import { ActionRow } from './ActionRow';
 import { SETTINGS_HELP } from './help';
 

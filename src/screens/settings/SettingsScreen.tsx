@@ -5,8 +5,8 @@ import { Section } from '../../ui/Section';
 import { SwitchField } from '../../ui/SwitchField';
 import { OffsetField } from '../calibration/OffsetField';
 import type { ScreenProps } from '../routes';
-import { useApp } from '../shared/useApp';
-import { useSingle } from '../shared/useStored';
+import { useApp } from '../common/useApp';
+import { useSingle } from '../common/useStored';
 import { UNLOCK_HELP } from '../unlock/help';
 import { RestorePrompt } from '../unlock/RestorePrompt';
 import { ActionRow } from './ActionRow';
@@ -55,7 +55,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <Section title="About">
         <ActionRow help={SETTINGS_HELP.help} onPress={() => navigation.navigate('Help')} />
         <ActionRow help={SETTINGS_HELP.privacy} onPress={() => navigation.navigate('Privacy')} />
-        <ActionRow help={SETTINGS_HELP.licences} onPress={() => navigation.navigate('Licences')} />
+        <ActionRow help={SETTINGS_HELP.licenses} onPress={() => navigation.navigate('Licenses')} />
       </Section>
 
       <RestorePrompt visible={restoring} onClose={() => setRestoring(false)} />

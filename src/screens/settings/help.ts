@@ -22,7 +22,7 @@ export const SETTINGS_HELP = {
   },
   help: { title: 'Help', body: 'The help for every control in the app, in one place.' },
   privacy: { title: 'Privacy', body: 'What stays on your phone, and the little that leaves it.' },
-  licences: {
+  licenses: {
     title: 'Licenses',
     body: 'The software, lettering and recordings that this app was made with.',
   },

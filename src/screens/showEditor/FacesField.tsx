@@ -4,7 +4,7 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import type { Show } from '../../library/records/show';
 import { Field } from '../../ui/Field';
 import { colors, radius, singerColor, space, TOUCH_SIZE } from '../../ui/theme';
-import { FacePicture } from '../shared/FacePicture';
+import { FacePicture } from '../common/stage/FacePicture';
 import { EDITOR_HELP } from './help';
 
 interface Props {

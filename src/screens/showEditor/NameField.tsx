@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Show } from '../../library/records/show';
 import { ActionButton } from '../../ui/ActionButton';
 import { Field } from '../../ui/Field';
-import { RenamePrompt } from '../shared/RenamePrompt';
+import { RenamePrompt } from '../common/RenamePrompt';
 import { EDITOR_HELP } from './help';
 
 export function NameField({ show }: { show: Show }) {

@@ -7,7 +7,7 @@ import { Field } from '../../ui/Field';
 import type { HelpTopic } from '../../ui/HelpButton';
 import { useNotify } from '../../ui/Notices';
 import { colors, radius, space } from '../../ui/theme';
-import { useApp } from '../shared/useApp';
+import { useApp } from '../common/useApp';
 
 interface Props {
   help: HelpTopic;

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { CHARACTERS } from '../../library/defaultPumpkins';
 import { colors, radius, space } from '../../ui/theme';
 import { useSideways } from '../../ui/useSideways';
-import { FacePicture } from '../shared/FacePicture';
+import { FacePicture } from '../common/stage/FacePicture';
 
 /** The middle face's share of the window's height, which leaves a small phone room for the offer. */
 const FACE_SHARE = 0.12;

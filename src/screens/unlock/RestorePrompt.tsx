@@ -4,8 +4,8 @@ import { Note } from '../../ui/Note';
 import { useNotify } from '../../ui/Notices';
 import { Prompt } from '../../ui/Prompt';
 import { PromptInput } from '../../ui/PromptInput';
-import { useApp } from '../shared/useApp';
-import { useSingle } from '../shared/useStored';
+import { useApp } from '../common/useApp';
+import { useSingle } from '../common/useStored';
 import { useAttempt } from './useAttempt';
 
 /** Room for an id with a space after every character. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { ScreenProps } from '../routes';
-import { useApp } from '../shared/useApp';
+import { useApp } from '../common/useApp';
 import { Checkout } from './Checkout';
 import { Unlocked } from './Unlocked';
 

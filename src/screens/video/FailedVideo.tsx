@@ -3,7 +3,7 @@ import { ActionButton } from '../../ui/ActionButton';
 import { Explanation } from '../../ui/Explanation';
 import { useNotify } from '../../ui/Notices';
 import { Screen } from '../../ui/Screen';
-import { useApp } from '../shared/useApp';
+import { useApp } from '../common/useApp';
 import { VIDEO_HELP } from './help';
 
 const MESSAGES: Record<RenderFailure, string> = {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ActionButton } from '../../ui/ActionButton';
 import { useNotify } from '../../ui/Notices';
 import { Prompt } from '../../ui/Prompt';
-import { useApp } from '../shared/useApp';
+import { useApp } from '../common/useApp';
 import { RIGHTS_REMINDER, VIDEO_HELP } from './help';
 
 /** Opens the share sheet. The first time, a reminder about music rights comes before it. */

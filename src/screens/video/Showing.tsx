@@ -5,7 +5,7 @@ import type { Shape } from '../../library/records/render';
 import { Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
 import { useSideways } from '../../ui/useSideways';
-import { VideoFrame } from '../shared/VideoFrame';
+import { VideoFrame } from '../common/video/VideoFrame';
 
 interface Props {
   shape: Shape;

@@ -1,8 +1,8 @@
 import { useNotify } from '../../ui/Notices';
 import type { ScreenProps } from '../routes';
-import { ReadyShow } from '../shared/ReadyShow';
-import { useApp } from '../shared/useApp';
-import { useRecord } from '../shared/useStored';
+import { ReadyShow } from '../common/ReadyShow';
+import { useApp } from '../common/useApp';
+import { useRecord } from '../common/useStored';
 import { FailedVideo } from './FailedVideo';
 import { FinishedVideo } from './FinishedVideo';
 import { UnfinishedVideo } from './UnfinishedVideo';

@@ -1,0 +1,39 @@
+import { useCallback } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { poseAt } from '../../../choreography/poseAt';
+import type { Score } from '../../../choreography/score';
+import type { Layout } from '../../../library/records/layout';
+import type { Show } from '../../../library/records/show';
+import { type ClockReading, positionAt } from '../../../playback/clock';
+import { lineUp } from '../../../stage/layout';
+import { Stage, type StageProps } from './Stage';
+
+interface Props extends Pick<StageProps, 'onPressFace' | 'fill'> {
+  show: Show;
+  score: Score;
+  clock: SharedValue<ClockReading>;
+  /** The show's line-up, unless given. */
+  layout?: Layout;
+}
+
+/** A show's pumpkins, singing in time with its sound. */
+export function ShowStage({ show, score, clock, layout, ...stage }: Props) {
+  const posesAt = useCallback(
+    (nowMs: number) => {
+      'worklet';
+      const reading = clock.get();
+      const tMs = positionAt(reading, nowMs);
+      return poseAt(score, tMs, reading.running ? tMs : nowMs);
+    },
+    [score, clock],
+  );
+  return (
+    <Stage
+      {...stage}
+      faces={show.pumpkins.map(({ face }) => face)}
+      layout={layout ?? lineUp(show.pumpkins, show.pumpkinCount)}
+      posesAt={posesAt}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { TRAINING_CREDITS } from '../../analysis/credits';
+import { SOFTWARE } from './software';
+
+export const NOTICES = [
+  {
+    title: 'What the app learned from',
+    icon: 'account-voice',
+    topics: TRAINING_CREDITS.map(({ name, makers, license }) => ({
+      title: name,
+      body: `${makers}\n${license}`,
+    })),
+  },
+  {
+    title: 'Sound and video',
+    icon: 'movie-open-outline',
+    topics: [
+      {
+        title: 'FFmpeg and FFmpegKit',
+        body: [
+          'This app uses libraries from the FFmpeg project, © the FFmpeg developers, and FFmpegKit, © Taner Sener, under the GNU Lesser General Public License, version 3. You may change and replace them on its terms.',
+          'Source: github.com/maitrungduc1410/ffmpeg-kit\nLicense: gnu.org/licenses/lgpl-3.0',
+        ].join('\n\n'),
+      },
+      {
+        title: '“Pumpkins on the Porch”',
+        body: "The demo song's words, tune and arrangement are our own. Its singer is synthesized from Piper's “john” voice, made from public-domain LibriVox recordings, and tuned with the WORLD vocoder. Its band plays the FluidR3 GM sound font by Frank Wen (MIT).",
+      },
+    ],
+  },
+  {
+    title: 'Lettering and icons',
+    icon: 'format-font',
+    topics: [
+      {
+        title: 'Young Serif',
+        body: '© 2023 The Young Serif Project Authors\nSIL Open Font License 1.1\ngithub.com/noirblancrouge/YoungSerif',
+      },
+      {
+        title: 'Material Design Icons',
+        body: '© Pictogrammers\nApache License 2.0\npictogrammers.com',
+      },
+    ],
+  },
+  {
+    title: 'Software',
+    icon: 'code-braces',
+    topics: SOFTWARE.map(({ name, maker, license, address }) => ({
+      title: name,
+      body: `© ${maker}\n${license} license\n${address}`,
+    })),
+  },
+];
