@@ -3,8 +3,9 @@ import { lazy } from 'react';
 import { Platform } from 'react-native';
 
 async function loadDeviceServices() {
-  if (Platform.OS === 'web') return (await import('./preview/services')).loadPreviewServices();
-  return (await import('./phone')).createPhoneServices();
+  return Platform.OS === 'web'
+    ? (await import('./preview/services')).loadPreviewServices()
+    : (await import('./phone')).createPhoneServices();
 }
 
 // In a browser, Skia must be loaded before any module that draws is imported.
