@@ -19,7 +19,7 @@ interface Props {
 
 export function ActionButton({ label, emphasis = 'filled', help, ...button }: Props) {
   return (
-    <View style={[styles.row, help && styles.withHelp]}>
+    <View style={[styles.column, help && styles.withHelp]}>
       <Button
         {...button}
         mode={MODES[emphasis]}
@@ -30,15 +30,21 @@ export function ActionButton({ label, emphasis = 'filled', help, ...button }: Pr
       >
         {label}
       </Button>
-      {help && <HelpButton topic={help} />}
+      {help && (
+        <View style={styles.help}>
+          <HelpButton topic={help} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  // The button stretches across it. One that grew along a row would crowd out its neighbors on a phone.
+  column: { justifyContent: 'center' },
   // The help icon is much smaller than its button, whose padding may hang into the margin.
-  withHelp: { marginRight: -space.m },
-  button: { flexGrow: 1, flexShrink: 1, borderRadius: radius.round },
+  withHelp: { marginRight: -space.m, paddingRight: TOUCH_SIZE },
+  help: { position: 'absolute', right: 0 },
+  button: { borderRadius: radius.round },
   content: { minHeight: TOUCH_SIZE },
 });
