@@ -1,9 +1,15 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Dialog, Portal, Text } from 'react-native-paper';
 
 import { ScrollArea } from './ScrollArea';
 import { colors, MAX_LABEL_SCALE, space, TOUCH_SIZE } from './theme';
+
+const WIDTH_SHARE = 0.88;
+const MAX_WIDTH = 480;
+
+/** A keyboard leaves less than this of a phone held sideways, and the field needs the title's room. */
+const LEAST_HEIGHT_FOR_TITLE = 260;
 
 interface Props {
   title: string;
@@ -23,11 +29,21 @@ export function Prompt({
   dismissLabel = 'Cancel',
   onDismiss,
 }: Props) {
+  const width = Math.min(WIDTH_SHARE * useWindowDimensions().width, MAX_WIDTH);
+  const [room, setRoom] = useState(Infinity);
+
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="height" style={styles.fill}>
-        <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-          <Dialog.Title maxFontSizeMultiplier={MAX_LABEL_SCALE}>{title}</Dialog.Title>
+      <KeyboardAvoidingView
+        testID="prompt"
+        behavior="height"
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+        style={styles.fill}
+      >
+        <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { width }]}>
+          {room >= LEAST_HEIGHT_FOR_TITLE && (
+            <Dialog.Title maxFontSizeMultiplier={MAX_LABEL_SCALE}>{title}</Dialog.Title>
+          )}
           <ScrollArea contentContainerStyle={styles.content}>
             {message && (
               <Text variant="bodyLarge" style={styles.message}>
@@ -64,7 +80,8 @@ export function Prompt({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  dialog: { width: '88%', maxWidth: 480, maxHeight: '90%', alignSelf: 'center' },
+  // On iOS a dialog is two nested views. Paper gives any maximum size to the inner one alone.
+  dialog: { flexShrink: 1, maxHeight: '100%', marginVertical: space.l, alignSelf: 'center' },
   content: { paddingHorizontal: space.xl, gap: space.m },
   message: { color: colors.mist },
   actions: { flexWrap: 'wrap', paddingTop: space.m, paddingBottom: space.m },
