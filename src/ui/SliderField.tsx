@@ -1,7 +1,8 @@
 import Slider from '@react-native-community/slider';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { adjustable } from './adjustable';
 import { Field } from './Field';
 import type { HelpTopic } from './HelpButton';
 import { colors, TOUCH_SIZE } from './theme';
@@ -17,6 +18,7 @@ interface Props {
 }
 
 export function SliderField({ help, value, min, max, step, format, onChange }: Props) {
+  const stepTo = (next: number) => onChange(Math.min(max, Math.max(min, next)));
   const reading = (
     <Text variant="bodyLarge" style={styles.reading}>
       {format(value)}
@@ -24,19 +26,22 @@ export function SliderField({ help, value, min, max, step, format, onChange }: P
   );
   return (
     <Field help={help} trailing={reading}>
-      <Slider
-        accessibilityLabel={help.title}
-        aria-valuetext={format(value)}
-        // The slider takes a value of 0 as none, so its range has to start there.
-        value={value - min}
-        maximumValue={max - min}
-        step={step}
-        onValueChange={(aboveMin) => onChange(min + aboveMin)}
-        minimumTrackTintColor={colors.lantern}
-        maximumTrackTintColor={colors.edge}
-        thumbTintColor={colors.lantern}
-        style={styles.slider}
-      />
+      {/* A screen reader uses this view, since a phone's slider can't be given words for its value. */}
+      <View {...adjustable({ label: help.title, value, step, format, onChange: stepTo })}>
+        <Slider
+          testID="slider"
+          importantForAccessibility="no"
+          // The slider takes a value of 0 as none, so its range has to start there.
+          value={value - min}
+          maximumValue={max - min}
+          step={step}
+          onValueChange={(aboveMin) => onChange(min + aboveMin)}
+          minimumTrackTintColor={colors.lantern}
+          maximumTrackTintColor={colors.edge}
+          thumbTintColor={colors.lantern}
+          style={styles.slider}
+        />
+      </View>
     </Field>
   );
 }

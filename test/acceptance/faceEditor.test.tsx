@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { CHARACTERS, GLOW_COLORS } from '../../src/library/defaultPumpkins';
 import { openShow } from '../support/openShow';
@@ -13,7 +13,7 @@ async function editSecondPumpkin() {
 
 /** Drags a slider's thumb to this share of its track. */
 function slide(label, share) {
-  const slider = screen.getByLabelText(label);
+  const slider = within(screen.getByLabelText(label)).getByTestId('slider');
   fireEvent(slider, 'valueChange', share * slider.props.maximumValue);
 }
 
@@ -57,6 +57,15 @@ test("size and position move the face on the show's stage", async () => {
   await press('Back');
 
   expect(secondPlacement()).toMatchObject({ size: size / 2, x: x - 480, y: y + 270 });
+});
+
+test('a screen reader steps a slider, and reads its new value', async () => {
+  await editSecondPumpkin();
+  const slider = screen.getByRole('adjustable', { name: 'Left and right' });
+
+  fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+  expect(slider).toHaveAccessibilityValue({ text: '1% right' });
 });
 
 test('reset puts a moved face back in its spot', async () => {

@@ -35,7 +35,7 @@ export function FinishedVideo({ job, onDelete }: { job: RenderJob; onDelete: () 
         </>
       }
     >
-      <Text variant="titleLarge" role="heading" aria-live="polite">
+      <Text variant="titleLarge" role="heading" accessibilityLiveRegion="polite">
         Your video is ready
       </Text>
       <Text variant="bodyMedium" style={styles.facts}>

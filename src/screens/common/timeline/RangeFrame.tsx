@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { adjustable } from '../../../ui/adjustable';
+import { formatTime } from '../../../ui/formatTime';
 import { colors, radius } from '../../../ui/theme';
 import type { Span } from '../../../lyrics/spans';
-import { adjustable } from './adjustable';
 import { type Edge, RANGE_STEP_MS } from './range';
 
 const HANDLE_WIDTH = 10;
@@ -19,8 +20,9 @@ export function RangeFrame({ range, durationMs, onMoveEdge }: Props) {
     <View
       {...adjustable({
         label,
-        tMs: range[edge],
-        stepMs: RANGE_STEP_MS,
+        value: range[edge],
+        step: RANGE_STEP_MS,
+        format: formatTime,
         onChange: (tMs) => onMoveEdge(edge, tMs),
       })}
       style={styles.handle}

@@ -5,8 +5,9 @@ import { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Analysis } from '../../../analysis/types';
 import type { Cue } from '../../../choreography/casting';
+import { adjustable } from '../../../ui/adjustable';
+import { formatTime } from '../../../ui/formatTime';
 import { TOUCH_SIZE } from '../../../ui/theme';
-import { adjustable } from './adjustable';
 import { BAR_PITCH } from './drawBars';
 import { Playhead } from './Playhead';
 import type { Range } from './range';
@@ -69,8 +70,9 @@ export function Timeline({ playback, analysis, cues, range }: TimelineProps) {
         <View
           {...adjustable({
             label: 'Timeline',
-            tMs: second * 1000,
-            stepMs: SWIPE_MS,
+            value: second * 1000,
+            step: SWIPE_MS,
+            format: formatTime,
             onChange: scrubbing.moveTo,
           })}
         >
