@@ -1,7 +1,8 @@
 import { createContext, type ReactNode, use, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { Snackbar, Text } from 'react-native-paper';
 
+import { RoundButton } from './RoundButton';
 import { radius, space, TOUCH_SIZE } from './theme';
 
 type Notify = (message: string) => void;
@@ -19,11 +20,16 @@ export function Notices({ children }: { children: ReactNode }) {
         key={message}
         visible={message !== ''}
         onDismiss={dismiss}
-        onIconPress={dismiss}
-        iconAccessibilityLabel="Dismiss"
         style={styles.notice}
+        contentStyle={styles.content}
       >
-        {message}
+        {/* Paper's own close button is smaller than a thumb. */}
+        <View style={styles.row}>
+          <Text variant="bodyMedium" style={styles.message}>
+            {message}
+          </Text>
+          <RoundButton icon="close" label="Dismiss" onPress={dismiss} />
+        </View>
       </Snackbar>
     </NotifyContext>
   );
@@ -42,4 +48,7 @@ const styles = StyleSheet.create({
     marginHorizontal: space.l,
     borderRadius: radius.small,
   },
+  content: { marginVertical: 0, marginHorizontal: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  message: { flex: 1, marginVertical: space.m, marginLeft: space.l },
 });
