@@ -21,7 +21,14 @@ export const SOFTWARE: Software[] = [
     maker: '650 Industries, Inc.',
     license: 'MIT',
     address: 'github.com/expo/expo',
-    packages: /^(expo|@expo-google-fonts)/,
+    packages: /^expo/,
+  },
+  {
+    name: 'Expo Google Fonts',
+    maker: 'Expo',
+    license: 'MIT AND OFL-1.1',
+    address: 'github.com/expo/google-fonts',
+    packages: /^@expo-google-fonts\//,
   },
   {
     name: 'ONNX Runtime',
