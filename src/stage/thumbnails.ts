@@ -7,7 +7,7 @@ import { drawPortrait, snapshot } from './snapshot';
 
 /** The part of a face that a picture shows, in the face's own units. */
 export interface Crop {
-  centreY: number;
+  centerY: number;
   width: number;
   height: number;
   /** A close-up needs a tight glow, or the light of other parts would show its edges. */
@@ -15,7 +15,7 @@ export interface Crop {
 }
 
 /** With room for the glow to fade out. */
-export const WHOLE_FACE: Crop = { centreY: 3, width: 212, height: 212, glow: 0.8 };
+export const WHOLE_FACE: Crop = { centerY: 3, width: 212, height: 212, glow: 0.8 };
 
 /** Half open shows a mouth's teeth best. */
 const POSE = stillPose(mouthOf('ah', 0.45));
@@ -30,7 +30,7 @@ export function createThumbnails(skia: SkiaApi) {
   function draw(face: Face, crop: Crop, width: number): string {
     const scale = width / crop.width;
     const height = Math.round(scale * crop.height);
-    const spot = { x: width / 2, y: height / 2 - scale * crop.centreY, size: scale * FACE_SIZE };
+    const spot = { x: width / 2, y: height / 2 - scale * crop.centerY, size: scale * FACE_SIZE };
     const png = snapshot(skia, { width, height }, PNG, (canvas) =>
       drawPortrait(skia, canvas, face, POSE, spot, crop.glow),
     );

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import type { AnalysisProgress } from '../../analysis/analyzeSong';
+import { clamp } from '../../choreography/curves';
 import { DEFAULT_PUMPKINS } from '../../library/defaultPumpkins';
 import { HelpButton } from '../../ui/HelpButton';
 import { ProgressLine } from '../../ui/ProgressLine';
@@ -22,7 +23,7 @@ const UNLIT_OPACITY = 0.15;
 export function Progress({ title, progress }: { title: string; progress: AnalysisProgress }) {
   const { step, label } = STAGES[progress.stage];
   const litCount = ((step - 1 + progress.fraction) / STEP_COUNT) * LANTERNS.length;
-  const opacityOf = (index: number) => Math.min(1, Math.max(UNLIT_OPACITY, litCount - index));
+  const opacityOf = (index: number) => clamp(litCount - index, UNLIT_OPACITY, 1);
 
   return (
     <View style={styles.progress}>
@@ -34,7 +35,12 @@ export function Progress({ title, progress }: { title: string; progress: Analysi
         ))}
       </View>
       <View style={[styles.row, styles.heading]}>
-        <Text variant="titleLarge" role="heading" aria-live="polite" style={styles.fill}>
+        <Text
+          variant="titleLarge"
+          role="heading"
+          accessibilityLiveRegion="polite"
+          style={styles.fill}
+        >
           {label}
         </Text>
         <HelpButton topic={ANALYSIS_HELP.analysis} />

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Analysis } from '../../analysis/types';
 import { useApp } from './useApp';
 
-export type AnalysisLoad =
+type AnalysisLoad =
   { status: 'loading' } | { status: 'failed' } | { status: 'ready'; analysis: Analysis };
 
 const LOADING: AnalysisLoad = { status: 'loading' };

@@ -1,13 +1,13 @@
 import type { HelpTopic } from '../../ui/HelpButton';
 import { ANALYSIS_HELP } from '../analysis/help';
 import { CALIBRATION_HELP } from '../calibration/help';
+import { PROJECTOR_HELP } from '../common/projector/help';
 import { FACE_HELP } from '../faceEditor/help';
 import { GREETING_HELP } from '../greeting/help';
 import { KARAOKE_HELP } from '../karaoke/help';
 import { LIBRARY_HELP } from '../library/help';
 import { LYRICS_HELP } from '../lyrics/help';
 import { PLAYLIST_HELP } from '../playlist/help';
-import { PROJECTOR_HELP } from '../projector/help';
 import { RENDER_HELP } from '../render/help';
 import { SETTINGS_HELP } from '../settings/help';
 import { CAST_HELP } from '../common/cast/help';

@@ -10,7 +10,7 @@ import type { LiveCast } from '../common/live/useLiveCast';
 import { ProjectorView } from '../common/projector/ProjectorView';
 import type { SingControls } from './SingButtons';
 
-export const METER_KEY = 'karaoke';
+export const KARAOKE_METER = 'karaoke';
 
 interface Props {
   cast: LiveCast;
@@ -40,7 +40,7 @@ export function KaraokeProjector({ cast, face, controls, onExit }: Props) {
   return (
     <ProjectorView
       cast={cast}
-      meterKey={METER_KEY}
+      meterKey={KARAOKE_METER}
       actions={actions[controls.status]}
       onExit={onExit}
     >

@@ -20,7 +20,7 @@ import { useSaveTake } from '../common/live/useSaveTake';
 import { useSingAlong } from '../common/live/useSingAlong';
 import { useApp } from '../common/useApp';
 import { KARAOKE_HELP } from './help';
-import { KaraokeProjector, METER_KEY } from './KaraokeProjector';
+import { KaraokeProjector, KARAOKE_METER } from './KaraokeProjector';
 import { SingButtons, type SingControls } from './SingButtons';
 import { Teleprompter } from './Teleprompter';
 import { useBacking } from './useBacking';
@@ -33,7 +33,7 @@ export function KaraokeScreen({ navigation }: ScreenProps<'Karaoke'>) {
   const { cast, changeCast } = useLiveCast(3);
 
   function chargeFreeMinute(sungMs: number): boolean {
-    const usedUp = unlock.meterFor(METER_KEY).charge(sungMs);
+    const usedUp = unlock.meterFor(KARAOKE_METER).charge(sungMs);
     if (usedUp) navigation.navigate('Unlock', { limit: 'playback' });
     return usedUp;
   }
@@ -88,7 +88,7 @@ export function KaraokeScreen({ navigation }: ScreenProps<'Karaoke'>) {
               onPress={() => setProjecting(true)}
             />
             <HelpButton topic={KARAOKE_HELP.projector} />
-            <FreeTimeLeft compact meterKey={METER_KEY} />
+            <FreeTimeLeft compact meterKey={KARAOKE_METER} />
           </>
         }
         stage={

@@ -8,11 +8,11 @@ import { ActionButton } from '../../ui/ActionButton';
 import { formatTime } from '../../ui/formatTime';
 import { RoundButton } from '../../ui/RoundButton';
 import { colors, space, TOUCH_SIZE } from '../../ui/theme';
+import { useSongStatus } from '../common/useSongStatus';
 import type { Navigation } from '../routes';
 import { LIBRARY_HELP } from './help';
 import { ShowPoster } from './ShowPoster';
 import { SwipeActions } from './SwipeActions';
-import { useSongStatus } from './useSongStatus';
 
 export type ShowAction = 'options' | 'rename' | 'duplicate' | 'delete' | 'relink';
 

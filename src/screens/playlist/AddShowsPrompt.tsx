@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Checkbox } from 'react-native-paper';
 
 import type { Show } from '../../library/records/show';
+import { newestFirst } from '../../library/shows';
 import { Prompt } from '../../ui/Prompt';
 
 interface Props {
   shows: Show[];
-  /** In the order that they were ticked. */
+  /** In the order that they were checked. */
   onAdd: (showIds: string[]) => void;
   onDismiss: () => void;
 }
@@ -16,7 +17,6 @@ export function AddShowsPrompt({ shows, onAdd, onDismiss }: Props) {
   const [chosen, setChosen] = useState<string[]>([]);
   const toggle = (id: string) =>
     setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
-  const newestFirst = [...shows].sort((a, b) => b.createdAt - a.createdAt);
 
   return (
     <Prompt
@@ -25,7 +25,7 @@ export function AddShowsPrompt({ shows, onAdd, onDismiss }: Props) {
       onDismiss={onDismiss}
     >
       <View>
-        {newestFirst.map(({ id, name }) => (
+        {newestFirst(shows).map(({ id, name }) => (
           <Checkbox.Item
             key={id}
             mode="android"

@@ -5,7 +5,7 @@ import type { Show } from '../../library/records/show';
 import { formatTime } from '../../ui/formatTime';
 import { RoundButton } from '../../ui/RoundButton';
 import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
-import { useSongStatus } from '../library/useSongStatus';
+import { useSongStatus } from '../common/useSongStatus';
 import { FacePicture } from '../common/stage/FacePicture';
 import { useApp } from '../common/useApp';
 import { useSingle } from '../common/useStored';

@@ -7,14 +7,14 @@ import { Explanation } from '../../ui/Explanation';
 import { Field } from '../../ui/Field';
 import { Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
-import { PROJECTOR_HELP } from '../projector/help';
+import { PROJECTOR_HELP } from '../common/projector/help';
+import { PLAYLIST_METER, usePlaylist } from '../common/usePlaylist';
 import type { ScreenProps } from '../routes';
 import { FreeTimeLeft } from '../common/FreeTimeLeft';
 import { AddShowsPrompt } from './AddShowsPrompt';
 import { PLAYLIST_HELP } from './help';
 import { NightFields } from './NightFields';
 import { PlaylistRow } from './PlaylistRow';
-import { PLAYLIST_METER, usePlaylist } from './usePlaylist';
 
 export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
   const { playlist, shows, others, update } = usePlaylist();

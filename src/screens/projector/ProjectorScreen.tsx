@@ -1,11 +1,11 @@
 import type { Show } from '../../library/records/show';
+import { ProjectedStage } from '../common/projector/ProjectedStage';
 import type { ScreenProps } from '../routes';
 import { transportActions } from '../common/projector/transportActions';
 import { ProjectorView } from '../common/projector/ProjectorView';
 import { useApp } from '../common/useApp';
 import { useShowPlayback } from '../common/playback/useShowPlayback';
 import { useRecord } from '../common/useStored';
-import { ProjectedStage } from './ProjectedStage';
 
 export function ProjectorScreen({ navigation, route }: ScreenProps<'Projector'>) {
   const show = useRecord(useApp().library.shows, route.params.showId);

@@ -5,8 +5,8 @@ import { HelpButton } from '../../../ui/HelpButton';
 import { RoundButton } from '../../../ui/RoundButton';
 import { SwitchField } from '../../../ui/SwitchField';
 import { space } from '../../../ui/theme';
-import { PROJECTOR_HELP } from '../../projector/help';
 import { type Align, type Alignment, change, undo } from './alignment';
+import { PROJECTOR_HELP } from './help';
 import { Panel, PanelRow } from './Panel';
 import { ToolButton } from './ToolButton';
 

@@ -5,10 +5,10 @@ import { TouchableRipple } from 'react-native-paper';
 import { RoundButton } from '../../../ui/RoundButton';
 import { radius, space, TOUCH_SIZE } from '../../../ui/theme';
 import type { Align, Alignment, Light } from './alignment';
-import { PumpkinBadge } from './FaceOutline';
 import { LightSlider } from './LightSlider';
 import { NUDGE_TOOLS, type NudgeTool } from './nudges';
 import { Panel } from './Panel';
+import { PumpkinBadge } from './PumpkinBadge';
 import { ToolButton } from './ToolButton';
 
 interface LightTool {

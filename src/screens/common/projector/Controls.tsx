@@ -3,8 +3,8 @@ import { Text } from 'react-native-paper';
 
 import { RoundButton } from '../../../ui/RoundButton';
 import { space } from '../../../ui/theme';
-import { PROJECTOR_HELP } from '../../projector/help';
 import { FreeTimeLeft } from '../FreeTimeLeft';
+import { PROJECTOR_HELP } from './help';
 import { Overlay, Panel, PanelRow } from './Panel';
 import { ToolButton } from './ToolButton';
 

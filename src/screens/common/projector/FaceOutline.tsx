@@ -1,10 +1,9 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Text } from 'react-native-paper';
 
-import { colors, radius, singerColor } from '../../../ui/theme';
+import { radius, singerColor } from '../../../ui/theme';
 import type { FaceFrame } from './grip';
+import { BADGE_SIZE, PumpkinBadge } from './PumpkinBadge';
 
-const BADGE_SIZE = 28;
 const HANDLE_SIZE = 14;
 
 const HANDLES: ViewStyle[] = [
@@ -57,16 +56,6 @@ export function FaceOutline({ pumpkin, frame, scale, chosen }: Props) {
   );
 }
 
-export function PumpkinBadge({ pumpkin }: { pumpkin: number }) {
-  return (
-    <View style={[styles.badge, { backgroundColor: singerColor(pumpkin) }]}>
-      <Text variant="labelLarge" allowFontScaling={false} style={styles.number}>
-        {pumpkin}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   placed: { position: 'absolute', pointerEvents: 'none' },
   line: { borderWidth: 1.5, borderStyle: 'dashed' },
@@ -78,12 +67,4 @@ const styles = StyleSheet.create({
     margin: -HANDLE_SIZE / 2,
     borderRadius: radius.round,
   },
-  badge: {
-    width: BADGE_SIZE,
-    height: BADGE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-  },
-  number: { color: colors.onLantern },
 });

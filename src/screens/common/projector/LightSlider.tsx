@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import type { Layout } from '../../../library/records/layout';
 import { SliderField } from '../../../ui/SliderField';
 import { space } from '../../../ui/theme';
-import { PROJECTOR_HELP } from '../../projector/help';
 import { type Align, change, type Light } from './alignment';
+import { PROJECTOR_HELP } from './help';
 import { Panel } from './Panel';
 
 /** Any dimmer, and the faces would look switched off. */

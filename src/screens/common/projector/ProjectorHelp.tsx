@@ -1,6 +1,6 @@
 import { Passage } from '../../../ui/Passage';
 import { Prompt } from '../../../ui/Prompt';
-import { PROJECTOR_HELP } from '../../projector/help';
+import { PROJECTOR_HELP } from './help';
 
 const { controls, mirroring, doNotDisturb } = PROJECTOR_HELP;
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { type Choice, ChoiceField } from '../../../ui/ChoiceField';
 import { Prompt } from '../../../ui/Prompt';
-import { PROJECTOR_HELP } from '../../projector/help';
+import { PROJECTOR_HELP } from './help';
 
 export type SaveTarget = 'porch' | 'show';
 

@@ -14,7 +14,7 @@ export interface FaceFrame extends Point {
   rotationDeg: number;
 }
 
-/** The box round each face, as seen on the screen. */
+/** The box around each face, as seen on the screen. */
 export function framesOf({ placements, mirrored }: Layout): FaceFrame[] {
   return placements.map((placement) => ({
     ...sizeOf(placement),

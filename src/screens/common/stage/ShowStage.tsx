@@ -3,22 +3,19 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { poseAt } from '../../../choreography/poseAt';
 import type { Score } from '../../../choreography/score';
-import type { Layout } from '../../../library/records/layout';
 import type { Show } from '../../../library/records/show';
 import { type ClockReading, positionAt } from '../../../playback/clock';
 import { lineUp } from '../../../stage/layout';
 import { Stage, type StageProps } from './Stage';
 
-interface Props extends Pick<StageProps, 'onPressFace' | 'fill'> {
+interface Props extends Pick<StageProps, 'onPressFace'> {
   show: Show;
   score: Score;
   clock: SharedValue<ClockReading>;
-  /** The show's line-up, unless given. */
-  layout?: Layout;
 }
 
 /** A show's pumpkins, singing in time with its sound. */
-export function ShowStage({ show, score, clock, layout, ...stage }: Props) {
+export function ShowStage({ show, score, clock, onPressFace }: Props) {
   const posesAt = useCallback(
     (nowMs: number) => {
       'worklet';
@@ -30,10 +27,10 @@ export function ShowStage({ show, score, clock, layout, ...stage }: Props) {
   );
   return (
     <Stage
-      {...stage}
       faces={show.pumpkins.map(({ face }) => face)}
-      layout={layout ?? lineUp(show.pumpkins, show.pumpkinCount)}
+      layout={lineUp(show.pumpkins, show.pumpkinCount)}
       posesAt={posesAt}
+      onPressFace={onPressFace}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 
+import { clamp } from '../../../choreography/curves';
 import type { Playback } from '../playback/usePlayback';
 
 /** A drag this far sideways is a scrub, and not a tap or a scroll. */
@@ -14,7 +15,7 @@ export function useScrubbing(playback: Playback, durationMs: number) {
       playback.pause();
     },
     moveTo(tMs: number) {
-      playback.seek(Math.min(durationMs, Math.max(0, tMs)));
+      playback.seek(clamp(tMs, 0, durationMs));
     },
     release() {
       if (resumes.current) playback.play();

@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
 
-import type { Analysis } from '../../analysis/types';
-import { idlePoseAt } from '../../choreography/livePoseAt';
-import { poseAt } from '../../choreography/poseAt';
-import type { Layout } from '../../library/records/layout';
-import type { Show } from '../../library/records/show';
-import { positionAt } from '../../playback/clock';
-import { Stage } from '../common/stage/Stage';
-import { useAnalysis } from '../common/useAnalysis';
-import type { Playback } from '../common/playback/usePlayback';
-import { useScore } from '../common/stage/useScore';
+import type { Analysis } from '../../../analysis/types';
+import { idlePoseAt } from '../../../choreography/livePoseAt';
+import { poseAt } from '../../../choreography/poseAt';
+import type { Layout } from '../../../library/records/layout';
+import type { Show } from '../../../library/records/show';
+import { positionAt } from '../../../playback/clock';
+import { Stage } from '../stage/Stage';
+import { useAnalysis } from '../useAnalysis';
+import type { Playback } from '../playback/usePlayback';
+import { useScore } from '../stage/useScore';
 
 const NO_FRAMES = new Uint8Array(0);
 const NOT_YET_READ: Analysis = {

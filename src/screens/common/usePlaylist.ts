@@ -1,6 +1,6 @@
 import type { Playlist } from '../../library/records/porch';
-import { useApp } from '../common/useApp';
-import { useRecords, useSingle } from '../common/useStored';
+import { useApp } from './useApp';
+import { useRecords, useSingle } from './useStored';
 
 /** The whole playlist shares one free minute, however many shows it holds. */
 export const PLAYLIST_METER = 'playlist';

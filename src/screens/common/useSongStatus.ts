@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { useApp } from '../common/useApp';
-import { useRecord } from '../common/useStored';
+import { useApp } from './useApp';
+import { useRecord } from './useStored';
 
-export type ShowProblem = 'missing' | 'unfinished' | 'failed';
+type ShowProblem = 'missing' | 'unfinished' | 'failed';
 
 const PROBLEMS = {
   pending: 'unfinished',
