@@ -2,8 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { writeMidi } from 'midi-file';
-
+import { midiFile, note } from '../test/support/midiFile';
 import { tempFolder } from '../test/support/tempFolder';
 
 function inspect(name, content, ...options) {
@@ -25,19 +24,9 @@ test('an .lrc file is printed as its lines, in the encoding given', () => {
 });
 
 test('a .kar file is printed as its length and its words', () => {
-  const note = { channel: 0, noteNumber: 60, velocity: 90 };
-  const track = [
-    { deltaTime: 100, type: 'lyrics', text: 'Boo' },
-    { deltaTime: 0, type: 'noteOn', ...note },
-    { deltaTime: 100, type: 'noteOff', ...note },
-    { deltaTime: 0, type: 'endOfTrack' },
-  ];
-  const midi = writeMidi({
-    header: { format: 0, numTracks: 1, ticksPerBeat: 100 },
-    tracks: [track],
-  });
+  const midi = midiFile([[{ tick: 500, type: 'lyrics', text: 'Boo' }, note(500, 500)]]);
 
-  const { stdout } = inspect('a.kar', Buffer.from(midi));
+  const { stdout } = inspect('a.kar', midi);
 
   expect(JSON.parse(stdout)).toEqual({ durationMs: 1000, lines: [{ tMs: 500, text: 'Boo' }] });
 });

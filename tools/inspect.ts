@@ -1,6 +1,6 @@
 // Prints what the app's readers make of an .lrc, .mid or .kar file.
 import { stat } from 'node:fs/promises';
-import { basename, dirname, resolve } from 'node:path';
+import { basename, dirname } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import {
@@ -14,6 +14,7 @@ import { textOf } from '../src/karaoke/prompter';
 import { ENCODINGS, NotUnicodeError } from '../src/lyrics/decodeText';
 import { loadLyricsFile, readLyrics } from '../src/lyrics/lyricsFile';
 import { createNodeFiles } from './node/files';
+import { userPath } from './node/userPath';
 
 const USAGE = 'Usage: npm run inspect -- FILE [--encoding LABEL]';
 
@@ -41,8 +42,7 @@ async function main() {
   });
   const [file, ...others] = positionals;
   if (!file || others.length > 0) throw new Error(USAGE);
-  // npm runs scripts from the project's root, and says in INIT_CWD where the user was.
-  const result = await inspect(resolve(process.env.INIT_CWD ?? '.', file), values.encoding);
+  const result = await inspect(userPath(file), values.encoding);
   console.log(JSON.stringify(result, null, 2));
 }
 

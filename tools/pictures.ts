@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { JPEG, PNG } from '../src/stage/skia';
 import { snapshot } from '../src/stage/snapshot';
 import { analyzeFile } from './node/analyzeFile';
-import { nodeAssets } from './node/assets';
+import { assetPath, nodeAssets } from './node/assets';
 import { loadSkia } from './node/skia';
 import { adaptiveIcon, icon, splash } from './pictures/appIcons';
 import { contactSheet } from './pictures/contactSheet';
@@ -22,7 +22,7 @@ async function main() {
     skia.Typeface.MakeFreeTypeFaceFromData(fontFile) ?? undefined,
     CAPTION_SIZE,
   );
-  const { analysis } = await analyzeFile(join(ROOT, 'assets/demo-song.m4a'));
+  const { analysis } = await analyzeFile(assetPath('demoSong'));
 
   const pictures = {
     'assets/images/icon.png': icon,

@@ -1,4 +1,5 @@
 import type { Decoder } from '../../src/services/decoder';
+import { toPcm } from '../../src/sound/toPcm';
 import { writeWav } from '../../src/sound/wav';
 import { blobAt, previewFiles } from './files';
 
@@ -19,12 +20,7 @@ export const previewDecoder: Decoder = {
     const source = await (await blobAt(sourcePath)).arrayBuffer();
     const sound = await new OfflineAudioContext(1, 1, SAMPLE_RATE).decodeAudioData(source);
     const channels = sound.numberOfChannels;
-    const samples = new Int16Array(sound.length * channels);
-    for (let channel = 0; channel < channels; channel++) {
-      sound.getChannelData(channel).forEach((sample, frame) => {
-        samples[frame * channels + channel] = Math.max(-1, Math.min(1, sample)) * 32_767;
-      });
-    }
+    const samples = toPcm(Array.from({ length: channels }, (_, at) => sound.getChannelData(at)));
     await writeWav(previewFiles, wavPath, { sampleRate: SAMPLE_RATE, channels }, (append) =>
       append(samples),
     );

@@ -1,6 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 
 import { type AnalysisJob, analyzeSong } from '../../src/analysis/analyzeSong';
 import type { Analysis } from '../../src/analysis/types';
@@ -8,6 +6,7 @@ import type { Files } from '../../src/services/files';
 import { createNodeDecoder } from './decoder';
 import { createNodeFiles } from './files';
 import { nodeModels } from './models';
+import { withTempFolder } from './withTempFolder';
 
 const JOB: AnalysisJob = {
   wavPath: 'song.wav',
@@ -20,13 +19,10 @@ export async function withDecoded<Result>(
   path: string,
   work: (files: Files, job: AnalysisJob) => Promise<Result>,
 ): Promise<Result> {
-  const root = await mkdtemp(join(tmpdir(), 'pumpkin-analysis-'));
-  try {
+  return withTempFolder(async (root) => {
     await createNodeDecoder(root).decodeToWav(resolve(path), JOB.wavPath);
     return await work(createNodeFiles(root), JOB);
-  } finally {
-    await rm(root, { recursive: true, force: true });
-  }
+  });
 }
 
 export function analyzeFile(path: string): Promise<{ analysis: Analysis; vocalsWav: Uint8Array }> {

@@ -1,10 +1,10 @@
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
 import { LOOKS, RESOLUTIONS } from '../../src/library/records/render';
 import { MAX_PUMPKINS, SHARE_MODES } from '../../src/library/records/show';
+import { userPath } from '../node/userPath';
 
 const USAGE =
   'Usage: npm run render -- SONG --out FILE.mp4 [--pumpkins N] [--mode MODE] ' +
@@ -19,9 +19,6 @@ const flags = z.object({
   from: z.coerce.number().min(0).default(0),
   to: z.coerce.number().default(Infinity),
 });
-
-// npm runs scripts from the project's root, and says in INIT_CWD where the user was.
-const userPath = (path: string) => resolve(process.env.INIT_CWD ?? '.', path);
 
 export type RenderOptions = ReturnType<typeof readOptions>;
 
