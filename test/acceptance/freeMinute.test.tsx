@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { listenFor } from '../support/listenFor';
 import { openShow } from '../support/openShow';
 import { press } from '../support/press';
-import { listenFor, openProjector, pressControl } from '../support/projector';
+import { openProjector, pressControl } from '../support/projector';
 import { posesAfter } from '../support/stagePoses';
 
 const LONG_SONG = { durationMs: 90_000, phrases: [{ startMs: 500, endMs: 30_000 }] };
@@ -30,14 +31,21 @@ test('the free projector stops at 60 s and shows Unlock', async () => {
   expect(buyButton()).toBeOnTheScreen();
 });
 
-test('after the limit a new minute begins at the top of the song', async () => {
-  const services = await projectFor(60_000);
+test('after the limit a new minute begins', async () => {
+  await projectFor(60_000);
+
   await press('Back');
+
   expect(await screen.findByText('1:00 of free play left')).toBeOnTheScreen();
+});
 
+test('after the limit the song starts from the top', async () => {
+  const services = await projectFor(60_000);
+
+  await press('Back');
   await pressControl('Play');
-  const [pose] = await posesAfter(services, 1000);
 
+  const [pose] = await posesAfter(services, 1000);
   expect(pose.singing).toBe(true);
 });
 

@@ -6,6 +6,21 @@ import { press } from '../support/press';
 import { seedShow } from '../support/seedShow';
 import { createTestServices } from '../support/services';
 
+const heldPhones = [];
+let oneSecond;
+
+beforeAll(async () => {
+  oneSecond = await encodeSound('wav');
+});
+
+// A held analysis keeps its files open until it ends.
+afterEach(async () => {
+  for (const { services, release } of heldPhones.splice(0)) {
+    release();
+    await waitFor(() => expect(services.system.awakeHolds).toBe(0));
+  }
+});
+
 const theEditor = () => screen.findByRole('button', { name: 'Edit pumpkin 1' });
 
 /** A phone whose model opens only when `open` has resolved. */
@@ -18,11 +33,13 @@ function withModelAfter(open, services = createTestServices()) {
 function withHeldModel(services) {
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  return { services: withModelAfter(() => released, services), release };
+  const held = { services: withModelAfter(() => released, services), release };
+  heldPhones.push(held);
+  return held;
 }
 
 async function pickOneSecond({ picker }, button = 'New Show') {
-  picker.willPick('Boo.wav', await encodeSound('wav'));
+  picker.willPick('Boo.wav', oneSecond);
   await press(button);
 }
 
@@ -62,23 +79,28 @@ test('canceling an analysis deletes the import', async () => {
   await waitFor(async () => expect(await services.files.list('')).toEqual([]));
 });
 
-test('a failed analysis can be retried', async () => {
-  const open = jest.fn().mockRejectedValueOnce(new Error('Bad model')).mockResolvedValue();
-  await pickOneSecond(await launchApp(withModelAfter(open)));
-  await screen.findByText("Couldn't analyze this file");
+describe('a failed analysis', () => {
+  beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation());
+  afterEach(() => console.warn.mockRestore());
 
-  await press('Retry');
+  test('can be retried', async () => {
+    const open = jest.fn().mockRejectedValueOnce(new Error('Bad model')).mockResolvedValue();
+    await pickOneSecond(await launchApp(withModelAfter(open)));
+    await screen.findByText("Couldn't analyze this file");
 
-  expect(await theEditor()).toBeOnTheScreen();
-});
+    await press('Retry');
 
-test('a failed analysis can be deleted', async () => {
-  const services = withModelAfter(() => Promise.reject(new Error('Bad model')));
-  await pickOneSecond(await launchApp(services));
+    expect(await theEditor()).toBeOnTheScreen();
+  });
 
-  await press('Delete');
+  test('can be deleted', async () => {
+    const services = withModelAfter(() => Promise.reject(new Error('Bad model')));
+    await pickOneSecond(await launchApp(services));
 
-  await waitFor(async () => expect(await services.files.list('')).toEqual([]));
+    await press('Delete');
+
+    await waitFor(async () => expect(await services.files.list('')).toEqual([]));
+  });
 });
 
 test('an analysis cut off by a kill is offered again at the next launch', async () => {

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../support/launchApp';
+import { listenFor } from '../support/listenFor';
 import { openListening, sing } from '../support/liveVoice';
 import { midiFile, note, words } from '../support/midiFile';
 import { press } from '../support/press';
@@ -26,15 +27,24 @@ async function recordTake() {
   return services;
 }
 
-test('with the microphone denied, Karaoke explains why and offers the settings', async () => {
-  const services = await launchApp();
-  services.microphone.allowed = false;
+describe('with the microphone denied', () => {
+  let services;
 
-  await press('Karaoke');
-  await press('Open settings');
+  beforeEach(async () => {
+    services = await launchApp();
+    services.microphone.allowed = false;
+    await press('Karaoke');
+  });
 
-  expect(screen.getByText(/They need the microphone/)).toBeOnTheScreen();
-  expect(services.system.openSettings).toHaveBeenCalled();
+  test('Karaoke explains why it is needed', async () => {
+    expect(await screen.findByText(/They need the microphone/)).toBeOnTheScreen();
+  });
+
+  test("Karaoke offers the phone's settings", async () => {
+    await press('Open settings');
+
+    expect(services.system.openSettings).toHaveBeenCalled();
+  });
 });
 
 test("the pumpkins take turns at the singer's pauses", async () => {
@@ -129,7 +139,7 @@ describe('backing tracks', () => {
     await screen.findByText('One');
     await press('Sing');
 
-    await act(() => services.audio.advance(2000));
+    await listenFor(services, 2000);
 
     expect(screen.getByTestId('lit words')).toHaveTextContent('Two');
   });
@@ -166,7 +176,7 @@ describe('backing tracks', () => {
       const { files, finishDecoding } = await startDecoding();
 
       await press('Back');
-      await finishDecoding();
+      await act(finishDecoding);
 
       await waitFor(async () => expect(await files.list('cache')).toEqual([]));
     });

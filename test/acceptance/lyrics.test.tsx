@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { isChosen, openLyrics, singersFrom } from '../support/directing';
 import { press } from '../support/press';
@@ -6,6 +6,7 @@ import { press } from '../support/press';
 const PLAIN =
   '[00:01.00]Light the candle\n[00:04.00]Lift the lid\n[00:07.00]Boo\n[00:10.00]Goodnight\n';
 const LINE_3_TO_PUMPKIN_2 = PLAIN.replace('Boo', 'v2: Boo');
+const MALFORMED = '[00:07.00]v3: Fine\n[00:1O.00 Broken';
 
 async function importLyrics(content) {
   const { services } = await openLyrics({ shareMode: 'together' });
@@ -28,13 +29,18 @@ test('only pumpkin 2 sings a line that the file assigns to it', async () => {
   expect(await singersFrom('Line 4', services)).toEqual([1, 2, 3]);
 });
 
-test('a malformed file is reported by line number and leaves the show unchanged', async () => {
-  const services = await importLyrics(LINE_3_TO_PUMPKIN_2);
-
-  await replaceLyrics(services, '[00:07.00]v3: Fine\n[00:1O.00 Broken');
+test('a malformed file is reported by line number', async () => {
+  await importLyrics(MALFORMED);
 
   expect(await screen.findByText(/^Line 2 has a broken timestamp/)).toBeOnTheScreen();
+});
+
+test('a malformed file leaves the show unchanged', async () => {
+  const services = await importLyrics(LINE_3_TO_PUMPKIN_2);
+
+  await replaceLyrics(services, MALFORMED);
   await press('OK');
+
   expect(await singersFrom('Line 3', services)).toEqual([2]);
 });
 
@@ -66,7 +72,7 @@ test('a refused file leaves no copy behind', async () => {
 
   await screen.findByText(/over 1 MB/);
 
-  expect(await services.files.list('cache/picked')).toEqual([]);
+  expect(await act(() => services.files.list('cache/picked'))).toEqual([]);
 });
 
 test('replacing the lyrics shows the new lines alone', async () => {
@@ -108,9 +114,8 @@ test('shared lyrics carry the singers and the timing that the user set', async (
 
   await waitFor(() => expect(sharing.shareFile).toHaveBeenCalled());
   const [path] = sharing.shareFile.mock.lastCall;
-  expect(Buffer.from(await files.read(path)).toString()).toBe(
-    '[00:01.90]Light the candle\n[00:04.90]all: Boo\n',
-  );
+  const shared = await act(() => files.read(path));
+  expect(Buffer.from(shared).toString()).toBe('[00:01.90]Light the candle\n[00:04.90]all: Boo\n');
 });
 
 test('of a thousand lines, only those near the screen are rendered', async () => {

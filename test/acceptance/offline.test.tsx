@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { encodeSound } from '../support/encodeSound';
 import { launchApp } from '../support/launchApp';
+import { listenFor } from '../support/listenFor';
 import { press } from '../support/press';
 import { createTestServices } from '../support/services';
 import { openUnlock } from '../support/unlocking';
@@ -15,13 +16,14 @@ function inAirplaneMode(services = createTestServices()) {
 }
 
 test('in airplane mode a show is made, edited and played', async () => {
-  const { audio, picker } = await launchApp(inAirplaneMode());
+  const song = await encodeSound('mp3', { source: 'sine=duration=4' });
+  const services = await launchApp(inAirplaneMode());
 
-  picker.willPick('Boo.mp3', await encodeSound('mp3', { source: 'sine=duration=4' }));
+  services.picker.willPick('Boo.mp3', song);
   await press('New Show');
   await press('Increase Pumpkins');
   await press('Play');
-  await act(() => audio.advance(2_500));
+  await listenFor(services, 2_500);
 
   expect(screen.getByLabelText('Pumpkins: 2')).toBeOnTheScreen();
   expect(screen.getByText('0:58 free')).toBeOnTheScreen();

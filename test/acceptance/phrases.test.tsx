@@ -1,11 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { isChosen, openLyrics, singersFrom } from '../support/directing';
+import { listenFor } from '../support/listenFor';
 import { press } from '../support/press';
 
 async function splitFirstPhrase(services) {
   await press('Play from Phrase 1');
-  await act(() => services.audio.advance(1000));
+  await listenFor(services, 1000);
   await press('Split at the playhead');
 }
 

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { launchApp } from '../support/launchApp';
+import { listenFor } from '../support/listenFor';
 import { press } from '../support/press';
-import { listenFor, pressControl } from '../support/projector';
+import { pressControl } from '../support/projector';
 import { seedShow } from '../support/seedShow';
 import { createTestServices } from '../support/services';
 import { stageScene } from '../support/stagePoses';

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { listenFor } from '../support/listenFor';
 import { press } from '../support/press';
-import { listenFor, openProjector, pressControl } from '../support/projector';
+import { openProjector, pressControl } from '../support/projector';
 import { stagePoses, stageScene } from '../support/stagePoses';
 
 afterEach(() => {

@@ -1,6 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { TEST_PURCHASE_ID } from '../../dev/fakePurchases';
+import { listenFor } from '../support/listenFor';
 import { openShow } from '../support/openShow';
 import { press } from '../support/press';
 import { enterPurchaseId, openUnlock } from '../support/unlocking';
@@ -15,7 +16,7 @@ test('after buying, a song plays on past the free minute', async () => {
   await press('Done');
 
   await press('Play');
-  await act(() => services.audio.advance(65_000));
+  await listenFor(services, 65_000);
 
   expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   expect(screen.queryByLabelText(/of free play left/)).toBeNull();
@@ -44,13 +45,22 @@ test('the purchase id can be shared', async () => {
   expect(sharing.shareText).toHaveBeenCalledWith(expect.stringContaining(TEST_PURCHASE_ID));
 });
 
-test('an unknown id is refused, and stays there to be corrected', async () => {
+test('an unknown id is refused', async () => {
   await openUnlock();
-  await press('Restore');
 
+  await press('Restore');
   await enterPurchaseId('AAAA-AAAA');
 
   expect(await screen.findByText(/No purchase has that ID/)).toBeOnTheScreen();
+});
+
+test('a refused id stays there to be corrected', async () => {
+  await openUnlock();
+
+  await press('Restore');
+  await enterPurchaseId('AAAA-AAAA');
+  await screen.findByText(/No purchase has that ID/);
+
   expect(screen.getByDisplayValue('AAAA-AAAA')).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp } from '../support/launchApp';
+import { listenFor } from '../support/listenFor';
 import { openShow } from '../support/openShow';
 import { press } from '../support/press';
 import { hasWatermark, probeVideo } from '../support/probeVideo';
@@ -42,11 +43,11 @@ test('the range starts at the first singing', async () => {
 });
 
 test('the preview stops at the end of the range', async () => {
-  const { audio } = await openRender({ durationMs: 10_000 });
+  const services = await openRender({ durationMs: 10_000 });
   tap('Decrease End', 8);
 
   await press('Play');
-  await act(() => audio.advance(3000));
+  await listenFor(services, 3000);
 
   expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { openLibrary } from '../../src/library/library';
 import { launchApp } from '../support/launchApp';
@@ -64,5 +64,5 @@ test('deleting a video removes its file', async () => {
   await press('Delete');
 
   await screen.findByText('Video deleted');
-  expect(await files.sizeOf(path)).toBeNull();
+  expect(await act(() => files.sizeOf(path))).toBeNull();
 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { listenFor } from '../support/listenFor';
 import { openShow } from '../support/openShow';
 import { press } from '../support/press';
 
@@ -36,7 +37,7 @@ test('a playing song carries on from where the drag ends', async () => {
   await press('Play');
 
   await dragTo(50);
-  await act(() => services.audio.advance(1500));
+  await listenFor(services, 1500);
 
   expect(await screen.findByText('0:06')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
+import { launchChromium } from '../support/launchChromium';
 import { TEST_SONG } from '../support/testSong';
-import { launchChromium, startPreview } from './preview';
+import { startPreview } from './preview';
 
 // The first bundle and an analysis in WebAssembly are slow on two cores.
 const SLOW_MS = 600_000;

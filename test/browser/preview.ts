@@ -1,11 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
-import { delimiter, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-
-import { chromium } from 'playwright-core';
 
 async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');
@@ -29,14 +25,4 @@ export async function startPreview() {
     await sleep(500);
   }
   return { url, stop: () => process.kill(-server.pid) };
-}
-
-export function launchChromium() {
-  const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
-    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)),
-  );
-  const executablePath = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
-  if (!executablePath) throw new Error('Put Chromium on the PATH, or set CHROMIUM_PATH');
-  // Skia needs WebGL, which a machine without a GPU draws in software.
-  return chromium.launch({ executablePath, args: ['--enable-unsafe-swiftshader'] });
 }

@@ -1,6 +1,6 @@
 import { previewDatabase } from '../../dev/preview/database';
-import { launchChromium } from '../browser/preview';
 import { createFakeDatabase } from '../support/fakeDatabase';
+import { launchChromium } from '../support/launchChromium';
 import { createTestServices } from '../support/services';
 import { databaseContract } from './databaseContract';
 import { decoderContract } from './decoderContract';

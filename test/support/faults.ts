@@ -1,5 +1,6 @@
 import * as paths from '../../src/library/paths';
 import { openApp } from '../../src/openApp';
+import { videoPath } from '../../src/video/format';
 import { withFault } from './faultyServices';
 import { createTestServices } from './services';
 
@@ -42,7 +43,7 @@ export async function flawsIn({ library, services }) {
   const videos = renders
     .all()
     .filter(({ state }) => state === 'done')
-    .map(({ id, showId }) => `${paths.videoFolder(showId)}/${id}.mp4`);
+    .map(videoPath);
   const flaws = (what, items) => items.map((item) => `${what}: ${item.id ?? item}`);
   const isExpected = (path) => [...needed, ...allowed, ...videos].includes(path);
   const hasShow = (song) => shows.all().some(({ songId }) => songId === song.id);

@@ -17,5 +17,3 @@ export async function pressControl(name) {
   if (stage) fireEvent.press(stage);
   await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
-
-export const listenFor = (services, ms) => act(() => services.audio.advance(ms));

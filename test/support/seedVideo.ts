@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { videoFolder } from '../../src/library/paths';
 import { writeWhole } from '../../src/services/writeWhole';
+import { videoPath } from '../../src/video/format';
 
 /** Stores the record of a finished video, and a few bytes in place of its file. */
 export async function seedVideo(library, files, showId) {
   const id = randomUUID();
-  const path = `${videoFolder(showId)}/${id}.mp4`;
+  const path = videoPath({ id, showId });
   await writeWhole(files, path, (file) => file.append(new Uint8Array(8)));
   library.renders.put({
     id,

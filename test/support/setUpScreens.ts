@@ -1,10 +1,11 @@
 import '@shopify/react-native-skia/jestSetup';
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 import './measureLists';
 
 import { TextDecoder } from 'node:util';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -16,3 +17,6 @@ global.TextDecoder = TextDecoder;
 
 // Screens wait on the real model and on ffmpeg.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The automatic cleanup first waits a tick, in which a list's timer can render outside `act`.
+afterEach(cleanupAsync);

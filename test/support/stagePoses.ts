@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { clockNow } from '../../src/playback/clock';
 import { Stage } from '../../src/screens/common/stage/Stage';
+import { listenFor } from './listenFor';
 
 /** The `faces`, `layout` and `posesAt` of the stage on the screen in front. */
 export function stageScene() {
@@ -16,11 +17,11 @@ export function stagePoses() {
 }
 
 /** The poses after this much sound. The wall clock stands still, however slowly the test runs. */
-export async function posesAfter({ audio }, ms) {
+export async function posesAfter(services, ms) {
   const nowMs = Date.now();
   const wallClock = jest.spyOn(Date, 'now').mockReturnValue(nowMs);
   try {
-    await act(() => audio.advance(ms));
+    await listenFor(services, ms);
     return stagePoses();
   } finally {
     wallClock.mockRestore();

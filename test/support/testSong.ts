@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
-const path = join(__dirname, '../../assets/demo-song.m4a');
+import { assetPath } from '../../tools/node/assets';
+
+const path = assetPath('demoSong');
 
 /** The demo song, with the times at which its lines were synthesized. No model is trained on it. */
 export const TEST_SONG = {
