@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { toMs } from '../src/analysis/series';
 import { type Analysis, FULLY_OPEN, VISEMES } from '../src/analysis/types';
 import { analyzeFile } from './node/analyzeFile';
+import { userPath } from './node/userPath';
 
 const USAGE = 'Usage: npm run analyze -- --out DIR FILE...';
 
@@ -19,7 +20,7 @@ function describe({ durationMs, beat, mouth, phrases }: Analysis) {
 }
 
 async function analyzeInto(out: string, path: string): Promise<void> {
-  const { analysis, vocalsWav } = await analyzeFile(path);
+  const { analysis, vocalsWav } = await analyzeFile(userPath(path));
   const base = join(out, parse(path).name);
   await writeFile(`${base}.json`, JSON.stringify(describe(analysis)));
   await writeFile(`${base}.vocals.wav`, vocalsWav);
@@ -43,9 +44,10 @@ async function main(): Promise<void> {
   const repeated = names.find((name, index) => names.indexOf(name) !== index);
   if (repeated) throw new Error(`Two files would both be written as ${repeated}.json`);
 
-  await mkdir(values.out, { recursive: true });
+  const out = userPath(values.out);
+  await mkdir(out, { recursive: true });
   for (const path of paths) {
-    await analyzeInto(values.out, path).catch((error) => fail(`Couldn't analyze ${path}`, error));
+    await analyzeInto(out, path).catch((error) => fail(`Couldn't analyze ${path}`, error));
   }
 }
 

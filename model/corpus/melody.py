@@ -18,9 +18,9 @@ def wander(rng: Generator, frames: int, smoothness: float) -> Samples:
     return noise / float(np.sqrt(np.mean(noise**2)))
 
 
-def next_note(rng: Generator, note: float, centre: float) -> float:
+def next_note(rng: Generator, note: float, center: float) -> float:
     step = int(rng.choice(STEPS))
-    return note - step if abs(note + step - centre) > RANGE_SEMITONES else note + step
+    return note - step if abs(note + step - center) > RANGE_SEMITONES else note + step
 
 
 def _glide(rng: Generator, steps: Samples) -> Samples:
@@ -32,13 +32,13 @@ def _glide(rng: Generator, steps: Samples) -> Samples:
     return glided
 
 
-def compose(rng: Generator, onsets: list[int], frames: int, centre: float) -> Samples:
+def compose(rng: Generator, onsets: list[int], frames: int, center: float) -> Samples:
     """A note per onset, with scoops, falls, vibrato on the long notes and an unsteady hand."""
-    steps, vibrato_depth = np.full(frames, centre), np.zeros(frames)
+    steps, vibrato_depth = np.full(frames, center), np.zeros(frames)
     depth = rng.choice([0, 0.15, 0.3, 0.5, 0.8])
-    note = centre
+    note = center
     for start, end in zip(onsets, [*onsets[1:], frames], strict=False):
-        note = next_note(rng, note, centre)
+        note = next_note(rng, note, center)
         age = np.arange(end - start)
         steps[start:end] = note + rng.normal(0, 0.15)
         if rng.random() < 0.45:

@@ -60,13 +60,13 @@ class Score:
 
 def play_lead(rng: Generator, score: Score, start: float) -> None:
     score.instrument(rng, start, 0, LEADS)
-    note = centre = float(rng.integers(52, 80))
+    note = center = float(rng.integers(52, 80))
     pace, freedom = rng.uniform(0.15, 0.6), rng.choice([0.2, 0.5, 1])
     section = [0, -int(rng.choice([3, 4, 5, 12]))] if rng.random() < 0.2 else [0]
     time = start
     while time < start + SECTION_SECONDS - 0.3:
         seconds = float(np.clip(pace * rng.lognormal(0, 0.7), 0.09, 2))
-        note = melody.next_note(rng, note, centre)
+        note = melody.next_note(rng, note, center)
         for interval in section:
             score.note(rng, time, seconds, 0, round(note) + interval)
         frames = round(seconds * LABEL_RATE)

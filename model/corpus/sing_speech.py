@@ -1,4 +1,4 @@
-"""Turns labelled speech into singing, which keeps its labels and adds hundreds of singers."""
+"""Turns labeled speech into singing, which keeps its labels and adds hundreds of singers."""
 
 import argparse
 import zlib
@@ -38,7 +38,7 @@ def set_rhythm(rng: Generator, labels: Labels, held: float) -> tuple[Samples, La
     for phone, run in groupby(labels.tolist()):
         length = len(list(run))
         if is_vowel(phone) and length >= 5:
-            # A brief vowel never reaches its true colour, so it gets only a brief note.
+            # A brief vowel never reaches its true color, so it gets only a brief note.
             longest = min(length**2 // 2, 200)
             sung_length = max(length, min(round(rng.lognormal(0, 0.7) * note_frames), longest))
             if length >= 9 and rng.random() < held:
@@ -59,13 +59,13 @@ def set_rhythm(rng: Generator, labels: Labels, held: float) -> tuple[Samples, La
 def sing(rng: Generator, speech: Voice, labels: Labels, held: float) -> tuple[Samples, Labels]:
     places, phones, onsets = set_rhythm(rng, labels, held)
     effort = rng.uniform(2 * held - 0.7, 1)
-    voice = vocoder.recolour(rng, vocoder.retime(speech, places), effort)
+    voice = vocoder.recolor(rng, vocoder.retime(speech, places), effort)
     frames = len(phones)
     vowel = (phones >= 1) & (phones <= len(VOWELS))
 
     spoken_note = 69 + 12 * np.log2(np.median(speech.hertz[speech.hertz > 0]) / 440)
-    centre = min(spoken_note + rng.uniform(0, 12) + 4 * effort, rng.uniform(66, 73))
-    hertz = 440 * 2 ** ((melody.compose(rng, onsets, frames, centre) - 69) / 12)
+    center = min(spoken_note + rng.uniform(0, 12) + 4 * effort, rng.uniform(66, 73))
+    hertz = 440 * 2 ** ((melody.compose(rng, onsets, frames, center) - 69) / 12)
     sustained = vowel | np.isin(phones, SONORANTS)
 
     # Speech swells and fades by the syllable; singing holds its level.
@@ -79,7 +79,7 @@ def sing(rng: Generator, speech: Voice, labels: Labels, held: float) -> tuple[Sa
     breathiness[sustained] = np.minimum(breathiness[sustained], clear)
     voiced = sustained | (voice.hertz > 0)
     sung = Voice(hertz * voiced, voice.envelope + gain[:, None], breathiness)
-    return vocoder.synthesise(sung), phones
+    return vocoder.synthesize(sung), phones
 
 
 def sing_recording(out: Path, takes: int, held: float, recording: Recording) -> None:
@@ -91,7 +91,7 @@ def sing_recording(out: Path, takes: int, held: float, recording: Recording) -> 
         if sum(map(is_vowel, labels.tolist())) < 50:
             continue
         audio = recording.audio[first * bank.LABEL_HOP : last * bank.LABEL_HOP, 0] / 32768
-        speech = vocoder.analyse(audio)
+        speech = vocoder.analyze(audio)
         for take in range(takes):
             bank.save(out, f"{recording.name}_{first}_{take}", *sing(rng, speech, labels, held))
 

@@ -21,7 +21,7 @@ class Voice:
     breathiness: Samples
 
 
-def analyse(audio: Samples) -> Voice:
+def analyze(audio: Samples) -> Voice:
     signal = np.ascontiguousarray(audio, np.float64)
     rough, times = pyworld.dio(signal, BANK_RATE, frame_period=FRAME_MS, speed=4, allowed_range=0.2)
     hertz = pyworld.stonemask(signal, rough, times, BANK_RATE)
@@ -40,7 +40,7 @@ def retime(voice: Voice, positions: Samples) -> Voice:
     return Voice(voice.hertz[nearest], envelope, voice.breathiness[nearest])
 
 
-def recolour(rng: Generator, voice: Voice, effort: float) -> Voice:
+def recolor(rng: Generator, voice: Voice, effort: float) -> Voice:
     """Another vocal tract. Effort, -1 to 1, thins the bottom and adds ring, as belting does."""
     bins = voice.envelope.shape[1]
     hertz = np.linspace(0, BANK_RATE / 2, bins)
@@ -51,7 +51,7 @@ def recolour(rng: Generator, voice: Voice, effort: float) -> Voice:
     return replace(voice, envelope=warped + tilt)
 
 
-def synthesise(voice: Voice) -> Samples:
+def synthesize(voice: Voice) -> Samples:
     parts = (voice.hertz, np.exp(voice.envelope), voice.breathiness)
     audio: Samples = pyworld.synthesize(*map(np.ascontiguousarray, parts), BANK_RATE, FRAME_MS)
     return np.resize(audio, len(voice.hertz) * LABEL_HOP)

@@ -45,17 +45,17 @@ class SeparatorGraph(nn.Module):
         spectrum = frames @ self.analysis()
         heard = self.net(at_unit_level(sound.power(spectrum, BINS)[None]))
 
-        # Neighbouring chunks share one frame. Giving it one mask in both leaves no seam.
+        # Neighboring chunks share one frame. Giving it one mask in both leaves no seam.
         mask = _without_context(heard.mask[0], RATE // HOP)
         mask = torch.cat([seam[None], mask[1:]])
-        vocals = self._synthesise(_without_context(spectrum[0], RATE // HOP), mask)
+        vocals = self._synthesize(_without_context(spectrum[0], RATE // HOP), mask)
 
         logits = torch.stack([heard.singing[0], heard.several[0]], 1)
         singing, several = sound.to_track_rate(logits, RATE // HOP, 0, _track_frames(mid)).unbind(1)
         accompaniment = _without_context(mid, RATE) - vocals
         return sound.to_pcm(vocals), sound.to_pcm(accompaniment), singing, several, mask[-1]
 
-    def _synthesise(self, spectrum: Tensor, mask: Tensor) -> Tensor:
+    def _synthesize(self, spectrum: Tensor, mask: Tensor) -> Tensor:
         frames = (spectrum * torch.cat([mask, mask], 1)).matmul(self.synthesis().T)
         return (frames[:-1, HOP:] + frames[1:, :HOP]).flatten()
 
@@ -64,7 +64,8 @@ class MouthGraph(nn.Module):
     def __init__(self, net: Mouth) -> None:
         super().__init__()
         self.net = net
-        self.mel = sound.MelBank()
+        # Hearing the singer as a little larger and a little smaller steadies the answer.
+        self.mel = sound.MelBank(warps=(0.95, 1.05))
         self.shape_weights = shape_weights()
         # Three track frames make a whole number of samples; this averages each one's share.
         thirds = nn.functional.one_hot(torch.arange(3 * RATE // TRACK_RATE) * TRACK_RATE // RATE)
@@ -73,19 +74,20 @@ class MouthGraph(nn.Module):
     def forward(self, vocals: Tensor, accompaniment: Tensor) -> tuple[Tensor, ...]:
         stems = torch.stack([vocals.float(), accompaniment.float()]) / FULL_SCALE
         margin = (MEL_WINDOW - MEL_HOP) // 2
-        centred = nn.functional.pad(stems, (2 * MEL_HOP - margin, margin))
-        voice, band = self.mel.spectrum(centred, 2).unbind(0)
+        centered = nn.functional.pad(stems, (2 * MEL_HOP - margin, margin))
+        voice, band = self.mel.spectrum(centered, 2).unbind(0)
         mels = self.mel(torch.stack([voice, voice + band, band]))
-        phones, singing = self.net(mels[None, :2])
+        phones, singing = self.net(mels[:, :2])
 
-        scores = sound.smooth(phones[0].softmax(-1) @ self.shape_weights, 3)
-        heard = torch.cat([singing[0, :, None], scores], 1)
+        scores = sound.smooth(phones.softmax(-1).mean(0) @ self.shape_weights, 3)
+        heard = torch.cat([singing.mean(0)[:, None], scores], 1)
         heard = sound.to_track_rate(heard, MEL_RATE // 2, 1 / MEL_RATE, _track_frames(stems))
         shapes = (heard[:, 1:].argmax(1) + 1).to(torch.uint8)
-        return shapes, heard[:, 0], self._loudness(stems[0]), *self._rhythm(mels[2], mels[1])
+        onsets, periodicity = self._rhythm(band=mels[0, 2], mix=mels[0, 1])
+        return shapes, heard[:, 0], self._loudness(stems[0]), onsets, periodicity
 
     def _loudness(self, voice: Tensor) -> Tensor:
-        """RMS over 1/30 s, centred on each frame."""
+        """RMS over 1/30 s, centered on each frame."""
         power = ((voice * voice).reshape(-1, 3 * RATE // TRACK_RATE) @ self.thirds).flatten()
         return _without_context((power + power.roll(1, 0)) / 2, TRACK_RATE).sqrt()
 
@@ -109,6 +111,6 @@ class LiveGraph(nn.Module):
         self.shape_weights = shape_weights()
 
     def forward(self, blocks: Tensor, resampler: Tensor) -> tuple[Tensor, Tensor]:
-        phones, singing = self.net(self.mel(self.mel.spectrum(blocks @ resampler, 1)))
+        phones, singing = self.net(self.mel(self.mel.spectrum(blocks @ resampler, 1))[0])
         shape = (phones[:, -1].softmax(-1) @ self.shape_weights).argmax(1) + 1
         return shape.to(torch.uint8), singing[:, -1].sigmoid()

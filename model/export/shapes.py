@@ -18,7 +18,7 @@ SHAPES = {
 }
 BORROWED_WEIGHT = 0.2
 # A rare or brief shape needs less evidence, or the common vowels would crowd it out.
-EAGERNESS = {"ah": 1.0, "ee": 1.0, "oh": 1.5, "oo": 2.0, "mbp": 1.2, "fv": 2.2, "l": 2.0}
+EAGERNESS = {"ah": 1.1, "ee": 1.0, "oh": 1.2, "oo": 1.3, "mbp": 1.6, "fv": 2.2, "l": 2.0}
 
 
 def shape_weights() -> Tensor:

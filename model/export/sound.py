@@ -29,10 +29,10 @@ def power(spectrum: Tensor, bins: int) -> Tensor:
 
 
 class MelBank(nn.Module):
-    def __init__(self) -> None:
+    def __init__(self, warps: tuple[float, ...] = (1,)) -> None:
         super().__init__()
         self.basis = FourierBasis(torch.hann_window(MEL_WINDOW), MEL_FFT_SIZE)
-        self.filters = mel_filters()[:-1]
+        self.filters = torch.stack([mel_filters(warp)[:-1] for warp in warps])[:, None]
 
     def spectrum(self, audio: Tensor, rows: int) -> Tensor:
         """[row, frame, cosines then sines]; the last frame ends where the sound does."""
@@ -41,6 +41,7 @@ class MelBank(nn.Module):
         return torch.cat(parts, 2).matmul(self.basis())
 
     def forward(self, spectrum: Tensor) -> Tensor:
+        """[warp, row, frame, band]"""
         return power(spectrum, MEL_FFT_SIZE // 2) @ self.filters
 
 

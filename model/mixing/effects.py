@@ -33,10 +33,10 @@ def _random_eq(rng: Generator, samples: int, spread_db: float, treble_db: float)
     return np.interp(_hertz(samples), _EQ_HERTZ, 10 ** (decibels / 20)).astype(np.float32)
 
 
-def equalise(rng: Generator, audio: Samples, spread_db: float, treble_db: float = 0) -> Samples:
+def equalize(rng: Generator, audio: Samples, spread_db: float, treble_db: float = 0) -> Samples:
     curve = _random_eq(rng, audio.shape[-1], spread_db, treble_db)
-    equalised: Samples = fft.irfft(fft.rfft(audio) * curve)
-    return equalised
+    equalized: Samples = fft.irfft(fft.rfft(audio) * curve)
+    return equalized
 
 
 def saturate(audio: Samples, drive: float) -> Samples:

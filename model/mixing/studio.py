@@ -55,8 +55,8 @@ class Studio:
         self._samples, self._rng = samples, rng
         singing = banks / "singing"
         self._voices = {
-            "labelled": Source(singing, "pjs*", "nit070*"),
-            "unlabelled": Source(singing, "makam*", "vocadito*", "*excerpts*", "*csd_solo*"),
+            "labeled": Source(singing, "pjs*", "nit070*"),
+            "unlabeled": Source(singing, "makam*", "vocadito*", "*excerpts*", "*csd_solo*"),
             "vowels": Source(singing, "vocalset_*", "karoryfer*", "vocobox*"),
             "syllables": Source(singing, "utau*"),
             "sung readers": Source(banks / "sung-speech", "librispeech*"),
@@ -107,7 +107,7 @@ class Studio:
         if rng.random() < lead_chance:
             band += self._lead() * gain(rng.uniform(-9, 4))
         band[1] *= gain(rng.uniform(-8, 3))
-        band = effects.equalise(rng, band, 3, rng.uniform(-3, 7))
+        band = effects.equalize(rng, band, 3, rng.uniform(-3, 7))
         return _at_unit_level(band)
 
     def _pick(self, shares: dict[str, float]) -> str:
@@ -144,7 +144,7 @@ class Studio:
 
     def _duet(self) -> Take:
         rng = self._rng
-        kinds = {"labelled": 1.0, "unlabelled": 3.0, "vowels": 1.0, "sung readers": 1.0}
+        kinds = {"labeled": 1.0, "unlabeled": 3.0, "vowels": 1.0, "sung readers": 1.0}
         first, second = (self._voice_clip(pick(rng, kinds)) for _ in range(2))
         joined = effects.pan(_at_unit_level(second.audio), rng.uniform(-0.6, 0.6))
         audio = _at_unit_level(first.audio) + joined * gain(rng.uniform(-7, 0))

@@ -49,8 +49,8 @@ class LiveMouth(nn.Module):
     def forward(self, mel_power: Tensor) -> tuple[Tensor, Tensor]:
         """From [batch, 10 ms, band] to logits every 20 ms after the first `HEARD_FRAMES`."""
         level = mel_power.mean(-1, keepdim=True) + 1e-8
-        colour = (mel_power / level + 1e-5).log()
-        features = torch.stack([colour / 4 + 1, (colour + level.log()) / 6 + 1], -1)
+        color = (mel_power / level + 1e-5).log()
+        features = torch.stack([color / 4 + 1, (color + level.log()) / 6 + 1], -1)
         heard = self.listen(features.permute(0, 3, 1, 2))
         logits = self.decide(heard.permute(0, 2, 3, 1).flatten(2))
         return logits[..., :-1], logits[..., -1]

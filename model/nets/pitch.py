@@ -41,7 +41,7 @@ class PitchTracker(nn.Module):
         self.describe = nn.Sequential(
             convolution(self.places.shape[1], 16, kernel=(1, 1)), convolution(16, 16)
         )
-        self.summarise = nn.Sequential(
+        self.summarize = nn.Sequential(
             convolution(16, 24, kernel=(1, 4), stride=(1, 4)),
             convolution(24, SUMMARY_SIZE, time_dilation=2),
         )
@@ -53,6 +53,6 @@ class PitchTracker(nn.Module):
         bins = loudness.transpose(1, 2).flatten(2)
         half_bins = torch.stack([bins, (bins + bins.roll(-1, 2)) / 2], -1).flatten(2)
         fine = self.describe(half_bins[:, :, self.places].permute(0, 3, 1, 2))
-        coarse = self.summarise(fine).permute(0, 2, 3, 1)
+        coarse = self.summarize(fine).permute(0, 2, 3, 1)
         logits = self.score(fine.permute(0, 2, 3, 1)).flatten(2)
         return logits + self.score_region(coarse).flatten(2), coarse.max(2).values

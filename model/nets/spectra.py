@@ -5,7 +5,7 @@ from torch import Tensor
 
 from mixing.effects import RATE
 
-# 32 frames a second, so that a chunk cut on a whole second shares its neighbours' frames.
+# 32 frames a second, so that a chunk cut on a whole second shares its neighbors' frames.
 HOP = 500
 WINDOW = 2 * HOP
 FFT_SIZE = 1024
@@ -18,7 +18,7 @@ MEL_BANDS = 64
 
 
 def stft(audio: Tensor) -> Tensor:
-    """From [..., samples] to [..., frames, bins]; frame n is centred on sample n * HOP."""
+    """From [..., samples] to [..., frames, bins]; frame n is centered on sample n * HOP."""
     frames = torch.nn.functional.pad(audio, (HOP, HOP)).unfold(-1, WINDOW, HOP)
     spectrum: Tensor = torch.fft.rfft(frames * torch.hann_window(WINDOW), FFT_SIZE)
     return spectrum[..., :BINS]
@@ -50,7 +50,7 @@ def mel_filters(warp: float = 1) -> Tensor:
 
 
 def mel_power(audio: Tensor, warp: float = 1) -> Tensor:
-    """From [..., samples] to [..., frames, bands]; frame n is centred on the nth 10 ms."""
+    """From [..., samples] to [..., frames, bands]; frame n is centered on the nth 10 ms."""
     margin = (MEL_WINDOW - MEL_HOP) // 2
     frames = torch.nn.functional.pad(audio, (margin, margin)).unfold(-1, MEL_WINDOW, MEL_HOP)
     spectrum: Tensor = torch.fft.rfft(frames * torch.hann_window(MEL_WINDOW), MEL_FFT_SIZE)

@@ -20,7 +20,7 @@ NEW_PER_STEP = 6
 
 
 def example(rng: Generator, studio: Studio) -> Example:
-    take = studio.voice(VOICES | {"unlabelled": 3, "song voices": 8}, polish=0.35)
+    take = studio.voice(VOICES | {"unlabeled": 3, "song voices": 8}, polish=0.35)
     heard = effects.room_noise(rng, SAMPLES) * gain(rng.uniform(-60, -12))
     if rng.random() < 0.35:
         heard += studio.band(BANDS)[0] * gain(rng.uniform(-28, -2))

@@ -8,13 +8,14 @@ from pathlib import Path
 
 import torch
 from torch import Tensor, nn
-from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
+from torch.optim.swa_utils import AveragedModel
 
 from train.muon import Muon
 
 Losses = dict[str, Tensor]
 
 WARM_UP_STEPS = 40
+AVERAGED_STEPS = 100
 SAVE_EVERY_SECONDS = 60
 
 
@@ -36,6 +37,10 @@ def yes_no_loss(logits: Tensor, labels: Tensor) -> Tensor:
     return (loss * (labels >= 0)).mean()
 
 
+def _moving_average(average: Tensor, newest: Tensor, _steps: Tensor | int) -> Tensor:
+    return average + (newest - average) / AVERAGED_STEPS
+
+
 def _save(net: nn.Module, path: Path) -> None:
     partial = path.with_suffix(".partial")
     torch.save(net.state_dict(), partial)
@@ -48,8 +53,8 @@ def train(net: nn.Module, next_losses: Callable[[], Losses], args: argparse.Name
     torch.set_flush_denormal(True)
     if args.start_from:
         net.load_state_dict(torch.load(args.start_from))
-    average = AveragedModel(net, multi_avg_fn=get_ema_multi_avg_fn(0.99), use_buffers=True)
-    optimiser = Muon(net)
+    average = AveragedModel(net, avg_fn=_moving_average, use_buffers=True)
+    optimizer = Muon(net)
     history: defaultdict[str, list[float]] = defaultdict(list)
     started = saved = time.monotonic()
     step = 0
@@ -59,7 +64,7 @@ def train(net: nn.Module, next_losses: Callable[[], Losses], args: argparse.Name
         net.zero_grad()
         torch.autograd.backward(torch.stack(list(losses.values())).sum())
         if nn.utils.clip_grad_norm_(net.parameters(), 2.0).isfinite():
-            optimiser.step(args.rate * min(step / WARM_UP_STEPS, left / max(args.cooling, 1e-9), 1))
+            optimizer.step(args.rate * min(step / WARM_UP_STEPS, left / max(args.cooling, 1e-9), 1))
         average.update_parameters(net)
         for name, loss in losses.items():
             history[name].append(loss.item())

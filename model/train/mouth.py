@@ -23,8 +23,8 @@ from train.loop import Losses, train, training_arguments
 from train.phone_lessons import SAMPLES, VOICES, Example, Replay, labels_of, phone_losses
 from train.separator import BANDS
 
-BATCH = 20
-NEW_PER_STEP = 5
+BATCH = 24
+NEW_PER_STEP = 8
 KINDS = {"clean": 28.0, "unaccompanied": 6, "accompanied": 40, "instrumental": 10, "song": 16}
 
 
@@ -68,7 +68,7 @@ class Examples(IterableDataset[Example]):
     def _song(self) -> tuple[Samples, Tensor]:
         rng = self._rng
         clip = self._songs.draw(rng, SAMPLES, rng.uniform(-3, 3.5))
-        audio = effects.equalise(rng, clip.audio, 3)
+        audio = effects.equalize(rng, clip.audio, 3)
         audio /= rms(audio[0])
         if rng.random() < 0.5:
             audio += self._bands.take() * gain(rng.uniform(-15, -2))
@@ -84,9 +84,13 @@ def main() -> None:
     rng = np.random.default_rng()
     separator, net = Separator().eval(), Mouth()
     separator.load_state_dict(torch.load(args.separator))
-    worker = {"num_workers": 1, "prefetch_factor": 4 * NEW_PER_STEP} if args.two_cores else {}
-    examples = iter(DataLoader(Examples(args.banks, separator, rng), batch_size=None, **worker))
-    replay = Replay(rng)
+    loader = DataLoader(
+        Examples(args.banks, separator, rng),
+        batch_size=None,
+        num_workers=1 if args.two_cores else 0,
+        prefetch_factor=4 * NEW_PER_STEP if args.two_cores else None,
+    )
+    examples, replay = iter(loader), Replay(rng)
 
     def next_losses() -> Losses:
         for mel, truth in islice(examples, NEW_PER_STEP):

@@ -1,4 +1,4 @@
-"""The Muon optimiser (Jordan et al., 2024) in float32.
+"""The Muon optimizer (Jordan et al., 2024) in float32.
 
 PyTorch's own works in bfloat16, which most CPUs emulate slowly, and takes no convolutions.
 """
@@ -11,9 +11,9 @@ WEIGHT_DECAY = 0.25
 NEWTON_SCHULZ = (3.4445, -4.7750, 2.0315)
 
 
-def _orthogonalise(matrix: Tensor) -> Tensor:
+def _orthogonalize(matrix: Tensor) -> Tensor:
     if matrix.shape[0] > matrix.shape[1]:
-        return _orthogonalise(matrix.T).T
+        return _orthogonalize(matrix.T).T
     first, third, fifth = NEWTON_SCHULZ
     matrix = matrix / (matrix.norm() + 1e-9)
     for _ in range(5):
@@ -28,7 +28,7 @@ def _is_matrix(weight: Tensor) -> bool:
 
 
 class Muon:
-    """Orthogonalised momentum for weight matrices, and Adam for everything smaller."""
+    """Orthogonalized momentum for weight matrices, and Adam for everything smaller."""
 
     def __init__(self, net: nn.Module) -> None:
         self._matrices = [(w, torch.zeros_like(w)) for w in net.parameters() if _is_matrix(w)]
@@ -43,7 +43,7 @@ class Muon:
                 if weight.grad is None:
                     continue
                 momentum.lerp_(weight.grad, 1 - MOMENTUM)
-                update = _orthogonalise(weight.grad.lerp(momentum, MOMENTUM).flatten(1))
+                update = _orthogonalize(weight.grad.lerp(momentum, MOMENTUM).flatten(1))
                 # This scale gives the update the size of Adam's, so that one rate serves both.
                 scale = 0.2 * max(update.shape) ** 0.5
                 weight.mul_(1 - rate * WEIGHT_DECAY)

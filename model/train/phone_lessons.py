@@ -21,7 +21,7 @@ SAMPLES = 4 * RATE
 LESSON_FRAMES = 300
 VOICES = {
     "sung readers": 42.0, "sung learners": 14, "sung vowels": 2, "ballads": 7, "readers": 10,
-    "learners": 2, "labelled": 8, "syllables": 7, "vowels": 5, "harmony": 2, "song voices": 4,
+    "learners": 2, "labeled": 8, "syllables": 7, "vowels": 5, "harmony": 2, "song voices": 4,
 }  # fmt: skip
 
 # These are brief, but each has a mouth shape of its own.
@@ -53,8 +53,8 @@ class Replay:
         start = rng.uniform(0, labels.shape[1] - LESSON_FRAMES * speed)
         frames = (start + speed * torch.arange(LESSON_FRAMES)).long()
         ripple = torch.randn(1, 1, 10) * 0.5
-        colour = nn.functional.interpolate(ripple, mel.shape[-1], mode="linear")[0, 0].exp()
-        return mel.index_select(-2, frames) * colour, labels[:, frames]
+        color = nn.functional.interpolate(ripple, mel.shape[-1], mode="linear")[0, 0].exp()
+        return mel.index_select(-2, frames) * color, labels[:, frames]
 
 
 def _shape_loss(logits: Tensor, phones: Tensor) -> Tensor:

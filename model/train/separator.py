@@ -22,7 +22,7 @@ SAMPLES = 3 * RATE
 MIXES_PER_STEP = 9
 SONGS_PER_STEP = 1
 VOICES = {
-    "stems": 5.0, "unlabelled": 19, "labelled": 8, "vowels": 8, "syllables": 3, "ballads": 15,
+    "stems": 5.0, "unlabeled": 19, "labeled": 8, "vowels": 8, "syllables": 3, "ballads": 15,
     "sung readers": 14, "sung learners": 4, "readers": 8, "learners": 2,
     "harmony": 13, "choir": 4, "duet": 8, "song voices": 8,
 }  # fmt: skip
@@ -62,7 +62,7 @@ class Examples:
     def song(self) -> tuple[Tensor, Tensor]:
         rng = self._rng
         clip = self._songs.draw(rng, SAMPLES, rng.uniform(-3.5, 3.5))
-        audio = effects.equalise(rng, clip.audio, 3)
+        audio = effects.equalize(rng, clip.audio, 3)
         if rng.random() < 0.6:
             audio += self._bands.take() * (rms(audio[0]) * gain(rng.uniform(-15, -1)))
         labels = np.stack([clip.singing, np.full_like(clip.singing, UNKNOWN)])

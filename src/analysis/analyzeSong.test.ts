@@ -99,7 +99,7 @@ test('a sound shorter than a model window gives stems of its own length', async 
   expect((await analyze(generated('sine=d=0.05'))).vocals).toHaveLength(800);
 });
 
-test('sound in only the centre channel of 5.1 is heard', async () => {
+test('sound in only the center channel of 5.1 is heard', async () => {
   const { stems } = await analyze(generated('sine=d=0.5,pan=5.1|FC=c0'));
   expect(level(stems)).toBeGreaterThan(100);
 });
@@ -113,7 +113,7 @@ test.each([
   expect((await analyze(sound)).phrases).toEqual([]);
 });
 
-describe.each(['separating', 'shaping'])('cancelling while %s', (cancelledStage) => {
+describe.each(['separating', 'shaping'])('canceling while %s', (canceledStage) => {
   const releases = [];
   let files;
 
@@ -125,7 +125,7 @@ describe.each(['separating', 'shaping'])('cancelling while %s', (cancelledStage)
       return session;
     };
     const controller = new AbortController();
-    const onProgress = ({ stage }) => stage === cancelledStage && controller.abort();
+    const onProgress = ({ stage }) => stage === canceledStage && controller.abort();
     const job = { ...PATHS, signal: controller.signal, onProgress };
     await analyzeSong({ files, models: { ...nodeModels, open } }, job).catch(() => {});
   });

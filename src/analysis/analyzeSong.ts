@@ -2,7 +2,7 @@ import type { Files } from '../services/files';
 import type { Models } from '../services/models';
 import { openWav, type Wav, writeWav } from '../sound/wav';
 import { findBeat } from './beat';
-import { stopIfCancelled, type Watch } from './chunks';
+import { stopIfCanceled, type Watch } from './chunks';
 import { hearStems } from './hearStems';
 import { buildMouthTrack } from './mouthTrack';
 import { findPhrases } from './phrases';
@@ -34,7 +34,7 @@ export interface AnalysisJob {
 
 const STEM_FORMAT = { sampleRate: MODEL_RATE, channels: 1 };
 
-/** Writes the two stems and returns what the song holds. If it fails or is cancelled, no stem is left. */
+/** Writes the two stems and returns what the song holds. If it fails or is canceled, no stem is left. */
 export async function analyzeSong(services: AnalysisServices, job: AnalysisJob): Promise<Analysis> {
   try {
     return await analyze(services, job);
@@ -57,8 +57,7 @@ async function analyze({ files, models }: AnalysisServices, job: AnalysisJob): P
   const frameCount = Math.ceil((song.durationMs * FRAME_RATE_HZ) / 1000);
   const shapes = voice.shapes.subarray(0, frameCount);
   const loudness = voice.loudness.subarray(0, frameCount);
-  const inMix = odds.singing.subarray(0, frameCount);
-  const singing = findSinging({ inMix, inStem: voice.singing, loudness });
+  const singing = findSinging(odds.singing.subarray(0, frameCount), voice.singing);
   await letUiRun(job);
   const phrases = findPhrases(singing, odds.several);
   const mouth = buildMouthTrack({ shapes, loudness, singing, phrases });
@@ -99,5 +98,5 @@ function watchStage({ signal, onProgress }: AnalysisJob, stage: AnalysisProgress
 /** The passes over a 15-minute track would together hold up several frames. */
 async function letUiRun({ signal }: AnalysisJob): Promise<void> {
   await new Promise((resolve) => setTimeout(resolve, 0));
-  stopIfCancelled(signal);
+  stopIfCanceled(signal);
 }

@@ -53,7 +53,7 @@ function roughPeriod(periodicity: Float32Array): number | undefined {
   for (let bpm = SLOWEST_BPM; bpm <= FASTEST_BPM; bpm *= 1 + ROUGH_STEP) {
     const period = (60 * ONSET_RATE_HZ) / bpm;
     let score = 0;
-    for (const beats of [0.5, 1, 2, 3, 4]) score += interpolate(periodicity, beats * period);
+    for (const beats of [0.5, 1, 2, 4]) score += interpolate(periodicity, beats * period);
     if (score > best.score) best = { score, period };
   }
   return best.period;

@@ -30,9 +30,9 @@ test('a failure that is not about memory is not retried', async () => {
   expect(compute).toHaveBeenCalledTimes(1);
 });
 
-test('cancelling stops after the chunk in hand', async () => {
+test('canceling stops after the chunk in hand', async () => {
   const controller = new AbortController();
   const compute = jest.fn(async () => controller.abort());
-  await expect(chunksKept(60, compute, controller.signal)).rejects.toThrow('cancelled');
+  await expect(chunksKept(60, compute, controller.signal)).rejects.toThrow('canceled');
   expect(compute).toHaveBeenCalledTimes(1);
 });

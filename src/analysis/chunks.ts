@@ -30,7 +30,7 @@ export async function inChunks<Result>(
   let startSecond = 0;
   onProgress(0);
   while (startSecond < totalSeconds) {
-    stopIfCancelled(signal);
+    stopIfCanceled(signal);
     const chunk = { startSecond, seconds: Math.min(longest, totalSeconds - startSecond) };
     let result: Result;
     try {
@@ -40,15 +40,15 @@ export async function inChunks<Result>(
       longest = Math.floor(chunk.seconds / 2);
       continue;
     }
-    stopIfCancelled(signal);
+    stopIfCanceled(signal);
     await keep(chunk, result);
     startSecond += chunk.seconds;
     onProgress(startSecond / totalSeconds);
   }
 }
 
-export function stopIfCancelled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new Error('The analysis was cancelled');
+export function stopIfCanceled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new Error('The analysis was canceled');
 }
 
 export function wholeSeconds(wav: Wav): number {

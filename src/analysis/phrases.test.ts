@@ -15,6 +15,6 @@ test('a phrase sung mostly in harmony has several voices', () => {
   expect(findPhrases([span(0, 100)], solo().fill(3, 20, 100))[0].voiceCount).toBe(2);
 });
 
-test('one harmonised word leaves a phrase a solo', () => {
+test('one harmonized word leaves a phrase a solo', () => {
   expect(findPhrases([span(0, 100)], solo().fill(3, 85, 100))[0].voiceCount).toBe(1);
 });

@@ -4,7 +4,7 @@ import { joinSpans, meanOver, type Span, toFrames } from './series';
 export const PHRASE_GAP_MS = 350;
 
 /** Below even odds, because only about one voice in five that the model trained on was a group. */
-const SEVERAL_ODDS = -1.5;
+const SEVERAL_ODDS = -1.25;
 
 export interface PhraseSpan extends Span {
   voiceCount: 1 | 2;

@@ -12,7 +12,7 @@ export interface Resampling {
   blocksPerSecond: number;
   /** Frames from one block's start to the next; fractional only at unusual rates. */
   step: number;
-  /** Frames by which a block reaches into each neighbour. */
+  /** Frames by which a block reaches into each neighbor. */
   margin: number;
   blockFrames: number;
   filter: { weights: Float32Array; dims: [number, number] };
@@ -29,9 +29,9 @@ export function planResampling(sampleRate: number): Resampling {
 
   const weights = new Float32Array(blockFrames * outputs);
   for (let output = 0; output < outputs; output++) {
-    const centre = margin + output * ratio;
-    for (let frame = Math.ceil(centre - margin); frame < centre + margin; frame++) {
-      const distance = frame - centre;
+    const center = margin + output * ratio;
+    for (let frame = Math.ceil(center - margin); frame < center + margin; frame++) {
+      const distance = frame - center;
       const hann = Math.cos((Math.PI * distance) / (2 * margin)) ** 2;
       weights[frame * outputs + output] = (hann * sinc(distance / stretch)) / stretch;
     }

@@ -42,7 +42,7 @@ export function spansAbove(values: Float32Array | Uint8Array, threshold: number)
   return spans;
 }
 
-/** Joins neighbours that are fewer than `gap` frames apart. */
+/** Joins neighbors that are fewer than `gap` frames apart. */
 export function joinSpans(spans: Span[], gap: number): Span[] {
   const joined: Span[] = [];
   for (const span of spans) {

@@ -6,7 +6,7 @@ export const FRAME_RATE_HZ = 60;
 /** Openness is stored as a byte, and this value is a mouth wide open. */
 export const FULLY_OPEN = 255;
 
-/** What the singer's mouth does, true to the sound. Frame `i` is centred on `i / FRAME_RATE_HZ` s. */
+/** What the singer's mouth does, true to the sound. Frame `i` is centered on `i / FRAME_RATE_HZ` s. */
 export interface MouthTrack {
   /** Indexes into `VISEMES`. */
   visemes: Uint8Array;

@@ -25,7 +25,7 @@ INTERVALS = [(0, 0), (0, 0), (3, 4), (3, 4), (-4, -3), (-5, -5), (5, 7), (-9, -8
 def second_part(rng: Generator, lead: Voice) -> Samples:
     frames = len(lead.hertz)
     timing = np.arange(frames) + rng.uniform(1.5, 4) * wander(rng, frames, 25)
-    part = vocoder.recolour(rng, vocoder.retime(lead, timing), rng.uniform(-0.4, 0.4))
+    part = vocoder.recolor(rng, vocoder.retime(lead, timing), rng.uniform(-0.4, 0.4))
     voiced = np.flatnonzero(part.hertz > 0)
     notes = np.interp(np.arange(frames), voiced, 12 * np.log2(part.hertz[voiced]))
     # The tune without the lead's own vibrato, since no two singers share one.
@@ -35,7 +35,7 @@ def second_part(rng: Generator, lead: Voice) -> Samples:
     cycles = np.arange(frames) * rng.uniform(4.8, 6.5) / LABEL_RATE
     tune += rng.uniform(0, 0.35) * np.sin(2 * np.pi * cycles)
     tune += 0.18 * wander(rng, frames, 12) + 0.07 * wander(rng, frames, 1.5)
-    audio = vocoder.synthesise(replace(part, hertz=2 ** (tune / 12) * (part.hertz > 0)))
+    audio = vocoder.synthesize(replace(part, hertz=2 ** (tune / 12) * (part.hertz > 0)))
     return audio / float(audio.std())
 
 
@@ -51,7 +51,7 @@ def make_groups(banks: Path, seed: int) -> None:
     first = rng.integers(len(solo.labels) - PASSAGE_FRAMES)
     last = first + PASSAGE_FRAMES
     audio = solo.audio[first * bank.LABEL_HOP : last * bank.LABEL_HOP, 0] / 32768
-    lead = vocoder.analyse(audio)
+    lead = vocoder.analyze(audio)
     if np.mean(lead.hertz > 0) < 0.3:
         return
     for take in range(TAKES):
