@@ -5,7 +5,7 @@ import { ImportError } from './songErrors';
 const BYTES_PER_MS = 2 * (48 * 2 + 16 * 2);
 
 /** Left for the database, and for the phone itself. */
-const SPARE_BYTES = 20_000_000;
+export const SPARE_BYTES = 20_000_000;
 
 /**
  * Throws unless there is room to decode and analyze a song this long. It is also how a failed

@@ -1,3 +1,4 @@
+import { soundFramesIn } from '../sound/soundFramesIn';
 import type { Wav } from '../sound/wav';
 
 /** Most songs' rate, so the speaker needn't restart between a song and a silence. */
@@ -9,10 +10,8 @@ const CLICK_MS = 30;
 const CLICK_PITCH_HZ = 1500;
 const CLICK_PEAK = 24_000;
 
-const framesIn = (ms: number) => Math.round((ms * SAMPLE_RATE) / 1000);
-
 function madeSound(durationMs: number, write?: (samples: Int16Array, from: number) => void): Wav {
-  const frameCount = framesIn(durationMs);
+  const frameCount = soundFramesIn(durationMs, SAMPLE_RATE);
   return {
     sampleRate: SAMPLE_RATE,
     channels: 1,
@@ -32,8 +31,8 @@ export function silence(durationMs: number): Wav {
 
 /** A click at every multiple of the interval but zero, where a waking speaker would lose it. */
 export function clicks(): Wav {
-  const interval = framesIn(CLICK_INTERVAL_MS);
-  const length = framesIn(CLICK_MS);
+  const interval = soundFramesIn(CLICK_INTERVAL_MS, SAMPLE_RATE);
+  const length = soundFramesIn(CLICK_MS, SAMPLE_RATE);
   const click = Int16Array.from({ length }, (_, frame) => {
     const wave = Math.sin((2 * Math.PI * CLICK_PITCH_HZ * frame) / SAMPLE_RATE);
     return CLICK_PEAK * wave * (1 - frame / length) ** 3;

@@ -1,5 +1,6 @@
 import type { Files } from '../services/files';
 import { writeWhole } from '../services/writeWhole';
+import { CHUNK_HEADER_BYTES, idAt, RIFF_HEADER_BYTES } from './riff';
 
 export interface SoundFormat {
   sampleRate: number;
@@ -16,8 +17,6 @@ export interface Wav extends SoundFormat {
 }
 
 export const BYTES_PER_SAMPLE = 2;
-const RIFF_HEADER_BYTES = 12;
-const CHUNK_HEADER_BYTES = 8;
 const FORMAT_BYTES = 16;
 const WAV_HEADER_BYTES = 44;
 
@@ -83,7 +82,7 @@ async function findSamples(files: Files, path: string) {
   let offset = RIFF_HEADER_BYTES;
   while (offset + CHUNK_HEADER_BYTES <= fileBytes) {
     const header = await files.read(path, { offset, length: CHUNK_HEADER_BYTES });
-    const id = String.fromCharCode(...header.subarray(0, 4));
+    const id = idAt(header, 0);
     const size = new DataView(header.buffer).getUint32(4, true);
     offset += CHUNK_HEADER_BYTES;
     if (id === 'fmt ')

@@ -1,5 +1,6 @@
 import type { Analysis } from '../analysis/types';
 import type { RenderJob } from '../library/records/render';
+import { SPARE_BYTES } from '../library/space';
 import type { Span } from '../lyrics/spans';
 import type { VideoLimits } from '../unlock/limits';
 import { framesIn, pictureFormat } from './format';
@@ -26,7 +27,6 @@ const SONG_END_SLACK_MS = 1000;
 // Generous sizes: a porch frame as a JPEG, and a second of sound at 48 kHz in stereo, raw and as AAC.
 const JPEG_BYTES_PER_PIXEL = 0.25;
 const SOUND_BYTES_PER_SECOND = 210_000;
-const SPARE_BYTES = 20_000_000;
 
 /** From the whole second before the first singing, for as long as is allowed. */
 export function suggestedRange({ phrases, durationMs }: Analysis, limits: VideoLimits): Span {

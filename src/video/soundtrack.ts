@@ -1,6 +1,7 @@
 import type { Span } from '../lyrics/spans';
 import type { Files } from '../services/files';
 import { FRAMES_PER_SECOND } from '../services/video';
+import { soundFramesIn } from '../sound/soundFramesIn';
 import { type Wav, writeWav } from '../sound/wav';
 import { framesIn } from './format';
 import type { Checkpoint } from './pacer';
@@ -17,7 +18,7 @@ export function writeSoundtrack(
   checkpoint: Checkpoint,
 ): Promise<void> {
   const { sampleRate, channels } = song;
-  const start = Math.round((range.startMs * sampleRate) / 1000);
+  const start = soundFramesIn(range.startMs, sampleRate);
   const end = start + Math.ceil((framesIn(range) * sampleRate) / FRAMES_PER_SECOND);
   const fadeLength = range.endMs < song.durationMs ? Math.round(FADE_OUT_SECONDS * sampleRate) : 0;
   const fadeStart = Math.max(start, end - fadeLength);

@@ -1,5 +1,7 @@
 import { type MidiData, type MidiEvent, parseMidi } from 'midi-file';
 
+import { CHUNK_HEADER_BYTES, idAt, RIFF_HEADER_BYTES } from '../../sound/riff';
+
 /** Its message is for the user. */
 export class MidiError extends Error {}
 
@@ -15,8 +17,6 @@ export const MIDI_PROBLEMS = {
   noNotes: 'This MIDI file has no notes to play.',
 };
 
-const CHUNK_HEADER_BYTES = 8;
-const RIFF_HEADER_BYTES = 12;
 const END_OF_TRACK = [0xff, 0x2f, 0x00];
 
 /** Enough of a file's start for `looksLikeMidi`. */
@@ -49,10 +49,6 @@ export function parseMidiFile(bytes: Uint8Array): MidiData {
   const { header, tracks } = parseChunks(chunks);
   if (tracks.length < header.numTracks) throw new MidiError(MIDI_PROBLEMS.cutShort);
   return { header, tracks: tracks.map(wholeEvents) };
-}
-
-function idAt(bytes: Uint8Array, offset: number): string {
-  return String.fromCharCode(...bytes.subarray(offset, offset + 4));
 }
 
 function unwrapRiff(bytes: Uint8Array): Uint8Array {

@@ -2,6 +2,7 @@ import { percentile } from '../../analysis/series';
 import type { Services } from '../../services';
 import type { OfflineGraph, SoundNode } from '../../services/studio';
 import { decodeSamples } from '../../sound/decodeSamples';
+import { soundFramesIn } from '../../sound/soundFramesIn';
 import { FULL_SCALE, toPcm } from '../../sound/toPcm';
 import { type Wav, writeWav } from '../../sound/wav';
 import type { Backing } from '../backing';
@@ -32,8 +33,6 @@ const MAX_VOICE_GAIN = 20;
 /** The phone cuts a start time down to a whole frame, where a rounding error would lose one. */
 const ROUNDING_GUARD_SECONDS = 1e-9;
 
-const framesIn = (ms: number, sampleRate: number) => Math.round((ms * sampleRate) / 1000);
-
 /** Writes the voice over its backing as a stereo WAV, a piece at a time. */
 export async function mixDown(
   { files, studio }: Pick<Services, 'files' | 'studio'>,
@@ -47,7 +46,7 @@ export async function mixDown(
 
   async function render(piece: Piece): Promise<Int16Array> {
     const { renderFromMs, startMs, endMs } = piece;
-    const graph = studio.openOffline(framesIn(endMs - renderFromMs, sampleRate), sampleRate);
+    const graph = studio.openOffline(soundFramesIn(endMs - renderFromMs, sampleRate), sampleRate);
     const output = createLimiter(graph);
     for (const track of tracks) (await playTrack(graph, track, piece))?.connect(output);
     if (score) {
@@ -57,7 +56,7 @@ export async function mixDown(
     }
     const rendered = await graph.startRendering();
     // Reading the graph here also keeps it from being collected while its thread renders.
-    const firstFrame = framesIn(startMs - renderFromMs, graph.sampleRate);
+    const firstFrame = soundFramesIn(startMs - renderFromMs, graph.sampleRate);
     return toPcm([0, 1].map((channel) => rendered.getChannelData(channel).subarray(firstFrame)));
   }
 
@@ -78,8 +77,8 @@ async function playTrack(
 ): Promise<SoundNode | null> {
   const fromMs = Math.max(0, startMs - GRID_MS);
   const samples = await sound.read(
-    framesIn(fromMs, sound.sampleRate),
-    framesIn(endMs + GRID_MS - fromMs, sound.sampleRate),
+    soundFramesIn(fromMs, sound.sampleRate),
+    soundFramesIn(endMs + GRID_MS - fromMs, sound.sampleRate),
   );
   if (samples.length === 0) return null;
 
