@@ -15,6 +15,7 @@ Samples = NDArray[np.floating[Any]]
 # Above the models' 16 kHz, so that a recording pitched down still fills their spectrum.
 BANK_RATE = 20_000
 LABEL_HOP = BANK_RATE // LABEL_RATE
+AUDIO_SUFFIXES = {".flac", ".m4a", ".mp3", ".ogg", ".opus", ".wav"}
 
 
 @dataclass(frozen=True)
@@ -24,6 +25,12 @@ class Recording:
     """Samples by channel: mid alone, or mid and side."""
     labels: Labels
     """A phone per 10 ms. In a real song, silence means that no word is being sung."""
+
+
+def find_recordings(folder: Path) -> dict[str, Path]:
+    """Every sound file under the folder, each named after its path there."""
+    paths = sorted(path for path in folder.rglob("*") if path.suffix in AUDIO_SUFFIXES)
+    return {"_".join(path.relative_to(folder).with_suffix("").parts): path for path in paths}
 
 
 def decode(path: Path, *, stereo: bool, start: float = 0, seconds: float = 3600) -> Samples:

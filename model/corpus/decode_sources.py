@@ -58,7 +58,7 @@ def add_music(path: Path, package: str, out: Path) -> None:
 
 def is_music(path: Path) -> bool:
     return (
-        path.suffix in {".ogg", ".opus", ".g722"}
+        path.suffix in {".ogg", ".opus", ".g722", ".mp3"}
         and not path.is_symlink()
         and path.stat().st_size > SMALLEST_MUSIC_BYTES
         and NOT_MUSIC.isdisjoint(path.parts)

@@ -1,6 +1,7 @@
 """Adds harmony and unison parts to solo singing, for the voice count to learn from."""
 
 import argparse
+import re
 from dataclasses import replace
 from functools import partial
 from multiprocessing import Pool
@@ -18,6 +19,8 @@ from corpus.vocoder import Voice
 
 PASSAGE_FRAMES = 800
 TAKES = 2
+# Choirs are groups already, and the AI-dol corpus's terms rule out voice changers.
+LEFT_OUT = re.compile("multi|aidol")
 # Each is the smaller and the larger form of an interval; a part moves between them as in a key.
 INTERVALS = [(0, 0), (0, 0), (3, 4), (3, 4), (-4, -3), (-5, -5), (5, 7), (-9, -8), (-12, -12)]
 
@@ -42,7 +45,7 @@ def second_part(rng: Generator, lead: Voice) -> Samples:
 def make_groups(banks: Path, seed: int) -> None:
     rng = np.random.default_rng(seed)
     if rng.random() < 0.7:
-        solos = [solo for solo in bank.load(banks / "singing") if "multi" not in solo.name]
+        solos = [solo for solo in bank.load(banks / "singing") if not LEFT_OUT.search(solo.name)]
     else:
         solos = bank.load(banks / "sung-speech", "libri*_0_0")
     solos = [solo for solo in solos if len(solo.labels) > PASSAGE_FRAMES]

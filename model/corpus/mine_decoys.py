@@ -10,6 +10,7 @@ import torch
 from corpus import bank
 from corpus.bank import BANK_RATE, Recording, Samples
 from mixing.effects import RATE
+from nets.checkpoint import trained
 from nets.separator import Separator, separate
 
 PASSAGE_SECONDS = 5
@@ -30,8 +31,7 @@ def main() -> None:
     parser.add_argument("--banks", type=Path, required=True)
     parser.add_argument("--separator", type=Path, required=True)
     args = parser.parse_args()
-    net = Separator().eval()
-    net.load_state_dict(torch.load(args.separator))
+    net = trained(Separator(), args.separator)
     length = PASSAGE_SECONDS * BANK_RATE
     for piece in bank.load(args.banks / "music"):
         belief = belief_by_passage(net, piece)

@@ -2,26 +2,19 @@
 
 import argparse
 from pathlib import Path
-from typing import TypeVar
 
 import torch
 from torch import Tensor, nn
 
 from export.graphs import LiveGraph, MouthGraph, SeparatorGraph
 from mixing.effects import RATE
+from nets.checkpoint import trained
 from nets.live import LiveMouth
 from nets.mouth import Mouth
 from nets.separator import Separator
 from nets.spectra import BINS
 
 OPSET = 17
-
-Net = TypeVar("Net", bound=nn.Module)
-
-
-def trained(net: Net, checkpoint: Path) -> Net:
-    net.load_state_dict(torch.load(checkpoint))
-    return net
 
 
 def write(graph: nn.Module, examples: dict[str, Tensor], outputs: list[str], path: Path) -> None:
@@ -62,7 +55,7 @@ def main() -> None:
     write(
         MouthGraph(trained(Mouth(), args.mouth)),
         {"vocals": stem, "accompaniment": stem.clone()},
-        ["shapes", "singing", "loudness", "onsets", "periodicity"],
+        ["shapes", "singing", "loudness", "echo", "onsets", "periodicity"],
         args.out / "mouth.onnx",
     )
     write(

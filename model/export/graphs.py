@@ -9,7 +9,8 @@ import torch
 from torch import Tensor, nn
 
 from export import sound
-from export.shapes import shape_weights
+from export.echo import echo_strength
+from export.shapes import EAGERNESS, LIVE_EAGERNESS, shape_weights
 from export.sound import FULL_SCALE, TRACK_RATE
 from mixing.effects import RATE
 from nets.live import LiveMouth
@@ -66,7 +67,7 @@ class MouthGraph(nn.Module):
         self.net = net
         # Hearing the singer as a little larger and a little smaller steadies the answer.
         self.mel = sound.MelBank(warps=(0.95, 1.05))
-        self.shape_weights = shape_weights()
+        self.shape_weights = shape_weights(EAGERNESS)
         # Three track frames make a whole number of samples; this averages each one's share.
         thirds = nn.functional.one_hot(torch.arange(3 * RATE // TRACK_RATE) * TRACK_RATE // RATE)
         self.thirds = thirds / thirds.sum(0)
@@ -84,7 +85,8 @@ class MouthGraph(nn.Module):
         heard = sound.to_track_rate(heard, MEL_RATE // 2, 1 / MEL_RATE, _track_frames(stems))
         shapes = (heard[:, 1:].argmax(1) + 1).to(torch.uint8)
         onsets, periodicity = self._rhythm(band=mels[0, 2], mix=mels[0, 1])
-        return shapes, heard[:, 0], self._loudness(stems[0]), onsets, periodicity
+        loudness, echo = self._loudness(stems[0]), echo_strength(stems[0])
+        return shapes, heard[:, 0], loudness, echo, onsets, periodicity
 
     def _loudness(self, voice: Tensor) -> Tensor:
         """RMS over 1/30 s, centered on each frame."""
@@ -108,7 +110,7 @@ class LiveGraph(nn.Module):
         super().__init__()
         self.net = net
         self.mel = sound.MelBank()
-        self.shape_weights = shape_weights()
+        self.shape_weights = shape_weights(LIVE_EAGERNESS)
 
     def forward(self, blocks: Tensor, resampler: Tensor) -> tuple[Tensor, Tensor]:
         phones, singing = self.net(self.mel(self.mel.spectrum(blocks @ resampler, 1))[0])

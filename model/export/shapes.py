@@ -18,14 +18,15 @@ SHAPES = {
 }
 BORROWED_WEIGHT = 0.2
 # A rare or brief shape needs less evidence, or the common vowels would crowd it out.
-EAGERNESS = {"ah": 1.1, "ee": 1.0, "oh": 1.2, "oo": 1.3, "mbp": 1.6, "fv": 2.2, "l": 2.0}
+EAGERNESS = {"ah": 1.5, "ee": 1.1, "oh": 1.0, "oo": 3.0, "mbp": 1.6, "fv": 3.0, "l": 2.8}
+LIVE_EAGERNESS = {"ah": 1.1, "ee": 1.0, "oh": 1.2, "oo": 1.3, "mbp": 1.6, "fv": 2.2, "l": 2.0}
 
 
-def shape_weights() -> Tensor:
+def shape_weights(eagerness: dict[str, float]) -> Tensor:
     """[phone, shape]: turns the chance of each phone into a score for each shape."""
     weights = torch.zeros(len(PHONES), len(SHAPES))
     for column, (shape, (own, borrowed)) in enumerate(SHAPES.items()):
         for phones, weight in ((own, 1.0), (borrowed, BORROWED_WEIGHT)):
             for phone in phones.split():
-                weights[PHONES.index(phone), column] = weight * EAGERNESS[shape]
+                weights[PHONES.index(phone), column] = weight * eagerness[shape]
     return weights

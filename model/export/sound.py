@@ -15,11 +15,11 @@ class FourierBasis(nn.Module):
     def __init__(self, window: Tensor, size: int) -> None:
         super().__init__()
         self.window, self.size = window[:, None], size
-        self.samples = nn.Buffer(torch.arange(len(window))[:, None])
+        self.samples = nn.Buffer(torch.arange(len(window)).float()[:, None])
 
     def forward(self) -> Tensor:
-        turns = (self.samples * torch.arange(self.size // 2)) % self.size
-        angle = turns.float() * (2 * torch.pi / self.size)
+        turns = self.samples * (torch.arange(self.size // 2) / self.size)
+        angle = (turns - turns.floor()) * (2 * torch.pi)
         return torch.cat([angle.cos(), angle.sin()], 1) * self.window
 
 

@@ -6,6 +6,7 @@ from pathlib import Path
 import numpy as np
 import soxr
 from numpy.random import Generator
+from numpy.typing import NDArray
 from scipy.ndimage import maximum_filter1d, minimum_filter1d
 
 from corpus import bank
@@ -15,6 +16,7 @@ from mixing.effects import RATE
 
 # A stop consonant's silence is part of the singing.
 BRIDGED_FRAMES = 13
+LONGEST_CLIP_FRAMES = 6 * LABEL_RATE
 
 
 @dataclass(frozen=True)
@@ -41,10 +43,14 @@ class Source:
     """Recordings of dry voices. A long one is drawn more often, but not in proportion."""
 
     def __init__(self, folder: Path, *patterns: str) -> None:
-        self.recordings = [one for name in patterns or "*" for one in bank.load(folder, name)]
+        banked = [one for name in patterns or "*" for one in bank.load(folder, name)]
+        self.recordings = list(filter(self.suits, banked))
         weights = np.sqrt([len(recording.labels) for recording in self.recordings])
         self._chances = weights / weights.sum()
         self._labels: dict[str, tuple[Labels, Labels]] = {}
+
+    def suits(self, recording: Recording) -> bool:
+        return True
 
     def label(self, recording: Recording) -> tuple[Labels, Labels]:
         """The recording's phones, and when it sings."""
@@ -108,13 +114,19 @@ class SongVoices(Source):
 
 class Songs(SongVoices):
     def pick_start(self, rng: Generator, singing: Labels, frames: int) -> int:
-        return int(rng.integers(len(singing) - frames))
+        return int(rng.integers(max(len(singing) - frames, 1)))
+
+
+def _interlude_middles(has_words: NDArray[np.bool_], frames: int) -> NDArray[np.int_]:
+    words_nearby = maximum_filter1d(has_words, frames + LABEL_RATE, mode="constant", cval=1)
+    return np.flatnonzero(words_nearby == 0)
 
 
 class Interludes(Songs):
     """The stretches of songs that have no words."""
 
+    def suits(self, recording: Recording) -> bool:
+        return len(_interlude_middles(recording.labels != SILENCE, LONGEST_CLIP_FRAMES)) > 0
+
     def pick_start(self, rng: Generator, singing: Labels, frames: int) -> int:
-        words_nearby = maximum_filter1d(singing != 0, frames + LABEL_RATE, mode="constant", cval=1)
-        middles = np.flatnonzero(words_nearby == 0)
-        return int(rng.choice(middles)) - frames // 2 if len(middles) else -frames + 3
+        return int(rng.choice(_interlude_middles(singing != 0, frames))) - frames // 2

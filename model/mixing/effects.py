@@ -9,6 +9,7 @@ from scipy import fft
 from scipy.ndimage import uniform_filter1d
 
 from corpus.bank import Samples
+from corpus.phones import Labels
 
 RATE = 16_000
 ROOMS = 96
@@ -91,7 +92,7 @@ def _room(seed: int, samples: int) -> NDArray[np.complex64]:
     """The spectrum of a reverb or an echo, with unit energy in its mid."""
     rng = np.random.default_rng(seed)
     seconds = np.arange(samples) / RATE
-    response = rng.standard_normal((2, samples)) * np.exp(-6.9 * seconds / rng.uniform(0.2, 2.4))
+    response = rng.standard_normal((2, samples)) * np.exp(-6.9 * seconds / rng.uniform(0.2, 3))
     response[:, : rng.integers(60, 900)] = 0
     response /= np.linalg.norm(response[0])
     if rng.random() < 0.35:
@@ -123,6 +124,23 @@ def produce_voice(rng: Generator, voice: Samples, polish: float = 0.8) -> Sample
     return produced
 
 
+def wash(rng: Generator, voice: Samples) -> Samples:
+    """As much reverb as voice, or more."""
+    room = _room(int(rng.integers(ROOMS)), voice.shape[1])
+    reverb: Samples = fft.irfft(room * fft.rfft(voice[0]))
+    return voice + reverb * gain(rng.uniform(-6, 6))
+
+
+def rasp(rng: Generator, voice: Samples) -> Samples:
+    """From a husky voice to a scream: jitter smears the harmonics and leaves the vowels."""
+    samples = voice.shape[1]
+    places = np.arange(samples)
+    jitter = _drift(rng, samples, rng.uniform(80, 500)) * 2 ** rng.uniform(0, 3.5)
+    shimmer = 1 + _drift(rng, samples, rng.uniform(60, 300)) * rng.uniform(0.2, 0.9)
+    rough = np.stack([np.interp(places + jitter, places, row) for row in voice], dtype="f4")
+    return saturate(rough * shimmer, rng.uniform(0.3, 2))
+
+
 def double(rng: Generator, voice: Samples) -> Samples:
     """Adds a late copy that drifts in time, as double tracking does."""
     places = np.arange(voice.shape[1])
@@ -134,6 +152,22 @@ def double(rng: Generator, voice: Samples) -> Samples:
 
 def pan(audio: Samples, position: float) -> Samples:
     return np.stack([audio[0], audio[1] + position * audio[0]])
+
+
+def pause(rng: Generator, total: int) -> slice:
+    """A stretch to mute. A model that never hears a band stop takes any silence for a cappella."""
+    length = int(total * rng.uniform(0.05, 0.35))
+    start = int(rng.choice([0, total - length, rng.integers(total - length)]))
+    return slice(start, start + length)
+
+
+def stop_the_song(rng: Generator, audio: Samples, labels: Labels | Samples) -> None:
+    """Mutes a stretch in place, often to digital silence, and zeroes its labels."""
+    frames = pause(rng, labels.shape[-1])
+    hop = audio.shape[-1] // labels.shape[-1]
+    level = 0 if rng.random() < 0.5 else gain(rng.uniform(-70, -50))
+    audio[:, frames.start * hop : frames.stop * hop] *= level
+    labels[..., frames] = 0
 
 
 def room_noise(rng: Generator, samples: int) -> Samples:

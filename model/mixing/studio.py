@@ -10,14 +10,14 @@ from scipy.ndimage import gaussian_filter1d, uniform_filter1d
 from corpus.bank import Samples
 from corpus.phones import SONORANTS, UNKNOWN, VOWELS, Labels
 from mixing import effects
-from mixing.clips import Clip, Interludes, Music, SongVoices, Source, WetVoices
+from mixing.clips import Clip, Interludes, Music, Songs, SongVoices, Source, WetVoices
 from mixing.effects import gain, rms
 
 # A clip quieter than this is a pause or a fade, and is not turned up to full level.
 QUIETEST_LEVEL = 0.01
 GROUPS = {"harmony", "choir"}
 # These come with effects of their own, and nobody has counted their voices.
-PRODUCED = {"stems", "song voices"}
+PRODUCED = {"stems", "song voices", "transcribed voices"}
 
 
 @dataclass(frozen=True)
@@ -55,8 +55,10 @@ class Studio:
         self._samples, self._rng = samples, rng
         singing = banks / "singing"
         self._voices = {
+            "english": Source(singing, "aidol*"),
             "labeled": Source(singing, "pjs*", "nit070*"),
             "unlabeled": Source(singing, "makam*", "vocadito*", "*excerpts*", "*csd_solo*"),
+            "arpeggios": Source(singing, "arpeggios*"),
             "vowels": Source(singing, "vocalset_*", "karoryfer*", "vocobox*"),
             "syllables": Source(singing, "utau*"),
             "sung readers": Source(banks / "sung-speech", "librispeech*"),
@@ -67,6 +69,8 @@ class Studio:
             "learners": Source(banks / "speech", "speechocean*"),
             "stems": WetVoices(banks / "stems", "*.vocals"),
             "song voices": SongVoices(banks / "song-voices"),
+            "transcribed voices": SongVoices(banks / "transcribed-voices"),
+            "amateurs": SongVoices(banks / "transcribed-voices", "vocadito*"),
             "harmony": Source(banks / "groups"),
             "choir": WetVoices(singing, "*csd_multi*"),
         }
@@ -78,7 +82,10 @@ class Studio:
             "backings": Music(banks / "backings"),
             "leads": Music(banks / "leads"),
             "interludes": Interludes(banks / "songs"),
+            "transcribed interludes": Interludes(banks / "transcribed"),
+            "combos": Music(banks / "music", "freepd*"),
         }
+        self._songs = {name: Songs(banks / name) for name in ("songs", "transcribed")}
 
     def voice(self, shares: dict[str, float], polish: float = 0.8) -> Take:
         rng, kind = self._rng, self._pick(shares)
@@ -88,11 +95,15 @@ class Studio:
         audio, several = take.audio, take.several
         if rng.random() < 0.6:
             audio[1] = 0  # Otherwise width alone would give a group away.
-        if rng.random() < 0.12 * polish:
+        if rng.random() < 0.1 * polish:
+            audio = effects.rasp(rng, audio)
+        if rng.random() < 0.15 * polish:
             audio, several = effects.double(rng, audio), np.where(several == 1, several, UNKNOWN)
         if rng.random() < 0.6 * (1 - polish) and kind not in PRODUCED:
             audio = _soften_consonants(rng, audio, take.phones)
         audio = effects.produce_voice(rng, audio, polish)
+        if rng.random() < (0.3 if kind in GROUPS else 0.07) * polish:
+            audio = effects.wash(rng, audio)
         if rng.random() < 0.2:
             audio = effects.pan(audio, rng.normal(0, 0.25))
         sung_share = float(np.mean(take.singing != 0))
@@ -110,9 +121,15 @@ class Studio:
         band = effects.equalize(rng, band, 3, rng.uniform(-3, 7))
         return _at_unit_level(band)
 
+    def song(self) -> Clip:
+        """A passage of a real song at unit level."""
+        rng, kind = self._rng, self._pick(dict.fromkeys(self._songs, 1))
+        clip = self._songs[kind].draw(rng, self._samples, rng.uniform(-3, 3.5))
+        return replace(clip, audio=_at_unit_level(effects.equalize(rng, clip.audio, 3)))
+
     def _pick(self, shares: dict[str, float]) -> str:
-        """Two banks are made with half-trained models, so a first run does without them."""
-        sources = self._voices | self._bands
+        """Some banks are made with half-trained models, so a first run does without them."""
+        sources = self._voices | self._bands | self._songs
         empty = {kind: 0.0 for kind, source in sources.items() if not source.recordings}
         return pick(self._rng, shares | empty)
 
@@ -129,7 +146,7 @@ class Studio:
         return _at_unit_level(effects.produce_voice(rng, lead))
 
     def _band_clip(self, kind: str) -> Samples:
-        clip = self._bands[kind].draw(self._rng, self._samples, self._rng.uniform(-3, 3))
+        clip = self._bands[kind].draw(self._rng, self._samples, self._rng.triangular(-5, 0, 6))
         return _at_unit_level(clip.audio)
 
     def _voice_clip(self, kind: str) -> Clip:
@@ -144,7 +161,7 @@ class Studio:
 
     def _duet(self) -> Take:
         rng = self._rng
-        kinds = {"labeled": 1.0, "unlabeled": 3.0, "vowels": 1.0, "sung readers": 1.0}
+        kinds = {"english": 2.0, "labeled": 1, "unlabeled": 3, "vowels": 1, "sung readers": 1}
         first, second = (self._voice_clip(pick(rng, kinds)) for _ in range(2))
         joined = effects.pan(_at_unit_level(second.audio), rng.uniform(-0.6, 0.6))
         audio = _at_unit_level(first.audio) + joined * gain(rng.uniform(-7, 0))

@@ -8,6 +8,23 @@ from nets.layers import convolution
 from nets.spectra import MEL_BANDS, local_level
 
 LEVEL_FRAMES = 401
+WIDTH = 192
+
+
+class Context(nn.Module):
+    """A bidirectional LSTM, then a second look at each frame."""
+
+    def __init__(self) -> None:
+        super().__init__()
+        self.lstm = nn.LSTM(WIDTH, WIDTH // 2, batch_first=True, bidirectional=True)
+        self.refine = nn.Sequential(
+            nn.LayerNorm(WIDTH), nn.Linear(WIDTH, 256), nn.ReLU(), nn.Linear(256, WIDTH)
+        )
+
+    def forward(self, hidden: Tensor) -> Tensor:
+        hidden = hidden + self.lstm(hidden)[0]
+        refined: Tensor = self.refine(hidden)
+        return hidden + refined
 
 
 class Mouth(nn.Module):
@@ -18,19 +35,17 @@ class Mouth(nn.Module):
             convolution(24, 32, kernel=(3, 4), stride=(1, 2)),
             convolution(32, 32),
         )
-        self.gather = nn.Sequential(nn.Linear(32 * MEL_BANDS // 4, 192), nn.LayerNorm(192))
-        self.context = nn.ModuleList(
-            nn.LSTM(192, 96, batch_first=True, bidirectional=True) for _ in range(2)
-        )
-        self.decide = nn.Sequential(nn.LayerNorm(192), nn.Linear(192, len(PHONES) + 1))
+        # Dropping a feature for a whole clip, since neighboring frames would fill in for one.
+        self.forget = nn.Dropout1d(0.15)
+        self.gather = nn.Sequential(nn.Linear(32 * MEL_BANDS // 4, WIDTH), nn.LayerNorm(WIDTH))
+        self.context = nn.Sequential(Context(), Context(), Context())
+        self.decide = nn.Sequential(nn.LayerNorm(WIDTH), nn.Linear(WIDTH, len(PHONES) + 1))
 
     def forward(self, mel_power: Tensor) -> tuple[Tensor, Tensor]:
         """From [batch, (voice, mix), 10 ms, band] to logits per 20 ms: phones, and singing."""
         level = local_level(mel_power[:, 1].mean(-1), LEVEL_FRAMES)[:, None, :, None]
         features = (mel_power / (level + 1e-6) + 2e-7).log() / 4 + 1
         heard = self.listen(features.contiguous(memory_format=torch.channels_last))
-        hidden = self.gather(heard.permute(0, 2, 3, 1).flatten(2))
-        for layer in self.context:
-            hidden = hidden + layer(hidden)[0]
-        logits = self.decide(hidden)
+        hidden = self.gather(self.forget(heard.permute(0, 3, 1, 2).flatten(1, 2)).transpose(1, 2))
+        logits = self.decide(self.context(hidden))
         return logits[..., :-1], logits[..., -1]

@@ -52,7 +52,9 @@ class PitchTracker(nn.Module):
         """From [batch, (mid, side), frame, bin] to a logit per pitch and a summary, per frame."""
         bins = loudness.transpose(1, 2).flatten(2)
         half_bins = torch.stack([bins, (bins + bins.roll(-1, 2)) / 2], -1).flatten(2)
-        fine = self.describe(half_bins[:, :, self.places].permute(0, 3, 1, 2))
+        # ONNX Runtime gathers whole rows far faster than single values.
+        harmonics = half_bins.transpose(1, 2)[:, self.places.T]
+        fine = self.describe(harmonics.transpose(2, 3))
         coarse = self.summarize(fine).permute(0, 2, 3, 1)
         logits = self.score(fine.permute(0, 2, 3, 1)).flatten(2)
         return logits + self.score_region(coarse).flatten(2), coarse.max(2).values

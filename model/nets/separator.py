@@ -86,7 +86,7 @@ class Separator(nn.Module):
         self.to_overview = nn.Linear(WIDTH, 16)
         self.overview = Overview(16 * REGIONS + pitch.SUMMARY_SIZE, 160)
         self.from_overview = nn.Linear(160, WIDTH)
-        self.second_sweeps = nn.Sequential(Sweep(), Sweep())
+        self.second_sweeps = nn.Sequential(*(Sweep() for _ in range(4)))
         self.middle_out = convolution(WIDTH, 2 * 48, kernel=(1, 1))
         self.fine_out = convolution(48, 2 * 32, kernel=(1, 1))
         self.to_mask = nn.Sequential(convolution(32, 24), nn.Conv2d(24, 2 * 4, 1))

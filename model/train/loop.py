@@ -10,12 +10,13 @@ import torch
 from torch import Tensor, nn
 from torch.optim.swa_utils import AveragedModel
 
+from train import team
 from train.muon import Muon
 
 Losses = dict[str, Tensor]
 
 WARM_UP_STEPS = 40
-AVERAGED_STEPS = 100
+AVERAGED_STEPS = 300
 SAVE_EVERY_SECONDS = 60
 
 
@@ -26,7 +27,6 @@ def training_arguments(description: str | None) -> argparse.ArgumentParser:
     parser.add_argument("--minutes", type=float, required=True)
     parser.add_argument("--rate", type=float, default=2e-3, help="peak learning rate")
     parser.add_argument("--cooling", type=float, default=0.6, help="share spent lowering the rate")
-    parser.add_argument("--threads", type=int, default=1)
     return parser
 
 
@@ -47,31 +47,40 @@ def _save(net: nn.Module, path: Path) -> None:
     partial.replace(path)
 
 
+def _share_left(started: float, minutes: float) -> float:
+    """The same in every process, so that they all stop on one step."""
+    return 1 - float(team.mean(torch.tensor(time.monotonic() - started))) / (60 * minutes)
+
+
 def train(net: nn.Module, next_losses: Callable[[], Losses], args: argparse.Namespace) -> None:
     """Minimises the sum of the losses, saving a moving average of the weights every minute."""
-    torch.set_num_threads(args.threads)
+    torch.set_num_threads(1)
     torch.set_flush_denormal(True)
     if args.start_from:
         net.load_state_dict(torch.load(args.start_from))
+    team.join(net)
+    args.out.parent.mkdir(parents=True, exist_ok=True)
     average = AveragedModel(net, avg_fn=_moving_average, use_buffers=True)
     optimizer = Muon(net)
     history: defaultdict[str, list[float]] = defaultdict(list)
     started = saved = time.monotonic()
     step = 0
-    while (left := 1 - (time.monotonic() - started) / (60 * args.minutes)) > 0:
+    while (left := _share_left(started, args.minutes)) > 0:
         step += 1
         losses = next_losses()
         net.zero_grad()
         torch.autograd.backward(torch.stack(list(losses.values())).sum())
+        team.share_gradients(net)
         if nn.utils.clip_grad_norm_(net.parameters(), 2.0).isfinite():
             optimizer.step(args.rate * min(step / WARM_UP_STEPS, left / max(args.cooling, 1e-9), 1))
         average.update_parameters(net)
         for name, loss in losses.items():
             history[name].append(loss.item())
-        if time.monotonic() - saved > SAVE_EVERY_SECONDS:
+        if team.is_leader() and time.monotonic() - saved > SAVE_EVERY_SECONDS:
             saved = time.monotonic()
             _save(average.module, args.out)
             means = (f"{name} {sum(values) / len(values):.4f}" for name, values in history.items())
             print(f"{(saved - started) / 60:.0f} min, step {step}:", *means, flush=True)
             history.clear()
-    _save(average.module, args.out)
+    if team.is_leader():
+        _save(average.module, args.out)

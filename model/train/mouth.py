@@ -1,100 +1,116 @@
 """Trains the mouth model on clean voices and on what the separator makes of mixed ones."""
 
-from collections.abc import Iterator
-from itertools import islice
 from pathlib import Path
 
 import numpy as np
 import torch
 from numpy.random import Generator
 from torch import Tensor
-from torch.utils.data import DataLoader, IterableDataset
 
 from corpus.bank import Samples
 from mixing import effects
-from mixing.clips import Songs
-from mixing.effects import gain, rms
-from mixing.shelf import Shelf
-from mixing.studio import Studio, pick
+from mixing.bandstand import Bandstand
+from mixing.clips import Clip
+from mixing.effects import gain
+from mixing.studio import Studio, Take, pick
+from nets.checkpoint import trained
 from nets.mouth import Mouth
 from nets.separator import Separator, separate
 from nets.spectra import MEL_HOP, mel_power
 from train.loop import Losses, train, training_arguments
-from train.phone_lessons import SAMPLES, VOICES, Example, Replay, labels_of, phone_losses
+from train.phone_lessons import (
+    PHONE_WEIGHTS,
+    SAMPLES,
+    VOICES,
+    Example,
+    Replay,
+    labels_of,
+    phone_losses,
+)
 from train.separator import BANDS
 
 BATCH = 24
-NEW_PER_STEP = 8
-KINDS = {"clean": 28.0, "unaccompanied": 6, "accompanied": 40, "instrumental": 10, "song": 16}
+NEW_PER_STEP = 5
+KINDS = {"clean": 15.0, "unaccompanied": 4, "accompanied": 51, "instrumental": 11, "song": 19}
+TRUST_IN_LABELS = 0.65
+UNLABELED_VOICES = {"unlabeled": 10.0, "arpeggios": 2, "choir": 1, "stems": 2}
 
 
-class Examples(IterableDataset[Example]):
-    def __init__(self, banks: Path, separator: Separator, rng: Generator) -> None:
-        self._rng, self._separator = rng, separator
+class Examples:
+    def __init__(
+        self, banks: Path, separator: Separator, teacher: Mouth | None, rng: Generator
+    ) -> None:
+        self._rng, self._separator, self._teacher = rng, separator, teacher
         self._studio = Studio(banks, SAMPLES, rng)
-        self._bands = Shelf(rng, lambda: self._studio.band(BANDS))
-        self._songs = Songs(banks / "songs")
+        self._bands = Bandstand(rng, lambda: self._studio.band(BANDS))
 
-    def __iter__(self) -> Iterator[Example]:
-        while True:
-            yield self._make()
-
-    def _make(self) -> Example:
+    def make(self) -> Example:
         rng = self._rng
         kind = pick(rng, KINDS)
         audio, labels = self._song() if kind == "song" else self._mix(kind)
+        if rng.random() < 0.08:
+            effects.stop_the_song(rng, audio, labels.numpy())
         mix = torch.from_numpy(audio).float()
         if rng.random() < 0.2:
             mix[1] = 0
         # The separator passes a clean voice almost untouched, so most of those skip it.
         voice = mix[0] if kind == "clean" else separate(self._separator, mix)[0]
-        return mel_power(torch.stack([voice, mix[0]]), rng.uniform(0.93, 1.07)), labels
+        return mel_power(torch.stack([voice, mix[0]]), rng.uniform(0.94, 1.06)), labels
 
     def _mix(self, kind: str) -> tuple[Samples, Tensor]:
         rng = self._rng
         if kind == "instrumental":
-            silence = torch.zeros(2, SAMPLES // MEL_HOP, dtype=torch.int8)
-            if rng.random() < 0.06:
-                return np.outer([1, 0], effects.room_noise(rng, SAMPLES)), silence
-            return self._studio.band(BANDS | {"decoys": 25}, lead_chance=0.7), silence
+            return self._instrumental()
         if kind == "accompanied":
-            take = self._studio.voice(VOICES, polish=0.5)
-            background = self._bands.take() * gain(rng.triangular(-10, 3, 11))
+            take = self._studio.voice(VOICES | UNLABELED_VOICES, polish=0.4)
+            band = self._bands.in_key_with(take.audio) * gain(rng.triangular(-9, 3, 18))
+            return take.audio + band, self._label(take)
+        take = self._studio.voice(VOICES | UNLABELED_VOICES, polish=0.25)
+        noise = effects.room_noise(rng, SAMPLES) * gain(rng.uniform(-75, -25))
+        return take.audio + noise, labels_of(take)
+
+    def _instrumental(self) -> tuple[Samples, Tensor]:
+        if self._rng.random() < 0.06:
+            audio = np.outer([1, 0], effects.room_noise(self._rng, SAMPLES))
         else:
-            take = self._studio.voice(VOICES, polish=0.25)
-            background = effects.room_noise(rng, SAMPLES) * gain(rng.uniform(-75, -25))
-        return take.audio + background, labels_of(take)
+            audio = self._studio.band(BANDS | {"decoys": 25}, lead_chance=0.7)
+        silence = np.zeros(SAMPLES // MEL_HOP, np.int8)
+        return audio, labels_of(Clip(audio, silence, silence))
 
     def _song(self) -> tuple[Samples, Tensor]:
-        rng = self._rng
-        clip = self._songs.draw(rng, SAMPLES, rng.uniform(-3, 3.5))
-        audio = effects.equalize(rng, clip.audio, 3)
-        audio /= rms(audio[0])
-        if rng.random() < 0.5:
-            audio += self._bands.take() * gain(rng.uniform(-15, -2))
+        clip = self._studio.song()
+        audio = clip.audio
+        if self._rng.random() < 0.5:
+            audio += self._bands.any() * gain(self._rng.uniform(-15, -2))
         return audio, labels_of(clip)
+
+    def _label(self, take: Take) -> Tensor:
+        """The teacher hears the voice without its band. It softens labels and fills their gaps."""
+        labels = labels_of(take)
+        if self._teacher:
+            with torch.no_grad():
+                mel = mel_power(torch.from_numpy(take.audio[0]).float())
+                phones, _ = self._teacher(mel.expand(1, 2, -1, -1))
+            # The teacher learned to favor brief phones, and the loss will favor them again.
+            heard = (phones[0] - PHONE_WEIGHTS.log()).softmax(-1).T.repeat_interleave(2, 1)
+            is_known = labels[:-1].sum(0)
+            labels[:-1] = heard.lerp(labels[:-1], is_known * TRUST_IN_LABELS)
+        return labels
 
 
 def main() -> None:
     parser = training_arguments(__doc__)
     parser.add_argument("--banks", type=Path, required=True)
     parser.add_argument("--separator", type=Path, required=True)
-    parser.add_argument("--two-cores", action="store_true", help="make examples on a second core")
+    parser.add_argument("--teacher", type=Path, help="an earlier checkpoint of the mouth model")
     args = parser.parse_args()
     rng = np.random.default_rng()
-    separator, net = Separator().eval(), Mouth()
-    separator.load_state_dict(torch.load(args.separator))
-    loader = DataLoader(
-        Examples(args.banks, separator, rng),
-        batch_size=None,
-        num_workers=1 if args.two_cores else 0,
-        prefetch_factor=4 * NEW_PER_STEP if args.two_cores else None,
-    )
-    examples, replay = iter(loader), Replay(rng)
+    teacher = trained(Mouth(), args.teacher) if args.teacher else None
+    examples = Examples(args.banks, trained(Separator(), args.separator), teacher, rng)
+    net, replay = Mouth(), Replay(rng)
 
     def next_losses() -> Losses:
-        for mel, truth in islice(examples, NEW_PER_STEP):
-            replay.examples.append((mel.clone(), truth.clone()))  # Out of shared memory.
+        replay.examples.extend(examples.make() for _ in range(NEW_PER_STEP))
         mels, labels = replay.batch(BATCH)
         phones, singing = net(mels)
         return phone_losses(phones, singing, labels[..., rng.integers(2) :: 2])

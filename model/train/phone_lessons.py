@@ -12,27 +12,31 @@ from export.shapes import SHAPES
 from mixing.clips import Clip
 from mixing.effects import RATE
 from mixing.studio import Take
+from nets.spectra import MEL_BANDS
 from train.loop import Losses, yes_no_loss
 
 Example = tuple[Tensor, Tensor]
-"""Mel power as [..., 10 ms, band], and labels as [(phone, singing), 10 ms]."""
+"""Mel power as [..., 10 ms, band], and labels as [(each phone's chance, singing), 10 ms]."""
 
 SAMPLES = 4 * RATE
 LESSON_FRAMES = 300
 VOICES = {
-    "sung readers": 42.0, "sung learners": 14, "sung vowels": 2, "ballads": 7, "readers": 10,
-    "learners": 2, "labeled": 8, "syllables": 7, "vowels": 5, "harmony": 2, "song voices": 4,
+    "english": 21.0, "sung readers": 25, "sung learners": 10, "sung vowels": 2, "ballads": 4,
+    "readers": 7, "learners": 2, "labeled": 7, "syllables": 5, "vowels": 5, "harmony": 2,
+    "song voices": 3, "transcribed voices": 7, "amateurs": 3,
 }  # fmt: skip
 
 # These are brief, but each has a mouth shape of its own.
 _BRIEF = {"m", "b", "p", "f", "v", "l"}
-_PHONE_WEIGHTS = torch.tensor([2.0 if phone in _BRIEF else 1.0 for phone in PHONES])
+PHONE_WEIGHTS = torch.tensor([2.0 if phone in _BRIEF else 1.0 for phone in PHONES])
 _SHOWS = torch.tensor([[float(p in own.split()) for own, _ in SHAPES.values()] for p in PHONES])
 
 
 def labels_of(take: Take | Clip) -> Tensor:
+    """Where the phone is unknown every chance is zero, which teaches nothing."""
     phones = np.where((take.phones == UNKNOWN) & (take.singing == 0), SILENCE, take.phones)
-    return torch.from_numpy(np.stack([phones, take.singing]))
+    chances = np.arange(len(PHONES))[:, None] == phones
+    return torch.from_numpy(np.vstack([chances, take.singing])).float()
 
 
 class Replay:
@@ -45,7 +49,7 @@ class Replay:
     def batch(self, size: int) -> Example:
         chosen = self._rng.integers(len(self.examples), size=size)
         mels, labels = zip(*(self._alter(*self.examples[index]) for index in chosen), strict=True)
-        return torch.stack(mels), torch.stack(labels).long()
+        return torch.stack(mels), torch.stack(labels)
 
     def _alter(self, mel: Tensor, labels: Tensor) -> Example:
         rng = self._rng
@@ -53,28 +57,22 @@ class Replay:
         start = rng.uniform(0, labels.shape[1] - LESSON_FRAMES * speed)
         frames = (start + speed * torch.arange(LESSON_FRAMES)).long()
         ripple = torch.randn(1, 1, 10) * 0.5
-        color = nn.functional.interpolate(ripple, mel.shape[-1], mode="linear")[0, 0].exp()
-        return mel.index_select(-2, frames) * color, labels[:, frames]
-
-
-def _shape_loss(logits: Tensor, phones: Tensor) -> Tensor:
-    """Confusing two phones matters most when they look different."""
-    phones = phones.clamp(min=SILENCE)
-    chances = logits.softmax(-1) @ _SHOWS + 1e-6
-    right = (chances / chances.sum(-1, keepdim=True) + 0.005).log() * _SHOWS[phones]
-    return -(right.sum(-1) * _PHONE_WEIGHTS[phones]).mean()
+        color = nn.functional.interpolate(ripple, MEL_BANDS, mode="linear")[0, 0].exp()
+        # Sliding the harmonics between bands keeps the model from learning notes by heart.
+        mel = mel.index_select(-2, frames)
+        neighbors = (torch.arange(MEL_BANDS) + rng.choice([-1, 1])).clamp(0, MEL_BANDS - 1)
+        slide = rng.uniform(0, 0.6)
+        return mel ** (1 - slide) * mel[..., neighbors] ** slide * color, labels[:, frames]
 
 
 def phone_losses(phones: Tensor, singing: Tensor, labels: Tensor) -> Losses:
-    loss = nn.functional.cross_entropy(
-        phones.flatten(0, 1),
-        labels[:, 0].flatten(),
-        _PHONE_WEIGHTS,
-        ignore_index=UNKNOWN,
-        label_smoothing=0.03,
-    )
+    truth = labels[:, :-1].transpose(1, 2) * PHONE_WEIGHTS
+    smoothed = truth.lerp(truth.mean(-1, keepdim=True), 0.03)
+    # Confusing two phones matters most when they look different.
+    shapes = phones.softmax(-1) @ _SHOWS + 1e-6
+    log_shapes = (shapes / shapes.sum(-1, keepdim=True) + 0.005).log()
     return {
-        "phones": 0.7 * loss,
-        "shapes": 1.5 * _shape_loss(phones, labels[:, 0]),
-        "singing": 1.5 * yes_no_loss(singing, labels[:, 1]),
+        "phones": -0.7 * (smoothed * phones.log_softmax(-1)).sum() / truth.sum(),
+        "shapes": -1.5 * ((truth @ _SHOWS) * log_shapes).sum(-1).mean(),
+        "singing": 1.5 * yes_no_loss(singing, labels[:, -1]),
     }

@@ -9,24 +9,27 @@ from torch import Tensor
 
 from corpus.phones import LABEL_RATE, UNKNOWN
 from mixing import effects
-from mixing.clips import Songs
+from mixing.bandstand import Bandstand
 from mixing.effects import RATE, gain, rms
 from mixing.shelf import Shelf
 from mixing.studio import Studio, pick
 from nets.pitch import BIN_HERTZ, PITCH_HERTZ, PITCHES
-from nets.separator import Separator
+from nets.separator import Separator, at_unit_level
 from nets.spectra import HOP, power_of, stft
 from train.loop import Losses, train, training_arguments, yes_no_loss
 
-SAMPLES = 3 * RATE
-MIXES_PER_STEP = 9
+SAMPLES = 4 * RATE
+MIXES_PER_STEP = 8
 SONGS_PER_STEP = 1
 VOICES = {
-    "stems": 5.0, "unlabeled": 19, "labeled": 8, "vowels": 8, "syllables": 3, "ballads": 15,
-    "sung readers": 14, "sung learners": 4, "readers": 8, "learners": 2,
-    "harmony": 13, "choir": 4, "duet": 8, "song voices": 8,
+    "english": 17.0, "unlabeled": 17, "labeled": 4, "vowels": 5, "arpeggios": 4, "syllables": 1,
+    "ballads": 8, "sung readers": 7, "sung learners": 2, "readers": 6, "learners": 2, "stems": 5,
+    "song voices": 8, "transcribed voices": 14, "harmony": 12, "choir": 4, "duet": 8,
 }  # fmt: skip
-BANDS = {"music": 48.0, "decoys": 12, "guitars": 6, "stems": 3, "backings": 19, "interludes": 12}
+BANDS = {
+    "music": 38.0, "combos": 7, "decoys": 11, "guitars": 6, "stems": 3, "backings": 13,
+    "interludes": 9, "transcribed interludes": 15,
+}  # fmt: skip
 # Errors below this share of the mix's energy count for little. A lower floor pays so well for
 # silencing instrumentals that the separator drops held notes too.
 ERROR_FLOOR = 0.06
@@ -41,9 +44,9 @@ class Examples:
         self._rng = rng
         studio = Studio(banks, SAMPLES, rng)
         self._voices = Shelf(rng, lambda: studio.voice(VOICES))
-        self._bands = Shelf(rng, lambda: studio.band(BANDS))
+        self._bands = Bandstand(rng, lambda: studio.band(BANDS))
         self._solos = Shelf(rng, lambda: studio.band(BANDS, lead_chance=0.6))
-        self._songs = Songs(banks / "songs")
+        self._studio = studio
 
     def mix(self) -> tuple[Tensor, Tensor]:
         rng = self._rng
@@ -56,22 +59,26 @@ class Examples:
         elif kind == "unaccompanied":
             band = effects.room_noise(rng, SAMPLES) * gain(rng.uniform(-80, -20))
         else:
-            band = self._bands.take() * gain(rng.triangular(-7, 3, 11))
+            band = self._bands.in_key_with(voice) * gain(rng.triangular(-7, 3, 16))
+            if rng.random() < 0.08:
+                band[:, effects.pause(rng, SAMPLES)] *= gain(rng.uniform(-60, -10))
         return self._master(np.vstack([voice + band, voice[0]]), labels)
 
     def song(self) -> tuple[Tensor, Tensor]:
         rng = self._rng
-        clip = self._songs.draw(rng, SAMPLES, rng.uniform(-3.5, 3.5))
-        audio = effects.equalize(rng, clip.audio, 3)
+        clip = self._studio.song()
+        audio = clip.audio
         if rng.random() < 0.6:
-            audio += self._bands.take() * (rms(audio[0]) * gain(rng.uniform(-15, -1)))
+            audio += self._bands.any() * gain(rng.uniform(-15, -1))
         labels = np.stack([clip.singing, np.full_like(clip.singing, UNKNOWN)])
         return self._master(np.vstack([audio, np.zeros_like(audio[0])]), labels)
 
     def _master(self, rows: np.ndarray, labels: np.ndarray) -> tuple[Tensor, Tensor]:
         if self._rng.random() < 0.15:
             rows[1] = 0
-        rows *= gain(self._rng.uniform(-5, 3)) / rms(rows[0])
+        if self._rng.random() < 0.2:
+            effects.stop_the_song(self._rng, rows, labels[0])
+        rows /= rms(rows[0])
         frame_labels = labels.take(_FRAME_LABELS, axis=1, mode="clip")
         return torch.from_numpy(rows).float(), torch.from_numpy(frame_labels)
 
@@ -123,7 +130,7 @@ def step_losses(net: Separator, examples: Examples) -> Losses:
     batch += [examples.song() for _ in range(SONGS_PER_STEP)]
     spectra = stft(torch.stack([rows for rows, _ in batch]))
     labels = torch.stack([labels for _, labels in batch])
-    heard = net(power_of(spectra[:, :2]))
+    heard = net(at_unit_level(power_of(spectra[:, :2])))
     mixes, songs = slice(MIXES_PER_STEP), slice(MIXES_PER_STEP, None)
     mix, _, voice = spectra[mixes].unbind(1)
     return {

@@ -11,8 +11,8 @@ import { VISEMES } from './types';
 
 const PATHS = { wavPath: 'song.wav', vocalsPath: 'vocals.wav', accompanimentPath: 'band.wav' };
 const SONG = ['-i', TEST_SONG.path];
-/** Two sung lines, which take two chunks. */
-const OPENING = [...SONG, '-t', '11.6'];
+/** Three sung lines, which take two chunks. */
+const OPENING = [...SONG, '-t', '15.6'];
 
 const generated = (source) => ['-f', 'lavfi', '-i', source];
 
@@ -87,12 +87,25 @@ test.each([
   ['5.1 at 96 kHz', ['-ac', '6', '-ar', '96000']],
   ['30 dB quieter', ['-af', 'volume=-30dB']],
 ])('the same lines are found when the song is %s', async (_, conversion) => {
-  expect((await analyze([...OPENING, ...conversion])).phrases).toHaveLength(2);
+  expect((await analyze([...OPENING, ...conversion])).phrases).toHaveLength(3);
 });
+
+test.each([110, 300.125, 500])(
+  'a solo with a loud echo after %i ms is one voice',
+  async (delayMs) => {
+    const { phrases } = await analyze([...OPENING, '-af', `aecho=1:0.6:${delayMs}:0.5`]);
+    expect(new Set(phrases.map(({ voiceCount }) => voiceCount))).toEqual(new Set([1]));
+  },
+);
 
 test('the two stems add up to the song, across chunks too', async () => {
   const { song, stems } = await analyze([...OPENING, '-ac', '1', '-ar', '16000']);
   expect(level(song.map((sample, n) => sample - stems[n]))).toBeLessThan(1);
+});
+
+test('a band that starts out of digital silence stays out of the vocal stem', async () => {
+  const { vocals, band } = await analyze([...SONG, '-af', 'atrim=1:3.5,adelay=2s:all=1']);
+  expect(level(vocals)).toBeLessThan(level(band) / 10);
 });
 
 test('a sound shorter than a model window gives stems of its own length', async () => {

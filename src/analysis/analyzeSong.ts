@@ -59,7 +59,7 @@ async function analyze({ files, models }: AnalysisServices, job: AnalysisJob): P
   const loudness = voice.loudness.subarray(0, frameCount);
   const singing = findSinging(odds.singing.subarray(0, frameCount), voice.singing);
   await letUiRun(job);
-  const phrases = findPhrases(singing, odds.several);
+  const phrases = findPhrases(singing, odds.several, voice.echo);
   const mouth = buildMouthTrack({ shapes, loudness, singing, phrases });
   await letUiRun(job);
 

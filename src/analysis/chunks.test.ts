@@ -13,7 +13,7 @@ const withMemoryFor = (mostSeconds) => async (chunk) => {
 };
 
 test('chunks cover the song end to end', async () => {
-  expect((await chunksKept(19)).join(' ')).toBe('0,8 8,16 16,19');
+  expect((await chunksKept(27)).join(' ')).toBe('0,12 12,24 24,27');
 });
 
 test('when memory runs short the same stretch is done in smaller chunks', async () => {

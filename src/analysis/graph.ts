@@ -20,6 +20,7 @@ interface Signatures {
       shapes: Uint8Array;
       singing: Float32Array;
       loudness: Float32Array;
+      echo: Float32Array;
       onsets: Float32Array;
       periodicity: Float32Array;
     };

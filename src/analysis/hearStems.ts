@@ -21,6 +21,8 @@ export interface HeardVoice {
   singing: Float32Array;
   /** RMS, where full scale is 1. */
   loudness: Float32Array;
+  /** The gain of the loudest echo nearby, where 1 is as loud as the voice. */
+  echo: Float32Array;
 }
 
 export async function hearStems(
@@ -33,6 +35,7 @@ export async function hearStems(
     shapes: new Uint8Array(seconds * FRAME_RATE_HZ),
     singing: new Float32Array(seconds * FRAME_RATE_HZ),
     loudness: new Float32Array(seconds * FRAME_RATE_HZ),
+    echo: new Float32Array(seconds * FRAME_RATE_HZ),
   };
   const onsets = new Float32Array(seconds * ONSET_RATE_HZ);
   let periodicity: Float32Array = new Float32Array(0);
@@ -53,11 +56,13 @@ export async function hearStems(
           vocals: await read(stems.vocals, chunk),
           accompaniment: await read(stems.accompaniment, chunk),
         }),
-      ({ startSecond }, heard) => {
-        voice.shapes.set(heard.shapes, startSecond * FRAME_RATE_HZ);
-        voice.singing.set(heard.singing, startSecond * FRAME_RATE_HZ);
-        voice.loudness.set(heard.loudness, startSecond * FRAME_RATE_HZ);
-        onsets.set(heard.onsets, startSecond * ONSET_RATE_HZ);
+      (chunk, heard) => {
+        const start = chunk.startSecond * FRAME_RATE_HZ;
+        voice.shapes.set(heard.shapes, start);
+        voice.singing.set(heard.singing, start);
+        voice.loudness.set(heard.loudness, start);
+        voice.echo.fill(heard.echo[0] ?? 0, start, start + chunk.seconds * FRAME_RATE_HZ);
+        onsets.set(heard.onsets, chunk.startSecond * ONSET_RATE_HZ);
         periodicity = heard.periodicity.map((value, lag) => value + (periodicity[lag] ?? 0));
       },
     );

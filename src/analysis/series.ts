@@ -52,3 +52,10 @@ export function joinSpans(spans: Span[], gap: number): Span[] {
   }
   return joined;
 }
+
+/** The fewest equal parts that are each no longer than `longest`. */
+export function divide({ start, end }: Span, longest: number): Span[] {
+  const count = Math.ceil((end - start) / longest);
+  const cut = (index: number) => start + Math.round((index * (end - start)) / count);
+  return Array.from({ length: count }, (_, index) => ({ start: cut(index), end: cut(index + 1) }));
+}

@@ -1,19 +1,25 @@
-import { joinSpans, meanOver, percentile, type Span, spansAbove, toFrames } from './series';
+import { PHRASE_GAP_MS } from './phrases';
+import { divide, joinSpans, meanOver, percentile, type Span, spansAbove, toFrames } from './series';
 
 /** A frame is judged against the strongest syllable within a second and a half of it. */
 const SYLLABLE_FRAMES = toFrames(250);
 const NEARBY_SYLLABLES = 6;
-const FALL_IN_ODDS_AT_A_BREAK = 3.25;
+const FALL_IN_ODDS_AT_A_BREAK = 3.5;
 const LOWEST_ODDS = 0;
 
 /** A stop consonant or a snatched breath shorter than this is part of the singing. */
-const BRIDGED_FRAMES = toFrames(350);
-/** The models are slow to believe the first and last consonant of a line. */
-const EDGE_FRAMES = toFrames(50);
+const BREAK_FRAMES = toFrames(PHRASE_GAP_MS);
 
+const LONGEST_EDGE_FRAMES = toFrames(170);
+/** Where two lines are close, the first consonant of one matters more than the echo of the other. */
+const ENDING_SHARE = 1 / 3;
+const LOWEST_ODDS_AT_AN_EDGE = -1.5;
+
+/** Judged whole, a sung line would carry the solo that it runs into. */
+const LONGEST_STRETCH_FRAMES = toFrames(4000);
 /** A stretch is singing when its odds, summed over its frames, pass a bar by this much. */
-const PROOF = 8;
-const HIGH_BAR = 3;
+const PROOF = 12;
+const HIGH_BAR = 3.25;
 /** Enough for a stretch that lies beside sure singing. */
 const LOW_BAR = 1;
 const BESIDE_FRAMES = toFrames(2000);
@@ -26,10 +32,9 @@ const BELOW_CLEAREST = 1.7;
  */
 export function findSinging(inMix: Float32Array, inStem: Float32Array): Span[] {
   const odds = inMix.map((mix, frame) => (mix + (inStem[frame] ?? 0)) / 2);
-  return keepConvincing(findCandidates(odds), odds).map(({ start, end }) => ({
-    start: Math.max(start - EDGE_FRAMES, 0),
-    end: Math.min(end + EDGE_FRAMES, odds.length),
-  }));
+  const stretches = findCandidates(odds).flatMap((span) => divide(span, LONGEST_STRETCH_FRAMES));
+  const lines = joinSpans(keepConvincing(stretches, odds), BREAK_FRAMES);
+  return withSoftEdges(lines, odds);
 }
 
 /** Between two clear lines, an echo keeps the odds above even, but well below theirs. */
@@ -39,7 +44,7 @@ function findCandidates(odds: Float32Array): Span[] {
     const strongest = nearby[Math.floor(frame / SYLLABLE_FRAMES)] ?? 0;
     return own - Math.max(LOWEST_ODDS, strongest - FALL_IN_ODDS_AT_A_BREAK);
   });
-  return joinSpans(spansAbove(margins, 0), BRIDGED_FRAMES);
+  return joinSpans(spansAbove(margins, 0), BREAK_FRAMES);
 }
 
 function syllableMeans(values: Float32Array): number[] {
@@ -81,4 +86,22 @@ function passes(odds: Float32Array, { start, end }: Span, bar: number): boolean 
     proof += Math.max(0, (odds[frame] ?? 0) - bar);
   }
   return proof >= PROOF;
+}
+
+/**
+ * The models are slow to believe a line's first consonant and its fading last note. Each line
+ * grows to take those in, but never so far that it closes a break.
+ */
+function withSoftEdges(lines: Span[], odds: Float32Array): Span[] {
+  const mayBeSung = (frame: number) => (odds[frame] ?? -Infinity) > LOWEST_ODDS_AT_AN_EDGE;
+  let previousEnd = -Infinity;
+  return lines.map(({ start, end }, index) => {
+    const spareFrames = (lines[index + 1]?.start ?? Infinity) - end - BREAK_FRAMES;
+    const earliest = Math.max(start - LONGEST_EDGE_FRAMES, previousEnd + BREAK_FRAMES);
+    const latest = end + Math.min(LONGEST_EDGE_FRAMES, spareFrames * ENDING_SHARE);
+    while (start > earliest && mayBeSung(start - 1)) start--;
+    while (end < latest && mayBeSung(end)) end++;
+    previousEnd = end;
+    return { start, end };
+  });
 }
