@@ -157,7 +157,7 @@ def pan(audio: Samples, position: float) -> Samples:
 def pause(rng: Generator, total: int) -> slice:
     """A stretch to mute. A model that never hears a band stop takes any silence for a cappella."""
     length = int(total * rng.uniform(0.05, 0.35))
-    start = int(rng.choice([0, total - length, rng.integers(total - length)]))
+    start = int(rng.choice([0, total - length, int(rng.integers(total - length))]))
     return slice(start, start + length)
 
 
