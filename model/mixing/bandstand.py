@@ -1,7 +1,7 @@
 """Finds a band that plays in a singer's key.
 
-A real band shares its singer's harmonics. Over bands in any key, a separator learns that whatever
-is in tune belongs to the band, and drops held notes.
+A real band shares its singer's harmonics. Over bands in any key, a separator could learn that
+whatever is in tune belongs to the band.
 """
 
 from collections.abc import Callable

@@ -68,11 +68,16 @@ def _drift(rng: Generator, samples: int, turns_per_second: float) -> Samples:
     return np.interp(np.arange(samples), places, heights).astype(np.float32)
 
 
+def _read_at(audio: Samples, places: Samples) -> Samples:
+    """Each row at fractional sample positions."""
+    return np.stack([np.interp(places, np.arange(len(row)), row) for row in audio], dtype="f4")
+
+
 def bend(rng: Generator, audio: Samples) -> Samples:
     """Slides the pitch about by a tone or so, as a guitarist does."""
     speed = 1 + _drift(rng, audio.shape[1], rng.uniform(2, 7)) * rng.uniform(0.02, 0.12)
     places = np.cumsum(speed, dtype=np.float64) / speed.mean()
-    return np.stack([np.interp(places, np.arange(len(row)), row) for row in audio], dtype="f4")
+    return _read_at(audio, places)
 
 
 def wah(rng: Generator, audio: Samples) -> Samples:
@@ -134,10 +139,9 @@ def wash(rng: Generator, voice: Samples) -> Samples:
 def rasp(rng: Generator, voice: Samples) -> Samples:
     """From a husky voice to a scream: jitter smears the harmonics and leaves the vowels."""
     samples = voice.shape[1]
-    places = np.arange(samples)
     jitter = _drift(rng, samples, rng.uniform(80, 500)) * 2 ** rng.uniform(0, 3.5)
     shimmer = 1 + _drift(rng, samples, rng.uniform(60, 300)) * rng.uniform(0.2, 0.9)
-    rough = np.stack([np.interp(places + jitter, places, row) for row in voice], dtype="f4")
+    rough = _read_at(voice, np.arange(samples) + jitter)
     return saturate(rough * shimmer, rng.uniform(0.3, 2))
 
 

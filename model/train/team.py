@@ -1,7 +1,4 @@
-"""Training on several cores. Under `torchrun`, each process makes batches of its own.
-
-Layers this small gain little from threads, but processes scale almost in proportion.
-"""
+"""Training on several cores. Under `torchrun`, each process makes batches of its own."""
 
 import torch
 from torch import Tensor, distributed, nn

@@ -12,15 +12,14 @@ export interface PhraseSpan extends Span {
   voiceCount: 1 | 2;
 }
 
-/** `several` is each frame's log-odds that more than one voice sings, and `echo` its gain. */
+/** For each frame, `several` is the log-odds of more than one voice, and `echo` the echo's gain. */
 export function findPhrases(
   singing: Span[],
   several: Float32Array,
   echo: Float32Array,
 ): PhraseSpan[] {
-  return joinSpans(singing, toFrames(PHRASE_GAP_MS)).map((span) => ({
-    ...span,
-    voiceCount:
-      meanOver(several, span) > SEVERAL_ODDS + ODDS_PER_ECHO * meanOver(echo, span) ? 2 : 1,
-  }));
+  return joinSpans(singing, toFrames(PHRASE_GAP_MS)).map((span) => {
+    const bar = SEVERAL_ODDS + ODDS_PER_ECHO * meanOver(echo, span);
+    return { ...span, voiceCount: meanOver(several, span) > bar ? 2 : 1 };
+  });
 }

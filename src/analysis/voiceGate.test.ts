@@ -29,6 +29,10 @@ test('a half-second pause parts two lines', () => {
 });
 
 test('an echo does not fill the pause between two lines', () => {
+  expect(singingIn(line(1), echo(0.5), line(1))).toEqual(['0-1', '1.5-2.5']);
+});
+
+test('two lines never grow so close that they become one phrase', () => {
   const odds = Float32Array.from([line(1), echo(0.5), line(1)].flat());
 
   const [first, second] = findSinging(odds, odds);
