@@ -1,4 +1,8 @@
-import { dropDatabase, sql, startTestServer } from '../test/support/purchaseServer';
+import {
+  endDatabaseConnections,
+  startTestServer,
+  takeDatabaseOffline,
+} from '../test/support/purchaseServer';
 import { until } from '../test/support/until';
 
 test('servers that start together on an empty database all come up', async () => {
@@ -10,7 +14,7 @@ test('servers that start together on an empty database all come up', async () =>
 test('the health check fails without the database', async () => {
   const server = await startTestServer();
 
-  await dropDatabase();
+  await takeDatabaseOffline();
 
   expect(await server.get('/health')).toEqual({ code: 503, body: { status: 'unavailable' } });
 });
@@ -19,7 +23,7 @@ test('without the database, a real purchase is not called unknown', async () => 
   const server = await startTestServer();
   const { purchaseId } = await server.purchase();
 
-  await dropDatabase();
+  await takeDatabaseOffline();
 
   expect(await server.post('/restore', { purchaseId })).toEqual({
     code: 500,
@@ -31,8 +35,7 @@ test('the server carries on after the database drops its connections', async () 
   const server = await startTestServer();
   const { requestId, purchaseId } = await server.purchase();
 
-  await sql(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-    WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`);
+  await endDatabaseConnections();
 
   await until(async () => expect(await server.check(requestId)).toMatchObject({ purchaseId }));
 });

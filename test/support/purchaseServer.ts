@@ -19,7 +19,8 @@ afterEach(async () => {
 });
 
 export const sql = (text) => query(database.url, text);
-export const dropDatabase = () => database.drop();
+export const takeDatabaseOffline = () => database.takeOffline();
+export const endDatabaseConnections = () => database.endConnections();
 
 export function testEnvironment() {
   return {

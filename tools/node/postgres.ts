@@ -27,8 +27,26 @@ export async function createThrowawayDatabase() {
   }
   const url = new URL(SERVER_URL);
   url.pathname = name;
-  return {
-    url: url.href,
-    drop: () => query(SERVER_URL, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
-  };
+
+  async function takeOffline() {
+    await query(SERVER_URL, `ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+    await endConnections();
+  }
+
+  async function endConnections() {
+    await query(
+      SERVER_URL,
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = $1 AND usename = current_user`,
+      [name],
+    );
+  }
+
+  // WITH (FORCE) is refused to an ordinary role whenever autovacuum happens to be in the database.
+  async function drop() {
+    await takeOffline();
+    await query(SERVER_URL, `DROP DATABASE ${name}`);
+  }
+
+  return { url: url.href, takeOffline, endConnections, drop };
 }
