@@ -11,6 +11,8 @@ const servers = [];
 
 beforeEach(async () => {
   database = await createThrowawayDatabase();
+  // On a busy disk, a queue of commits that each wait for it outlasts the server's time-outs.
+  await sql(`ALTER DATABASE ${database.name} SET synchronous_commit = off`);
 });
 
 afterEach(async () => {

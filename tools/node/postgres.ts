@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { Client } from 'pg';
 
@@ -7,6 +8,10 @@ const SERVER_URL = process.env.DATABASE_URL || 'postgres://pumpkin:pumpkin@local
 const ADVICE = `This needs a running PostgreSQL and a role that may create databases.
 Set DATABASE_URL, or start PostgreSQL on localhost:5432 and run this once:
   sudo -u postgres psql -c "CREATE ROLE pumpkin LOGIN CREATEDB PASSWORD 'pumpkin'"`;
+
+/** A connection that is still opening is not in pg_stat_activity yet, but locks its database. */
+const OPENING_CONNECTIONS = `SELECT pid FROM pg_locks JOIN pg_database ON objid = pg_database.oid
+  WHERE classid = 'pg_database'::regclass AND datname = $1`;
 
 export async function query(databaseUrl: string, sql: string, values: unknown[] = []) {
   const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
@@ -30,6 +35,7 @@ export async function createThrowawayDatabase() {
 
   async function takeOffline() {
     await query(SERVER_URL, `ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+    while ((await query(SERVER_URL, OPENING_CONNECTIONS, [name])).length > 0) await sleep(10);
     await endConnections();
   }
 
@@ -48,5 +54,5 @@ export async function createThrowawayDatabase() {
     await query(SERVER_URL, `DROP DATABASE ${name}`);
   }
 
-  return { url: url.href, takeOffline, endConnections, drop };
+  return { name, url: url.href, takeOffline, endConnections, drop };
 }
