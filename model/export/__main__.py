@@ -31,7 +31,6 @@ def write(graph: nn.Module, examples: dict[str, Tensor], outputs: list[str], pat
         output_names=outputs,
         dynamic_axes=axes | {name: {0: f"{name}0"} for name in outputs},
         opset_version=OPSET,
-        do_constant_folding=False,
         dynamo=False,
     )
 

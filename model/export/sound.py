@@ -18,7 +18,8 @@ class FourierBasis(nn.Module):
         self.samples = nn.Buffer(torch.arange(len(window)).float()[:, None])
 
     def forward(self) -> Tensor:
-        turns = self.samples * (torch.arange(self.size // 2) / self.size)
+        # The exporter would store the result of `*` in the file, but leaves `@` for the runtime.
+        turns = self.samples @ (torch.arange(self.size // 2) / self.size)[None]
         angle = (turns - turns.floor()) * (2 * torch.pi)
         return torch.cat([angle.cos(), angle.sin()], 1) * self.window
 
