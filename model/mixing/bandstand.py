@@ -13,7 +13,7 @@ from numpy.typing import NDArray
 from scipy import fft
 
 from corpus.bank import Samples
-from mixing.effects import RATE
+from mixing.effects import RATE, gain
 from mixing.shelf import Shelf
 
 STEPS_PER_OCTAVE = 36
@@ -43,10 +43,13 @@ class Bandstand:
             band = make_band()
             return band, _key(band)
 
-        self._shelf = Shelf(rng, band_and_key)
+        self._rng, self._shelf = rng, Shelf(rng, band_and_key)
 
-    def any(self) -> Samples:
-        return self._shelf.take()[0]
+    def maybe_join(self, song: Samples) -> Samples:
+        """Real songs are few, so half of them get a second band, lest they be learned by heart."""
+        if self._rng.random() < 0.5:
+            return song
+        return song + self._shelf.take()[0] * gain(self._rng.uniform(-15, -1))
 
     def in_key_with(self, voice: Samples) -> Samples:
         key = _key(voice)

@@ -15,9 +15,6 @@ from train.loop import Losses, train, training_arguments
 from train.phone_lessons import SAMPLES, VOICES, Example, Replay, labels_of, phone_losses
 from train.separator import BANDS
 
-BATCH = 24
-NEW_PER_STEP = 6
-
 
 def example(rng: Generator, studio: Studio) -> Example:
     take = studio.voice(VOICES | {"unlabeled": 3, "song voices": 8}, polish=0.35)
@@ -39,11 +36,11 @@ def main() -> None:
     parser.add_argument("--banks", type=Path, required=True)
     args = parser.parse_args()
     rng = np.random.default_rng()
-    studio, replay, net = Studio(args.banks, SAMPLES, rng), Replay(rng), LiveMouth()
+    studio = Studio(args.banks, SAMPLES, rng)
+    net, replay = LiveMouth(), Replay(rng, lambda: example(rng, studio))
 
     def next_losses() -> Losses:
-        replay.examples.extend(example(rng, studio) for _ in range(NEW_PER_STEP))
-        mels, labels = replay.batch(BATCH)
+        mels, labels = replay.batch()
         phones, singing = net(mels)
         return phone_losses(phones, singing, labels[..., HEARD_FRAMES - 1 :: 2])
 

@@ -29,8 +29,6 @@ from train.phone_lessons import (
 )
 from train.separator import BANDS
 
-BATCH = 24
-NEW_PER_STEP = 5
 KINDS = {"clean": 15.0, "unaccompanied": 4, "accompanied": 51, "instrumental": 11, "song": 19}
 TRUST_IN_LABELS = 0.65
 UNLABELED_VOICES = {"unlabeled": 10.0, "arpeggios": 2, "choir": 1, "stems": 2}
@@ -79,10 +77,7 @@ class Examples:
 
     def _song(self) -> tuple[Samples, Tensor]:
         clip = self._studio.song()
-        audio = clip.audio
-        if self._rng.random() < 0.5:
-            audio += self._bands.any() * gain(self._rng.uniform(-15, -2))
-        return audio, labels_of(clip)
+        return self._bands.maybe_join(clip.audio), labels_of(clip)
 
     def _label(self, take: Take) -> Tensor:
         """The teacher hears the voice without its band. It softens labels and fills their gaps."""
@@ -107,11 +102,10 @@ def main() -> None:
     rng = np.random.default_rng()
     teacher = trained(Mouth(), args.teacher) if args.teacher else None
     examples = Examples(args.banks, trained(Separator(), args.separator), teacher, rng)
-    net, replay = Mouth(), Replay(rng)
+    net, replay = Mouth(), Replay(rng, examples.make)
 
     def next_losses() -> Losses:
-        replay.examples.extend(examples.make() for _ in range(NEW_PER_STEP))
-        mels, labels = replay.batch(BATCH)
+        mels, labels = replay.batch()
         phones, singing = net(mels)
         return phone_losses(phones, singing, labels[..., rng.integers(2) :: 2])
 

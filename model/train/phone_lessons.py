@@ -1,6 +1,7 @@
 """What training the two mouth models has in common."""
 
 from collections import deque
+from collections.abc import Callable
 
 import numpy as np
 import torch
@@ -20,6 +21,8 @@ Example = tuple[Tensor, Tensor]
 
 SAMPLES = 4 * RATE
 LESSON_FRAMES = 300
+BATCH, NEW_PER_BATCH = 24, 6
+FEWEST_KEPT, MOST_KEPT = 600, 6000
 VOICES = {
     "english": 21.0, "sung readers": 25, "sung learners": 10, "sung vowels": 2, "ballads": 4,
     "readers": 7, "learners": 2, "labeled": 7, "syllables": 5, "vowels": 5, "harmony": 2,
@@ -42,13 +45,14 @@ def labels_of(take: Take | Clip) -> Tensor:
 class Replay:
     """Making an example costs more than learning from it, so each is reused, altered."""
 
-    def __init__(self, rng: Generator) -> None:
-        self._rng = rng
-        self.examples: deque[Example] = deque(maxlen=6000)
+    def __init__(self, rng: Generator, make: Callable[[], Example]) -> None:
+        self._rng, self._make = rng, make
+        self._examples = deque((make() for _ in range(FEWEST_KEPT)), maxlen=MOST_KEPT)
 
-    def batch(self, size: int) -> Example:
-        chosen = self._rng.integers(len(self.examples), size=size)
-        mels, labels = zip(*(self._alter(*self.examples[index]) for index in chosen), strict=True)
+    def batch(self) -> Example:
+        self._examples.extend(self._make() for _ in range(NEW_PER_BATCH))
+        chosen = self._rng.integers(len(self._examples), size=BATCH)
+        mels, labels = zip(*(self._alter(*self._examples[index]) for index in chosen), strict=True)
         return torch.stack(mels), torch.stack(labels)
 
     def _alter(self, mel: Tensor, labels: Tensor) -> Example:

@@ -65,11 +65,8 @@ class Examples:
         return self._master(np.vstack([voice + band, voice[0]]), labels)
 
     def song(self) -> tuple[Tensor, Tensor]:
-        rng = self._rng
         clip = self._studio.song()
-        audio = clip.audio
-        if rng.random() < 0.6:
-            audio += self._bands.any() * gain(rng.uniform(-15, -1))
+        audio = self._bands.maybe_join(clip.audio)
         labels = np.stack([clip.singing, np.full_like(clip.singing, UNKNOWN)])
         return self._master(np.vstack([audio, np.zeros_like(audio[0])]), labels)
 
