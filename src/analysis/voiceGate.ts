@@ -4,22 +4,20 @@ import { divide, joinSpans, meanOver, percentile, type Span, spansAbove, toFrame
 /** A frame is judged against the strongest syllable within a second and a half of it. */
 const SYLLABLE_FRAMES = toFrames(250);
 const NEARBY_SYLLABLES = 6;
-const FALL_IN_ODDS_AT_A_BREAK = 3.5;
+const FALL_IN_ODDS_AT_A_BREAK = 4;
 const LOWEST_ODDS = 0;
 
 /** A stop consonant or a snatched breath shorter than this is part of the singing. */
 const BREAK_FRAMES = toFrames(PHRASE_GAP_MS);
 
 const LONGEST_EDGE_FRAMES = toFrames(170);
-/** Where two lines are close, the first consonant of one matters more than the echo of the other. */
-const ENDING_SHARE = 1 / 3;
-const LOWEST_ODDS_AT_AN_EDGE = -1.5;
+const LOWEST_ODDS_AT_AN_EDGE = -2.5;
 
 /** Judged whole, a sung line would carry the solo that it runs into. */
-const LONGEST_STRETCH_FRAMES = toFrames(4000);
+const LONGEST_STRETCH_FRAMES = toFrames(3500);
 /** A stretch is singing when its odds, summed over its frames, pass a bar by this much. */
-const PROOF = 12;
-const HIGH_BAR = 3.25;
+const PROOF = 8;
+const HIGH_BAR = 3.5;
 /** Enough for a stretch that lies beside sure singing. */
 const LOW_BAR = 1;
 const BESIDE_FRAMES = toFrames(2000);
@@ -73,10 +71,10 @@ function keepConvincing(spans: Span[], odds: Float32Array): Span[] {
   });
 }
 
-/** A scream or a choir never makes the models sure, but keeps them hopeful for much of the song. */
+/** A scream or a choir never makes the models sure, but keeps them hopeful for most of the song. */
 function barFor(odds: Float32Array): number {
   const syllables = syllableMeans(odds);
-  if (percentile(syllables, 0.75) < LOW_BAR) return HIGH_BAR;
+  if (percentile(syllables, 0.5) < LOW_BAR) return HIGH_BAR;
   return Math.min(HIGH_BAR, Math.max(LOW_BAR, Math.max(...syllables) - BELOW_CLEAREST));
 }
 
@@ -96,9 +94,10 @@ function withSoftEdges(lines: Span[], odds: Float32Array): Span[] {
   const mayBeSung = (frame: number) => (odds[frame] ?? -Infinity) > LOWEST_ODDS_AT_AN_EDGE;
   let previousEnd = -Infinity;
   return lines.map(({ start, end }, index) => {
-    const spareFrames = (lines[index + 1]?.start ?? Infinity) - end - BREAK_FRAMES;
+    // The next line's first consonant matters more than this one's echo, so it is left room.
+    const nextStart = (lines[index + 1]?.start ?? Infinity) - LONGEST_EDGE_FRAMES;
     const earliest = Math.max(start - LONGEST_EDGE_FRAMES, previousEnd + BREAK_FRAMES);
-    const latest = end + Math.min(LONGEST_EDGE_FRAMES, spareFrames * ENDING_SHARE);
+    const latest = Math.min(end + LONGEST_EDGE_FRAMES, nextStart - BREAK_FRAMES);
     while (start > earliest && mayBeSung(start - 1)) start--;
     while (end < latest && mayBeSung(end)) end++;
     previousEnd = end;
