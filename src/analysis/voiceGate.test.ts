@@ -3,7 +3,7 @@ import { toMs } from './series';
 import { findSinging } from './voiceGate';
 
 const stretch = (odds) => (seconds) => Array(seconds * 60).fill(odds);
-const line = stretch(5.5);
+const line = stretch(5);
 const quiet = stretch(-4);
 const unsure = stretch(2.5);
 const echo = stretch(1);
