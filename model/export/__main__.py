@@ -54,7 +54,7 @@ def main() -> None:
     write(
         MouthGraph(trained(Mouth(), args.mouth)),
         {"vocals": stem, "accompaniment": stem.clone()},
-        ["shapes", "singing", "loudness", "echo", "onsets", "periodicity"],
+        ["shapes", "singing", "phones", "loudness", "echo", "onsets", "periodicity"],
         args.out / "mouth.onnx",
     )
     write(

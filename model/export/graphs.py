@@ -30,6 +30,12 @@ def _track_frames(audio: Tensor) -> Tensor:
     return _without_context(torch.arange(audio.shape[-1] // RATE * TRACK_RATE), TRACK_RATE)
 
 
+def phone_bytes(chances: Tensor, singing: Tensor) -> Tensor:
+    """[frame, each phone and then singing], coded as src/analysis/phones.ts reads them."""
+    steps = torch.cat([-(chances + 1e-9).log(), singing[:, None] + 8], 1) * 16
+    return steps.round().clamp(0, 255).to(torch.uint8)
+
+
 class SeparatorGraph(nn.Module):
     def __init__(self, net: Separator) -> None:
         super().__init__()
@@ -80,13 +86,15 @@ class MouthGraph(nn.Module):
         mels = self.mel(torch.stack([voice, voice + band, band]))
         phones, singing = self.net(mels[:, :2])
 
-        scores = sound.smooth(phones.softmax(-1).mean(0) @ self.shape_weights, 3)
+        chances = phones.softmax(-1).mean(0)
+        scores = sound.smooth(chances @ self.shape_weights, 3)
         heard = torch.cat([singing.mean(0)[:, None], scores], 1)
         heard = sound.to_track_rate(heard, MEL_RATE // 2, 1 / MEL_RATE, _track_frames(stems))
         shapes = (heard[:, 1:].argmax(1) + 1).to(torch.uint8)
         onsets, periodicity = self._rhythm(band=mels[0, 2], mix=mels[0, 1])
         loudness, echo = self._loudness(stems[0]), echo_strength(stems[0])
-        return shapes, heard[:, 0], loudness, echo, onsets, periodicity
+        odds = _without_context(phone_bytes(chances, singing.mean(0)), MEL_RATE // 2)
+        return shapes, heard[:, 0], odds, loudness, echo, onsets, periodicity
 
     def _loudness(self, voice: Tensor) -> Tensor:
         """RMS over 1/30 s, centered on each frame."""

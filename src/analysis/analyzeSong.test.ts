@@ -7,6 +7,7 @@ import { createNodeFiles } from '../../tools/node/files';
 import { nodeModels } from '../../tools/node/models';
 import { openWav } from '../sound/wav';
 import { analyzeSong } from './analyzeSong';
+import { PHONE_RATE_HZ, phoneLogChance, PHONES, singingLogOdds } from './phones';
 import { VISEMES } from './types';
 
 const PATHS = { wavPath: 'song.wav', vocalsPath: 'vocals.wav', accompanimentPath: 'band.wav' };
@@ -64,6 +65,17 @@ describe('the test song', () => {
 
   test('has sixty frames a second', () => {
     expect(result.mouth.visemes.length).toBe(Math.ceil((result.durationMs * 60) / 1000));
+  });
+
+  test('has chances of its phones that add up to one', () => {
+    const chances = PHONES.map((_, phone) => Math.exp(phoneLogChance(result.phones, 300, phone)));
+    expect(chances.reduce((sum, chance) => sum + chance)).toBeCloseTo(1, 1);
+  });
+
+  test('has odds of singing that turn from against to for at its first line', () => {
+    const start = Math.round((TEST_SONG.phrases[0].startMs * PHONE_RATE_HZ) / 1000);
+    const around = [start - 25, start + 25].map((frame) => singingLogOdds(result.phones, frame));
+    expect(around.map(Math.sign)).toEqual([-1, 1]);
   });
 
   test('has the tempo of its backing', () => {

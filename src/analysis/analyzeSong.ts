@@ -5,6 +5,7 @@ import { findBeat } from './beat';
 import { stopIfCanceled, type Watch } from './chunks';
 import { hearStems } from './hearStems';
 import { buildMouthTrack } from './mouthTrack';
+import type { PhoneTrack } from './phones';
 import { findPhrases } from './phrases';
 import { MODEL_RATE } from './resampling';
 import { separateVoice, type VoiceOdds } from './separateVoice';
@@ -35,7 +36,10 @@ export interface AnalysisJob {
 const STEM_FORMAT = { sampleRate: MODEL_RATE, channels: 1 };
 
 /** Writes the two stems and returns what the song holds. If it fails or is canceled, no stem is left. */
-export async function analyzeSong(services: AnalysisServices, job: AnalysisJob): Promise<Analysis> {
+export async function analyzeSong(
+  services: AnalysisServices,
+  job: AnalysisJob,
+): Promise<Analysis & { phones: PhoneTrack }> {
   try {
     return await analyze(services, job);
   } catch (error) {
@@ -45,14 +49,14 @@ export async function analyzeSong(services: AnalysisServices, job: AnalysisJob):
   }
 }
 
-async function analyze({ files, models }: AnalysisServices, job: AnalysisJob): Promise<Analysis> {
+async function analyze({ files, models }: AnalysisServices, job: AnalysisJob) {
   const song = await openWav(files, job.wavPath);
   const odds = await writeStems({ files, models }, song, job);
   const stems = {
     vocals: await openWav(files, job.vocalsPath),
     accompaniment: await openWav(files, job.accompanimentPath),
   };
-  const { voice, rhythm } = await hearStems(models, stems, watchStage(job, 'shaping'));
+  const { voice, phones, rhythm } = await hearStems(models, stems, watchStage(job, 'shaping'));
 
   const frameCount = Math.ceil((song.durationMs * FRAME_RATE_HZ) / 1000);
   const shapes = voice.shapes.subarray(0, frameCount);
@@ -66,6 +70,7 @@ async function analyze({ files, models }: AnalysisServices, job: AnalysisJob): P
   return {
     durationMs: song.durationMs,
     mouth,
+    phones,
     phrases: phrases.map(({ start, end, voiceCount }) => ({
       startMs: toMs(start),
       endMs: Math.min(toMs(end), song.durationMs),

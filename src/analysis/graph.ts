@@ -19,6 +19,7 @@ interface Signatures {
     outputs: {
       shapes: Uint8Array;
       singing: Float32Array;
+      phones: Uint8Array;
       loudness: Float32Array;
       echo: Float32Array;
       onsets: Float32Array;

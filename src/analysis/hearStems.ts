@@ -10,6 +10,7 @@ import {
   wholeSeconds,
 } from './chunks';
 import { openGraph } from './graph';
+import { PHONE_FRAME_BYTES, PHONE_RATE_HZ, type PhoneTrack } from './phones';
 import { MODEL_RATE } from './resampling';
 import { FRAME_RATE_HZ } from './types';
 
@@ -29,7 +30,7 @@ export async function hearStems(
   models: Models,
   stems: { vocals: Wav; accompaniment: Wav },
   watch: Watch,
-): Promise<{ voice: HeardVoice; rhythm: Rhythm }> {
+): Promise<{ voice: HeardVoice; phones: PhoneTrack; rhythm: Rhythm }> {
   const seconds = wholeSeconds(stems.vocals);
   const voice = {
     shapes: new Uint8Array(seconds * FRAME_RATE_HZ),
@@ -37,6 +38,7 @@ export async function hearStems(
     loudness: new Float32Array(seconds * FRAME_RATE_HZ),
     echo: new Float32Array(seconds * FRAME_RATE_HZ),
   };
+  const phones = new Uint8Array(seconds * PHONE_RATE_HZ * PHONE_FRAME_BYTES);
   const onsets = new Float32Array(seconds * ONSET_RATE_HZ);
   let periodicity: Float32Array = new Float32Array(0);
 
@@ -62,6 +64,7 @@ export async function hearStems(
         voice.singing.set(heard.singing, start);
         voice.loudness.set(heard.loudness, start);
         voice.echo.fill(heard.echo[0] ?? 0, start, start + chunk.seconds * FRAME_RATE_HZ);
+        phones.set(heard.phones, chunk.startSecond * PHONE_RATE_HZ * PHONE_FRAME_BYTES);
         onsets.set(heard.onsets, chunk.startSecond * ONSET_RATE_HZ);
         periodicity = heard.periodicity.map((value, lag) => value + (periodicity[lag] ?? 0));
       },
@@ -69,5 +72,5 @@ export async function hearStems(
   } finally {
     await graph.release();
   }
-  return { voice, rhythm: { onsets, periodicity } };
+  return { voice, phones, rhythm: { onsets, periodicity } };
 }
