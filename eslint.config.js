@@ -6,10 +6,13 @@ const PLAIN_FOLDERS = [
   'analysis',
   'choreography',
   'karaoke',
-  'library',
+  'lib',
   'lyrics',
   'playback',
+  'show',
+  'songs',
   'sound',
+  'storage',
   'unlock',
 ];
 const FEATURES = [...PLAIN_FOLDERS, 'stage', 'video'].map((folder) => `./src/${folder}`);
@@ -56,7 +59,11 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
       'import/order': [
         'error',
-        { groups: [['builtin'], ['external']], 'newlines-between': 'always' },
+        {
+          groups: [['builtin'], ['external']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
       ],
     },
   },
@@ -82,11 +89,15 @@ module.exports = defineConfig([
             { target: ['./src', './index.ts'], from: ['./dev', './server', './test', './tools'] },
             {
               target: [...FEATURES, './src/services'],
-              from: ['./src/screens', './src/ui', './src/phone'],
+              from: ['./src/screens', './src/components', './src/ui', './src/phone'],
             },
-            { target: './src/services', from: FEATURES },
-            { target: './src/ui', from: ['./src/screens', './src/phone'] },
-            { target: './src/screens', from: './src/phone' },
+            {
+              target: ['./src/services', './src/lib'],
+              from: FEATURES.filter((folder) => folder !== './src/lib'),
+            },
+            { target: './src/ui', from: ['./src/screens', './src/components', './src/phone'] },
+            { target: './src/components', from: './src/screens', except: ['./routes.ts'] },
+            { target: ['./src/screens', './src/components'], from: './src/phone' },
           ],
         },
       ],

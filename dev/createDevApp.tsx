@@ -1,7 +1,7 @@
+import { createFakePurchases } from './fakePurchases';
 import { App } from '../src/App';
 import type { DeviceServices } from '../src/services';
 import { createPurchaseClient } from '../src/unlock/purchaseClient';
-import { createFakePurchases } from './fakePurchases';
 
 const serverUrl = process.env.EXPO_PUBLIC_PURCHASE_SERVER_URL;
 

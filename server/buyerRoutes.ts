@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
+import type { Orders } from './orders';
 import { isPurchaseId, tidyCode } from '../src/unlock/codes';
 import {
   type OrderAnswer,
@@ -7,7 +8,6 @@ import {
   type RestoreAnswer,
   restoreRequest,
 } from '../src/unlock/protocol';
-import type { Orders } from './orders';
 
 interface Options {
   orders: Orders;

@@ -3,9 +3,9 @@ import { createHash, timingSafeEqual } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { isReference, tidyCode } from '../src/unlock/codes';
 import { Refusal } from './errors';
 import type { Order, Orders } from './orders';
+import { isReference, tidyCode } from '../src/unlock/codes';
 
 const typedReference = z
   .string()

@@ -1,5 +1,5 @@
-import { PURCHASE_ID_LENGTH } from '../src/unlock/codes';
 import { randomCode } from './randomCode';
+import { PURCHASE_ID_LENGTH } from '../src/unlock/codes';
 
 const ids = Array.from({ length: 2000 }, () => randomCode(PURCHASE_ID_LENGTH).replaceAll('-', ''));
 

@@ -1,10 +1,10 @@
-import { createCache } from './library/cache';
-import { openLibrary } from './library/library';
-import { SONGS_FOLDER } from './library/paths';
-import { recover } from './library/recover';
-import { createShows } from './library/shows';
-import { createSongs } from './library/songs';
 import type { Services } from './services';
+import { createShows } from './show/shows';
+import { createSongs } from './songs/songs';
+import { createCache } from './storage/cache';
+import { openLibrary } from './storage/library';
+import { SONGS_FOLDER } from './storage/paths';
+import { recover } from './storage/recover';
 import { createUnlock } from './unlock/unlock';
 import { openRenders } from './video/renders';
 

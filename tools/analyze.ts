@@ -2,10 +2,10 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { toMs } from '../src/analysis/series';
-import { type Analysis, FULLY_OPEN, VISEMES } from '../src/analysis/types';
 import { analyzeFile } from './node/analyzeFile';
 import { userPath } from './node/userPath';
+import { toMs } from '../src/analysis/series';
+import { type Analysis, FULLY_OPEN, VISEMES } from '../src/analysis/types';
 
 const USAGE = 'Usage: npm run analyze -- --out DIR FILE...';
 

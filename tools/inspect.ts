@@ -3,6 +3,8 @@ import { stat } from 'node:fs/promises';
 import { basename, dirname } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { createNodeFiles } from './node/files';
+import { userPath } from './node/userPath';
 import {
   isMidiName,
   looksLikeMidi,
@@ -13,8 +15,6 @@ import { readMidi } from '../src/karaoke/midi/readMidi';
 import { textOf } from '../src/karaoke/prompter';
 import { ENCODINGS, NotUnicodeError } from '../src/lyrics/decodeText';
 import { loadLyricsFile, readLyrics } from '../src/lyrics/lyricsFile';
-import { createNodeFiles } from './node/files';
-import { userPath } from './node/userPath';
 
 const USAGE = 'Usage: npm run inspect -- FILE [--encoding LABEL]';
 

@@ -2,8 +2,6 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { JPEG, PNG } from '../src/stage/skia';
-import { snapshot } from '../src/stage/snapshot';
 import { analyzeFile } from './node/analyzeFile';
 import { assetPath, nodeAssets } from './node/assets';
 import { loadSkia } from './node/skia';
@@ -11,6 +9,8 @@ import { adaptiveIcon, icon, splash } from './pictures/appIcons';
 import { contactSheet } from './pictures/contactSheet';
 import { filmstrip } from './pictures/filmstrip';
 import { hero } from './pictures/hero';
+import { JPEG, PNG } from '../src/stage/skia';
+import { snapshot } from '../src/stage/snapshot';
 
 const ROOT = join(__dirname, '..');
 const CAPTION_SIZE = 19;

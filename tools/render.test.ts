@@ -1,10 +1,10 @@
 import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
 
+import { readOptions } from './render/options';
 import { hasWatermark, probeVideo } from '../test/support/probeVideo';
 import { tempFolder } from '../test/support/tempFolder';
 import { TEST_SONG } from '../test/support/testSong';
-import { readOptions } from './render/options';
 
 const render = (args) =>
   spawnSync(process.execPath, ['--import', 'tsx', join(__dirname, 'render.ts'), ...args], {

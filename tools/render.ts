@@ -4,21 +4,21 @@ import { cp, mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, extname, join } from 'node:path';
 
-import { analyzeSong } from '../src/analysis/analyzeSong';
-import { scoreFor } from '../src/choreography/scoreFor';
-import { decodeSong } from '../src/library/decodeSong';
-import { DEFAULT_PUMPKINS } from '../src/library/defaultPumpkins';
-import { DEFAULT_SETTINGS } from '../src/library/records/settings';
-import type { Subject } from '../src/video/camera';
-import { framesIn, pictureFormat, timeOfFrame } from '../src/video/format';
-import { makeVideo } from '../src/video/makeVideo';
 import { createNodeDecoder } from './node/decoder';
 import { createNodeEncoder } from './node/encoder';
 import { createNodeFiles } from './node/files';
 import { nodeModels } from './node/models';
-import { nonstop } from './node/nonstop';
-import { openCrew } from './render/crew';
+import { unpaced } from './node/unpaced';
 import { readOptions, type RenderOptions } from './render/options';
+import { openParallelFrameDrawer } from './render/parallelFrameDrawer';
+import { analyzeSong } from '../src/analysis/analyzeSong';
+import { scoreFor } from '../src/choreography/scoreFor';
+import { DEFAULT_PUMPKINS } from '../src/show/characters';
+import { DEFAULT_SETTINGS } from '../src/show/settings';
+import { decodeSong } from '../src/songs/decodeSong';
+import { framesIn, pictureFormat, timeOfFrame } from '../src/video/format';
+import type { Subject } from '../src/video/frameDrawer';
+import { makeVideo } from '../src/video/makeVideo';
 
 const STEMS = { vocalsPath: 'vocals.wav', accompanimentPath: 'accompaniment.wav' };
 const WAV = 'decoded.wav';
@@ -55,17 +55,17 @@ async function render(options: RenderOptions, root: string) {
   const show = { ...options.cast, pumpkins: DEFAULT_PUMPKINS, stageLayout: null };
   const score = scoreFor({ show, analysis, eyes: DEFAULT_SETTINGS });
   const { look, resolution } = options;
-  const shape = 'landscape';
-  const format = pictureFormat({ shape, resolution });
+  const aspect = 'landscape';
+  const format = pictureFormat({ aspect, resolution });
   const timesMs = Array.from({ length: framesIn(range) }, (_, frame) => timeOfFrame(range, frame));
 
-  const subject: Subject = { show, score, look, shape, porchLayout: null, watermarkFont: null };
-  const camera = openCrew(subject, format, timesMs);
+  const subject: Subject = { show, score, look, aspect, porchLayout: null, watermarkFont: null };
+  const drawer = openParallelFrameDrawer(subject, format, timesMs);
   try {
-    const order = { camera, song, range, format, path: VIDEO, pacer: nonstop, onProgress };
+    const order = { drawer, song, range, format, path: VIDEO, pacer: unpaced, onProgress };
     await makeVideo(files, createNodeEncoder(root), order);
   } finally {
-    camera.dispose();
+    drawer.dispose();
   }
   await cp(join(root, VIDEO), options.out);
   console.log(

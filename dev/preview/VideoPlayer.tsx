@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import type { PlayerProps } from '../../src/services/video';
 import { blobAt } from './files';
+import type { PlayerProps } from '../../src/services/video';
 
 export function VideoPlayer({ path }: PlayerProps) {
   const [url, setUrl] = useState<string>();

@@ -1,7 +1,7 @@
+import { blobAt, previewFiles } from './files';
 import type { Decoder } from '../../src/services/decoder';
 import { toPcm } from '../../src/sound/toPcm';
 import { writeWav } from '../../src/sound/wav';
-import { blobAt, previewFiles } from './files';
 
 // A browser decodes only to a rate that it is given.
 const SAMPLE_RATE = 44_100;

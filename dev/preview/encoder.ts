@@ -1,7 +1,7 @@
 import * as media from 'mediabunny';
 
-import { type Encoder, FRAMES_PER_SECOND } from '../../src/services/video';
 import { blobAt, saveBlob } from './files';
+import { type Encoder, FRAMES_PER_SECOND } from '../../src/services/video';
 
 // A clip here is only its frames, which are all encoded when the clips are joined.
 const framesByClip = new Map<string, Blob[]>();

@@ -1,6 +1,7 @@
 import type * as Ort from 'onnxruntime-common';
 
-import { createModels, type ModelName, type Models } from '../../src/services/models';
+import { createModels } from '../../src/lib/createModels';
+import type { ModelName, Models } from '../../src/services/models';
 
 declare const ort: typeof Ort;
 

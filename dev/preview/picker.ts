@@ -1,5 +1,5 @@
-import { PICKED_FOLDER, type Picker } from '../../src/services/picker';
 import { saveBlob } from './files';
+import { PICKED_FOLDER, type Picker } from '../../src/services/picker';
 
 export const previewPicker: Picker = {
   async pick() {

@@ -1,9 +1,6 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { Asset } from 'expo-asset';
 
-import { BUNDLED_ASSETS } from '../../assets';
-import type { DeviceServices } from '../../src/services';
-import type { AssetName, Assets } from '../../src/services/assets';
 import { createPreviewAudio } from './audio';
 import { previewDatabase } from './database';
 import { previewDecoder } from './decoder';
@@ -12,9 +9,12 @@ import { createPreviewMicrophone } from './microphone';
 import { loadPreviewModels } from './models';
 import { previewPicker } from './picker';
 import { previewSharing } from './sharing';
-import { previewStudio } from './studio';
+import { previewSoundGraphs } from './soundGraphs';
 import { previewSystem } from './system';
 import { createPreviewVideo } from './video';
+import { BUNDLED_ASSETS } from '../../assets';
+import type { DeviceServices } from '../../src/services';
+import type { AssetName, Assets } from '../../src/services/assets';
 
 const urlOf = (name: AssetName) => Asset.fromModule(BUNDLED_ASSETS[name]).uri;
 
@@ -40,7 +40,7 @@ export async function loadPreviewServices(): Promise<DeviceServices> {
     models,
     picker: previewPicker,
     sharing: previewSharing,
-    studio: previewStudio,
+    soundGraphs: previewSoundGraphs,
     system: previewSystem,
     video: createPreviewVideo(),
   };

@@ -1,5 +1,5 @@
-import type { Sharing } from '../../src/services/sharing';
 import { blobAt } from './files';
+import type { Sharing } from '../../src/services/sharing';
 
 async function download(path: string) {
   const href = URL.createObjectURL(await blobAt(path));

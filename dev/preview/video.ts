@@ -1,8 +1,8 @@
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
 
-import type { Video } from '../../src/services/video';
 import { previewEncoder } from './encoder';
 import { VideoPlayer } from './VideoPlayer';
+import type { Video } from '../../src/services/video';
 
 export function createPreviewVideo(): Video {
   // The web build declares its own copy of the same types.

@@ -1,6 +1,3 @@
-import type { Files } from '../services/files';
-import type { Models } from '../services/models';
-import { openWav, type Wav, writeWav } from '../sound/wav';
 import { findBeat } from './beat';
 import { stopIfCanceled, type Watch } from './chunks';
 import { hearStems } from './hearStems';
@@ -12,6 +9,9 @@ import { separateVoice, type VoiceOdds } from './separateVoice';
 import { toMs } from './series';
 import { type Analysis, FRAME_RATE_HZ } from './types';
 import { findSinging } from './voiceGate';
+import type { Files } from '../services/files';
+import type { Models } from '../services/models';
+import { openWav, type Wav, writeWav } from '../sound/wav';
 
 export interface AnalysisServices {
   files: Files;

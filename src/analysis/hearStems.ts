@@ -1,5 +1,3 @@
-import type { Models } from '../services/models';
-import type { Wav } from '../sound/wav';
 import { ONSET_RATE_HZ, type Rhythm } from './beat';
 import {
   type Chunk,
@@ -13,6 +11,8 @@ import { openGraph } from './graph';
 import { PHONE_FRAME_BYTES, PHONE_RATE_HZ, type PhoneTrack } from './phones';
 import { MODEL_RATE } from './resampling';
 import { FRAME_RATE_HZ } from './types';
+import type { Models } from '../services/models';
+import type { Wav } from '../sound/wav';
 
 /** What the vocal stem holds at each frame of the mouth track. */
 export interface HeardVoice {

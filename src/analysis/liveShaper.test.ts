@@ -1,8 +1,8 @@
+import { createLiveShaper } from './liveShaper';
+import { MODEL_RATE } from './resampling';
 import { TEST_SONG } from '../../test/support/testSong';
 import { analyzeFile } from '../../tools/node/analyzeFile';
 import { nodeModels } from '../../tools/node/models';
-import { createLiveShaper } from './liveShaper';
-import { MODEL_RATE } from './resampling';
 
 let voice;
 

@@ -1,7 +1,7 @@
-import type { Models } from '../services/models';
 import { openGraph } from './graph';
 import { cutIntoBlocks, framesSpanned, planResampling } from './resampling';
 import { type Viseme, VISEMES } from './types';
+import type { Models } from '../services/models';
 
 /** What the live model's one answer rests on: 50 overlapping frames, 10 ms apart. */
 const WINDOW_SECONDS = 0.52;

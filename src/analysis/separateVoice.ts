@@ -1,5 +1,3 @@
-import type { Models } from '../services/models';
-import type { Wav } from '../sound/wav';
 import {
   type Chunk,
   CONTEXT_SECONDS,
@@ -11,6 +9,8 @@ import {
 import { openGraph } from './graph';
 import { cutIntoBlocks, framesSpanned, planResampling, type Resampling } from './resampling';
 import { FRAME_RATE_HZ } from './types';
+import type { Models } from '../services/models';
+import type { Wav } from '../sound/wav';
 
 /** The mask of the spectrum that one chunk hands to the next, so that they join exactly. */
 const SEAM_BINS = 512;

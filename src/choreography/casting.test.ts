@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { SHARE_MODES } from '../library/records/show';
+import { castSong, singersDuring } from './casting';
+import { overlapping } from '../lib/spans';
 import { sungLines } from '../lyrics/lines';
 import { readLrc } from '../lyrics/readLrc';
-import { overlapping } from '../lyrics/spans';
-import { castSong, singersDuring } from './casting';
+import { SHARE_MODES } from '../show/show';
 
 /** Phrases run from 1 to 3 s, 4 to 6 s, and so on. */
 function cast({

@@ -1,10 +1,10 @@
 import type { Phrase } from '../analysis/types';
-import type { Direction } from '../library/records/direction';
-import type { ShareMode } from '../library/records/show';
+import { overlapping, type Span, spanAt, startingInside } from '../lib/spans';
 import { type SungLine, sungLines } from '../lyrics/lines';
-import { directPhrases } from '../lyrics/phrases';
-import { firstPumpkins, sameSingers, tidySingers } from '../lyrics/singers';
-import { overlapping, type Span, spanAt, startingInside } from '../lyrics/spans';
+import type { Direction } from '../show/direction';
+import { directPhrases } from '../show/phraseEdits';
+import type { ShareMode } from '../show/show';
+import { firstPumpkins, sameSingers, tidySingers } from '../show/singers';
 
 /** Lyrics are timed by ear, and often miss a phrase's edge by up to this much. */
 const SPILL_MS = 200;
@@ -63,11 +63,11 @@ export function castSong({ phrases, shareMode, pumpkinCount, direction }: Castin
 
 /** Everyone who sings in a lyric line or a phrase. */
 export function singersDuring(cues: readonly Cue[], part: Span): number[] {
-  return tidySingers(overlapping(cues, heartOf(part)).flatMap((cue) => cue.singers));
+  return tidySingers(overlapping(cues, withoutEdges(part)).flatMap((cue) => cue.singers));
 }
 
 /** A span without its edges, where lines and phrases spill into their neighbors. */
-function heartOf({ startMs, endMs }: Span): Span {
+function withoutEdges({ startMs, endMs }: Span): Span {
   const marginMs = Math.min(SPILL_MS, (endMs - startMs) / 2);
   return { startMs: startMs + marginMs, endMs: endMs - marginMs };
 }

@@ -1,5 +1,5 @@
-import type { Settings } from '../library/records/settings';
-import { chance, easeInOut, mix } from './curves';
+import { chance, easeInOut, mix } from '../lib/curves';
+import type { Settings } from '../show/settings';
 
 export type EyeSettings = Pick<Settings, 'blink' | 'glance' | 'followSinger'>;
 

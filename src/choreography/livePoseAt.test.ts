@@ -1,7 +1,7 @@
-import { onUiThread } from '../../test/support/onUiThread';
-import { DEFAULT_SETTINGS } from '../library/records/settings';
 import { idlePoseAt, livePoseAt } from './livePoseAt';
 import { mouthOf } from './mouth';
+import { onUiThread } from '../../test/support/onUiThread';
+import { DEFAULT_SETTINGS } from '../show/settings';
 
 const scene = {
   pumpkinCount: 3,

@@ -1,7 +1,7 @@
-import type { ShareMode } from '../library/records/show';
 import type { EyeSettings } from './eyes';
 import { type Mouth, RESTING_MOUTH } from './mouth';
 import { noteOf, type Pose, strikePose } from './pose';
+import type { ShareMode } from '../show/show';
 
 /** A performance that isn't known in advance. */
 interface LiveScene {

@@ -1,5 +1,5 @@
 import type { Viseme } from '../analysis/types';
-import { mix } from './curves';
+import { mix } from '../lib/curves';
 
 /** A mouth in terms that every carving can follow. Each runs from 0 to about 1. */
 interface MouthShape {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { VISEMES } from '../analysis/types';
 import { closeLipsEarly, FRAME_MS, holdShapes } from './mouthTiming';
+import { VISEMES } from '../analysis/types';
 
 // A track is written as a letter a frame.
 const LETTERS = '.aeoumfl';

@@ -1,6 +1,6 @@
-import { easeInOut, mix, wander } from './curves';
 import { blinkAt, type EyeSettings, type Gaze, glanceAt, STRAIGHT_AHEAD } from './eyes';
 import { type Mouth, RESTING_MOUTH } from './mouth';
+import { easeInOut, mix, wander } from '../lib/curves';
 
 /** Everything that moves in one face, at one moment. */
 export interface Pose {

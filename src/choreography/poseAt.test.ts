@@ -1,8 +1,8 @@
-import { onUiThread } from '../../test/support/onUiThread';
-import { madeUpAnalysis } from '../../tools/node/madeUpAnalysis';
-import { DEFAULT_SETTINGS } from '../library/records/settings';
 import { poseAt } from './poseAt';
 import { scoreFor } from './scoreFor';
+import { onUiThread } from '../../test/support/onUiThread';
+import { madeUpAnalysis } from '../../tools/node/madeUpAnalysis';
+import { DEFAULT_SETTINGS } from '../show/settings';
 
 /** Three pumpkins sing from 1 to 3 s, 4 to 6 s and so on, with a beat every 500 ms. */
 function scoreOf(shareMode, { eyes = {}, analysis = madeUpAnalysis(30_000) } = {}) {

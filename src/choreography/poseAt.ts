@@ -1,9 +1,9 @@
-import { FULLY_OPEN, type Viseme, VISEMES } from '../analysis/types';
-import { easeInOut } from './curves';
 import { easeMouth, type Mouth, mouthOf, PAUSING_MOUTH, RESTING_MOUTH, SETTLED_MS } from './mouth';
 import { FRAME_MS, LEAD_MS } from './mouthTiming';
 import { type Note, type Pose, strikePose } from './pose';
 import { bitOf, type Score } from './score';
+import { FULLY_OPEN, type Viseme, VISEMES } from '../analysis/types';
+import { easeInOut } from '../lib/curves';
 
 const SETTLED_FRAMES = Math.ceil(SETTLED_MS / FRAME_MS);
 

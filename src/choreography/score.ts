@@ -1,5 +1,5 @@
-import type { Beat } from '../analysis/types';
 import type { EyeSettings } from './eyes';
+import type { Beat } from '../analysis/types';
 
 /**
  * All that is needed to pose a show at any moment. Its tracks are a byte a frame, so a moment is

@@ -1,10 +1,10 @@
-import type { Analysis } from '../analysis/types';
-import type { Direction } from '../library/records/direction';
-import type { Show } from '../library/records/show';
 import { castSong, type Cue } from './casting';
 import type { EyeSettings } from './eyes';
 import { closeLipsEarly, FRAME_MS, holdShapes } from './mouthTiming';
 import { bitOf, type Score } from './score';
+import type { Analysis } from '../analysis/types';
+import type { Direction } from '../show/direction';
+import type { Show } from '../show/show';
 
 // Listeners turn as a singer draws breath, and don't look away at every pause.
 const WATCH_BEFORE_MS = 300;

@@ -1,6 +1,6 @@
+import { vowelLoopAt } from './vowelLoop';
 import { onUiThread } from '../../test/support/onUiThread';
 import { VISEMES } from '../analysis/types';
-import { vowelLoopAt } from './vowelLoop';
 
 test('the vowel loop shows all eight shapes within five seconds', () => {
   const shown = Array.from({ length: 50 }, (_, step) => vowelLoopAt(100 * step).viseme);

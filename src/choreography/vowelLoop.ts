@@ -1,5 +1,5 @@
-import type { Viseme } from '../analysis/types';
 import { easeMouth, type Mouth, mouthOf } from './mouth';
+import type { Viseme } from '../analysis/types';
 
 /** "Ma, me, fo, loo", then a breath: all eight shapes, each with how long it lasts. */
 const WARM_UP: { viseme: Viseme; ms: number }[] = [

@@ -1,10 +1,10 @@
-import { decodeSong } from '../library/decodeSong';
-import { titleOf } from '../library/names';
-import { workPath } from '../library/paths';
 import type { Services } from '../services';
 import type { Files } from '../services/files';
 import type { PickedFile } from '../services/picker';
+import { titleOf } from '../show/names';
+import { decodeSong } from '../songs/decodeSong';
 import type { Wav } from '../sound/wav';
+import { workPath } from '../storage/paths';
 import {
   isMidiName,
   looksLikeMidi,

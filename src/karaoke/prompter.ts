@@ -1,5 +1,5 @@
-import type { Lyrics } from '../library/records/direction';
 import { sungLines } from '../lyrics/lines';
+import type { Lyrics } from '../show/direction';
 
 export interface Syllable {
   startMs: number;

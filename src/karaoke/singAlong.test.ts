@@ -1,10 +1,10 @@
+import { readMidiBacking } from './backing';
+import { createSingAlong } from './singAlong';
 import { createFakeAudio } from '../../test/support/fakeAudio';
-import { createFakeStudio } from '../../test/support/fakeStudio';
+import { createFakeSoundGraphs } from '../../test/support/fakeSoundGraphs';
 import { createFakeSystem } from '../../test/support/fakeSystem';
 import { sine } from '../../test/support/measureSound';
 import { midiFile, note } from '../../test/support/midiFile';
-import { readMidiBacking } from './backing';
-import { createSingAlong } from './singAlong';
 
 const SECOND = sine({ ms: 1000 });
 const MIDI = readMidiBacking({ title: 'Song', bytes: midiFile([[note(0, 2000)]]) });
@@ -14,7 +14,7 @@ beforeEach(() => jest.useFakeTimers());
 function setUp(options = {}) {
   const services = {
     audio: createFakeAudio(),
-    studio: createFakeStudio(),
+    soundGraphs: createFakeSoundGraphs(),
     system: createFakeSystem(),
   };
   const onBackingLost = jest.fn();
@@ -24,7 +24,7 @@ function setUp(options = {}) {
     singAlong.sing();
     for (let sungMs = 0; sungMs < ms; sungMs += 20) {
       await jest.advanceTimersByTimeAsync(20);
-      services.studio.advance(20);
+      services.soundGraphs.advance(20);
       singAlong.hear(sine({ ms: 20 }));
     }
   }

@@ -1,7 +1,7 @@
+import { createListeners } from '../lib/listeners';
 import { clockNow } from '../playback/clock';
 import { feedSpeaker } from '../playback/feedSpeaker';
 import type { Services } from '../services';
-import { createListeners } from '../services/listeners';
 import type { Backing } from './backing';
 import { feedSynthesizer } from './synth/feedSynthesizer';
 import { createTake, MAX_TAKE_MS, type Take } from './take';
@@ -35,7 +35,7 @@ export interface SingAlongOptions {
 const LOST_AFTER_MS = 3000;
 
 export function createSingAlong(
-  { audio, studio, system }: Pick<Services, 'audio' | 'studio' | 'system'>,
+  { audio, soundGraphs, system }: Pick<Services, 'audio' | 'soundGraphs' | 'system'>,
   { backing, reachesLimit, onBackingLost }: SingAlongOptions,
 ): SingAlong {
   const take = createTake();
@@ -65,7 +65,7 @@ export function createSingAlong(
     const feedListeners = { onPosition, onEnd: finish, onSpeakerBusy: onLost, onError: onLost };
     return music.kind === 'audio'
       ? feedSpeaker(audio, music.sound, positionMs, feedListeners)
-      : feedSynthesizer(studio, music.arrangement, positionMs, feedListeners);
+      : feedSynthesizer(soundGraphs, music.arrangement, positionMs, feedListeners);
   }
 
   function onPosition(backingMs: number) {

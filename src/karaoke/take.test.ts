@@ -1,5 +1,5 @@
-import { onsetsOf, sine } from '../../test/support/measureSound';
 import { createTake, MAX_TAKE_MS } from './take';
+import { onsetsOf, sine } from '../../test/support/measureSound';
 
 const STEP_MS = 50;
 const QUIET = sine({ ms: STEP_MS, level: 0 });

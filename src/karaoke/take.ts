@@ -1,5 +1,5 @@
-import { MAX_SONG_MINUTES } from '../library/songErrors';
 import { MICROPHONE_RATE } from '../services/microphone';
+import { MAX_SONG_MINUTES } from '../songs/songErrors';
 import { toPcm } from '../sound/toPcm';
 import type { Wav } from '../sound/wav';
 

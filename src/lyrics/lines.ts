@@ -1,6 +1,6 @@
-import type { LyricLine, Lyrics } from '../library/records/direction';
-import { tidySingers } from './singers';
-import type { Span } from './spans';
+import type { Span } from '../lib/spans';
+import type { LyricLine, Lyrics } from '../show/direction';
+import { tidySingers } from '../show/singers';
 
 /** What is sung from one timestamp until the next. The last has no end. */
 export interface SungLine extends Span {

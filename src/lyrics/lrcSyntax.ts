@@ -1,4 +1,4 @@
-import { EVERYONE, isEveryone, tidySingers } from './singers';
+import { EVERYONE, isEveryone, tidySingers } from '../show/singers';
 
 // A time is up to three whole numbers and a fraction. A lone whole number, as in "[2]", isn't one.
 const TIME = String.raw`\d{1,9}(?:(?::\d{1,3}){1,2}(?:[.,]\d{1,9})?|\.\d{1,3})`;

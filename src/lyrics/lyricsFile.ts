@@ -1,7 +1,7 @@
-import type { LyricLine } from '../library/records/direction';
-import type { Files } from '../services/files';
 import { decodeText } from './decodeText';
 import { LyricsError, readLrc } from './readLrc';
+import type { Files } from '../services/files';
+import type { LyricLine } from '../show/direction';
 
 /** The words of a long song come to about 10 KB. */
 const MAX_LYRICS_BYTES = 1024 * 1024;

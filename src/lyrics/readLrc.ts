@@ -1,5 +1,5 @@
-import type { LyricLine } from '../library/records/direction';
 import { LEADING_STAMP, readMark, readTime, WORD_TAGS } from './lrcSyntax';
+import type { LyricLine } from '../show/direction';
 
 /** Its message is written for the user. */
 export class LyricsError extends Error {}

@@ -1,9 +1,9 @@
-import { workPath } from '../library/paths';
-import type { Lyrics } from '../library/records/direction';
-import type { Services } from '../services';
-import { writeWhole } from '../services/writeWhole';
 import { shiftedLines } from './lines';
 import { writeLrc } from './writeLrc';
+import { writeWhole } from '../lib/writeWhole';
+import type { Services } from '../services';
+import type { Lyrics } from '../show/direction';
+import { workPath } from '../storage/paths';
 
 /** Android's apps may read it long after the share sheet closes, so it stays until the next launch. */
 const SHARED_PATH = workPath('lyrics.lrc');

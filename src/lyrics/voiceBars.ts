@@ -1,5 +1,5 @@
 import { FRAME_RATE_HZ } from '../analysis/types';
-import type { Span } from './spans';
+import type { Span } from '../lib/spans';
 
 /** How loud the voice is in each `barMs` of the song, from 0 to 1 for the loudest bar. */
 export function barLevels(openness: Uint8Array, barMs: number): Float32Array {

@@ -1,5 +1,5 @@
-import type { LyricLine } from '../library/records/direction';
 import { readMark, WORD_TAGS, writeMark, writeTime } from './lrcSyntax';
+import type { LyricLine } from '../show/direction';
 
 /** An .lrc file that `readLrc` turns back into the same lines. */
 export function writeLrc(lines: readonly LyricLine[]): string {

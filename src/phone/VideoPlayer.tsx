@@ -1,8 +1,8 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { StyleSheet } from 'react-native';
 
-import type { PlayerProps } from '../services/video';
 import { fileAt } from './files';
+import type { PlayerProps } from '../services/video';
 
 /** The player pauses in the background, and is released when this unmounts. */
 export function VideoPlayer({ path }: PlayerProps) {

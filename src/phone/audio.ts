@@ -1,8 +1,8 @@
 import { AudioContext, AudioManager } from 'react-native-audio-api';
 
-import type { Audio } from '../services/audio';
 import { claimSession } from './audioSession';
 import { createSpeaker } from './speaker';
+import type { Audio } from '../services/audio';
 
 /** A route change and its interruption arrive in either order, well within this. */
 const ROUTE_SETTLES_MS = 1000;

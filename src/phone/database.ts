@@ -1,8 +1,8 @@
 import { openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 import { createExpoSqlitePersister } from 'tinybase/persisters/persister-expo-sqlite';
 
-import type { Database } from '../services/database';
 import { folderAt } from './files';
+import type { Database } from '../services/database';
 
 /** Where expo-sqlite keeps a database and its journal, on both platforms. */
 const SQLITE_FOLDER = 'SQLite';

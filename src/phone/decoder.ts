@@ -6,9 +6,9 @@ import {
   listFiles,
 } from 'react-native-video-trim';
 
-import type { Decoder } from '../services/decoder';
-import { oneAtATime } from '../services/oneAtATime';
 import { fileAt, moveIntoStorage } from './files';
+import { oneAtATime } from '../lib/oneAtATime';
+import type { Decoder } from '../services/decoder';
 
 // On both platforms the library names its output by the second, so two decodes could share a file.
 const inTurn = oneAtATime();

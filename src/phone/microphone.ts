@@ -1,11 +1,11 @@
 import { AudioManager, AudioRecorder } from 'react-native-audio-api';
 
+import { holdSessionForRecording } from './audioSession';
 import {
   type Microphone,
   MICROPHONE_BUFFER_SAMPLES,
   MICROPHONE_RATE,
 } from '../services/microphone';
-import { holdSessionForRecording } from './audioSession';
 
 /** Native code converts to this from whatever the hardware gives. */
 const FORMAT = {

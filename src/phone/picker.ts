@@ -1,9 +1,9 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
 
-import { extensionOf } from '../library/names';
-import { PICKED_FOLDER, type Picker, type PickKind } from '../services/picker';
 import { fileAt, moveIntoStorage, phoneFiles } from './files';
+import { PICKED_FOLDER, type Picker, type PickKind } from '../services/picker';
+import { extensionOf } from '../show/names';
 
 // Neither system has a dependable type for .lrc or .kar, and each grays out what doesn't match.
 const MIME_TYPES: Record<PickKind, string> = { song: 'audio/*', lyrics: '*/*', backing: '*/*' };

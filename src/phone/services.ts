@@ -1,7 +1,5 @@
 import { InferenceSession, Tensor } from 'onnxruntime-react-native';
 
-import type { DeviceServices } from '../services';
-import { createModels } from '../services/models';
 import { assetPath, phoneAssets } from './assets';
 import { createPhoneAudio } from './audio';
 import { phoneDatabase } from './database';
@@ -10,9 +8,11 @@ import { phoneFiles } from './files';
 import { createPhoneMicrophone } from './microphone';
 import { phonePicker } from './picker';
 import { phoneSharing } from './sharing';
-import { phoneStudio } from './studio';
+import { phoneSoundGraphs } from './soundGraphs';
 import { phoneSystem } from './system';
 import { createPhoneVideo } from './video';
+import { createModels } from '../lib/createModels';
+import type { DeviceServices } from '../services';
 
 export function createPhoneServices(): DeviceServices {
   return {
@@ -25,7 +25,7 @@ export function createPhoneServices(): DeviceServices {
     models: createModels({ InferenceSession, Tensor }, assetPath),
     picker: phonePicker,
     sharing: phoneSharing,
-    studio: phoneStudio,
+    soundGraphs: phoneSoundGraphs,
     system: phoneSystem,
     video: createPhoneVideo(),
   };

@@ -2,8 +2,8 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import type { Sharing } from '../services/sharing';
 import { fileAt } from './files';
+import type { Sharing } from '../services/sharing';
 
 /** The app adds to Photos and never reads it. Android 13 and later allow that without asking. */
 const WRITE_ONLY = true;

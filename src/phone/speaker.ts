@@ -1,8 +1,8 @@
 import type { AudioContext } from 'react-native-audio-api';
 
-import type { Audio } from '../services/audio';
-import { oneAtATime } from '../services/oneAtATime';
 import { openStream } from './audioStream';
+import { oneAtATime } from '../lib/oneAtATime';
+import type { Audio } from '../services/audio';
 
 /** A context refuses any rate outside these. */
 const MIN_RATE = 8000;

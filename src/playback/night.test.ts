@@ -1,8 +1,8 @@
+import { silence } from './madeSounds';
+import { createNight } from './night';
 import { createFakeAudio } from '../../test/support/fakeAudio';
 import { createFakeSystem } from '../../test/support/fakeSystem';
 import { createMeter } from '../unlock/meter';
-import { silence } from './madeSounds';
-import { createNight } from './night';
 
 const SONG_MS = 10_000;
 const TEN_AT_NIGHT = 22 * 60;

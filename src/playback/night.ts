@@ -1,12 +1,12 @@
-import type { Playlist } from '../library/records/porch';
-import type { Show } from '../library/records/show';
-import { createListeners } from '../services/listeners';
-import type { Wav } from '../sound/wav';
-import type { Meter } from '../unlock/meter';
 import { stoppedAt } from './clock';
 import { silence } from './madeSounds';
 import { createPlayer, type Player, type PlayerOptions, type PlayerServices } from './player';
 import { nextTimeOfDay } from './stopTime';
+import { createListeners } from '../lib/listeners';
+import type { Playlist } from '../show/porch';
+import type { Show } from '../show/show';
+import type { Wav } from '../sound/wav';
+import type { Meter } from '../unlock/meter';
 
 export type NightEnding = 'lastSong' | 'stopTime' | 'nothingPlays';
 

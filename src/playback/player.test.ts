@@ -1,7 +1,7 @@
-import { createFakeAudio } from '../../test/support/fakeAudio';
-import { createFakeSystem } from '../../test/support/fakeSystem';
 import { silence } from './madeSounds';
 import { createPlayer } from './player';
+import { createFakeAudio } from '../../test/support/fakeAudio';
+import { createFakeSystem } from '../../test/support/fakeSystem';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,8 +1,8 @@
+import { createListeners } from '../lib/listeners';
 import type { Services } from '../services';
-import { createListeners } from '../services/listeners';
-import type { Wav } from '../sound/wav';
 import { clockNow, type ClockReading, follow, stoppedAt } from './clock';
 import { feedSpeaker } from './feedSpeaker';
+import type { Wav } from '../sound/wav';
 
 /** Longer than any audio buffer: a clock that stands this long has stopped, and so do the faces. */
 const STALL_MS = 120;

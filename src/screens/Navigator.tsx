@@ -17,12 +17,12 @@ import { PlaylistScreen } from './playlist/PlaylistScreen';
 import { PrivacyScreen } from './privacy/PrivacyScreen';
 import { ProjectorScreen } from './projector/ProjectorScreen';
 import { RenderScreen } from './render/RenderScreen';
+import type { Routes } from './routes';
+import { ORDINARY, PROJECTED, SHEET } from './screenOptions';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { ShowEditorScreen } from './showEditor/ShowEditorScreen';
 import { UnlockScreen } from './unlock/UnlockScreen';
 import { VideoScreen } from './video/VideoScreen';
-import type { Routes } from './routes';
-import { ORDINARY, PROJECTED, SHEET } from './screenOptions';
 
 const Stack = createNativeStackNavigator<Routes>();
 

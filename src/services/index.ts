@@ -8,7 +8,7 @@ import type { Models } from './models';
 import type { Picker } from './picker';
 import type { PurchaseService } from './purchases';
 import type { Sharing } from './sharing';
-import type { Studio } from './studio';
+import type { SoundGraphs } from './soundGraphs';
 import type { System } from './system';
 import type { Video } from './video';
 
@@ -24,7 +24,7 @@ export interface Services {
   picker: Picker;
   purchases: PurchaseService;
   sharing: Sharing;
-  studio: Studio;
+  soundGraphs: SoundGraphs;
   system: System;
   video: Video;
 }

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
+import { openWav, wavHeader, writeWav } from './wav';
 import { tempFolder } from '../../test/support/tempFolder';
 import { createNodeFiles } from '../../tools/node/files';
-import { writeWhole } from '../services/writeWhole';
-import { openWav, wavHeader, writeWav } from './wav';
+import { writeWhole } from '../lib/writeWhole';
 
 const PATH = 'sound.wav';
 const STEREO = { sampleRate: 8000, channels: 2 };

@@ -1,6 +1,6 @@
-import type { Files } from '../services/files';
-import { writeWhole } from '../services/writeWhole';
 import { CHUNK_HEADER_BYTES, idAt, RIFF_HEADER_BYTES } from './riff';
+import { writeWhole } from '../lib/writeWhole';
+import type { Files } from '../services/files';
 
 export interface SoundFormat {
   sampleRate: number;

@@ -1,9 +1,7 @@
 import type { SkPaint, SkPath } from '@shopify/react-native-skia';
 
-import type { Gaze } from '../choreography/eyes';
-import type { Pose } from '../choreography/pose';
 import { drawCandle, drawEyeballs, drawLids, drawTongue } from './drawInside';
-import { type Easel, trace } from './easel';
+import { type FaceCanvas, trace } from './faceCanvas';
 import { mirror } from './outline';
 import { setBlur } from './setBlur';
 import { type ShapedEye, shapeEye } from './shapeEye';
@@ -11,6 +9,8 @@ import { type ShapedMouth, shapeMouth } from './shapeMouth';
 import { INTERSECT, MODULATE, TRIANGLE_STRIP } from './skia';
 import type { NoseStyle } from './styles/noses';
 import { type Hole, wallsOf } from './walls';
+import type { Gaze } from '../choreography/eyes';
+import type { Pose } from '../choreography/pose';
 
 // Blur radii: light in the air around the face, and light soaking through the rind beside a cut.
 const HALO_BLUR = 12;
@@ -26,7 +26,7 @@ const TURN_SHIFT_X = -2.5;
 const FULL_DEPTH_FROM = 38;
 
 function drawBlurred(
-  { skia, canvas }: Easel,
+  { skia, canvas }: FaceCanvas,
   path: SkPath,
   paint: SkPaint,
   radius: number,
@@ -38,12 +38,12 @@ function drawBlurred(
   canvas.drawPath(path, paint);
 }
 
-function drawWalls({ skia, canvas, lantern }: Easel, holes: Hole[], pose: Pose, gaze: Gaze) {
+function drawWalls({ skia, canvas, facePaint }: FaceCanvas, holes: Hole[], pose: Pose, gaze: Gaze) {
   'worklet';
   const shift = { x: TURN_SHIFT_X * gaze.x, y: VIEW_SHIFT_Y - gaze.y };
-  const walls = wallsOf(holes, { shift, shades: lantern.shades, warmth: 0.02 * pose.flare });
+  const walls = wallsOf(holes, { shift, shades: facePaint.shades, warmth: 0.02 * pose.flare });
   const strip = skia.MakeVertices(TRIANGLE_STRIP, walls.positions, walls.textures, walls.colors);
-  canvas.drawVertices(strip, MODULATE, lantern.paints.wall);
+  canvas.drawVertices(strip, MODULATE, facePaint.paints.wall);
   strip.dispose();
 }
 
@@ -59,30 +59,30 @@ function holesOf(eye: ShapedEye, nose: NoseStyle, mouth: ShapedMouth): Hole[] {
 }
 
 /** Draws one face around the canvas's origin, from the back of the pumpkin to its skin. */
-export function drawFace(easel: Easel, pose: Pose, gaze: Gaze, glow: number): void {
+export function drawFace(faceCanvas: FaceCanvas, pose: Pose, gaze: Gaze, glow: number): void {
   'worklet';
-  const { canvas, lantern } = easel;
-  const { halo, rim, skin } = lantern.paints;
-  const eye = shapeEye(lantern.eye, pose);
-  const mouth = shapeMouth(lantern.mouth, pose.mouth);
-  const holes = holesOf(eye, lantern.nose, mouth);
+  const { canvas, facePaint } = faceCanvas;
+  const { halo, rim, skin } = facePaint.paints;
+  const eye = shapeEye(facePaint.eye, pose);
+  const mouth = shapeMouth(facePaint.mouth, pose.mouth);
+  const holes = holesOf(eye, facePaint.nose, mouth);
   const carving = trace(
-    easel,
+    faceCanvas,
     holes.map(({ outline }) => outline),
   );
 
   if (glow > 0) {
     const strength = 0.86 + 0.14 * pose.flare;
-    drawBlurred(easel, carving, halo, HALO_BLUR * glow, strength * glow);
-    drawBlurred(easel, carving, rim, RIM_BLUR * glow, 0.8 * strength);
+    drawBlurred(faceCanvas, carving, halo, HALO_BLUR * glow, strength * glow);
+    drawBlurred(faceCanvas, carving, rim, RIM_BLUR * glow, 0.8 * strength);
   }
   canvas.save();
   canvas.clipPath(carving, INTERSECT, true);
-  drawCandle(easel, pose);
-  drawEyeballs(easel, eye, gaze);
-  drawLids(easel, eye);
-  drawTongue(easel, mouth, pose.mouth.tongue);
-  drawWalls(easel, holes, pose, gaze);
+  drawCandle(faceCanvas, pose);
+  drawEyeballs(faceCanvas, eye, gaze);
+  drawLids(faceCanvas, eye);
+  drawTongue(faceCanvas, mouth, pose.mouth.tongue);
+  drawWalls(faceCanvas, holes, pose, gaze);
   canvas.restore();
   canvas.drawPath(carving, skin);
   carving.dispose();

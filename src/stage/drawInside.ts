@@ -1,9 +1,9 @@
-import type { Gaze } from '../choreography/eyes';
-import type { Pose } from '../choreography/pose';
 import { drawBall } from './drawBall';
-import { type Easel, trace } from './easel';
+import { type FaceCanvas, trace } from './faceCanvas';
 import { LID_RADIUS, type ShapedEye } from './shapeEye';
 import type { ShapedMouth } from './shapeMouth';
+import type { Gaze } from '../choreography/eyes';
+import type { Pose } from '../choreography/pose';
 
 // `swell` is the share by which each grows as the candle flares.
 const CANDLE = { y: 64, reach: 150, swell: 0.16, drift: 5 };
@@ -16,13 +16,13 @@ const LASH_WIDTH = 1.5;
 /** As shares of the open mouth. */
 const TONGUE = { width: 0.42, length: 0.8 };
 
-export function drawCandle({ canvas, lantern }: Easel, { flare, flameLean }: Pose): void {
+export function drawCandle({ canvas, facePaint }: FaceCanvas, { flare, flameLean }: Pose): void {
   'worklet';
   const reach = CANDLE.reach * (1 + CANDLE.swell * flare);
   canvas.save();
   canvas.translate(CANDLE.drift * flameLean, CANDLE.y);
   canvas.scale(reach, reach);
-  canvas.drawPaint(lantern.paints.candlelight);
+  canvas.drawPaint(facePaint.paints.candlelight);
   canvas.restore();
 
   // The flame stretches and leans from its wick.
@@ -30,14 +30,14 @@ export function drawCandle({ canvas, lantern }: Easel, { flare, flameLean }: Pos
   canvas.save();
   canvas.translate(0, CANDLE.y + FLAME.height);
   canvas.skew(-FLAME.slant * flameLean, 0);
-  drawBall(canvas, lantern.paints.flame, 0, -height, FLAME.width, height);
+  drawBall(canvas, facePaint.paints.flame, 0, -height, FLAME.width, height);
   canvas.restore();
 }
 
-export function drawEyeballs({ canvas, lantern }: Easel, eye: ShapedEye, gaze: Gaze): void {
+export function drawEyeballs({ canvas, facePaint }: FaceCanvas, eye: ShapedEye, gaze: Gaze): void {
   'worklet';
-  const { paints } = lantern;
-  const { width, height } = lantern.eye.pupil;
+  const { paints } = facePaint;
+  const { width, height } = facePaint.eye.pupil;
   const y = eye.pupil.y + PUPIL_TRAVEL.y * gaze.y;
   for (const restX of [-eye.pupil.x, eye.pupil.x]) {
     const x = restX + PUPIL_TRAVEL.x * gaze.x;
@@ -48,26 +48,30 @@ export function drawEyeballs({ canvas, lantern }: Easel, eye: ShapedEye, gaze: G
   }
 }
 
-export function drawLids(easel: Easel, eye: ShapedEye): void {
+export function drawLids(faceCanvas: FaceCanvas, eye: ShapedEye): void {
   'worklet';
-  const { canvas, lantern } = easel;
-  const lid = trace(easel, [eye.lid]);
+  const { canvas, facePaint } = faceCanvas;
+  const lid = trace(faceCanvas, [eye.lid]);
   for (const side of [-1, 1]) {
     // The lash line is a dark copy of the lid, showing just below it.
     canvas.save();
     canvas.translate(side * eye.center.x, eye.center.y + LASH_WIDTH);
     canvas.scale(side * LID_RADIUS, LID_RADIUS);
-    canvas.drawPath(lid, lantern.paints.lash);
+    canvas.drawPath(lid, facePaint.paints.lash);
     canvas.translate(0, -LASH_WIDTH / LID_RADIUS);
-    canvas.drawPath(lid, lantern.paints.lid);
+    canvas.drawPath(lid, facePaint.paints.lid);
     canvas.restore();
   }
   lid.dispose();
 }
 
-export function drawTongue({ canvas, lantern }: Easel, mouth: ShapedMouth, raised: number): void {
+export function drawTongue(
+  { canvas, facePaint }: FaceCanvas,
+  mouth: ShapedMouth,
+  raised: number,
+): void {
   'worklet';
   const width = TONGUE.width * mouth.halfWidth;
   const length = TONGUE.length * raised * (mouth.bottom - mouth.top);
-  if (length > 1) drawBall(canvas, lantern.paints.tongue, 0, mouth.bottom, width, length);
+  if (length > 1) drawBall(canvas, facePaint.paints.tongue, 0, mouth.bottom, width, length);
 }

@@ -1,13 +1,13 @@
+import { drawStage } from './drawStage';
+import { createFacePaints, disposeFacePaints } from './facePaints';
+import { STAGE } from './layout';
 import { onUiThread } from '../../test/support/onUiThread';
 import { loadSkia } from '../../tools/node/skia';
 import { VISEMES } from '../analysis/types';
 import { mouthOf } from '../choreography/mouth';
 import { stillPose } from '../choreography/pose';
-import { CHARACTERS } from '../library/defaultPumpkins';
-import { faceRecord } from '../library/records/pumpkin';
-import { drawStage } from './drawStage';
-import { lightLanterns, putOutLanterns } from './lantern';
-import { STAGE } from './layout';
+import { CHARACTERS } from '../show/characters';
+import { faceRecord } from '../show/pumpkin';
 
 // The stage is drawn small, with one face that fills a square of 100 pixels on its left.
 const SCALE = 1 / 8;
@@ -27,11 +27,11 @@ beforeAll(async () => {
 function drawn({ face, pose, placement, layout, ground = 'black', draw = drawStage } = {}) {
   const surface = skia.Surface.Make(WIDTH, HEIGHT);
   const canvas = surface.getCanvas();
-  const lanterns = lightLanterns(skia, [{ ...CHARACTERS.Jack, ...face }]);
+  const facePaints = createFacePaints(skia, [{ ...CHARACTERS.Jack, ...face }]);
   canvas.clear(skia.Color(ground));
   canvas.scale(SCALE, SCALE);
   draw(skia, canvas, {
-    lanterns,
+    facePaints,
     layout: {
       placements: [{ ...PLACEMENT, ...placement }],
       brightness: 1,
@@ -43,7 +43,7 @@ function drawn({ face, pose, placement, layout, ground = 'black', draw = drawSta
   });
   const image = surface.makeImageSnapshot();
   const bytes = image.readPixels();
-  putOutLanterns(lanterns);
+  disposeFacePaints(facePaints);
   image.dispose();
   surface.dispose();
   const { max } = Math;

@@ -1,16 +1,16 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { Pose } from '../choreography/pose';
-import type { Layout, Placement } from '../library/records/layout';
 import { drawFace } from './drawFace';
+import type { FacePaint } from './facePaints';
 import { gazeOf } from './gaze';
-import type { Lantern } from './lantern';
 import { STAGE } from './layout';
 import { FACE_SIZE } from './outline';
 import type { SkiaApi } from './skia';
+import type { Pose } from '../choreography/pose';
+import type { Layout, Placement } from '../show/layout';
 
 export interface StageFrame {
-  lanterns: readonly Lantern[];
+  facePaints: readonly FacePaint[];
   layout: Layout;
   poses: readonly Pose[];
 }
@@ -42,15 +42,15 @@ export function drawStage(skia: SkiaApi, canvas: SkCanvas, frame: StageFrame): v
     canvas.scale(-1, 1);
   }
   placements.forEach((placement, index) => {
-    const lantern = frame.lanterns[index];
+    const facePaint = frame.facePaints[index];
     const pose = frame.poses[index];
     // When the count changes, the three reach the UI thread one at a time.
-    if (!lantern || !pose) return;
+    if (!facePaint || !pose) return;
     const gaze = gazeOf(pose, placement, placements);
     canvas.save();
     moveToPumpkin(canvas, placement, pose);
     canvas.translate(HEAD_TURN * gaze.x, 0.5 * HEAD_TURN * gaze.y - BOB_HEIGHT * pose.bob);
-    drawFace({ skia, canvas, lantern }, pose, gaze, glow);
+    drawFace({ skia, canvas, facePaint }, pose, gaze, glow);
     canvas.restore();
   });
   canvas.restore();

@@ -1,6 +1,6 @@
+import { gazeOf } from './gaze';
 import { RESTING_MOUTH } from '../choreography/mouth';
 import { stillPose } from '../choreography/pose';
-import { gazeOf } from './gaze';
 
 const at = (x, y, rotationDeg = 0) => ({ x, y, rotationDeg, size: 100, stretch: 1 });
 const watchingSecond = { ...stillPose(RESTING_MOUTH), watching: [0, 1] };

@@ -1,7 +1,7 @@
-import { mix } from '../choreography/curves';
 import type { Gaze } from '../choreography/eyes';
 import type { Pose } from '../choreography/pose';
-import type { Placement } from '../library/records/layout';
+import { mix } from '../lib/curves';
+import type { Placement } from '../show/layout';
 
 /** Eyes fixed on a singer keep this much of their glancing, or they would look painted on. */
 const RESTLESSNESS = 0.2;

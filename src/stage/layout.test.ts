@@ -1,5 +1,5 @@
-import { DEFAULT_PUMPKINS } from '../library/defaultPumpkins';
 import { lineUp, projectorLayout, STAGE } from './layout';
+import { DEFAULT_PUMPKINS } from '../show/characters';
 
 const COUNTS = [1, 2, 3, 4, 5, 6];
 const alone = (changes) => lineUp([{ ...DEFAULT_PUMPKINS[0], ...changes }], 1).placements[0];

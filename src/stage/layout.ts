@@ -1,7 +1,7 @@
-import { clamp } from '../choreography/curves';
-import type { Layout, Placement } from '../library/records/layout';
-import type { Pumpkin } from '../library/records/pumpkin';
-import type { Show } from '../library/records/show';
+import { clamp } from '../lib/curves';
+import type { Layout, Placement } from '../show/layout';
+import type { Pumpkin } from '../show/pumpkin';
+import type { Show } from '../show/show';
 
 export interface Size {
   width: number;

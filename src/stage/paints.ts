@@ -1,8 +1,8 @@
 import type { SkColor, SkPaint, SkShader } from '@shopify/react-native-skia';
 
-import { chance } from '../choreography/curves';
 import { lit } from './light';
 import { CLAMP, MIRROR, MODULATE, type SkiaApi, STROKE } from './skia';
+import { chance } from '../lib/curves';
 
 export type Paints = ReturnType<typeof mixPaints>;
 

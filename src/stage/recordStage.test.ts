@@ -1,11 +1,11 @@
+import { createFacePaints, disposeFacePaints } from './facePaints';
+import { lineUp } from './layout';
+import { recordStage } from './recordStage';
 import { onUiThread } from '../../test/support/onUiThread';
 import { loadSkia } from '../../tools/node/skia';
 import { idlePoseAt } from '../choreography/livePoseAt';
-import { CHARACTERS, DEFAULT_PUMPKINS } from '../library/defaultPumpkins';
-import { DEFAULT_SETTINGS } from '../library/records/settings';
-import { lightLanterns, putOutLanterns } from './lantern';
-import { lineUp } from './layout';
-import { recordStage } from './recordStage';
+import { CHARACTERS, DEFAULT_PUMPKINS } from '../show/characters';
+import { DEFAULT_SETTINGS } from '../show/settings';
 
 /** The same API, adding everything that it makes and that must be freed to `made`. */
 function watched(api, made) {
@@ -21,18 +21,18 @@ function watched(api, made) {
   });
 }
 
-test('a recorded frame and its lanterns leave no Skia object behind', async () => {
+test('a recorded frame and its paints leave no Skia object behind', async () => {
   const made = [];
   const skia = watched(await loadSkia(), made);
-  const lanterns = lightLanterns(skia, Object.values(CHARACTERS));
+  const facePaints = createFacePaints(skia, Object.values(CHARACTERS));
   const frame = {
-    lanterns,
+    facePaints,
     layout: lineUp(DEFAULT_PUMPKINS, 6),
     poses: idlePoseAt(6, DEFAULT_SETTINGS, 0),
   };
 
   onUiThread(recordStage)(skia, frame, 640).dispose();
-  onUiThread(putOutLanterns)(lanterns);
+  onUiThread(disposeFacePaints)(facePaints);
 
   expect(new Set(made.map(({ ref }) => ref.isDeleted()))).toEqual(new Set([true]));
 });

@@ -1,6 +1,6 @@
-import { mix } from '../choreography/curves';
-import type { Pose } from '../choreography/pose';
 import type { Outline, Point } from './outline';
+import type { Pose } from '../choreography/pose';
+import { mix } from '../lib/curves';
 import type { EyeStyle } from './styles/eyes';
 
 const EYE_CENTER: Point = { x: 43, y: -36 };

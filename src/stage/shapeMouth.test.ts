@@ -1,7 +1,7 @@
-import { VISEMES } from '../analysis/types';
-import { easeMouth, mouthOf } from '../choreography/mouth';
 import { FACE_SIZE } from './outline';
 import { shapeMouth } from './shapeMouth';
+import { VISEMES } from '../analysis/types';
+import { easeMouth, mouthOf } from '../choreography/mouth';
 import { MOUTH_STYLES } from './styles/mouths';
 import { NOSE_STYLES } from './styles/noses';
 

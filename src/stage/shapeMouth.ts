@@ -1,5 +1,5 @@
-import type { Mouth } from '../choreography/mouth';
 import type { Outline } from './outline';
+import type { Mouth } from '../choreography/mouth';
 import type { LipPoint } from './styles/lips';
 import type { MouthStyle } from './styles/mouths';
 

@@ -1,12 +1,12 @@
 import type { ImageFormat, SkCanvas } from '@shopify/react-native-skia';
 
-import type { Pose } from '../choreography/pose';
-import type { Placement } from '../library/records/layout';
-import type { Face } from '../library/records/pumpkin';
 import { drawStage } from './drawStage';
-import { lightLanterns, putOutLanterns } from './lantern';
+import { createFacePaints, disposeFacePaints } from './facePaints';
 import type { Size } from './layout';
 import type { SkiaApi } from './skia';
+import type { Pose } from '../choreography/pose';
+import type { Placement } from '../show/layout';
+import type { Face } from '../show/pumpkin';
 
 const QUALITY = 88;
 
@@ -21,11 +21,11 @@ export function drawPortrait(
   spot: Spot,
   glow = 1,
 ): void {
-  const lanterns = lightLanterns(skia, [face]);
+  const facePaints = createFacePaints(skia, [face]);
   const placements = [{ ...spot, stretch: 1, rotationDeg: 0 }];
   const layout = { placements, brightness: 1, glow, mirrored: false };
-  drawStage(skia, canvas, { lanterns, layout, poses: [pose] });
-  putOutLanterns(lanterns);
+  drawStage(skia, canvas, { facePaints, layout, poses: [pose] });
+  disposeFacePaints(facePaints);
 }
 
 /** What `draw` draws on a clear ground, as an image file in base64. */

@@ -1,9 +1,9 @@
-import { mouthOf } from '../choreography/mouth';
-import { stillPose } from '../choreography/pose';
-import type { Face } from '../library/records/pumpkin';
 import { FACE_SIZE } from './outline';
 import { PNG, type SkiaApi } from './skia';
 import { drawPortrait, snapshot } from './snapshot';
+import { mouthOf } from '../choreography/mouth';
+import { stillPose } from '../choreography/pose';
+import type { Face } from '../show/pumpkin';
 
 /** The part of a face that a picture shows, in the face's own units. */
 export interface Crop {

@@ -1,7 +1,7 @@
-import type { Library } from '../library/library';
-import type { Entitlement } from '../library/records/entitlement';
+import type { Entitlement } from './entitlement';
 import type { Services } from '../services';
 import type { OrderReply, RestoreReply } from '../services/purchases';
+import type { Library } from '../storage/library';
 
 const UNSAVED = { status: 'unsaved' } as const;
 

@@ -1,7 +1,7 @@
-import type { Single } from '../library/collection';
-import type { Entitlement } from '../library/records/entitlement';
-import { createListeners } from '../services/listeners';
+import type { Entitlement } from './entitlement';
 import { FREE_PLAYBACK_MS } from './limits';
+import { createListeners } from '../lib/listeners';
+import type { Single } from '../storage/collection';
 
 /** Counts the sound played in one free minute. */
 export interface Meter {

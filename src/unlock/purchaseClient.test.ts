@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { createPhonePurchases } from '../phone/purchases';
 import { createPurchaseClient } from './purchaseClient';
+import { createPhonePurchases } from '../phone/purchases';
 
 const ID = '7Q2M-K01D-XYZ9-4HJT-W8RC';
 const PAID = JSON.stringify({ status: 'paid', purchaseId: ID });

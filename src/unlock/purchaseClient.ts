@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
-import type { PurchaseService } from '../services/purchases';
 import { orderAnswer, restoreAnswer } from './protocol';
+import type { PurchaseService } from '../services/purchases';
 
 /** Long enough for one bar of signal on a porch, and about as long as anyone watches a spinner. */
 const TIMEOUT_MS = 15_000;
@@ -11,7 +11,7 @@ export function createPurchaseClient(serverUrl: string, timeoutMs = TIMEOUT_MS):
   function post<Answer extends { status: string }>(
     path: string,
     request: object,
-    shape: z.ZodType<Answer>,
+    schema: z.ZodType<Answer>,
   ): Promise<Answer> {
     return withTimeout(timeoutMs, async (signal) => {
       const response = await fetch(serverUrl.replace(/\/$/, '') + path, {
@@ -23,7 +23,7 @@ export function createPurchaseClient(serverUrl: string, timeoutMs = TIMEOUT_MS):
         redirect: 'error',
         signal,
       });
-      const answer = shape.parse(await response.json());
+      const answer = schema.parse(await response.json());
       if (response.status !== (answer.status === 'unknown' ? 404 : 200)) {
         throw new Error(`The purchase server answered ${response.status}`);
       }

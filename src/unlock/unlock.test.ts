@@ -1,8 +1,8 @@
+import { createUnlock } from './unlock';
 import { createFakePurchases, TEST_PURCHASE_ID } from '../../dev/fakePurchases';
 import { createFakeDatabase } from '../../test/support/fakeDatabase';
 import { createFakeSystem } from '../../test/support/fakeSystem';
-import { openLibrary } from '../library/library';
-import { createUnlock } from './unlock';
+import { openLibrary } from '../storage/library';
 
 const PENDING = { status: 'pending', payment: { reference: 'AAAA', instructions: 'Pay us.' } };
 const DECLINED = { status: 'declined', message: 'No.' };

@@ -1,7 +1,7 @@
-import type { Library } from '../library/library';
 import type { Services } from '../services';
 import { createCheckout } from './checkout';
 import { createMeter, type Meter } from './meter';
+import type { Library } from '../storage/library';
 
 export function createUnlock(services: Pick<Services, 'purchases' | 'system'>, library: Library) {
   const meters = new Map<string, Meter>();

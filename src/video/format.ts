@@ -1,8 +1,8 @@
-import { videoFolder } from '../library/paths';
-import type { RenderJob } from '../library/records/render';
-import type { Span } from '../lyrics/spans';
+import type { Span } from '../lib/spans';
 import { FRAMES_PER_SECOND, type PictureFormat } from '../services/video';
+import type { RenderJob } from '../show/render';
 import { SCENE_SIZES } from '../stage/porch/seating';
+import { videoFolder } from '../storage/paths';
 
 /** About 4 Mbit/s at 720p and 8 at 1080p, which keeps the glow from breaking into blocks. */
 const BITS_PER_PIXEL_SECOND = 4;
@@ -11,10 +11,10 @@ export const videoPath = ({ id, showId }: Pick<RenderJob, 'id' | 'showId'>) =>
   `${videoFolder(showId)}/${id}.mp4`;
 
 export function pictureFormat({
-  shape,
+  aspect,
   resolution,
-}: Pick<RenderJob, 'shape' | 'resolution'>): PictureFormat {
-  const size = SCENE_SIZES[shape];
+}: Pick<RenderJob, 'aspect' | 'resolution'>): PictureFormat {
+  const size = SCENE_SIZES[aspect];
   const scale = resolution / Math.min(size.width, size.height);
   const width = Math.round(size.width * scale);
   const height = Math.round(size.height * scale);

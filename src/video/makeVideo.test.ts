@@ -1,14 +1,14 @@
 import { join } from 'node:path';
 
+import { watchForeground } from './foreground';
+import { makeVideo } from './makeVideo';
+import { createPacer } from './pacer';
 import { createFakeSystem } from '../../test/support/fakeSystem';
 import { flashTimesMs, probeVideo, soundTimesMs } from '../../test/support/probeVideo';
 import { tempFolder } from '../../test/support/tempFolder';
 import { plainJpeg, TINY } from '../../test/support/tinyFrames';
 import { createNodeEncoder } from '../../tools/node/encoder';
 import { createNodeFiles } from '../../tools/node/files';
-import { watchForeground } from './foreground';
-import { makeVideo } from './makeVideo';
-import { createPacer } from './pacer';
 
 const FRAME_MS = 1000 / 30;
 const BEEP_MS = 50;
@@ -38,7 +38,7 @@ async function film(timesMs, sound, range = { startMs: 0, endMs: sound.durationM
   const root = tempFolder();
   const flashes = (tMs) => timesMs.some((ms) => Math.abs(tMs - ms) < FRAME_MS / 2);
   await makeVideo(createNodeFiles(root), createNodeEncoder(root), {
-    camera: { frameAt: (tMs) => (flashes(tMs) ? WHITE : BLACK) },
+    drawer: { frameAt: (tMs) => (flashes(tMs) ? WHITE : BLACK) },
     song: beepingSong(timesMs, sound),
     range,
     format: TINY,

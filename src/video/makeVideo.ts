@@ -1,11 +1,11 @@
-import { workPath } from '../library/paths';
-import type { Span } from '../lyrics/spans';
-import type { Files } from '../services/files';
-import { type Clip, type Encoder, FRAMES_PER_SECOND, type PictureFormat } from '../services/video';
-import type { Wav } from '../sound/wav';
 import { framesIn, timeOfFrame } from './format';
 import type { Pacer } from './pacer';
 import { writeSoundtrack } from './soundtrack';
+import type { Span } from '../lib/spans';
+import type { Files } from '../services/files';
+import { type Clip, type Encoder, FRAMES_PER_SECOND, type PictureFormat } from '../services/video';
+import type { Wav } from '../sound/wav';
+import { workPath } from '../storage/paths';
 
 /**
  * The encoder reports no progress and can't be stopped, and frames take far more room before it
@@ -18,7 +18,7 @@ const SOUNDTRACK = `${FOLDER}/sound.wav`;
 const JOINED = `${FOLDER}/joined.mp4`;
 
 export interface VideoOrder {
-  camera: { frameAt(tMs: number): Uint8Array | Promise<Uint8Array> };
+  drawer: { frameAt(tMs: number): Uint8Array | Promise<Uint8Array> };
   song: Wav;
   range: Span;
   format: PictureFormat;
@@ -30,7 +30,7 @@ export interface VideoOrder {
 
 /** Makes one video at a time. However it ends, it leaves no temporary file. */
 export async function makeVideo(files: Files, encoder: Encoder, order: VideoOrder): Promise<void> {
-  const { camera, song, range, format, pacer, onProgress } = order;
+  const { drawer, song, range, format, pacer, onProgress } = order;
   const frameCount = framesIn(range);
 
   async function filmClip(first: number): Promise<Clip> {
@@ -41,7 +41,7 @@ export async function makeVideo(files: Files, encoder: Encoder, order: VideoOrde
         for (let frame = first; frame < end; frame++) {
           onProgress(frame / frameCount);
           await checkpoint();
-          await addFrame(await camera.frameAt(timeOfFrame(range, frame)));
+          await addFrame(await drawer.frameAt(timeOfFrame(range, frame)));
         }
       }),
     );

@@ -1,8 +1,8 @@
 import { setImmediate as settle } from 'node:timers/promises';
 
-import { createFakeSystem } from '../../test/support/fakeSystem';
 import { watchForeground } from './foreground';
 import { createPacer } from './pacer';
+import { createFakeSystem } from '../../test/support/fakeSystem';
 
 function openPacer() {
   const system = createFakeSystem();

@@ -1,4 +1,4 @@
-import { createListeners } from '../services/listeners';
+import { createListeners } from '../lib/listeners';
 
 /** Any sooner, and a guess at the time left would jump about. */
 const FIRST_ESTIMATE_MS = 2000;

@@ -1,7 +1,7 @@
-import type { Library } from '../library/library';
-import { VIDEOS_FOLDER } from '../library/paths';
 import type { Services } from '../services';
 import { videoPath } from './format';
+import type { Library } from '../storage/library';
+import { VIDEOS_FOLDER } from '../storage/paths';
 
 const idOf = (path: string) => path.replace(/^.*\/|\.mp4$/g, '');
 

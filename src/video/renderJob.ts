@@ -1,11 +1,11 @@
 import { scoreFor } from '../choreography/scoreFor';
-import type { Library } from '../library/library';
-import type { RenderJob } from '../library/records/render';
-import type { SongReader } from '../library/songReader';
 import type { Services } from '../services';
-import { openCamera, type Subject } from './camera';
 import { pictureFormat, videoPath } from './format';
+import { openFrameDrawer, type Subject } from './frameDrawer';
 import { makeVideo, type VideoOrder } from './makeVideo';
+import type { RenderJob } from '../show/render';
+import type { SongReader } from '../songs/songReader';
+import type { Library } from '../storage/library';
 
 export interface RenderContext {
   services: Pick<Services, 'assets' | 'files' | 'system' | 'video'>;
@@ -26,7 +26,7 @@ export async function renderJob(
   const subject: Subject = {
     show,
     look: job.look,
-    shape: job.shape,
+    aspect: job.aspect,
     porchLayout: library.porch.get().layout,
     score: scoreFor({
       show,
@@ -38,11 +38,11 @@ export async function renderJob(
   };
 
   const format = pictureFormat(job);
-  const camera = openCamera(video.skia, subject, format);
+  const drawer = openFrameDrawer(video.skia, subject, format);
   try {
-    const order = { camera, song, range: job, format, path: videoPath(job), ...controls };
+    const order = { drawer, song, range: job, format, path: videoPath(job), ...controls };
     await makeVideo(files, video.encoder, order);
   } finally {
-    camera.dispose();
+    drawer.dispose();
   }
 }

@@ -31,10 +31,10 @@ describe('a video', () => {
     ['landscape', 1280, 720],
     ['portrait', 720, 1280],
     ['square', 720, 720],
-  ])('in %s is %i by %i', async (shape, width, height) => {
+  ])('in %s is %i by %i', async (aspect, width, height) => {
     const { render } = await openRenderer();
 
-    const { file } = await render({ shape });
+    const { file } = await render({ aspect });
 
     expect(probeVideo(file).picture).toMatchObject({ width, height });
   });

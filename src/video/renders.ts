@@ -1,7 +1,3 @@
-import type { RenderFailure, RenderJob } from '../library/records/render';
-import { SongMissingError } from '../library/songErrors';
-import { oneAtATime } from '../services/oneAtATime';
-import { videoLimits } from '../unlock/limits';
 import { watchForeground } from './foreground';
 import { videoPath } from './format';
 import { createPacer } from './pacer';
@@ -9,6 +5,10 @@ import { createProgress } from './progress';
 import { recoverRenders } from './recoverRenders';
 import { type RenderContext, renderJob } from './renderJob';
 import { bytesNeeded, type Refusal, refusalOf, type RenderRequest, withinLimits } from './request';
+import { oneAtATime } from '../lib/oneAtATime';
+import type { RenderFailure, RenderJob } from '../show/render';
+import { SongMissingError } from '../songs/songErrors';
+import { videoLimits } from '../unlock/limits';
 
 type Started = { id: string } | { refusal: Refusal };
 

@@ -1,5 +1,5 @@
-import { videoLimits } from '../unlock/limits';
 import { refusalOf, suggestedRange } from './request';
+import { videoLimits } from '../unlock/limits';
 
 const FREE = videoLimits(false);
 const UNLOCKED = videoLimits(true);
@@ -7,7 +7,7 @@ const UNLOCKED = videoLimits(true);
 const songSungFrom = (startMs) => ({ durationMs: 180_000, phrases: [{ startMs }] });
 
 function refusalOfRange(startMs, endMs) {
-  const request = { shape: 'landscape', resolution: 720, startMs, endMs };
+  const request = { aspect: 'landscape', resolution: 720, startMs, endMs };
   return refusalOf(request, { songMs: 180_000, limits: FREE, freeBytes: 1e9 });
 }
 

@@ -1,14 +1,14 @@
-import type { Analysis } from '../analysis/types';
-import type { RenderJob } from '../library/records/render';
-import { SPARE_BYTES } from '../library/space';
-import type { Span } from '../lyrics/spans';
-import type { VideoLimits } from '../unlock/limits';
 import { framesIn, pictureFormat } from './format';
 import { FRAMES_PER_CLIP } from './makeVideo';
+import type { Analysis } from '../analysis/types';
+import type { Span } from '../lib/spans';
+import type { RenderJob } from '../show/render';
+import { SPARE_BYTES } from '../songs/space';
+import type { VideoLimits } from '../unlock/limits';
 
 export type RenderRequest = Pick<
   RenderJob,
-  'showId' | 'look' | 'shape' | 'resolution' | 'startMs' | 'endMs'
+  'showId' | 'look' | 'aspect' | 'resolution' | 'startMs' | 'endMs'
 >;
 
 /** Why a video won't be started. */

@@ -2,11 +2,11 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { poseAt } from '../choreography/poseAt';
 import type { Score } from '../choreography/score';
-import type { Layout } from '../library/records/layout';
-import type { Look, Shape } from '../library/records/render';
-import type { Show } from '../library/records/show';
+import type { Layout } from '../show/layout';
+import type { Look, Aspect } from '../show/render';
+import type { Show } from '../show/show';
 import { drawStage } from '../stage/drawStage';
-import { type Lantern, lightLanterns, putOutLanterns } from '../stage/lantern';
+import { type FacePaint, createFacePaints, disposeFacePaints } from '../stage/facePaints';
 import { lineUp, projectorLayout, type Size } from '../stage/layout';
 import { drawPorch } from '../stage/porch/drawPorch';
 import { buildPorch, disposePorch, type PorchSet } from '../stage/porch/porch';
@@ -17,35 +17,35 @@ export interface SceneOptions {
   show: Pick<Show, 'pumpkins' | 'pumpkinCount' | 'stageLayout'>;
   porchLayout: Layout | null;
   look: Look;
-  shape: Shape;
+  aspect: Aspect;
 }
 
-/** A show in one look and shape, ready to draw. */
+/** A show in one look and aspect, ready to draw. */
 export interface VideoScene {
   size: Size;
-  lanterns: Lantern[];
+  facePaints: FacePaint[];
   layout: Layout;
   porch: PorchSet | null;
 }
 
-/** An alignment is made on a projector's wide picture, so other shapes line the faces up afresh. */
-function layoutOnBlack({ show, porchLayout, shape }: SceneOptions): Layout {
-  return shape === 'landscape'
+/** An alignment is made on a projector's wide picture, so other aspects line the faces up afresh. */
+function layoutOnBlack({ show, porchLayout, aspect }: SceneOptions): Layout {
+  return aspect === 'landscape'
     ? projectorLayout(show, porchLayout)
-    : lineUp(show.pumpkins, show.pumpkinCount, SCENE_SIZES[shape]);
+    : lineUp(show.pumpkins, show.pumpkinCount, SCENE_SIZES[aspect]);
 }
 
 /** Builds a scene that is sharp at `pixelWidth`. Hand it to `disposeScene` when done. */
 export function buildScene(skia: SkiaApi, options: SceneOptions, pixelWidth: number): VideoScene {
-  const { show, look, shape } = options;
-  const size = SCENE_SIZES[shape];
+  const { show, look, aspect } = options;
+  const size = SCENE_SIZES[aspect];
   const pumpkins = show.pumpkins.slice(0, show.pumpkinCount);
   const faces = pumpkins.map(({ face }) => face);
   const porch =
-    look === 'porch' ? buildPorch(skia, shape, pumpkins, pixelWidth / size.width) : null;
+    look === 'porch' ? buildPorch(skia, aspect, pumpkins, pixelWidth / size.width) : null;
   return {
     size,
-    lanterns: lightLanterns(skia, faces),
+    facePaints: createFacePaints(skia, faces),
     layout: porch?.layout ?? layoutOnBlack(options),
     porch,
   };
@@ -60,15 +60,15 @@ export function drawScene(
   tMs: number,
 ): void {
   'worklet';
-  const { lanterns, layout, porch } = scene;
+  const { facePaints, layout, porch } = scene;
   const poses = poseAt(score, tMs);
   if (porch) drawPorch(canvas, porch, poses, tMs);
   else canvas.drawColor(Float32Array.of(0, 0, 0, 1));
-  drawStage(skia, canvas, { lanterns, layout, poses });
+  drawStage(skia, canvas, { facePaints, layout, poses });
 }
 
-export function disposeScene({ lanterns, porch }: VideoScene): void {
+export function disposeScene({ facePaints, porch }: VideoScene): void {
   'worklet';
-  putOutLanterns(lanterns);
+  disposeFacePaints(facePaints);
   if (porch) disposePorch(porch);
 }

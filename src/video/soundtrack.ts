@@ -1,10 +1,10 @@
-import type { Span } from '../lyrics/spans';
+import { framesIn } from './format';
+import type { Checkpoint } from './pacer';
+import type { Span } from '../lib/spans';
 import type { Files } from '../services/files';
 import { FRAMES_PER_SECOND } from '../services/video';
 import { soundFramesIn } from '../sound/soundFramesIn';
 import { type Wav, writeWav } from '../sound/wav';
-import { framesIn } from './format';
-import type { Checkpoint } from './pacer';
 
 /** A video that ends in the middle of a song fades for this long, or it would end with a click. */
 const FADE_OUT_SECONDS = 0.15;

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { CHARACTERS, GLOW_COLORS } from '../../src/library/defaultPumpkins';
+import { CHARACTERS, GLOW_COLORS } from '../../src/show/characters';
 import { openShow } from '../support/openShow';
 import { press } from '../support/press';
 import { stagePoses, stageScene } from '../support/stagePoses';

@@ -103,7 +103,7 @@ describe('backing tracks', () => {
     await screen.findByText('for me');
     await press('Sing');
 
-    services.studio.advance(900);
+    services.soundGraphs.advance(900);
 
     await waitFor(() => expect(screen.getByTestId('lit words')).toHaveTextContent('Pumpkin'));
   });

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { openLibrary } from '../../src/library/library';
+import { openLibrary } from '../../src/storage/library';
 import { launchApp } from '../support/launchApp';
 import { press } from '../support/press';
 import { seedShow } from '../support/seedShow';

@@ -1,6 +1,6 @@
+import { startPreview } from './preview';
 import { launchChromium } from '../support/launchChromium';
 import { TEST_SONG } from '../support/testSong';
-import { startPreview } from './preview';
 
 // The first bundle and an analysis in WebAssembly are slow on two cores.
 const SLOW_MS = 600_000;

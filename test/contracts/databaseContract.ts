@@ -1,6 +1,6 @@
 import { createStore } from 'tinybase';
 
-import { persistenceFor } from '../../src/library/persistence';
+import { persistenceFor } from '../../src/storage/persistence';
 
 /** What every `Database` must do. `open` gives one with nothing in it. */
 export function databaseContract(open) {

@@ -1,4 +1,4 @@
-import { writeWhole } from '../../src/services/writeWhole';
+import { writeWhole } from '../../src/lib/writeWhole';
 import { openWav } from '../../src/sound/wav';
 import { encodeSound } from '../support/encodeSound';
 

@@ -1,4 +1,4 @@
-import { writeWhole } from '../../src/services/writeWhole';
+import { writeWhole } from '../../src/lib/writeWhole';
 
 /** What every `Files` must do. `open` gives one with nothing in it. */
 export function filesContract(open) {

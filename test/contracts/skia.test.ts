@@ -1,12 +1,12 @@
 import { idlePoseAt } from '../../src/choreography/livePoseAt';
 import { scoreFor } from '../../src/choreography/scoreFor';
-import { CHARACTERS, DEFAULT_PUMPKINS } from '../../src/library/defaultPumpkins';
-import { DEFAULT_SETTINGS } from '../../src/library/records/settings';
-import { lightLanterns } from '../../src/stage/lantern';
+import { CHARACTERS, DEFAULT_PUMPKINS } from '../../src/show/characters';
+import { DEFAULT_SETTINGS } from '../../src/show/settings';
+import { createFacePaints } from '../../src/stage/facePaints';
 import { lineUp } from '../../src/stage/layout';
 import { recordStage } from '../../src/stage/recordStage';
 import { createThumbnails, WHOLE_FACE } from '../../src/stage/thumbnails';
-import { openCamera } from '../../src/video/camera';
+import { openFrameDrawer } from '../../src/video/frameDrawer';
 import { buildScene, disposeScene, drawScene } from '../../src/video/scene';
 import { nodeAssets } from '../../tools/node/assets';
 import { madeUpAnalysis } from '../../tools/node/madeUpAnalysis';
@@ -15,7 +15,7 @@ import { onUiThread } from '../support/onUiThread';
 import { phoneSkia } from '../support/phoneSkia';
 
 const show = { pumpkins: DEFAULT_PUMPKINS, pumpkinCount: 2, shareMode: 'auto', stageLayout: null };
-const ON_THE_PORCH = { show, porchLayout: null, look: 'porch', shape: 'landscape' };
+const ON_THE_PORCH = { show, porchLayout: null, look: 'porch', aspect: 'landscape' };
 const score = scoreFor({ show, analysis: madeUpAnalysis(5000), eyes: DEFAULT_SETTINGS });
 
 describe("with only the methods that a phone's Skia has", () => {
@@ -26,7 +26,7 @@ describe("with only the methods that a phone's Skia has", () => {
 
   test('the stage can be recorded on the UI thread', () => {
     const frame = {
-      lanterns: lightLanterns(skia, Object.values(CHARACTERS)),
+      facePaints: createFacePaints(skia, Object.values(CHARACTERS)),
       layout: { ...lineUp(DEFAULT_PUMPKINS, 6), brightness: 0.5 },
       poses: idlePoseAt(6, DEFAULT_SETTINGS, 0),
     };
@@ -50,10 +50,10 @@ describe("with only the methods that a phone's Skia has", () => {
 
   test('a watermarked frame can be filmed', async () => {
     const subject = { ...ON_THE_PORCH, score, watermarkFont: await nodeAssets.read('headingFont') };
-    const camera = openCamera(skia, subject, { width: 160, height: 90 });
+    const drawer = openFrameDrawer(skia, subject, { width: 160, height: 90 });
 
-    const jpeg = camera.frameAt(1000);
-    camera.dispose();
+    const jpeg = drawer.frameAt(1000);
+    drawer.dispose();
 
     expect(jpeg.length).toBeGreaterThan(0);
   });

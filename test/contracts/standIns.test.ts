@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { createModels } from '../../src/lib/createModels';
 import { MICROPHONE_BUFFER_SAMPLES } from '../../src/services/microphone';
-import { createModels } from '../../src/services/models';
 import { PICKED_FOLDER } from '../../src/services/picker';
 import { decodeSamples } from '../../src/sound/decodeSamples';
 import { createTestServices } from '../support/services';
@@ -85,9 +85,9 @@ describe('purchases', () => {
   });
 });
 
-describe('studio', () => {
+describe('soundGraphs', () => {
   test("sound is decoded to the graph's own rate", async () => {
-    const graph = services.studio.openOffline(128, 48_000);
+    const graph = services.soundGraphs.openOffline(128, 48_000);
 
     const second = await decodeSamples(
       graph,

@@ -1,11 +1,11 @@
-import { previewDatabase } from '../../dev/preview/database';
-import { createFakeDatabase } from '../support/fakeDatabase';
-import { launchChromium } from '../support/launchChromium';
-import { createTestServices } from '../support/services';
 import { databaseContract } from './databaseContract';
 import { decoderContract } from './decoderContract';
 import { filesContract } from './filesContract';
 import { openPreviewStorage } from './previewPage';
+import { previewDatabase } from '../../dev/preview/database';
+import { createFakeDatabase } from '../support/fakeDatabase';
+import { launchChromium } from '../support/launchChromium';
+import { createTestServices } from '../support/services';
 
 function emptyLocalStorage() {
   const items = new Map();

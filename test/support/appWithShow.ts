@@ -1,6 +1,6 @@
-import { openApp } from '../../src/openApp';
 import { seedShow } from './seedShow';
 import { createTestServices } from './services';
+import { openApp } from '../../src/openApp';
 
 /** Opens the app, without its screens, on one ready show. Takes `seedShow`'s options. */
 export async function appWithShow(options) {

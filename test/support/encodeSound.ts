@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { ffmpeg } from '../../tools/node/ffmpeg';
 import { tempFolder } from './tempFolder';
+import { ffmpeg } from '../../tools/node/ffmpeg';
 
 /** The bytes of an audio file that ffmpeg makes from one of its own sources. */
 export async function encodeSound(extension, { source = 'sine=duration=1', options = [] } = {}) {

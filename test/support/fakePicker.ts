@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { writeWhole } from '../../src/lib/writeWhole';
 import { PICKED_FOLDER } from '../../src/services/picker';
-import { writeWhole } from '../../src/services/writeWhole';
 
 export function createFakePicker(files) {
   const choices = [];

@@ -1,8 +1,8 @@
-import * as paths from '../../src/library/paths';
-import { openApp } from '../../src/openApp';
-import { videoPath } from '../../src/video/format';
 import { withFault } from './faultyServices';
 import { createTestServices } from './services';
+import { openApp } from '../../src/openApp';
+import * as paths from '../../src/storage/paths';
+import { videoPath } from '../../src/video/format';
 
 export const FAULTS = ['kill', 'full disk'];
 

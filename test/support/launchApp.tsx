@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { App } from '../../src/App';
 import { createTestServices } from './services';
+import { App } from '../../src/App';
 
 /** Launches the app at its Library. Pass the same services again for a second launch. */
 export async function launchApp(services = createTestServices()) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { PICKED_FOLDER } from '../../src/services/picker';
 import { writeTone } from './writeTone';
+import { PICKED_FOLDER } from '../../src/services/picker';
 
 /** What the picker returns when the user chooses a WAV of a steady tone. */
 export async function pickTone({ files }, { name = 'Tone.wav', durationMs = 500 } = {}) {

@@ -1,11 +1,11 @@
 import { join } from 'node:path';
 
-import { openApp } from '../../src/openApp';
-import { videoPath } from '../../src/video/format';
 import { seedShow } from './seedShow';
 import { createTestServices } from './services';
 import { tempFolder } from './tempFolder';
 import { until } from './until';
+import { openApp } from '../../src/openApp';
+import { videoPath } from '../../src/video/format';
 
 /** One small face in the top left quarter, which is quick to draw without a GPU. */
 export const SMALL_FACE = {
@@ -17,7 +17,7 @@ export const SMALL_FACE = {
 
 export const THREE_FRAMES = {
   look: 'projector',
-  shape: 'landscape',
+  aspect: 'landscape',
   resolution: 720,
   startMs: 1000,
   endMs: 1100,

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { encodeAnalysis } from '../../src/analysis/trackFile';
-import { openLibrary } from '../../src/library/library';
-import { newShow } from '../../src/library/newShow';
-import * as paths from '../../src/library/paths';
-import { writeWhole } from '../../src/services/writeWhole';
-import { evenPhrases, madeUpAnalysis } from '../../tools/node/madeUpAnalysis';
 import { writeTone } from './writeTone';
+import { encodeAnalysis } from '../../src/analysis/trackFile';
+import { writeWhole } from '../../src/lib/writeWhole';
+import { newShow } from '../../src/show/newShow';
+import { openLibrary } from '../../src/storage/library';
+import * as paths from '../../src/storage/paths';
+import { evenPhrases, madeUpAnalysis } from '../../tools/node/madeUpAnalysis';
 
 /**
  * Stores a ready show without running the model. Call it before the app is launched.

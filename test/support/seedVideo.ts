@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { writeWhole } from '../../src/services/writeWhole';
+import { writeWhole } from '../../src/lib/writeWhole';
 import { videoPath } from '../../src/video/format';
 
 /** Stores the record of a finished video, and a few bytes in place of its file. */
@@ -12,7 +12,7 @@ export async function seedVideo(library, files, showId) {
     id,
     showId,
     look: 'porch',
-    shape: 'landscape',
+    aspect: 'landscape',
     resolution: 720,
     startMs: 0,
     endMs: 1000,

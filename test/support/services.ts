@@ -1,16 +1,16 @@
+import { createFakeAudio } from './fakeAudio';
+import { createFakeDatabase } from './fakeDatabase';
+import { createFakeMicrophone } from './fakeMicrophone';
+import { createFakePicker } from './fakePicker';
+import { createFakeSoundGraphs } from './fakeSoundGraphs';
+import { createFakeSystem } from './fakeSystem';
+import { createFakeVideo } from './fakeVideo';
+import { tempFolder } from './tempFolder';
 import { createFakePurchases } from '../../dev/fakePurchases';
 import { nodeAssets } from '../../tools/node/assets';
 import { createNodeDecoder } from '../../tools/node/decoder';
 import { createNodeFiles } from '../../tools/node/files';
 import { nodeModels } from '../../tools/node/models';
-import { createFakeAudio } from './fakeAudio';
-import { createFakeDatabase } from './fakeDatabase';
-import { createFakeMicrophone } from './fakeMicrophone';
-import { createFakePicker } from './fakePicker';
-import { createFakeStudio } from './fakeStudio';
-import { createFakeSystem } from './fakeSystem';
-import { createFakeVideo } from './fakeVideo';
-import { tempFolder } from './tempFolder';
 
 /** A phone fresh from the shop: real files, codecs and model, and stand-ins that a test drives. */
 export function createTestServices(root = tempFolder()) {
@@ -30,7 +30,7 @@ export function createTestServices(root = tempFolder()) {
       shareText: jest.fn(async () => {}),
       saveVideoToPhotos: jest.fn(async () => 'saved'),
     },
-    studio: createFakeStudio(),
+    soundGraphs: createFakeSoundGraphs(),
     system: createFakeSystem(),
     video: createFakeVideo(root),
   };

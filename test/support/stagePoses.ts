@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { clockNow } from '../../src/playback/clock';
-import { Stage } from '../../src/screens/common/stage/Stage';
 import { listenFor } from './listenFor';
+import { Stage } from '../../src/components/stage/Stage';
+import { clockNow } from '../../src/playback/clock';
 
 /** The `faces`, `layout` and `posesAt` of the stage on the screen in front. */
 export function stageScene() {

@@ -1,12 +1,12 @@
 import { resolve } from 'node:path';
 
-import { type AnalysisJob, analyzeSong } from '../../src/analysis/analyzeSong';
-import type { Analysis } from '../../src/analysis/types';
-import type { Files } from '../../src/services/files';
 import { createNodeDecoder } from './decoder';
 import { createNodeFiles } from './files';
 import { nodeModels } from './models';
 import { withTempFolder } from './withTempFolder';
+import { type AnalysisJob, analyzeSong } from '../../src/analysis/analyzeSong';
+import type { Analysis } from '../../src/analysis/types';
+import type { Files } from '../../src/services/files';
 
 const JOB: AnalysisJob = {
   wavPath: 'song.wav',

@@ -3,8 +3,8 @@ import { mkdir, rename, rm } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { promisify } from 'node:util';
 
-import type { Decoder } from '../../src/services/decoder';
 import { ffmpeg } from './ffmpeg';
+import type { Decoder } from '../../src/services/decoder';
 
 export function createNodeDecoder(root: string): Decoder {
   return {

@@ -1,11 +1,11 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { ffmpeg } from './ffmpeg';
+import { createNodeFiles } from './files';
 import type { Files } from '../../src/services/files';
 import type { Encoder } from '../../src/services/video';
 import { createTrimEncoder, type VideoTrim } from '../../src/video/encoder/trimEncoder';
-import { ffmpeg } from './ffmpeg';
-import { createNodeFiles } from './files';
 
 /** In place of h264_videotoolbox and h264_mediacodec, which use limited-range color and no B-frames. */
 const H264 = ['-c:v', 'libx264', '-preset', 'superfast', '-bf', '0', '-pix_fmt', 'yuv420p'];

@@ -1,6 +1,6 @@
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
-import { createModels } from '../../src/services/models';
 import { assetPath } from './assets';
+import { createModels } from '../../src/lib/createModels';
 
 export const nodeModels = createModels({ InferenceSession, Tensor }, assetPath);

@@ -1,12 +1,12 @@
+import type { Picture, SoundGraphs } from './picture';
 import { mouthOf } from '../../src/choreography/mouth';
 import { stillPose } from '../../src/choreography/pose';
-import { CHARACTERS } from '../../src/library/defaultPumpkins';
+import { CHARACTERS } from '../../src/show/characters';
 import { FACE_SIZE } from '../../src/stage/outline';
 import type { Brush } from '../../src/stage/porch/brush';
 import { paintPumpkin, PUMPKIN } from '../../src/stage/porch/paintPumpkin';
 import { drawSprite, paintSprite } from '../../src/stage/porch/sprite';
 import { drawPortrait } from '../../src/stage/snapshot';
-import type { Picture, Studio } from './picture';
 
 const SIDE = 1024;
 const SQUARE = { x: 0, y: 0, width: SIDE, height: SIDE };
@@ -15,7 +15,7 @@ const QUAVER =
   'M0 0 V-46 H5 C7 -36 24 -34 19 -14 C18 -25 10 -29 5 -30 V2 C5 14 -18 18 -19 6 C-19 -2 -8 -6 0 -3 Z';
 
 /** Jack in full voice, in the middle of the square. His body is `share` of its width. */
-function drawSinger({ skia, canvas }: Studio, share: number) {
+function drawSinger({ skia, canvas }: SoundGraphs, share: number) {
   const scale = (share * SIDE) / PUMPKIN.width;
   const sprite = (paint: (brush: Brush) => void) => paintSprite(skia, PUMPKIN.bounds, scale, paint);
   const body = sprite((brush) => paintPumpkin(brush, 2));
@@ -34,21 +34,24 @@ function drawSinger({ skia, canvas }: Studio, share: number) {
 
 export const icon: Picture = {
   ...SQUARE,
-  draw(studio) {
-    const night = paintSprite(studio.skia, SQUARE, 1, (brush) =>
+  draw(soundGraphs) {
+    const night = paintSprite(soundGraphs.skia, SQUARE, 1, (brush) =>
       brush.oval([SIDE / 2, SIDE / 2], [SIDE, SIDE], {
         25: '#4A2C4E',
         48: '#1C2148',
         72: '#0B1020',
       }),
     );
-    drawSprite(studio.canvas, night);
-    drawSinger(studio, 0.84);
+    drawSprite(soundGraphs.canvas, night);
+    drawSinger(soundGraphs, 0.84);
   },
 };
 
 /** Android may crop all but a circle 61% as wide as the picture. */
-export const adaptiveIcon: Picture = { ...SQUARE, draw: (studio) => drawSinger(studio, 0.47) };
+export const adaptiveIcon: Picture = {
+  ...SQUARE,
+  draw: (soundGraphs) => drawSinger(soundGraphs, 0.47),
+};
 
 /** With room around it, since Android crops this to a circle too. */
-export const splash: Picture = { ...SQUARE, draw: (studio) => drawSinger(studio, 0.72) };
+export const splash: Picture = { ...SQUARE, draw: (soundGraphs) => drawSinger(soundGraphs, 0.72) };

@@ -1,10 +1,10 @@
+import { caption, type Picture } from './picture';
 import { VISEMES } from '../../src/analysis/types';
 import { mouthOf } from '../../src/choreography/mouth';
 import { stillPose } from '../../src/choreography/pose';
-import { GLOW_COLORS } from '../../src/library/defaultPumpkins';
-import { type Face, faceRecord } from '../../src/library/records/pumpkin';
+import { GLOW_COLORS } from '../../src/show/characters';
+import { type Face, faceRecord } from '../../src/show/pumpkin';
 import { drawPortrait } from '../../src/stage/snapshot';
-import { caption, type Picture } from './picture';
 
 const CELL = 170;
 const LABELS = { width: 190, height: 50 };
@@ -26,15 +26,15 @@ const FACES: Face[] = mouthStyle.options.map((mouth, row) =>
 export const contactSheet: Picture = {
   width: LABELS.width + CELL * VISEMES.length,
   height: LABELS.height + CELL * FACES.length,
-  draw(studio) {
-    const { skia, canvas } = studio;
+  draw(soundGraphs) {
+    const { skia, canvas } = soundGraphs;
     const xOf = (column: number) => LABELS.width + CELL * (column + 0.5);
-    VISEMES.forEach((viseme, column) => caption(studio, viseme, xOf(column), 36));
+    VISEMES.forEach((viseme, column) => caption(soundGraphs, viseme, xOf(column), 36));
 
     FACES.forEach((face, row) => {
       const y = LABELS.height + CELL * (row + 0.5);
       [`eyes: ${face.eyeStyle}`, `nose: ${face.noseStyle}`, `mouth: ${face.mouthStyle}`].forEach(
-        (label, line) => caption(studio, label, LABELS.width / 2, y + 26 * line - 18),
+        (label, line) => caption(soundGraphs, label, LABELS.width / 2, y + 26 * line - 18),
       );
       VISEMES.forEach((viseme, column) => {
         const spot = { x: xOf(column), y, size: 0.92 * CELL };

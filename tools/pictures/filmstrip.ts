@@ -1,10 +1,10 @@
+import { caption, type Picture } from './picture';
 import type { Analysis } from '../../src/analysis/types';
 import { poseAt } from '../../src/choreography/poseAt';
 import { scoreFor } from '../../src/choreography/scoreFor';
-import { CHARACTERS } from '../../src/library/defaultPumpkins';
-import { DEFAULT_SETTINGS } from '../../src/library/records/settings';
+import { CHARACTERS } from '../../src/show/characters';
+import { DEFAULT_SETTINGS } from '../../src/show/settings';
 import { drawPortrait } from '../../src/stage/snapshot';
-import { caption, type Picture } from './picture';
 
 const COLUMNS = 12;
 const ROWS = 3;
@@ -20,15 +20,15 @@ export function filmstrip(analysis: Analysis): Picture {
   return {
     width: COLUMNS * CELL.width,
     height: ROWS * CELL.height,
-    draw(studio) {
+    draw(soundGraphs) {
       for (let frame = 0; frame < COLUMNS * ROWS; frame++) {
         const tMs = (firstStep + frame) * STEP_MS;
         const x = CELL.width * ((frame % COLUMNS) + 0.5);
         const top = CELL.height * Math.floor(frame / COLUMNS);
         const spot = { x, y: top + CELL.width / 2, size: 0.94 * CELL.width };
         const [pose] = poseAt(score, tMs);
-        if (pose) drawPortrait(studio.skia, studio.canvas, CHARACTERS.Jack, pose, spot);
-        caption(studio, `${(tMs / 1000).toFixed(1)} s`, x, top + CELL.width + 16);
+        if (pose) drawPortrait(soundGraphs.skia, soundGraphs.canvas, CHARACTERS.Jack, pose, spot);
+        caption(soundGraphs, `${(tMs / 1000).toFixed(1)} s`, x, top + CELL.width + 16);
       }
     },
   };

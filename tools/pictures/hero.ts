@@ -1,17 +1,17 @@
+import type { Picture } from './picture';
 import { mouthOf } from '../../src/choreography/mouth';
 import { stillPose } from '../../src/choreography/pose';
-import { DEFAULT_PUMPKINS } from '../../src/library/defaultPumpkins';
-import type { Shape } from '../../src/library/records/render';
+import { DEFAULT_PUMPKINS } from '../../src/show/characters';
+import type { Aspect } from '../../src/show/render';
 import { drawStage } from '../../src/stage/drawStage';
-import { lightLanterns } from '../../src/stage/lantern';
+import { createFacePaints } from '../../src/stage/facePaints';
 import { drawPorch } from '../../src/stage/porch/drawPorch';
 import { buildPorch } from '../../src/stage/porch/porch';
 import { SCENE_SIZES } from '../../src/stage/porch/seating';
-import type { Picture } from './picture';
 
 /** The first `count` characters on the porch, singing to one another. */
-export function hero(count: number, shape: Shape, width: number): Picture {
-  const scale = width / SCENE_SIZES[shape].width;
+export function hero(count: number, aspect: Aspect, width: number): Picture {
+  const scale = width / SCENE_SIZES[aspect].width;
   const pumpkins = DEFAULT_PUMPKINS.slice(0, count);
   const faces = pumpkins.map(({ face }) => face);
   const poses = pumpkins.map((_, index) => ({
@@ -21,13 +21,13 @@ export function hero(count: number, shape: Shape, width: number): Picture {
   }));
   return {
     width,
-    height: scale * SCENE_SIZES[shape].height,
+    height: scale * SCENE_SIZES[aspect].height,
     draw({ skia, canvas }) {
-      const porch = buildPorch(skia, shape, pumpkins, scale);
-      const lanterns = lightLanterns(skia, faces);
+      const porch = buildPorch(skia, aspect, pumpkins, scale);
+      const facePaints = createFacePaints(skia, faces);
       canvas.scale(scale, scale);
       drawPorch(canvas, porch, poses, 1000);
-      drawStage(skia, canvas, { lanterns, layout: porch.layout, poses });
+      drawStage(skia, canvas, { facePaints, layout: porch.layout, poses });
     },
   };
 }

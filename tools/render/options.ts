@@ -2,8 +2,8 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
-import { LOOKS, RESOLUTIONS } from '../../src/library/records/render';
-import { MAX_PUMPKINS, SHARE_MODES } from '../../src/library/records/show';
+import { LOOKS, RESOLUTIONS } from '../../src/show/render';
+import { MAX_PUMPKINS, SHARE_MODES } from '../../src/show/show';
 import { userPath } from '../node/userPath';
 
 const USAGE =

@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 
+import { MAX_CHANGES_PER_NOTE } from './channel';
+import { MAX_MIDI_BYTES, MIDI_PROBLEMS, MidiError } from './parseMidiFile';
+import { readMidi } from './readMidi';
 import {
   bend,
   control,
@@ -11,9 +14,6 @@ import {
   words,
 } from '../../../test/support/midiFile';
 import { arrange } from '../synth/arrange';
-import { MAX_CHANGES_PER_NOTE } from './channel';
-import { MAX_MIDI_BYTES, MIDI_PROBLEMS, MidiError } from './parseMidiFile';
-import { readMidi } from './readMidi';
 
 const SEEDED = { seed: 1031, numRuns: 300 };
 const SONG = midiFile([

@@ -1,4 +1,4 @@
-import { MAX_SONG_MINUTES } from '../../library/songErrors';
+import { MAX_SONG_MINUTES } from '../../songs/songErrors';
 import type { PromptLine } from '../prompter';
 import { createChannel, type Note } from './channel';
 import { MIDI_PROBLEMS, MidiError, parseMidiFile } from './parseMidiFile';

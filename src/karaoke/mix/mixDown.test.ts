@@ -1,4 +1,4 @@
-import { createFakeStudio } from '../../../test/support/fakeStudio';
+import { createFakeSoundGraphs } from '../../../test/support/fakeSoundGraphs';
 import { onsetsOf, peakOf, sine } from '../../../test/support/measureSound';
 import { control, CONTROLS, midiFile, note, program } from '../../../test/support/midiFile';
 import { tempFolder } from '../../../test/support/tempFolder';
@@ -20,7 +20,10 @@ function beepAt(atMs, { level = 0.3, sampleRate = 48_000 } = {}) {
 }
 
 const midi = (...events) => readMidiBacking({ title: 'Song', bytes: midiFile([events]) });
-const newServices = () => ({ files: createNodeFiles(tempFolder()), studio: createFakeStudio() });
+const newServices = () => ({
+  files: createNodeFiles(tempFolder()),
+  soundGraphs: createFakeSoundGraphs(),
+});
 
 async function mix(options, services = newServices()) {
   const defaults = { backing: null, signal: new AbortController().signal, onProgress() {} };
@@ -62,10 +65,10 @@ test.each([0.05, 0.9])('a voice that peaks at %d is brought to a good level', as
 
 test("a dense score never overfills the phone's offline graph", async () => {
   const services = newServices();
-  const { openOffline } = services.studio;
+  const { openOffline } = services.soundGraphs;
   const nodeMakers = /^create(?!Buffer$|PeriodicWave)/;
   const nodeCounts = [];
-  services.studio.openOffline = (...size) => {
+  services.soundGraphs.openOffline = (...size) => {
     const graph = openOffline(...size);
     const index = nodeCounts.push(0) - 1;
     return new Proxy(graph, {

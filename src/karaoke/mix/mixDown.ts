@@ -1,6 +1,7 @@
+import { GRID_MS, type Piece, splitIntoPieces } from './pieces';
 import { percentile } from '../../analysis/series';
 import type { Services } from '../../services';
-import type { OfflineGraph, SoundNode } from '../../services/studio';
+import type { OfflineGraph, SoundNode } from '../../services/soundGraphs';
 import { decodeSamples } from '../../sound/decodeSamples';
 import { soundFramesIn } from '../../sound/soundFramesIn';
 import { FULL_SCALE, toPcm } from '../../sound/toPcm';
@@ -8,7 +9,6 @@ import { type Wav, writeWav } from '../../sound/wav';
 import type { Backing } from '../backing';
 import { createLimiter } from '../synth/limiter';
 import { createSynthesizer } from '../synth/synthesizer';
-import { GRID_MS, type Piece, splitIntoPieces } from './pieces';
 
 export interface Mix {
   voice: Wav;
@@ -35,7 +35,7 @@ const ROUNDING_GUARD_SECONDS = 1e-9;
 
 /** Writes the voice over its backing as a stereo WAV, a piece at a time. */
 export async function mixDown(
-  { files, studio }: Pick<Services, 'files' | 'studio'>,
+  { files, soundGraphs }: Pick<Services, 'files' | 'soundGraphs'>,
   path: string,
   { voice, backing, signal, onProgress }: Mix,
 ): Promise<void> {
@@ -46,7 +46,10 @@ export async function mixDown(
 
   async function render(piece: Piece): Promise<Int16Array> {
     const { renderFromMs, startMs, endMs } = piece;
-    const graph = studio.openOffline(soundFramesIn(endMs - renderFromMs, sampleRate), sampleRate);
+    const graph = soundGraphs.openOffline(
+      soundFramesIn(endMs - renderFromMs, sampleRate),
+      sampleRate,
+    );
     const output = createLimiter(graph);
     for (const track of tracks) (await playTrack(graph, track, piece))?.connect(output);
     if (score) {

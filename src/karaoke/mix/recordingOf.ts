@@ -1,13 +1,13 @@
-import type { Recording } from '../../library/songImporter';
-import type { Services } from '../../services';
-import { writeWav } from '../../sound/wav';
 import { type Mix, mixDown } from './mixDown';
+import type { Services } from '../../services';
+import type { Recording } from '../../songs/songImporter';
+import { writeWav } from '../../sound/wav';
 
 const COPY_SECONDS = 10;
 
 /** How a take is written into the library: the mix to be heard, and the dry voice for the mouths. */
 export function recordingOf(
-  services: Pick<Services, 'files' | 'studio'>,
+  services: Pick<Services, 'files' | 'soundGraphs'>,
   mix: Mix,
 ): Pick<Recording, 'writeSound' | 'writeVoice'> {
   const { voice } = mix;

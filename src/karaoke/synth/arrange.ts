@@ -1,6 +1,6 @@
+import { FADE_LENGTHS, gainOf, heldLevelAt, type Tone, tonesOf } from './tones';
 import { percentile } from '../../analysis/series';
 import type { MidiSong } from '../midi/readMidi';
-import { FADE_LENGTHS, gainOf, heldLevelAt, type Tone, tonesOf } from './tones';
 
 /** A score made ready for the synthesizer. */
 export interface Arrangement {

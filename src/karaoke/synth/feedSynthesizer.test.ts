@@ -1,9 +1,9 @@
-import { createFakeStudio } from '../../../test/support/fakeStudio';
+import { arrange } from './arrange';
+import { feedSynthesizer, TICK_MS } from './feedSynthesizer';
+import { createFakeSoundGraphs } from '../../../test/support/fakeSoundGraphs';
 import { onsetsOf } from '../../../test/support/measureSound';
 import { midiFile, note, program } from '../../../test/support/midiFile';
 import { readMidi } from '../midi/readMidi';
-import { arrange } from './arrange';
-import { feedSynthesizer, TICK_MS } from './feedSynthesizer';
 
 const EVERY_SECOND = [0, 1000, 2000, 3000].map((tick) => note(tick, 100));
 const SCORE = arrange(readMidi(midiFile([[program(19), ...EVERY_SECOND]])), 0);
@@ -12,22 +12,22 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 async function start(fromMs = 0, score = SCORE) {
-  const studio = createFakeStudio();
+  const soundGraphs = createFakeSoundGraphs();
   const listeners = { onPosition: jest.fn(), onEnd: jest.fn() };
-  const stop = feedSynthesizer(studio, score, fromMs, listeners);
+  const stop = feedSynthesizer(soundGraphs, score, fromMs, listeners);
   await jest.advanceTimersByTimeAsync(0);
   function play(ms) {
     for (let playedMs = 0; playedMs < ms; playedMs += TICK_MS) {
-      studio.advance(TICK_MS);
+      soundGraphs.advance(TICK_MS);
       jest.advanceTimersByTime(TICK_MS);
     }
   }
   async function heardMs() {
     jest.useRealTimers();
-    const sound = await studio.live.startRendering();
+    const sound = await soundGraphs.live.startRendering();
     return onsetsOf(sound.getChannelData(0), sound.sampleRate).map(Math.floor);
   }
-  return { studio, listeners, stop, play, heardMs };
+  return { soundGraphs, listeners, stop, play, heardMs };
 }
 
 test('every note is played in time, after a short count-in', async () => {
@@ -42,11 +42,11 @@ test('a score of 160 notes a second is kept up with', async () => {
   const chords = Array.from({ length: 320 }, (_, i) =>
     note(250 * Math.floor(i / 40), 50, 40 + (i % 40)),
   );
-  const { studio, play } = await start(
+  const { soundGraphs, play } = await start(
     0,
     arrange(readMidi(midiFile([[program(19), ...chords]])), 0),
   );
-  const createOscillator = jest.spyOn(studio.live, 'createOscillator');
+  const createOscillator = jest.spyOn(soundGraphs.live, 'createOscillator');
 
   play(2000);
 
@@ -62,9 +62,9 @@ test('a score carries on from where it was paused', async () => {
 });
 
 test('notes missed during a long stall are dropped, not played late', async () => {
-  const { studio, play, heardMs } = await start();
+  const { soundGraphs, play, heardMs } = await start();
 
-  studio.advance(2500);
+  soundGraphs.advance(2500);
   play(500);
 
   expect(await heardMs()).toEqual([3200]);
@@ -80,10 +80,10 @@ test('the end is reported once the last note has died away', async () => {
 });
 
 test('stopping closes the output', async () => {
-  const { studio, stop } = await start();
+  const { soundGraphs, stop } = await start();
 
   stop();
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(studio.live).toBeNull();
+  expect(soundGraphs.live).toBeNull();
 });

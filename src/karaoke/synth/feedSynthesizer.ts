@@ -1,8 +1,8 @@
-import type { FeedListeners } from '../../playback/feedSpeaker';
-import type { LiveGraph, Studio } from '../../services/studio';
 import type { Arrangement } from './arrange';
 import { createLimiter } from './limiter';
 import { createSynthesizer } from './synthesizer';
+import type { FeedListeners } from '../../playback/feedSpeaker';
+import type { LiveGraph, SoundGraphs } from '../../services/soundGraphs';
 
 export const TICK_MS = 20;
 
@@ -17,7 +17,7 @@ const TONES_PER_TICK = 8;
 
 /** Plays a score onward from one position. Once the returned function is called, all is quiet. */
 export function feedSynthesizer(
-  studio: Pick<Studio, 'openLive'>,
+  soundGraphs: Pick<SoundGraphs, 'openLive'>,
   { tones, gain, durationMs }: Arrangement,
   fromMs: number,
   listeners: Omit<FeedListeners, 'onError'>,
@@ -46,7 +46,7 @@ export function feedSynthesizer(
     }, TICK_MS);
   }
 
-  const opening = studio.openLive().catch(() => null);
+  const opening = soundGraphs.openLive().catch(() => null);
   void opening.then((graph) => {
     if (stopped) return;
     if (graph) play(graph);

@@ -1,4 +1,8 @@
-import { createFakeStudio } from '../../../test/support/fakeStudio';
+import { arrange, MAX_VOICES } from './arrange';
+import { instrumentFor } from './instruments';
+import { createLimiter } from './limiter';
+import { createSynthesizer } from './synthesizer';
+import { createFakeSoundGraphs } from '../../../test/support/fakeSoundGraphs';
 import { onsetsOf, peakOf, pitchOf, rmsOf } from '../../../test/support/measureSound';
 import {
   bend,
@@ -11,10 +15,6 @@ import {
   tempo,
 } from '../../../test/support/midiFile';
 import { readMidi } from '../midi/readMidi';
-import { arrange, MAX_VOICES } from './arrange';
-import { instrumentFor } from './instruments';
-import { createLimiter } from './limiter';
-import { createSynthesizer } from './synthesizer';
 
 const RATE = 32_000;
 const PIANO = program(0);
@@ -27,7 +27,7 @@ const cluster = (tick, length) => Array.from({ length: 40 }, (_, i) => note(tick
 
 async function render(events, semitones) {
   const { tones, gain, durationMs } = arranged(events, semitones);
-  const graph = createFakeStudio().openOffline(Math.ceil(durationMs) * 32, RATE);
+  const graph = createFakeSoundGraphs().openOffline(Math.ceil(durationMs) * 32, RATE);
   const output = createLimiter(graph);
   tones.forEach(createSynthesizer(graph, { output, gain, songStartsAt: 0 }).play);
   const sound = await graph.startRendering();

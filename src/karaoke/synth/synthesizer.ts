@@ -1,12 +1,12 @@
+import { gainOf, heldLevelAt, type Sweep, type Tone } from './tones';
 import type {
   SoundGraph,
   SoundNode,
   SoundParam,
   SoundSource,
   Waveform,
-} from '../../services/studio';
+} from '../../services/soundGraphs';
 import type { Curve } from '../midi/channel';
-import { gainOf, heldLevelAt, type Sweep, type Tone } from './tones';
 
 /** Tones share a panner for each of this many places on either side of the center. */
 const PAN_STEPS = 4;

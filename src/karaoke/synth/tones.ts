@@ -1,6 +1,6 @@
-import type { Curve, Note } from '../midi/channel';
 import { drumFor, type DrumPart } from './drums';
 import { type Envelope, instrumentFor } from './instruments';
+import type { Curve, Note } from '../midi/channel';
 
 /** A frequency that may start somewhere else and slide home. */
 export interface Sweep {

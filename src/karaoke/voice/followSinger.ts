@@ -1,8 +1,8 @@
+import { listen, type MicrophoneListeners, type MicrophoneServices } from './listen';
+import { createLiveMouth, type Voice } from './liveMouth';
 import { createLiveShaper } from '../../analysis/liveShaper';
 import type { Services } from '../../services';
 import { MICROPHONE_RATE } from '../../services/microphone';
-import { listen, type MicrophoneListeners, type MicrophoneServices } from './listen';
-import { createLiveMouth, type Voice } from './liveMouth';
 
 interface Listeners extends MicrophoneListeners {
   onVoice(voice: Voice): void;

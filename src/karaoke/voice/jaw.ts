@@ -1,4 +1,4 @@
-import { clamp } from '../../choreography/curves';
+import { clamp } from '../../lib/curves';
 
 /** Under this nothing is a voice, however quiet the room. */
 const QUIETEST_ROOM_DB = -72;

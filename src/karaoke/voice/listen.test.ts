@@ -1,6 +1,6 @@
+import { CHECK_MS, listen } from './listen';
 import { createFakeMicrophone } from '../../../test/support/fakeMicrophone';
 import { createFakeSystem } from '../../../test/support/fakeSystem';
-import { CHECK_MS, listen } from './listen';
 
 let microphone, system, onSamples, onStatus, stop;
 

@@ -1,6 +1,6 @@
+import { oneAtATime } from '../../lib/oneAtATime';
 import type { Services } from '../../services';
 import type { OpenMicrophone } from '../../services/microphone';
-import { oneAtATime } from '../../services/oneAtATime';
 
 /** It is `busy` while a call or another app has it, and comes back by itself. */
 export type MicrophoneStatus = 'listening' | 'denied' | 'busy';

@@ -1,5 +1,5 @@
-import { mouthOf } from '../../choreography/mouth';
 import { followVoice, liveMouthAt, RESTING_FACE } from './liveFace';
+import { mouthOf } from '../../choreography/mouth';
 
 const SILENCE = { viseme: 'rest', openness: 0, level: 0, turn: 0 };
 const NOTE = { ...SILENCE, viseme: 'ah', openness: 0.8 };

@@ -1,5 +1,5 @@
-import { easeMouth, type Mouth, mouthOf, RESTING_MOUTH } from '../../choreography/mouth';
 import type { Voice } from './liveMouth';
+import { easeMouth, type Mouth, mouthOf, RESTING_MOUTH } from '../../choreography/mouth';
 
 /** What the UI thread needs to draw any frame until the next buffer arrives. */
 export interface LiveFace extends Voice {

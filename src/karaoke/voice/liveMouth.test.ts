@@ -1,6 +1,6 @@
+import { createLiveMouth } from './liveMouth';
 import { sine } from '../../../test/support/measureSound';
 import { MICROPHONE_BUFFER_SAMPLES } from '../../services/microphone';
-import { createLiveMouth } from './liveMouth';
 
 const room = (ms) => sine({ ms, hz: 50, level: 0.001 });
 const note = (ms, level = 0.3) => sine({ ms, level });

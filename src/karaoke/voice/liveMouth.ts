@@ -1,10 +1,10 @@
+import { createJaw } from './jaw';
+import { createNoiseGuard } from './noiseGuard';
 import type { LiveShape, LiveShaper } from '../../analysis/liveShaper';
 import { PHRASE_GAP_MS } from '../../analysis/phrases';
 import type { Viseme } from '../../analysis/types';
-import { clamp } from '../../choreography/curves';
+import { clamp } from '../../lib/curves';
 import { MICROPHONE_RATE } from '../../services/microphone';
-import { createJaw } from './jaw';
-import { createNoiseGuard } from './noiseGuard';
 
 /** What the singer is doing now. */
 export interface Voice {

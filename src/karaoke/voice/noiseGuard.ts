@@ -1,4 +1,4 @@
-import { clamp } from '../../choreography/curves';
+import { clamp } from '../../lib/curves';
 
 /** Loudness alone opens the mouth, until it has been wrong for this long. */
 const TRUST_MS = 200;

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 
-import { ActionButton } from '../../ui/ActionButton';
-import { Explanation } from '../../ui/Explanation';
-import type { ScreenProps } from '../routes';
-import { useApp } from '../common/useApp';
-import { useDeleteShow } from '../common/useDeleteShow';
-import { useRecord, useRecords } from '../common/useStored';
 import { Progress } from './Progress';
 import { Sheet } from './Sheet';
 import { useAnalysisRun } from './useAnalysisRun';
+import { useApp } from '../../components/app/useApp';
+import { useRecord, useRecords } from '../../components/app/useStored';
+import { useDeleteShow } from '../../components/show/useDeleteShow';
+import { ActionButton } from '../../ui/ActionButton';
+import { Explanation } from '../../ui/Explanation';
+import type { ScreenProps } from '../routes';
 
 export function AnalysisScreen({ navigation, route }: ScreenProps<'Analysis'>) {
   const { songId, showId, then = 'ShowEditor' } = route.params;

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { ANALYSIS_HELP } from './help';
 import type { AnalysisProgress } from '../../analysis/analyzeSong';
-import { clamp } from '../../choreography/curves';
-import { DEFAULT_PUMPKINS } from '../../library/defaultPumpkins';
+import { FacePicture } from '../../components/stage/FacePicture';
+import { clamp } from '../../lib/curves';
+import { DEFAULT_PUMPKINS } from '../../show/characters';
 import { HelpButton } from '../../ui/HelpButton';
 import { ProgressLine } from '../../ui/ProgressLine';
 import { colors, radius, space } from '../../ui/theme';
-import { FacePicture } from '../common/stage/FacePicture';
-import { ANALYSIS_HELP } from './help';
 
 const STAGES = {
   separating: { step: 1, label: 'Separating vocals…' },

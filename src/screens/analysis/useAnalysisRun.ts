@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import type { AnalysisProgress } from '../../analysis/analyzeSong';
-import { describeImportError } from '../../library/songErrors';
-import { useApp } from '../common/useApp';
+import { useApp } from '../../components/app/useApp';
+import { describeImportError } from '../../songs/songErrors';
 
 type Run =
   | { status: 'running'; progress: AnalysisProgress }

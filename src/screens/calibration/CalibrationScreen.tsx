@@ -1,19 +1,19 @@
 import { useState } from 'react';
 
-import { clamp } from '../../choreography/curves';
-import { MAX_OFFSET_MS } from '../../library/records/settings';
+import { ClickStage } from './ClickStage';
+import { CALIBRATION_HELP } from './help';
+import { OffsetField } from './OffsetField';
+import { useApp } from '../../components/app/useApp';
+import { SPEAKER_BUSY, usePlayback } from '../../components/playback/usePlayback';
+import { clamp } from '../../lib/curves';
 import { clicks } from '../../playback/madeSounds';
 import { createPlayer } from '../../playback/player';
+import { MAX_OFFSET_MS } from '../../show/settings';
 import { ActionButton } from '../../ui/ActionButton';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Field } from '../../ui/Field';
 import { useNotify } from '../../ui/Notices';
 import { Screen } from '../../ui/Screen';
-import { useApp } from '../common/useApp';
-import { SPEAKER_BUSY, usePlayback } from '../common/playback/usePlayback';
-import { ClickStage } from './ClickStage';
-import { CALIBRATION_HELP } from './help';
-import { OffsetField } from './OffsetField';
 
 /** About the least change that people can tell. */
 const NUDGE_MS = 20;

@@ -2,12 +2,12 @@ import { useCallback } from 'react';
 
 import { livePoseAt } from '../../choreography/livePoseAt';
 import { easeMouth, type Mouth, mouthOf, RESTING_MOUTH } from '../../choreography/mouth';
-import { DEFAULT_PUMPKINS } from '../../library/defaultPumpkins';
+import type { Playback } from '../../components/playback/usePlayback';
+import { Stage } from '../../components/stage/Stage';
 import { positionAt } from '../../playback/clock';
 import { CLICK_INTERVAL_MS } from '../../playback/madeSounds';
+import { DEFAULT_PUMPKINS } from '../../show/characters';
 import { lineUp } from '../../stage/layout';
-import { Stage } from '../common/stage/Stage';
-import type { Playback } from '../common/playback/usePlayback';
 
 const OPEN_FOR_MS = 100;
 const WIDE_OPEN = mouthOf('ah', 1);

@@ -1,8 +1,8 @@
-import { MAX_OFFSET_MS } from '../../library/records/settings';
-import { SliderField } from '../../ui/SliderField';
-import { useApp } from '../common/useApp';
-import { useSingle } from '../common/useStored';
 import { CALIBRATION_HELP } from './help';
+import { useApp } from '../../components/app/useApp';
+import { useSingle } from '../../components/app/useStored';
+import { MAX_OFFSET_MS } from '../../show/settings';
+import { SliderField } from '../../ui/SliderField';
 
 const STEP_MS = 10;
 

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CHARACTERS, GLOW_COLORS } from '../../library/defaultPumpkins';
-import { type Face, faceRecord } from '../../library/records/pumpkin';
+import { FACE_HELP } from './help';
+import { PictureChoices } from './PictureChoices';
+import { FacePicture } from '../../components/stage/FacePicture';
+import { CHARACTERS, GLOW_COLORS } from '../../show/characters';
+import { type Face, faceRecord } from '../../show/pumpkin';
 import { EYE_STYLES } from '../../stage/styles/eyes';
 import { MOUTH_STYLES } from '../../stage/styles/mouths';
 import { NOSE_STYLES } from '../../stage/styles/noses';
 import type { Crop } from '../../stage/thumbnails';
 import { radius, space } from '../../ui/theme';
-import { FacePicture } from '../common/stage/FacePicture';
-import { FACE_HELP } from './help';
-import { PictureChoices } from './PictureChoices';
 
 interface Props {
   face: Face;

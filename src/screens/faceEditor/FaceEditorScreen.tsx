@@ -1,12 +1,12 @@
-import { editShow } from '../../library/editShow';
-import type { Pumpkin } from '../../library/records/pumpkin';
-import { Screen } from '../../ui/Screen';
-import type { ScreenProps } from '../routes';
-import { useApp } from '../common/useApp';
-import { useRecord } from '../common/useStored';
 import { CarvingFields } from './CarvingFields';
 import { PlacingFields } from './PlacingFields';
 import { RehearsalStage } from './RehearsalStage';
+import { useApp } from '../../components/app/useApp';
+import { useRecord } from '../../components/app/useStored';
+import { editShow } from '../../show/editShow';
+import type { Pumpkin } from '../../show/pumpkin';
+import { Screen } from '../../ui/Screen';
+import type { ScreenProps } from '../routes';
 
 export function FaceEditorScreen({ navigation, route }: ScreenProps<'FaceEditor'>) {
   const { showId, pumpkin: number } = route.params;

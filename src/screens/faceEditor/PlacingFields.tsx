@@ -1,7 +1,7 @@
-import { IN_ITS_SPOT, MAX_SCALE, MIN_SCALE, type Pumpkin } from '../../library/records/pumpkin';
+import { FACE_HELP } from './help';
+import { IN_ITS_SPOT, MAX_SCALE, MIN_SCALE, type Pumpkin } from '../../show/pumpkin';
 import { ActionButton } from '../../ui/ActionButton';
 import { SliderField } from '../../ui/SliderField';
-import { FACE_HELP } from './help';
 
 interface Props {
   pumpkin: Pumpkin;

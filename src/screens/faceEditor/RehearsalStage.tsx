@@ -2,10 +2,10 @@ import { useCallback } from 'react';
 
 import { livePoseAt } from '../../choreography/livePoseAt';
 import { vowelLoopAt } from '../../choreography/vowelLoop';
-import type { Show } from '../../library/records/show';
+import { Stage } from '../../components/stage/Stage';
+import { useEyes } from '../../components/stage/useEyes';
+import type { Show } from '../../show/show';
 import { lineUp } from '../../stage/layout';
-import { Stage } from '../common/stage/Stage';
-import { useEyes } from '../common/stage/useEyes';
 
 interface Props {
   show: Show;

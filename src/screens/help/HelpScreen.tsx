@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Searchbar } from 'react-native-paper';
 
+import { HELP_INDEX, searchHelp } from './helpIndex';
 import { Chapter } from '../../ui/Chapter';
 import { Explanation } from '../../ui/Explanation';
 import { Passage } from '../../ui/Passage';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { colors, space } from '../../ui/theme';
-import { HELP_INDEX, searchHelp } from './helpIndex';
 
 export function HelpScreen() {
   const [query, setQuery] = useState('');

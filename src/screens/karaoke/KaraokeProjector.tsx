@@ -2,13 +2,13 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
+import type { SingControls } from './SingButtons';
+import { LiveStage } from '../../components/live/LiveStage';
+import type { LiveCast } from '../../components/live/useLiveCast';
+import { ProjectorView } from '../../components/projector/ProjectorView';
 import type { LiveFace } from '../../karaoke/voice/liveFace';
 import type { Navigation } from '../routes';
 import { ORDINARY, PROJECTED } from '../screenOptions';
-import { LiveStage } from '../common/live/LiveStage';
-import type { LiveCast } from '../common/live/useLiveCast';
-import { ProjectorView } from '../common/projector/ProjectorView';
-import type { SingControls } from './SingButtons';
 
 export const KARAOKE_METER = 'karaoke';
 

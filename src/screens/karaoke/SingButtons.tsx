@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { KARAOKE_HELP } from './help';
 import type { SingAlongStatus } from '../../karaoke/singAlong';
 import { ActionButton } from '../../ui/ActionButton';
 import { RoundButton } from '../../ui/RoundButton';
 import { space } from '../../ui/theme';
-import { KARAOKE_HELP } from './help';
 
 export interface SingControls {
   status: SingAlongStatus;

@@ -2,12 +2,12 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { useApp } from '../../components/app/useApp';
+import { useSingle } from '../../components/app/useStored';
 import { type PromptLine, promptsOf } from '../../karaoke/prompter';
 import type { SingAlong } from '../../karaoke/singAlong';
-import { countStarted } from '../../lyrics/spans';
+import { countStarted } from '../../lib/spans';
 import { colors, HEADING_FONT } from '../../ui/theme';
-import { useApp } from '../common/useApp';
-import { useSingle } from '../common/useStored';
 
 /** Larger text than this would push the controls off a small phone. */
 const MAX_FONT_SCALE = 1.3;

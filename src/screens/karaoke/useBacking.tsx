@@ -1,14 +1,14 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { type Backing, inKey } from '../../karaoke/backing';
-import { promptLinesOf } from '../../karaoke/prompter';
-import type { Lyrics } from '../../library/records/direction';
-import { StepperField } from '../../ui/StepperField';
-import { useApp } from '../common/useApp';
-import { useLyricsPicker } from '../common/lyrics/useLyricsPicker';
 import { FileField } from './FileField';
 import { KARAOKE_HELP } from './help';
 import { useBackingPicker } from './useBackingPicker';
+import { useApp } from '../../components/app/useApp';
+import { useLyricsPicker } from '../../components/lyrics/useLyricsPicker';
+import { type Backing, inKey } from '../../karaoke/backing';
+import { promptLinesOf } from '../../karaoke/prompter';
+import type { Lyrics } from '../../show/direction';
+import { StepperField } from '../../ui/StepperField';
 
 /** Half an octave each way reaches every key. */
 const MAX_KEY_CHANGE = 6;

@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useApp } from '../../components/app/useApp';
+import { EncodingPrompt } from '../../components/lyrics/EncodingPrompt';
 import { type Backing, loadBacking, type MidiFile, readMidiBacking } from '../../karaoke/backing';
 import { MidiError } from '../../karaoke/midi/parseMidiFile';
-import { describeImportError } from '../../library/songErrors';
 import { NotUnicodeError } from '../../lyrics/decodeText';
+import { describeImportError } from '../../songs/songErrors';
 import { Prompt } from '../../ui/Prompt';
-import { EncodingPrompt } from '../common/lyrics/EncodingPrompt';
-import { useApp } from '../common/useApp';
 
 /** Picks and reads a backing track. Render `prompt`: it asks for an encoding, or names a problem. */
 export function useBackingPicker(onRead: (backing: Backing) => void) {

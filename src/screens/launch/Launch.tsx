@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { setLibraryAside } from '../../library/setLibraryAside';
-import { openApp, type OpenApp } from '../../openApp';
-import type { Services } from '../../services';
-import { AppContext } from '../common/useApp';
 import { SaveWarning } from './SaveWarning';
 import { UnreadableLibrary } from './UnreadableLibrary';
+import { AppContext } from '../../components/app/useApp';
+import { openApp, type OpenApp } from '../../openApp';
+import type { Services } from '../../services';
+import { setLibraryAside } from '../../storage/setLibraryAside';
 
 type Outcome = { app: OpenApp } | { error: unknown };
 

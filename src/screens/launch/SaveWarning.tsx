@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useApp } from '../../components/app/useApp';
+import { useSingle } from '../../components/app/useStored';
 import { ActionButton } from '../../ui/ActionButton';
 import { colors, space } from '../../ui/theme';
-import { useApp } from '../common/useApp';
-import { useSingle } from '../common/useStored';
 
 const RETRY_EVERY_MS = 5000;
 

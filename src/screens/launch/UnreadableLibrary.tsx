@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { UnreadableLibraryError } from '../../library/library';
+import { UnreadableLibraryError } from '../../storage/library';
 import { ActionButton } from '../../ui/ActionButton';
 import { Explanation } from '../../ui/Explanation';
 import { Prompt } from '../../ui/Prompt';

@@ -1,6 +1,6 @@
-import type { Show } from '../../library/records/show';
+import { useDeleteShow } from '../../components/show/useDeleteShow';
+import type { Show } from '../../show/show';
 import { Prompt } from '../../ui/Prompt';
-import { useDeleteShow } from '../common/useDeleteShow';
 
 export function DeletePrompt({ show, onDismiss }: { show: Show; onDismiss: () => void }) {
   const deleteShow = useDeleteShow();

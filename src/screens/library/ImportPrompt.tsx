@@ -1,6 +1,6 @@
-import { formatTime } from '../../ui/formatTime';
-import { Prompt } from '../../ui/Prompt';
 import type { ImportActions, ImportState } from './useSongImport';
+import { formatTime } from '../../lib/formatTime';
+import { Prompt } from '../../ui/Prompt';
 
 /** What an import has to tell or ask the user, if anything. */
 export function ImportPrompt({ state, actions }: { state: ImportState; actions: ImportActions }) {

@@ -1,11 +1,3 @@
-import { ActionButton } from '../../ui/ActionButton';
-import { HelpButton } from '../../ui/HelpButton';
-import { RoundButton } from '../../ui/RoundButton';
-import { Screen } from '../../ui/Screen';
-import { useSideways } from '../../ui/useSideways';
-import type { ScreenProps } from '../routes';
-import { useApp } from '../common/useApp';
-import { useRecords } from '../common/useStored';
 import { LIBRARY_HELP } from './help';
 import { ImportPrompt } from './ImportPrompt';
 import { PorchPicture } from './PorchPicture';
@@ -14,6 +6,14 @@ import { ShowList } from './ShowList';
 import { UnreadableNote } from './UnreadableNote';
 import { useSongImport } from './useSongImport';
 import { Welcome } from './Welcome';
+import { useApp } from '../../components/app/useApp';
+import { useRecords } from '../../components/app/useStored';
+import { ActionButton } from '../../ui/ActionButton';
+import { HelpButton } from '../../ui/HelpButton';
+import { RoundButton } from '../../ui/RoundButton';
+import { Screen } from '../../ui/Screen';
+import { useSideways } from '../../ui/useSideways';
+import type { ScreenProps } from '../routes';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const shows = useRecords(useApp().library.shows);

@@ -1,9 +1,9 @@
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, space } from '../../ui/theme';
 import landscape from './pictures/porch-landscape.jpg';
 import square from './pictures/porch-square.jpg';
+import { radius, space } from '../../ui/theme';
 
 /** The height that the rest of the empty Library needs, at the usual text size. */
 const OTHER_CONTENT_HEIGHT = 430;

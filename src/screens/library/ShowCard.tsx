@@ -3,12 +3,12 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import type { Show } from '../../library/records/show';
+import { useSongStatus } from '../../components/show/useSongStatus';
+import { formatTime } from '../../lib/formatTime';
+import type { Show } from '../../show/show';
 import { ActionButton } from '../../ui/ActionButton';
-import { formatTime } from '../../ui/formatTime';
 import { RoundButton } from '../../ui/RoundButton';
 import { colors, space, TOUCH_SIZE } from '../../ui/theme';
-import { useSongStatus } from '../common/useSongStatus';
 import type { Navigation } from '../routes';
 import { LIBRARY_HELP } from './help';
 import { ShowPoster } from './ShowPoster';

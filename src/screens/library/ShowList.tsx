@@ -1,17 +1,17 @@
 import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import type { Show } from '../../library/records/show';
-import { newestFirst } from '../../library/shows';
-import { Field } from '../../ui/Field';
-import { space } from '../../ui/theme';
-import { RenamePrompt } from '../common/RenamePrompt';
-import { useApp } from '../common/useApp';
 import { DeletePrompt } from './DeletePrompt';
 import { LIBRARY_HELP } from './help';
 import { type ShowAction, ShowCard } from './ShowCard';
 import { ShowOptions } from './ShowOptions';
 import { UnreadableNote } from './UnreadableNote';
+import { useApp } from '../../components/app/useApp';
+import { RenamePrompt } from '../../components/show/RenamePrompt';
+import type { Show } from '../../show/show';
+import { newestFirst } from '../../show/shows';
+import { Field } from '../../ui/Field';
+import { space } from '../../ui/theme';
 
 /** As many as the tallest phone shows. */
 const CARDS_PER_SCREEN = 4;

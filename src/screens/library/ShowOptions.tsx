@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { List } from 'react-native-paper';
 
-import type { Show } from '../../library/records/show';
+import type { ShowAction } from './ShowCard';
+import type { Show } from '../../show/show';
 import { Prompt } from '../../ui/Prompt';
 import { colors } from '../../ui/theme';
-import type { ShowAction } from './ShowCard';
 
 const OPTIONS = [
   { action: 'rename', label: 'Rename', icon: 'pencil-outline', color: colors.moon },

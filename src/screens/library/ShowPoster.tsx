@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Show } from '../../library/records/show';
+import { FacePicture } from '../../components/stage/FacePicture';
+import type { Show } from '../../show/show';
 import { colors, space } from '../../ui/theme';
-import { FacePicture } from '../common/stage/FacePicture';
 
 /** A face is drawn once for each size, so every card uses this one and scales it to fit. */
 const FACE_SIZE = 104;

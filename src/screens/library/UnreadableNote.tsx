@@ -1,5 +1,5 @@
+import { useApp } from '../../components/app/useApp';
 import { Note } from '../../ui/Note';
-import { useApp } from '../common/useApp';
 
 export function UnreadableNote() {
   const count = useApp().library.unreadable.count();

@@ -1,4 +1,4 @@
-import { MAX_SONG_MINUTES } from '../../library/songErrors';
+import { MAX_SONG_MINUTES } from '../../songs/songErrors';
 
 export const LIBRARY_HELP = {
   newShow: {

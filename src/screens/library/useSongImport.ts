@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 
-import type { Song } from '../../library/records/song';
-import { areSameLength } from '../../library/relink';
-import { describeImportError } from '../../library/songErrors';
+import { useApp } from '../../components/app/useApp';
+import type { Song } from '../../show/song';
+import { areSameLength } from '../../songs/relink';
+import { describeImportError } from '../../songs/songErrors';
 import type { Navigation } from '../routes';
-import { useApp } from '../common/useApp';
 
 export type ImportState =
   | { step: 'idle' }

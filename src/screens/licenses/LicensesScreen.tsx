@@ -1,7 +1,7 @@
+import { NOTICES } from './notices';
 import { Chapter } from '../../ui/Chapter';
 import { Passage } from '../../ui/Passage';
 import { Screen } from '../../ui/Screen';
-import { NOTICES } from './notices';
 
 export function LicensesScreen() {
   return (

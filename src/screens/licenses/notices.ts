@@ -1,5 +1,5 @@
-import { TRAINING_CREDITS } from '../../analysis/credits';
 import { SOFTWARE } from './software';
+import { TRAINING_CREDITS } from '../../analysis/credits';
 
 export const NOTICES = [
   {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { dependencies } from '../../../package.json';
 import { SOFTWARE } from './software';
+import { dependencies } from '../../../package.json';
 
 const SERVER_ONLY = [
   '@fastify/rate-limit',

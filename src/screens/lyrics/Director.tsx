@@ -1,9 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { LYRICS_HELP } from './help';
+import { LineList } from './LineList';
+import { LyricsFileCard } from './LyricsFileCard';
+import { PhraseList } from './PhraseList';
+import { Splitter } from './Splitter';
+import { useDirecting } from './useDirecting';
 import type { Analysis } from '../../analysis/types';
-import type { Show } from '../../library/records/show';
-import { splitPhrase } from '../../lyrics/phrases';
+import { useLyricsPicker } from '../../components/lyrics/useLyricsPicker';
+import { useShowPlayback } from '../../components/playback/useShowPlayback';
+import { ShowStage } from '../../components/stage/ShowStage';
+import { useScore } from '../../components/stage/useScore';
+import { Transport } from '../../components/timeline/Transport';
+import { useCues } from '../../components/timeline/useCues';
+import { splitPhrase } from '../../show/phraseEdits';
+import type { Show } from '../../show/show';
 import { ActionButton } from '../../ui/ActionButton';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
 import { Field } from '../../ui/Field';
@@ -12,18 +24,6 @@ import { useNotify } from '../../ui/Notices';
 import { RoundButton } from '../../ui/RoundButton';
 import { Screen } from '../../ui/Screen';
 import { colors, radius } from '../../ui/theme';
-import { ShowStage } from '../common/stage/ShowStage';
-import { Transport } from '../common/timeline/Transport';
-import { useCues } from '../common/timeline/useCues';
-import { useLyricsPicker } from '../common/lyrics/useLyricsPicker';
-import { useScore } from '../common/stage/useScore';
-import { useShowPlayback } from '../common/playback/useShowPlayback';
-import { LYRICS_HELP } from './help';
-import { LineList } from './LineList';
-import { LyricsFileCard } from './LyricsFileCard';
-import { PhraseList } from './PhraseList';
-import { Splitter } from './Splitter';
-import { useDirecting } from './useDirecting';
 
 /** The stage is smaller than the editor's, to leave room for the list: this much of the long side. */
 const STAGE_WIDTH_SHARE = 1 / 3;

@@ -1,10 +1,10 @@
 import { memo, type ReactElement, useMemo } from 'react';
 
-import type { Lyrics } from '../../library/records/direction';
-import { assignLine, type SungLine, sungLines } from '../../lyrics/lines';
 import { PartList, type RowProps } from './PartList';
 import { PartRow } from './PartRow';
 import type { Rehearsal } from './rehearsal';
+import { assignLine, type SungLine, sungLines } from '../../lyrics/lines';
+import type { Lyrics } from '../../show/direction';
 
 interface Props {
   lyrics: Lyrics;

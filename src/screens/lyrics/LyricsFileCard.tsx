@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
-import type { Lyrics } from '../../library/records/direction';
+import { LYRICS_HELP } from './help';
+import { TimingField } from './TimingField';
+import { useApp } from '../../components/app/useApp';
 import { shareLyrics } from '../../lyrics/shareLyrics';
+import type { Lyrics } from '../../show/direction';
 import { ActionButton } from '../../ui/ActionButton';
 import { HelpButton } from '../../ui/HelpButton';
 import { useNotify } from '../../ui/Notices';
 import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
-import { useApp } from '../common/useApp';
-import { LYRICS_HELP } from './help';
-import { TimingField } from './TimingField';
 
 interface Props {
   lyrics: Lyrics;

@@ -1,5 +1,5 @@
+import { ReadyShow } from '../../components/show/ReadyShow';
 import type { ScreenProps } from '../routes';
-import { ReadyShow } from '../common/ReadyShow';
 import { Director } from './Director';
 
 export function LyricsScreen({ route }: ScreenProps<'Lyrics'>) {

@@ -2,10 +2,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type Span, spanAt } from '../../lyrics/spans';
-import { space } from '../../ui/theme';
-import { useAtPlayhead } from '../common/timeline/usePlayhead';
 import type { Rehearsal } from './rehearsal';
+import { useAtPlayhead } from '../../components/timeline/usePlayhead';
+import { type Span, spanAt } from '../../lib/spans';
+import { space } from '../../ui/theme';
 
 /** A list that was touched this recently stays put, so that no row slips from under a thumb. */
 const HANDS_OFF_MS = 4000;

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
-import { singersDuring } from '../../choreography/casting';
-import { absentSingers } from '../../lyrics/singers';
-import type { Span } from '../../lyrics/spans';
-import { formatTime } from '../../ui/formatTime';
-import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
-import { singersName } from '../common/timeline/singerMarks';
 import type { RowProps } from './PartList';
 import { SingerToggles } from './SingerToggles';
+import { singersDuring } from '../../choreography/casting';
+import { singersName } from '../../components/timeline/singerMarks';
+import { formatTime } from '../../lib/formatTime';
+import type { Span } from '../../lib/spans';
+import { absentSingers } from '../../show/singers';
+import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
 
 interface Props extends Omit<RowProps<Span & { singers: number[] }>, 'number'> {
   /** What a screen reader calls it: "Line 3". */

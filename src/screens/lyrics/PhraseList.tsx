@@ -2,15 +2,15 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 
-import type { Phrase } from '../../analysis/types';
-import type { PhraseEdit } from '../../library/records/direction';
-import { type DirectedPhrase, directPhrases, editPhrase, joinPhrase } from '../../lyrics/phrases';
-import { Explanation } from '../../ui/Explanation';
-import { colors, TOUCH_SIZE } from '../../ui/theme';
 import { formatSeconds } from './formatSeconds';
 import { PartList, type RowProps } from './PartList';
 import { PartRow } from './PartRow';
 import type { Rehearsal } from './rehearsal';
+import type { Phrase } from '../../analysis/types';
+import type { PhraseEdit } from '../../show/direction';
+import { type DirectedPhrase, directPhrases, editPhrase, joinPhrase } from '../../show/phraseEdits';
+import { Explanation } from '../../ui/Explanation';
+import { colors, TOUCH_SIZE } from '../../ui/theme';
 
 interface Props {
   phrases: Phrase[];

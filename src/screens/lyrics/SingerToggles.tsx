@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
-import { EVERYONE, isEveryone, toggleSinger } from '../../lyrics/singers';
+import { EVERYONE, isEveryone, toggleSinger } from '../../show/singers';
 import {
   colors,
   MAX_LABEL_SCALE,

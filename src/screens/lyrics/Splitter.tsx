@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 
+import { LYRICS_HELP } from './help';
+import { BAR_PITCH } from '../../components/timeline/drawBars';
+import { Playhead } from '../../components/timeline/Playhead';
+import type { TimelineProps } from '../../components/timeline/Timeline';
+import { usePlayhead } from '../../components/timeline/usePlayhead';
+import { DRAG_SLOP, useScrubbing } from '../../components/timeline/useScrubbing';
+import { Waveform } from '../../components/timeline/Waveform';
 import { HelpButton } from '../../ui/HelpButton';
 import { RoundButton } from '../../ui/RoundButton';
 import { space } from '../../ui/theme';
-import type { TimelineProps } from '../common/timeline/Timeline';
-import { BAR_PITCH } from '../common/timeline/drawBars';
-import { Playhead } from '../common/timeline/Playhead';
-import { usePlayhead } from '../common/timeline/usePlayhead';
-import { DRAG_SLOP, useScrubbing } from '../common/timeline/useScrubbing';
-import { Waveform } from '../common/timeline/Waveform';
-import { LYRICS_HELP } from './help';
 
 /** Close enough to show the breath between two words. */
 const BAR_MS = 75;

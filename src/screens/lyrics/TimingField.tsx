@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { formatSeconds } from './formatSeconds';
+import { LYRICS_HELP } from './help';
 import { Field } from '../../ui/Field';
 import { RoundButton } from '../../ui/RoundButton';
 import { colors, radius } from '../../ui/theme';
-import { formatSeconds } from './formatSeconds';
-import { LYRICS_HELP } from './help';
 
 /** Whole seconds make up for another intro, and tenths for a late finger on the timing key. */
 const LEAP_MS = 1000;

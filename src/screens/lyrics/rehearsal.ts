@@ -1,6 +1,6 @@
 import type { Cue } from '../../choreography/casting';
-import type { Direction } from '../../library/records/direction';
-import type { Playback } from '../common/playback/usePlayback';
+import type { Playback } from '../../components/playback/usePlayback';
+import type { Direction } from '../../show/direction';
 
 /** What every line and phrase needs to be heard and directed. */
 export interface Rehearsal {

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
-import { editShow } from '../../library/editShow';
-import { type Direction, emptyDirection } from '../../library/records/direction';
-import { useApp } from '../common/useApp';
-import { useRecord } from '../common/useStored';
+import { useApp } from '../../components/app/useApp';
+import { useRecord } from '../../components/app/useStored';
+import { type Direction, emptyDirection } from '../../show/direction';
+import { editShow } from '../../show/editShow';
 
 /** A show's direction, and changes to it that are saved at once and can be undone. */
 export function useDirecting(showId: string) {

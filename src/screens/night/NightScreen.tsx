@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
-import type { Playlist } from '../../library/records/porch';
-import type { Show } from '../../library/records/show';
-import { createNight } from '../../playback/night';
-import { ProjectedStage } from '../common/projector/ProjectedStage';
-import { PLAYLIST_METER, usePlaylist } from '../common/usePlaylist';
-import type { Navigation } from '../routes';
-import { transportActions } from '../common/projector/transportActions';
-import { ProjectorView } from '../common/projector/ProjectorView';
-import { useApp } from '../common/useApp';
-import { usePlayback } from '../common/playback/usePlayback';
-import { useRecord } from '../common/useStored';
 import { describeNight } from './describeNight';
+import { useApp } from '../../components/app/useApp';
+import { useRecord } from '../../components/app/useStored';
+import { usePlayback } from '../../components/playback/usePlayback';
+import { PLAYLIST_METER, usePlaylist } from '../../components/playback/usePlaylist';
+import { ProjectedStage } from '../../components/projector/ProjectedStage';
+import { ProjectorView } from '../../components/projector/ProjectorView';
+import { transportActions } from '../../components/projector/transportActions';
+import { createNight } from '../../playback/night';
+import type { Playlist } from '../../show/porch';
+import type { Show } from '../../show/show';
+import type { Navigation } from '../routes';
 
 export function NightScreen() {
   const { playlist, shows } = usePlaylist();

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Checkbox } from 'react-native-paper';
 
-import type { Show } from '../../library/records/show';
-import { newestFirst } from '../../library/shows';
+import type { Show } from '../../show/show';
+import { newestFirst } from '../../show/shows';
 import { Prompt } from '../../ui/Prompt';
 
 interface Props {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import type { Playlist } from '../../library/records/porch';
+import { PLAYLIST_HELP } from './help';
+import { formatTime } from '../../lib/formatTime';
 import { nextTimeOfDay } from '../../playback/stopTime';
+import type { Playlist } from '../../show/porch';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
-import { formatTime } from '../../ui/formatTime';
 import { Note } from '../../ui/Note';
 import { StepperField } from '../../ui/StepperField';
 import { SwitchField } from '../../ui/SwitchField';
-import { PLAYLIST_HELP } from './help';
 
 const PAUSES_SECONDS = [0, 5, 10, 20, 30, 60, 120, 300];
 

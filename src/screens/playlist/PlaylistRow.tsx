@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import type { Show } from '../../library/records/show';
-import { formatTime } from '../../ui/formatTime';
+import { useApp } from '../../components/app/useApp';
+import { useSingle } from '../../components/app/useStored';
+import { useSongStatus } from '../../components/show/useSongStatus';
+import { FacePicture } from '../../components/stage/FacePicture';
+import { formatTime } from '../../lib/formatTime';
+import type { Show } from '../../show/show';
 import { RoundButton } from '../../ui/RoundButton';
 import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
-import { useSongStatus } from '../common/useSongStatus';
-import { FacePicture } from '../common/stage/FacePicture';
-import { useApp } from '../common/useApp';
-import { useSingle } from '../common/useStored';
 
 interface Props {
   show: Show;

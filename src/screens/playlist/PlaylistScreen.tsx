@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FreeTimeLeft } from '../../components/playback/FreeTimeLeft';
+import { PLAYLIST_METER, usePlaylist } from '../../components/playback/usePlaylist';
+import { PROJECTOR_HELP } from '../../components/projector/help';
 import { ActionButton } from '../../ui/ActionButton';
 import { Chapter } from '../../ui/Chapter';
 import { Explanation } from '../../ui/Explanation';
 import { Field } from '../../ui/Field';
 import { Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
-import { PROJECTOR_HELP } from '../common/projector/help';
-import { PLAYLIST_METER, usePlaylist } from '../common/usePlaylist';
 import type { ScreenProps } from '../routes';
-import { FreeTimeLeft } from '../common/FreeTimeLeft';
 import { AddShowsPrompt } from './AddShowsPrompt';
 import { PLAYLIST_HELP } from './help';
 import { NightFields } from './NightFields';

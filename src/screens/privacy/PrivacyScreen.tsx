@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { PRIVACY_STATEMENT } from './statement';
 import { Passage } from '../../ui/Passage';
 import { Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
-import { PRIVACY_STATEMENT } from './statement';
 
 export function PrivacyScreen() {
   return (

@@ -1,11 +1,11 @@
-import type { Show } from '../../library/records/show';
-import { ProjectedStage } from '../common/projector/ProjectedStage';
+import { useApp } from '../../components/app/useApp';
+import { useRecord } from '../../components/app/useStored';
+import { useShowPlayback } from '../../components/playback/useShowPlayback';
+import { ProjectedStage } from '../../components/projector/ProjectedStage';
+import { ProjectorView } from '../../components/projector/ProjectorView';
+import { transportActions } from '../../components/projector/transportActions';
+import type { Show } from '../../show/show';
 import type { ScreenProps } from '../routes';
-import { transportActions } from '../common/projector/transportActions';
-import { ProjectorView } from '../common/projector/ProjectorView';
-import { useApp } from '../common/useApp';
-import { useShowPlayback } from '../common/playback/useShowPlayback';
-import { useRecord } from '../common/useStored';
 
 export function ProjectorScreen({ navigation, route }: ScreenProps<'Projector'>) {
   const show = useRecord(useApp().library.shows, route.params.showId);

@@ -3,16 +3,16 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
-import type { RenderJob } from '../../library/records/render';
+import { RENDER_HELP } from './help';
+import { useApp } from '../../components/app/useApp';
+import { useRecords } from '../../components/app/useStored';
+import { describeVideo, ASPECT_NAMES } from '../../components/video/videoNames';
+import type { RenderJob } from '../../show/render';
 import { ActionButton } from '../../ui/ActionButton';
 import { HelpButton } from '../../ui/HelpButton';
 import { Prompt } from '../../ui/Prompt';
 import { colors, radius, space } from '../../ui/theme';
 import type { Navigation } from '../routes';
-import { useApp } from '../common/useApp';
-import { useRecords } from '../common/useStored';
-import { describeVideo, SHAPE_NAMES } from '../common/video/videoNames';
-import { RENDER_HELP } from './help';
 
 const WHEN = { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' } as const;
 
@@ -66,12 +66,12 @@ function VideoRow({ job, onPress }: { job: RenderJob; onPress: () => void }) {
     <TouchableRipple
       borderless
       role="button"
-      aria-label={`${title}, ${SHAPE_NAMES[job.shape]}, ${status}`}
+      aria-label={`${title}, ${ASPECT_NAMES[job.aspect]}, ${status}`}
       onPress={onPress}
       style={styles.card}
     >
       <View style={styles.row}>
-        <Icon source={`crop-${job.shape}`} size={28} color={colors.lantern} />
+        <Icon source={`crop-${job.aspect}`} size={28} color={colors.lantern} />
         <View style={styles.words}>
           <Text variant="bodyLarge">{title}</Text>
           <Text variant="bodyMedium" style={job.state === 'failed' ? styles.failed : styles.status}>

@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { useApp } from '../../components/app/useApp';
+import { formatTime } from '../../lib/formatTime';
 import { ActionButton } from '../../ui/ActionButton';
-import { formatTime } from '../../ui/formatTime';
 import { Prompt } from '../../ui/Prompt';
 import { colors, space } from '../../ui/theme';
 import type { VideoLimits } from '../../unlock/limits';
 import type { Refusal, RenderRequest } from '../../video/request';
 import type { Navigation } from '../routes';
-import { useApp } from '../common/useApp';
 import { RENDER_HELP } from './help';
 
 const REFUSAL_TITLES: Record<Refusal['reason'], string> = {

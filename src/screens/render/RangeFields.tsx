@@ -1,8 +1,8 @@
-import type { Span } from '../../lyrics/spans';
-import { formatTime } from '../../ui/formatTime';
-import { StepperField } from '../../ui/StepperField';
-import { moveEdge, RANGE_STEP_MS } from '../common/timeline/range';
 import { RENDER_HELP } from './help';
+import { moveEdge, RANGE_STEP_MS } from '../../components/timeline/range';
+import { formatTime } from '../../lib/formatTime';
+import type { Span } from '../../lib/spans';
+import { StepperField } from '../../ui/StepperField';
 
 interface Props {
   range: Span;

@@ -1,38 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import type { Analysis } from '../../analysis/types';
-import {
-  type Look,
-  LOOKS,
-  type Resolution,
-  RESOLUTIONS,
-  type Shape,
-  SHAPES,
-} from '../../library/records/render';
-import type { Show } from '../../library/records/show';
-import { ChoiceField } from '../../ui/ChoiceField';
-import { Screen } from '../../ui/Screen';
-import { videoLimits } from '../../unlock/limits';
-import { suggestedRange } from '../../video/request';
-import type { Navigation } from '../routes';
-import { useApp } from '../common/useApp';
-import { useSingle } from '../common/useStored';
-import { LOOK_NAMES, SHAPE_NAMES } from '../common/video/videoNames';
 import { EarlierVideos } from './EarlierVideos';
 import { RENDER_HELP } from './help';
 import { MakeVideoButton } from './MakeVideoButton';
 import { RangeFields } from './RangeFields';
 import { RenderStage } from './RenderStage';
+import type { Analysis } from '../../analysis/types';
+import { useApp } from '../../components/app/useApp';
+import { useSingle } from '../../components/app/useStored';
+import { LOOK_NAMES, ASPECT_NAMES } from '../../components/video/videoNames';
+import {
+  type Look,
+  LOOKS,
+  type Resolution,
+  RESOLUTIONS,
+  type Aspect,
+  ASPECTS,
+} from '../../show/render';
+import type { Show } from '../../show/show';
+import { ChoiceField } from '../../ui/ChoiceField';
+import { Screen } from '../../ui/Screen';
+import { videoLimits } from '../../unlock/limits';
+import { suggestedRange } from '../../video/request';
+import type { Navigation } from '../routes';
 
 const LOOK_CHOICES = LOOKS.map((value) => ({ value, label: LOOK_NAMES[value] }));
-const SHAPE_CHOICES = SHAPES.map((value) => ({ value, label: SHAPE_NAMES[value] }));
+const ASPECT_CHOICES = ASPECTS.map((value) => ({ value, label: ASPECT_NAMES[value] }));
 
 export function RenderForm({ show, analysis }: { show: Show; analysis: Analysis }) {
   const { navigate } = useNavigation<Navigation>();
   const limits = videoLimits(useSingle(useApp().library.entitlement).fullUnlocked);
   const [look, setLook] = useState<Look>('porch');
-  const [shape, setShape] = useState<Shape>('landscape');
+  const [aspect, setAspect] = useState<Aspect>('landscape');
   const [range, setRange] = useState(() => suggestedRange(analysis, limits));
   // A locked choice is remembered, and takes effect after a purchase.
   const [wanted, setWanted] = useState<Resolution>(limits.maxResolution);
@@ -59,23 +59,23 @@ export function RenderForm({ show, analysis }: { show: Show; analysis: Analysis 
           show={show}
           analysis={analysis}
           look={look}
-          shape={shape}
+          aspect={aspect}
           range={{ ...range, onChange: setRange }}
         />
       }
       footer={
         <MakeVideoButton
-          request={{ showId: show.id, look, shape, resolution, ...range }}
+          request={{ showId: show.id, look, aspect, resolution, ...range }}
           limits={limits}
         />
       }
     >
       <ChoiceField help={RENDER_HELP.look} choices={LOOK_CHOICES} value={look} onChange={setLook} />
       <ChoiceField
-        help={RENDER_HELP.shape}
-        choices={SHAPE_CHOICES}
-        value={shape}
-        onChange={setShape}
+        help={RENDER_HELP.aspect}
+        choices={ASPECT_CHOICES}
+        value={aspect}
+        onChange={setAspect}
       />
       <RangeFields range={range} songMs={analysis.durationMs} onChange={setRange} />
       <ChoiceField

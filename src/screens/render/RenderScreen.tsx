@@ -1,5 +1,5 @@
+import { ReadyShow } from '../../components/show/ReadyShow';
 import type { ScreenProps } from '../routes';
-import { ReadyShow } from '../common/ReadyShow';
 import { RenderForm } from './RenderForm';
 
 export function RenderScreen({ route }: ScreenProps<'Render'>) {

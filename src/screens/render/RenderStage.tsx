@@ -2,22 +2,22 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Analysis } from '../../analysis/types';
-import type { Look, Shape } from '../../library/records/render';
-import type { Show } from '../../library/records/show';
+import { useShowPlayback } from '../../components/playback/useShowPlayback';
+import type { Range } from '../../components/timeline/range';
+import { Transport } from '../../components/timeline/Transport';
+import { useCues } from '../../components/timeline/useCues';
+import { useAtPlayhead, usePlayhead } from '../../components/timeline/usePlayhead';
+import { VideoFrame } from '../../components/video/VideoFrame';
+import { VideoPreview } from '../../components/video/VideoPreview';
+import type { Look, Aspect } from '../../show/render';
+import type { Show } from '../../show/show';
 import { colors, radius } from '../../ui/theme';
-import type { Range } from '../common/timeline/range';
-import { useAtPlayhead, usePlayhead } from '../common/timeline/usePlayhead';
-import { Transport } from '../common/timeline/Transport';
-import { useCues } from '../common/timeline/useCues';
-import { useShowPlayback } from '../common/playback/useShowPlayback';
-import { VideoFrame } from '../common/video/VideoFrame';
-import { VideoPreview } from '../common/video/VideoPreview';
 
 interface Props {
   show: Show;
   analysis: Analysis;
   look: Look;
-  shape: Shape;
+  aspect: Aspect;
   range: Range;
 }
 
@@ -40,7 +40,7 @@ export function RenderStage({ range, ...video }: Props) {
   return (
     <>
       <View style={styles.preview}>
-        <VideoFrame shape={video.shape}>
+        <VideoFrame aspect={video.aspect}>
           {(width) => <VideoPreview {...video} tMs={tMs} width={width} />}
         </VideoFrame>
       </View>

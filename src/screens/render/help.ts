@@ -6,7 +6,7 @@ export const RENDER_HELP = {
       "Projector: only the faces, on black, for playing from a projector's USB port. In landscape, the faces land where you aligned them on your pumpkins.",
     ].join('\n\n'),
   },
-  shape: {
+  aspect: {
     title: 'Shape',
     body: 'Landscape suits a TV or a projector, portrait fills a phone, and square fits a feed. The pumpkins rearrange themselves to fit.',
   },

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import { formatBytes } from '../../ui/formatBytes';
-import { useNotify } from '../../ui/Notices';
-import { useApp } from '../common/useApp';
 import { ActionRow } from './ActionRow';
 import { SETTINGS_HELP } from './help';
+import { useApp } from '../../components/app/useApp';
+import { formatBytes } from '../../lib/formatBytes';
+import { useNotify } from '../../ui/Notices';
 
 function describeCache(bytes: number | undefined): string | undefined {
   if (bytes === undefined) return undefined;

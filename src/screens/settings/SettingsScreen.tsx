@@ -1,17 +1,17 @@
 import { useState } from 'react';
 
+import { ActionRow } from './ActionRow';
+import { ClearCacheRow } from './ClearCacheRow';
+import { SETTINGS_HELP } from './help';
+import { useApp } from '../../components/app/useApp';
+import { useSingle } from '../../components/app/useStored';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { SwitchField } from '../../ui/SwitchField';
 import { OffsetField } from '../calibration/OffsetField';
 import type { ScreenProps } from '../routes';
-import { useApp } from '../common/useApp';
-import { useSingle } from '../common/useStored';
 import { UNLOCK_HELP } from '../unlock/help';
 import { RestorePrompt } from '../unlock/RestorePrompt';
-import { ActionRow } from './ActionRow';
-import { ClearCacheRow } from './ClearCacheRow';
-import { SETTINGS_HELP } from './help';
 
 const EYE_SETTINGS = ['blink', 'glance', 'followSinger'] as const;
 

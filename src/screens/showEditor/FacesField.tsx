@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import type { Show } from '../../library/records/show';
+import { EDITOR_HELP } from './help';
+import { FacePicture } from '../../components/stage/FacePicture';
+import type { Show } from '../../show/show';
 import { Field } from '../../ui/Field';
 import { colors, radius, singerColor, space, TOUCH_SIZE } from '../../ui/theme';
-import { FacePicture } from '../common/stage/FacePicture';
-import { EDITOR_HELP } from './help';
 
 interface Props {
   show: Show;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import type { Show } from '../../library/records/show';
+import { EDITOR_HELP } from './help';
+import { RenamePrompt } from '../../components/show/RenamePrompt';
+import type { Show } from '../../show/show';
 import { ActionButton } from '../../ui/ActionButton';
 import { Field } from '../../ui/Field';
-import { RenamePrompt } from '../common/RenamePrompt';
-import { EDITOR_HELP } from './help';
 
 export function NameField({ show }: { show: Show }) {
   const [renaming, setRenaming] = useState(false);

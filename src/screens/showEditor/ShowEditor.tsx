@@ -1,25 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { FacesField } from './FacesField';
+import { EDITOR_HELP } from './help';
+import { NameField } from './NameField';
 import type { Analysis } from '../../analysis/types';
-import { editShow } from '../../library/editShow';
-import type { Show } from '../../library/records/show';
+import { useApp } from '../../components/app/useApp';
+import { CastFields } from '../../components/cast/CastFields';
+import { FreeTimeLeft } from '../../components/playback/FreeTimeLeft';
+import { useShowPlayback } from '../../components/playback/useShowPlayback';
+import { ShowStage } from '../../components/stage/ShowStage';
+import { useScore } from '../../components/stage/useScore';
+import { Transport } from '../../components/timeline/Transport';
+import { useCues } from '../../components/timeline/useCues';
+import { editShow } from '../../show/editShow';
+import type { Show } from '../../show/show';
 import { ActionButton } from '../../ui/ActionButton';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Field } from '../../ui/Field';
 import { Note } from '../../ui/Note';
 import { Screen } from '../../ui/Screen';
 import type { Navigation } from '../routes';
-import { CastFields } from '../common/cast/CastFields';
-import { FreeTimeLeft } from '../common/FreeTimeLeft';
-import { ShowStage } from '../common/stage/ShowStage';
-import { Transport } from '../common/timeline/Transport';
-import { useApp } from '../common/useApp';
-import { useCues } from '../common/timeline/useCues';
-import { useScore } from '../common/stage/useScore';
-import { useShowPlayback } from '../common/playback/useShowPlayback';
-import { FacesField } from './FacesField';
-import { EDITOR_HELP } from './help';
-import { NameField } from './NameField';
 
 export function ShowEditor({ show, analysis }: { show: Show; analysis: Analysis }) {
   const { library } = useApp();

@@ -1,5 +1,5 @@
+import { ReadyShow } from '../../components/show/ReadyShow';
 import type { ScreenProps } from '../routes';
-import { ReadyShow } from '../common/ReadyShow';
 import { ShowEditor } from './ShowEditor';
 
 export function ShowEditorScreen({ route }: ScreenProps<'ShowEditor'>) {

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '../../library/records/show';
+import { MAX_NAME_LENGTH } from '../../show/show';
 
 export const EDITOR_HELP = {
   faces: {

@@ -2,6 +2,14 @@ import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { EmailField } from './EmailField';
+import { UNLOCK_HELP } from './help';
+import { Offer } from './Offer';
+import { PaymentDue } from './PaymentDue';
+import { RestorePrompt } from './RestorePrompt';
+import { useAttempt } from './useAttempt';
+import { useApp } from '../../components/app/useApp';
+import { useSingle } from '../../components/app/useStored';
 import { ActionButton } from '../../ui/ActionButton';
 import { HelpButton } from '../../ui/HelpButton';
 import { Note } from '../../ui/Note';
@@ -10,14 +18,6 @@ import { Screen } from '../../ui/Screen';
 import { colors } from '../../ui/theme';
 import { receiptAddress } from '../../unlock/protocol';
 import type { Routes } from '../routes';
-import { useApp } from '../common/useApp';
-import { useSingle } from '../common/useStored';
-import { EmailField } from './EmailField';
-import { UNLOCK_HELP } from './help';
-import { Offer } from './Offer';
-import { PaymentDue } from './PaymentDue';
-import { RestorePrompt } from './RestorePrompt';
-import { useAttempt } from './useAttempt';
 
 type Props = Routes['Unlock'] & { onUnlocked: (purchaseId: string) => void };
 

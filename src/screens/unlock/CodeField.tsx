@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { useApp } from '../../components/app/useApp';
 import { ActionButton } from '../../ui/ActionButton';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Field } from '../../ui/Field';
 import type { HelpTopic } from '../../ui/HelpButton';
 import { useNotify } from '../../ui/Notices';
 import { colors, radius, space } from '../../ui/theme';
-import { useApp } from '../common/useApp';
 
 interface Props {
   help: HelpTopic;

@@ -2,9 +2,9 @@ import type { Ref } from 'react';
 import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { HelperText, TextInput } from 'react-native-paper';
 
+import { UNLOCK_HELP } from './help';
 import { Field } from '../../ui/Field';
 import { colors, TOUCH_SIZE } from '../../ui/theme';
-import { UNLOCK_HELP } from './help';
 
 interface Props {
   ref: Ref<NativeTextInput>;

@@ -1,10 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { CHARACTERS } from '../../library/defaultPumpkins';
+import { FacePicture } from '../../components/stage/FacePicture';
+import { CHARACTERS } from '../../show/characters';
 import { colors, radius, space } from '../../ui/theme';
 import { useSideways } from '../../ui/useSideways';
-import { FacePicture } from '../common/stage/FacePicture';
 
 /** The middle face's share of the window's height, which leaves a small phone room for the offer. */
 const FACE_SHARE = 0.12;

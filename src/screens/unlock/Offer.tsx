@@ -1,5 +1,5 @@
-import { Passage } from '../../ui/Passage';
 import { Headline } from './Headline';
+import { Passage } from '../../ui/Passage';
 
 const PAY_ONCE = 'Pay once. There is no subscription.';
 

@@ -1,8 +1,8 @@
-import type { Payment } from '../../services/purchases';
-import { Passage } from '../../ui/Passage';
 import { CodeField } from './CodeField';
 import { Headline } from './Headline';
 import { UNLOCK_HELP } from './help';
+import type { Payment } from '../../services/purchases';
+import { Passage } from '../../ui/Passage';
 
 export function PaymentDue({ payment }: { payment: Payment }) {
   const { instructions, price, reference } = payment;

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
+import { useAttempt } from './useAttempt';
+import { useApp } from '../../components/app/useApp';
+import { useSingle } from '../../components/app/useStored';
 import { Note } from '../../ui/Note';
 import { useNotify } from '../../ui/Notices';
 import { Prompt } from '../../ui/Prompt';
 import { PromptInput } from '../../ui/PromptInput';
-import { useApp } from '../common/useApp';
-import { useSingle } from '../common/useStored';
-import { useAttempt } from './useAttempt';
 
 /** Room for an id with a space after every character. */
 const MAX_TYPED_LENGTH = 64;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import type { ScreenProps } from '../routes';
-import { useApp } from '../common/useApp';
 import { Checkout } from './Checkout';
 import { Unlocked } from './Unlocked';
+import { useApp } from '../../components/app/useApp';
+import type { ScreenProps } from '../routes';
 
 export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
   const { entitlement } = useApp().library;

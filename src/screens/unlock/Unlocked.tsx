@@ -1,9 +1,9 @@
-import { ActionButton } from '../../ui/ActionButton';
-import { Note } from '../../ui/Note';
-import { Screen } from '../../ui/Screen';
 import { CodeField } from './CodeField';
 import { Headline } from './Headline';
 import { UNLOCK_HELP } from './help';
+import { ActionButton } from '../../ui/ActionButton';
+import { Note } from '../../ui/Note';
+import { Screen } from '../../ui/Screen';
 
 export function Unlocked({ purchaseId, onDone }: { purchaseId: string; onDone: () => void }) {
   return (

@@ -1,10 +1,10 @@
-import type { RenderFailure, RenderJob } from '../../library/records/render';
+import { VIDEO_HELP } from './help';
+import { useApp } from '../../components/app/useApp';
+import type { RenderFailure, RenderJob } from '../../show/render';
 import { ActionButton } from '../../ui/ActionButton';
 import { Explanation } from '../../ui/Explanation';
 import { useNotify } from '../../ui/Notices';
 import { Screen } from '../../ui/Screen';
-import { useApp } from '../common/useApp';
-import { VIDEO_HELP } from './help';
 
 const MESSAGES: Record<RenderFailure, string> = {
   interrupted: 'The app was closed before the video was done.',

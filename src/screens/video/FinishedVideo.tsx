@@ -2,18 +2,18 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import type { RenderJob } from '../../library/records/render';
+import { VIDEO_HELP } from './help';
+import { SaveButton } from './SaveButton';
+import { ShareButton } from './ShareButton';
+import { Showing } from './Showing';
+import { useApp } from '../../components/app/useApp';
+import { describeVideo } from '../../components/video/videoNames';
+import type { RenderJob } from '../../show/render';
 import { HelpButton } from '../../ui/HelpButton';
 import { Prompt } from '../../ui/Prompt';
 import { RoundButton } from '../../ui/RoundButton';
 import { colors, space } from '../../ui/theme';
 import { videoPath } from '../../video/format';
-import { useApp } from '../common/useApp';
-import { describeVideo } from '../common/video/videoNames';
-import { VIDEO_HELP } from './help';
-import { SaveButton } from './SaveButton';
-import { ShareButton } from './ShareButton';
-import { Showing } from './Showing';
 
 export function FinishedVideo({ job, onDelete }: { job: RenderJob; onDelete: () => void }) {
   const { Player } = useApp().services.video;
@@ -22,7 +22,7 @@ export function FinishedVideo({ job, onDelete }: { job: RenderJob; onDelete: () 
 
   return (
     <Showing
-      shape={job.shape}
+      aspect={job.aspect}
       picture={() => <Player path={path} />}
       actions={
         <>

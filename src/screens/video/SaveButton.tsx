@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { VIDEO_HELP } from './help';
+import { useApp } from '../../components/app/useApp';
 import { ActionButton } from '../../ui/ActionButton';
 import { useNotify } from '../../ui/Notices';
 import { Prompt } from '../../ui/Prompt';
-import { useApp } from '../common/useApp';
-import { VIDEO_HELP } from './help';
 
 export function SaveButton({ path }: { path: string }) {
   const { sharing, system } = useApp().services;

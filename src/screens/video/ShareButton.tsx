@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { RIGHTS_REMINDER, VIDEO_HELP } from './help';
+import { useApp } from '../../components/app/useApp';
 import { ActionButton } from '../../ui/ActionButton';
 import { useNotify } from '../../ui/Notices';
 import { Prompt } from '../../ui/Prompt';
-import { useApp } from '../common/useApp';
-import { RIGHTS_REMINDER, VIDEO_HELP } from './help';
 
 /** Opens the share sheet. The first time, a reminder about music rights comes before it. */
 export function ShareButton({ path }: { path: string }) {

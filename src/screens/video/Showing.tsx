@@ -1,26 +1,26 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Shape } from '../../library/records/render';
+import { VideoFrame } from '../../components/video/VideoFrame';
+import type { Aspect } from '../../show/render';
 import { Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
 import { useSideways } from '../../ui/useSideways';
-import { VideoFrame } from '../common/video/VideoFrame';
 
 interface Props {
-  shape: Shape;
+  aspect: Aspect;
   picture: (width: number) => ReactNode;
   actions?: ReactNode;
   children: ReactNode;
 }
 
 /** A screen that gives a video all the room that its few controls leave. */
-export function Showing({ shape, picture, actions, children }: Props) {
+export function Showing({ aspect, picture, actions, children }: Props) {
   const sideways = useSideways();
   return (
     <Screen title="Video" actions={actions} scrolls={false}>
       <View style={[styles.showing, sideways && styles.sideways]}>
-        <VideoFrame shape={shape}>{picture}</VideoFrame>
+        <VideoFrame aspect={aspect}>{picture}</VideoFrame>
         <ScrollView
           style={[styles.panel, sideways && styles.panelBeside]}
           contentContainerStyle={styles.controls}

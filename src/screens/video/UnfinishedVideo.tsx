@@ -2,19 +2,19 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import type { Analysis } from '../../analysis/types';
-import { mix } from '../../choreography/curves';
-import type { RenderJob } from '../../library/records/render';
-import type { Show } from '../../library/records/show';
-import { ActionButton } from '../../ui/ActionButton';
-import { ProgressLine } from '../../ui/ProgressLine';
-import { colors, space } from '../../ui/theme';
-import { useApp } from '../common/useApp';
-import { useSingle } from '../common/useStored';
-import { VideoPreview } from '../common/video/VideoPreview';
 import { VIDEO_HELP } from './help';
 import { Showing } from './Showing';
 import { timeLeft } from './timeLeft';
+import type { Analysis } from '../../analysis/types';
+import { useApp } from '../../components/app/useApp';
+import { useSingle } from '../../components/app/useStored';
+import { VideoPreview } from '../../components/video/VideoPreview';
+import { mix } from '../../lib/curves';
+import type { RenderJob } from '../../show/render';
+import type { Show } from '../../show/show';
+import { ActionButton } from '../../ui/ActionButton';
+import { ProgressLine } from '../../ui/ProgressLine';
+import { colors, space } from '../../ui/theme';
 
 interface Props {
   job: RenderJob;
@@ -37,14 +37,14 @@ export function UnfinishedVideo({ job, show, analysis, onCancel }: Props) {
       show={show}
       analysis={analysis}
       look={job.look}
-      shape={job.shape}
+      aspect={job.aspect}
       tMs={tMs}
       width={width}
     />
   );
 
   return (
-    <Showing shape={job.shape} picture={picture}>
+    <Showing aspect={job.aspect} picture={picture}>
       <Text variant="titleLarge" role="heading">
         Making your video…
       </Text>

@@ -1,11 +1,11 @@
-import { useNotify } from '../../ui/Notices';
-import type { ScreenProps } from '../routes';
-import { ReadyShow } from '../common/ReadyShow';
-import { useApp } from '../common/useApp';
-import { useRecord } from '../common/useStored';
 import { FailedVideo } from './FailedVideo';
 import { FinishedVideo } from './FinishedVideo';
 import { UnfinishedVideo } from './UnfinishedVideo';
+import { useApp } from '../../components/app/useApp';
+import { useRecord } from '../../components/app/useStored';
+import { ReadyShow } from '../../components/show/ReadyShow';
+import { useNotify } from '../../ui/Notices';
+import type { ScreenProps } from '../routes';
 
 /** One video, from its first frame to sharing it. */
 export function VideoScreen({ route, navigation }: ScreenProps<'Video'>) {

@@ -1,7 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { chance, wander } from '../../choreography/curves';
 import type { Pose } from '../../choreography/pose';
+import { chance, wander } from '../../lib/curves';
 import { drawBall } from '../drawBall';
 import { moveToPumpkin } from '../drawStage';
 import type { Body, PorchSet } from './porch';

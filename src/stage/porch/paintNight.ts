@@ -1,4 +1,4 @@
-import { chance } from '../../choreography/curves';
+import { chance } from '../../lib/curves';
 import type { Point } from '../outline';
 import { type Brush, downward } from './brush';
 

@@ -1,5 +1,5 @@
-import { chance } from '../../choreography/curves';
 import { type Brush, downward } from './brush';
+import { chance } from '../../lib/curves';
 
 /** In a face's own units, around the face's center. */
 export const PUMPKIN = {

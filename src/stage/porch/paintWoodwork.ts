@@ -1,4 +1,4 @@
-import { chance } from '../../choreography/curves';
+import { chance } from '../../lib/curves';
 import type { Size } from '../layout';
 import { type Brush, downward } from './brush';
 import type { Step } from './seating';

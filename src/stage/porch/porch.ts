@@ -1,9 +1,9 @@
 import type { SkPaint, SkPath } from '@shopify/react-native-skia';
 
-import { clamp } from '../../choreography/curves';
-import type { Layout, Placement } from '../../library/records/layout';
-import type { Pumpkin } from '../../library/records/pumpkin';
-import type { Shape } from '../../library/records/render';
+import { clamp } from '../../lib/curves';
+import type { Layout, Placement } from '../../show/layout';
+import type { Pumpkin } from '../../show/pumpkin';
+import type { Aspect } from '../../show/render';
 import { FACE_SIZE } from '../outline';
 import type { SkiaApi } from '../skia';
 import { type Brush, downward, paintOf, pathOf } from './brush';
@@ -43,8 +43,8 @@ const BAT_BODY = 'M-5 -14 L-2 -9 H2 L5 -14 Q9 2 0 13 Q-9 2 -5 -14';
 const BAT_WINGS =
   'M0 -3 Q14 -4 18 -20 Q38 -20 50 -2 Q38 -8 33 4 Q23 -4 17 8 Q8 2 0 9 Q-8 2 -17 8 Q-23 -4 -33 4 Q-38 -8 -50 -2 Q-38 -20 -18 -20 Q-14 -4 0 -3';
 
-function skyOver(shape: Shape, { steps, unit }: Seating): Sky {
-  const { width } = SCENE_SIZES[shape];
+function skyOver(aspect: Aspect, { steps, unit }: Seating): Sky {
+  const { width } = SCENE_SIZES[aspect];
   const floorY = steps[0]?.backY ?? 0;
   const horizonY = floorY - clamp(0.62 * unit, 170, 280);
   const radius = clamp(0.2 * horizonY, 70, 150);
@@ -60,8 +60,8 @@ function skyOver(shape: Shape, { steps, unit }: Seating): Sky {
   };
 }
 
-function paintBackdrop(brush: Brush, shape: Shape, sky: Sky, { seats, steps }: Seating) {
-  const { width, height } = SCENE_SIZES[shape];
+function paintBackdrop(brush: Brush, aspect: Aspect, sky: Sky, { seats, steps }: Seating) {
+  const { width, height } = SCENE_SIZES[aspect];
   paintNight(brush, sky);
   paintRailing(brush, width, sky.horizonY + 50, sky.floorY);
   paintSteps(brush, { width, height }, steps);
@@ -120,15 +120,15 @@ function bodyOf(
 /** Hand the result to `disposePorch` when done, to free its pictures. */
 export function buildPorch(
   skia: SkiaApi,
-  shape: Shape,
+  aspect: Aspect,
   pumpkins: Pumpkin[],
   pixelsPerUnit: number,
 ): PorchSet {
   const seating = seatPumpkins(
-    shape,
+    aspect,
     pumpkins.map(({ scale }) => scale),
   );
-  const sky = skyOver(shape, seating);
+  const sky = skyOver(aspect, seating);
   const bodies = pumpkins.flatMap((pumpkin, index) => {
     const seat = seating.seats[index];
     return seat ? bodyOf(skia, pumpkin, seat, index, pixelsPerUnit) : [];
@@ -138,8 +138,8 @@ export function buildPorch(
   return {
     layout: { placements, brightness: 1, glow: 1, mirrored: false },
     sky,
-    backdrop: paintSprite(skia, { x: 0, y: 0, ...SCENE_SIZES[shape] }, pixelsPerUnit, (brush) =>
-      paintBackdrop(brush, shape, sky, seating),
+    backdrop: paintSprite(skia, { x: 0, y: 0, ...SCENE_SIZES[aspect] }, pixelsPerUnit, (brush) =>
+      paintBackdrop(brush, aspect, sky, seating),
     ),
     bodies: bodies.sort((a, b) => a.seat.y - b.seat.y),
     bat: {

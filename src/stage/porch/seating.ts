@@ -1,8 +1,8 @@
-import type { Shape } from '../../library/records/render';
+import type { Aspect } from '../../show/render';
 import { type Size, STAGE } from '../layout';
 
 /** Scenes are drawn at these sizes, and scaled to the video or the screen. */
-export const SCENE_SIZES: Record<Shape, Size> = {
+export const SCENE_SIZES: Record<Aspect, Size> = {
   landscape: STAGE,
   portrait: { width: 1080, height: 1920 },
   square: { width: 1080, height: 1080 },
@@ -33,14 +33,14 @@ export interface Seating {
 }
 
 /** For one to six pumpkins, how many sit on each step, from the top down. */
-const ROWS: Record<Shape, number[][]> = {
+const ROWS: Record<Aspect, number[][]> = {
   landscape: [[1], [2], [3], [4], [2, 3], [3, 3]],
   square: [[1], [2], [1, 2], [2, 2], [2, 3], [1, 2, 3]],
   portrait: [[1], [1, 1], [1, 2], [1, 2, 1], [2, 1, 2], [1, 2, 1, 2]],
 };
 
 /** As shares of the height: the band that pumpkins may fill. Apps cover a tall video's foot. */
-const BANDS: Record<Shape, { top: number; bottom: number }> = {
+const BANDS: Record<Aspect, { top: number; bottom: number }> = {
   landscape: { top: 0.26, bottom: 0.875 },
   square: { top: 0.3, bottom: 0.89 },
   portrait: { top: 0.22, bottom: 0.86 },
@@ -60,10 +60,10 @@ const TREAD_BEHIND = 0.2;
 const TREAD_IN_FRONT = 0.15;
 
 /** Seats pumpkins of the given scales on the porch steps. */
-export function seatPumpkins(shape: Shape, scales: number[]): Seating {
-  const { width, height } = SCENE_SIZES[shape];
-  const band = BANDS[shape];
-  const rows = ROWS[shape][scales.length - 1] ?? [scales.length];
+export function seatPumpkins(aspect: Aspect, scales: number[]): Seating {
+  const { width, height } = SCENE_SIZES[aspect];
+  const band = BANDS[aspect];
+  const rows = ROWS[aspect][scales.length - 1] ?? [scales.length];
 
   const spots = rows.flatMap((_, row) => columnsOf(rows, row).map((column) => ({ row, column })));
   const columns = 2 * Math.max(...spots.map(({ column }) => column)) + 1;

@@ -1,4 +1,4 @@
-import type { Face } from '../../library/records/pumpkin';
+import type { Face } from '../../show/pumpkin';
 import { cut, type Outline, oval } from '../outline';
 
 /** The eye on the viewer's right, around its own center. The other is its mirror image. */

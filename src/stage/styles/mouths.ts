@@ -1,5 +1,5 @@
-import type { Face } from '../../library/records/pumpkin';
 import { block, lip, type LipPoint, type Profile, spike } from './lips';
+import type { Face } from '../../show/pumpkin';
 
 export interface MouthStyle {
   name: string;

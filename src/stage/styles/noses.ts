@@ -1,4 +1,4 @@
-import type { Face } from '../../library/records/pumpkin';
+import type { Face } from '../../show/pumpkin';
 import { cut, mirror, type Outline, oval } from '../outline';
 
 /** Holes around the middle of the face. */

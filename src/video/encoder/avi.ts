@@ -1,6 +1,6 @@
+import { writeWhole } from '../../lib/writeWhole';
 import type { Files } from '../../services/files';
 import { type AddFrame, FRAMES_PER_SECOND, type PictureFormat } from '../../services/video';
-import { writeWhole } from '../../services/writeWhole';
 
 type PictureSize = Pick<PictureFormat, 'width' | 'height'>;
 

@@ -2,6 +2,7 @@ import { statSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { createTrimEncoder } from './trimEncoder';
 import { probeVideo } from '../../../test/support/probeVideo';
 import { tempFolder } from '../../../test/support/tempFolder';
 import { plainJpeg, TINY } from '../../../test/support/tinyFrames';
@@ -9,7 +10,6 @@ import { writeTone } from '../../../test/support/writeTone';
 import { createNodeVideoTrim } from '../../../tools/node/encoder';
 import { ffmpeg } from '../../../tools/node/ffmpeg';
 import { createNodeFiles } from '../../../tools/node/files';
-import { createTrimEncoder } from './trimEncoder';
 
 const FRAME = plainJpeg('orange');
 

@@ -1,8 +1,8 @@
-import type { Files } from '../../services/files';
-import { type Clip, type Encoder, FRAMES_PER_SECOND } from '../../services/video';
-import { writeWhole } from '../../services/writeWhole';
 import { writeAvi } from './avi';
 import { readPictureCodec } from './mp4';
+import { writeWhole } from '../../lib/writeWhole';
+import type { Files } from '../../services/files';
+import { type Clip, type Encoder, FRAMES_PER_SECOND } from '../../services/video';
 
 interface NativeResult {
   /** A file at the top of the cache folder: a URI on iOS, and a path on Android. */

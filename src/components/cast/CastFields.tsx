@@ -1,0 +1,39 @@
+import { CAST_HELP } from './help';
+import { MAX_PUMPKINS, type ShareMode, type Show } from '../../show/show';
+import { type Choice, ChoiceField } from '../../ui/ChoiceField';
+import { StepperField } from '../../ui/StepperField';
+
+type Cast = Pick<Show, 'pumpkinCount' | 'shareMode'>;
+
+const MODES: Choice<ShareMode>[] = [
+  { value: 'auto', label: 'Auto' },
+  { value: 'turns', label: 'Turns' },
+  { value: 'together', label: 'Together' },
+  { value: 'solo', label: 'Solo' },
+];
+
+interface Props {
+  cast: Cast;
+  onChange: (changes: Partial<Cast>) => void;
+}
+
+/** How many pumpkins there are, and how they share the song. */
+export function CastFields({ cast, onChange }: Props) {
+  return (
+    <>
+      <StepperField
+        help={CAST_HELP.pumpkins}
+        value={cast.pumpkinCount}
+        min={1}
+        max={MAX_PUMPKINS}
+        onChange={(pumpkinCount) => onChange({ pumpkinCount })}
+      />
+      <ChoiceField
+        help={CAST_HELP.shareMode}
+        choices={MODES}
+        value={cast.shareMode}
+        onChange={(shareMode) => onChange({ shareMode })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { followSinger } from '../../karaoke/voice/followSinger';
+import type { MicrophoneStatus } from '../../karaoke/voice/listen';
+import { followVoice, RESTING_FACE } from '../../karaoke/voice/liveFace';
+import { clockNow } from '../../playback/clock';
+import { useApp } from '../app/useApp';
+
+/** Listens while the screen is in front, and hands the singer's face to the UI thread. */
+export function useLiveFace(onSamples: (samples: Float32Array, isVoiced: boolean) => void) {
+  const { services } = useApp();
+  const face = useSharedValue(RESTING_FACE);
+  const [microphone, setMicrophone] = useState<MicrophoneStatus>();
+
+  // A new listener must not reopen the microphone.
+  const record = useRef(onSamples);
+  useEffect(() => {
+    record.current = onSamples;
+  }, [onSamples]);
+
+  const follow = useCallback(() => {
+    // Kept here too, since reading a shared value would wait for the UI thread.
+    let latest = RESTING_FACE;
+    face.set(latest);
+    return followSinger(services, {
+      onStatus: setMicrophone,
+      onSamples: (samples) => record.current(samples, latest.viseme !== 'rest'),
+      onVoice(voice) {
+        latest = followVoice(latest, voice, clockNow());
+        face.set(latest);
+      },
+    });
+  }, [face, services]);
+  useFocusEffect(follow);
+
+  return { face, microphone };
+}

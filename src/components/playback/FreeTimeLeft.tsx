@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+
+import { formatTime } from '../../lib/formatTime';
+import type { Navigation } from '../../screens/routes';
+import { colors, MAX_LABEL_SCALE, radius, space, TOUCH_SIZE } from '../../ui/theme';
+import type { Meter } from '../../unlock/meter';
+import { useApp } from '../app/useApp';
+
+/** Rounded up, so that it reads 0:00 only at the limit. As text, it changes once a second. */
+function readTimeLeft(meter: Meter): string | null {
+  const leftMs = meter.leftMs();
+  return leftMs === null ? null : formatTime(Math.ceil(leftMs / 1000) * 1000);
+}
+
+interface Props {
+  meterKey: string;
+  /** Two short lines, for a top bar. */
+  compact?: boolean;
+}
+
+/** What is left of the free minute. It opens Unlock, and is gone in the full version. */
+export function FreeTimeLeft({ meterKey, compact = false }: Props) {
+  const navigation = useNavigation<Navigation>();
+  const meter = useApp().unlock.meterFor(meterKey);
+  const timeLeft = useSyncExternalStore(meter.subscribe, () => readTimeLeft(meter));
+  if (timeLeft === null) return null;
+
+  const message = `${timeLeft} of free play left`;
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={`${message}. Unlock`}
+      onPress={() => navigation.navigate('Unlock')}
+      style={styles.button}
+    >
+      <View style={[styles.content, !compact && styles.line]}>
+        {!compact && <Icon source="timer-sand" size={16} color={colors.mist} />}
+        <Text
+          variant={compact ? 'bodySmall' : 'bodyMedium'}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          style={styles.time}
+        >
+          {compact ? `${timeLeft} free` : message}
+        </Text>
+        <Text variant="labelLarge" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.unlock}>
+          Unlock
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'center', maxWidth: '100%', borderRadius: radius.round },
+  content: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.m,
+  },
+  line: { flexDirection: 'row', gap: space.s },
+  time: { flexShrink: 1, color: colors.mist, fontVariant: ['tabular-nums'] },
+  unlock: { color: colors.lantern },
+});

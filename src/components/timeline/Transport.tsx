@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { TIMELINE_HELP } from './help';
+import { singersColor, singersName } from './singerMarks';
+import { Timeline, type TimelineProps } from './Timeline';
+import { useAtPlayhead } from './usePlayhead';
+import { formatTime } from '../../lib/formatTime';
+import { spanAt } from '../../lib/spans';
+import { HelpButton } from '../../ui/HelpButton';
+import { RoundButton } from '../../ui/RoundButton';
+import { colors, space } from '../../ui/theme';
+
+/** Play and pause, the timeline, and under it the time and who is singing. */
+export function Transport(timeline: TimelineProps) {
+  const { playing, play, pause } = timeline.playback;
+  return (
+    <View style={styles.transport}>
+      <RoundButton
+        emphasis="main"
+        icon={playing ? 'pause' : 'play'}
+        label={playing ? 'Pause' : 'Play'}
+        onPress={playing ? pause : play}
+      />
+      <View style={styles.timeline}>
+        <Timeline {...timeline} />
+        <Readout {...timeline} />
+      </View>
+      <HelpButton topic={TIMELINE_HELP.timeline} />
+    </View>
+  );
+}
+
+function Readout({ playback, analysis, cues }: TimelineProps) {
+  const time = useAtPlayhead(playback, formatTime);
+  const cue = useAtPlayhead(playback, (tMs) => spanAt(cues, tMs));
+  return (
+    <View style={styles.readout}>
+      <Text variant="labelMedium" style={styles.time}>
+        {time}
+      </Text>
+      {cue && (
+        <Text
+          variant="labelMedium"
+          numberOfLines={1}
+          style={[styles.singers, { color: singersColor(cue.singers) }]}
+        >
+          {singersName(cue.singers)}
+        </Text>
+      )}
+      <Text variant="labelMedium" style={styles.time}>
+        {formatTime(analysis.durationMs)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The help icon is much smaller than its button, whose padding may hang into the margin.
+  transport: { flexDirection: 'row', marginRight: -space.m },
+  timeline: { flex: 1, gap: space.xs, marginLeft: space.m },
+  readout: { flexDirection: 'row', justifyContent: 'space-between', gap: space.s },
+  time: { color: colors.mist, fontVariant: ['tabular-nums'] },
+  singers: { flexShrink: 1 },
+});

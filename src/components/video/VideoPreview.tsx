@@ -1,0 +1,69 @@
+import { Canvas, Picture, Skia } from '@shopify/react-native-skia';
+import { useEffect, useMemo } from 'react';
+import { PixelRatio, StyleSheet } from 'react-native';
+import { type DerivedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import type { Analysis } from '../../analysis/types';
+import type { Look, Aspect } from '../../show/render';
+import type { Show } from '../../show/show';
+import { recordPicture } from '../../stage/recordPicture';
+import { buildScene, disposeScene, drawScene, type VideoScene } from '../../video/scene';
+import { useApp } from '../app/useApp';
+import { useSingle } from '../app/useStored';
+import { useScore } from '../stage/useScore';
+
+interface Props {
+  show: Show;
+  analysis: Analysis;
+  look: Look;
+  aspect: Aspect;
+  /** The moment of the song to show. */
+  tMs: DerivedValue<number>;
+  width: number;
+}
+
+function useScene({ show, look, aspect, width }: Props) {
+  const porchLayout = useSingle(useApp().library.porch).layout;
+  const scene = useSharedValue<VideoScene | null>(null);
+  useEffect(() => {
+    const pixelWidth = PixelRatio.getPixelSizeForLayoutSize(width);
+    const built = buildScene(Skia, { show, porchLayout, look, aspect }, pixelWidth);
+    // Both steps queue on the UI thread, so neither falls in the middle of a frame.
+    scheduleOnUI(() => scene.set(built));
+    return () =>
+      scheduleOnUI(() => {
+        scene.set(null);
+        disposeScene(built);
+      });
+  }, [look, porchLayout, scene, aspect, show, width]);
+  return scene;
+}
+
+/** What a video will show, drawn on the UI thread. It goes in a `<VideoFrame>`. */
+export function VideoPreview(props: Props) {
+  const { show, analysis, tMs, width } = props;
+  const score = useScore(show, analysis);
+  const scene = useScene(props);
+
+  const picture = useDerivedValue(() => {
+    const current = scene.get();
+    const atMs = tMs.get();
+    return recordPicture(Skia, (canvas) => {
+      if (!current) return;
+      canvas.scale(width / current.size.width, width / current.size.width);
+      drawScene(Skia, canvas, current, score, atMs);
+    });
+  });
+  const drawing = useMemo(() => <Picture picture={picture} />, [picture]);
+
+  return (
+    <Canvas colorSpace="srgb" style={styles.canvas}>
+      {drawing}
+    </Canvas>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1 },
+});

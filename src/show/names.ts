@@ -1,0 +1,35 @@
+import { MAX_NAME_LENGTH } from './show';
+
+const EXTENSION = /\.([a-z][a-z0-9]{1,3})$/i;
+const COPY_SUFFIX = / copy( \d+)?$/;
+
+/** A file name's extension, safe to use in a path. iOS tells formats apart by it. */
+export function extensionOf(fileName: string): string {
+  return EXTENSION.exec(fileName)?.[1]?.toLowerCase() ?? 'bin';
+}
+
+export function titleOf(fileName: string): string {
+  return tidy(fileName.replace(EXTENSION, '').replaceAll('_', ' ')) || 'Untitled song';
+}
+
+/** One line of at most `length` characters, never cut inside an emoji's surrogate pair. */
+export function showName(text: string, length = MAX_NAME_LENGTH): string {
+  return tidy(text)
+    .slice(0, length)
+    .replace(/[\uD800-\uDBFF]$/, '')
+    .trimEnd();
+}
+
+/** "Name copy", then "Name copy 2", and so on. */
+export function copyName(name: string, takenNames: string[]): string {
+  const original = name.replace(COPY_SUFFIX, '');
+  for (let number = 1; ; number++) {
+    const suffix = number === 1 ? ' copy' : ` copy ${number}`;
+    const copy = showName(original, MAX_NAME_LENGTH - suffix.length) + suffix;
+    if (!takenNames.includes(copy)) return copy;
+  }
+}
+
+function tidy(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
