@@ -4,19 +4,20 @@ import { parseArgs } from 'node:util';
 
 import { analyzeFile } from './node/analyzeFile';
 import { userPath } from './node/userPath';
+import { tempoOf } from '../src/analysis/beatTimes';
 import { toMs } from '../src/analysis/series';
 import { type Analysis, FULLY_OPEN, VISEMES } from '../src/analysis/types';
 
 const USAGE = 'Usage: npm run analyze -- --out DIR FILE...';
 
-function describe({ durationMs, beat, mouth, phrases }: Analysis) {
+function describe({ durationMs, beatsMs, mouth, phrases }: Analysis) {
   const frames = Array.from(mouth.visemes, (viseme, frame) => ({
     tMs: toMs(frame),
     viseme: VISEMES[viseme],
     openness: Number(((mouth.openness[frame] ?? 0) / FULLY_OPEN).toFixed(3)),
     voiceCount: mouth.voiceCounts[frame],
   }));
-  return { durationMs, tempoBpm: Number(beat.tempoBpm.toFixed(2)), frames, phrases };
+  return { durationMs, tempoBpm: Number(tempoOf(beatsMs).toFixed(2)), beatsMs, frames, phrases };
 }
 
 async function analyzeInto(out: string, path: string): Promise<void> {
@@ -26,7 +27,7 @@ async function analyzeInto(out: string, path: string): Promise<void> {
   await writeFile(`${base}.vocals.wav`, vocalsWav);
   const { length } = analysis.phrases;
   const singing = length === 0 ? 'no singing found' : `phrases: ${length}`;
-  console.log(`${base}.json: ${analysis.beat.tempoBpm.toFixed(1)} BPM, ${singing}`);
+  console.log(`${base}.json: ${tempoOf(analysis.beatsMs).toFixed(1)} BPM, ${singing}`);
 }
 
 function fail(subject: string, error: unknown): void {

@@ -1,13 +1,14 @@
 import { findBeat } from './beat';
+import { steadyBeats } from './beatTimes';
 import { stopIfCanceled, type Watch } from './chunks';
 import { hearStems } from './hearStems';
+import { neutralIntensity } from './intensity';
 import { buildMouthTrack } from './mouthTrack';
-import type { PhoneTrack } from './phones';
 import { findPhrases } from './phrases';
 import { MODEL_RATE } from './resampling';
 import { separateVoice, type VoiceOdds } from './separateVoice';
 import { toMs } from './series';
-import { type Analysis, FRAME_RATE_HZ } from './types';
+import { type Analysis, FRAME_RATE_HZ, MODEL_VERSION } from './types';
 import { findSinging } from './voiceGate';
 import type { Files } from '../services/files';
 import type { Models } from '../services/models';
@@ -36,10 +37,7 @@ export interface AnalysisJob {
 const STEM_FORMAT = { sampleRate: MODEL_RATE, channels: 1 };
 
 /** Writes the two stems and returns what the song holds. If it fails or is canceled, no stem is left. */
-export async function analyzeSong(
-  services: AnalysisServices,
-  job: AnalysisJob,
-): Promise<Analysis & { phones: PhoneTrack }> {
+export async function analyzeSong(services: AnalysisServices, job: AnalysisJob): Promise<Analysis> {
   try {
     return await analyze(services, job);
   } catch (error) {
@@ -68,6 +66,7 @@ async function analyze({ files, models }: AnalysisServices, job: AnalysisJob) {
   await letUiRun(job);
 
   return {
+    modelVersion: MODEL_VERSION,
     durationMs: song.durationMs,
     mouth,
     phones,
@@ -76,7 +75,9 @@ async function analyze({ files, models }: AnalysisServices, job: AnalysisJob) {
       endMs: Math.min(toMs(end), song.durationMs),
       voiceCount,
     })),
-    beat: findBeat(rhythm),
+    beatsMs: steadyBeats(findBeat(rhythm), song.durationMs),
+    intensity: neutralIntensity(song.durationMs),
+    loudnessLufs: null,
   };
 }
 

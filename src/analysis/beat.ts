@@ -1,4 +1,4 @@
-import type { Beat } from './types';
+import type { SteadyBeat as Beat } from './beatTimes';
 
 export const ONSET_RATE_HZ = 100;
 

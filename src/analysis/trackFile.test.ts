@@ -1,8 +1,15 @@
+import { join } from 'node:path';
+
 import fc from 'fast-check';
 
-import { decodeAnalysis, encodeAnalysis } from './trackFile';
+import { decodeAnalysis, encodeAnalysis, readModelVersion } from './trackFile';
+import { NEUTRAL_INTENSITY } from './types';
+import { tempFolder } from '../../test/support/tempFolder';
+import { createNodeFiles } from '../../tools/node/files';
+import { writeWhole } from '../lib/writeWhole';
 
 const analysis = {
+  modelVersion: 7,
   durationMs: 67,
   mouth: {
     visemes: Uint8Array.of(0, 1, 7, 0),
@@ -10,7 +17,10 @@ const analysis = {
     voiceCounts: Uint8Array.of(0, 1, 2, 0),
   },
   phrases: [{ startMs: 17, endMs: 50, voiceCount: 2 }],
-  beat: { tempoBpm: 117.3, firstBeatMs: 240 },
+  phones: Uint8Array.of(3, 1, 4),
+  beatsMs: [10, 60],
+  intensity: Uint8Array.of(200),
+  loudnessLufs: -11.5,
 };
 
 test('an analysis comes back as it was saved', () => {
@@ -31,8 +41,8 @@ test('a file of another kind is refused', () => {
 
 test('a track in a later format is refused', () => {
   const bytes = encodeAnalysis(analysis);
-  bytes[4] = 2;
-  expect(() => decodeAnalysis(bytes)).toThrow('format version 2');
+  bytes[4] = 3;
+  expect(() => decodeAnalysis(bytes)).toThrow('format version 3');
 });
 
 test('a track whose phrase ends before it starts is refused', () => {
@@ -40,7 +50,36 @@ test('a track whose phrase ends before it starts is refused', () => {
   expect(() => decodeAnalysis(encodeAnalysis({ ...analysis, phrases }))).toThrow('damaged');
 });
 
-test('a track without a tempo is refused', () => {
-  const beat = { tempoBpm: NaN, firstBeatMs: 0 };
-  expect(() => decodeAnalysis(encodeAnalysis({ ...analysis, beat }))).toThrow('damaged');
+test('a track whose beats are out of order is refused', () => {
+  const beatsMs = [60, 10];
+  expect(() => decodeAnalysis(encodeAnalysis({ ...analysis, beatsMs }))).toThrow('damaged');
+});
+
+test('a track that a later version adds is passed over', () => {
+  const mouth = { tongue: Uint8Array.of(9, 9), ...analysis.mouth };
+  expect(decodeAnalysis(encodeAnalysis({ ...analysis, mouth }))).toEqual(analysis);
+});
+
+test("the model's version is read from the start of the file alone", async () => {
+  const files = createNodeFiles(tempFolder());
+  await writeWhole(files, 'start', (file) => file.append(encodeAnalysis(analysis).slice(0, 16)));
+  expect(await readModelVersion(files, 'start')).toBe(7);
+});
+
+describe('a file of format 1', () => {
+  const files = createNodeFiles(join(__dirname, '../../test/fixtures/library-format-1/files'));
+  const path = 'songs/8152863f-d893-4ea2-9968-1dba760722ae/mouths.track';
+  const open = async () => decodeAnalysis(await files.read(path));
+
+  test('was made by model 1', async () => {
+    expect(await readModelVersion(files, path)).toBe(1);
+  });
+
+  test('has beats at its fixed tempo', async () => {
+    expect((await open()).beatsMs.slice(0, 3)).toEqual([0, 667, 1333]);
+  });
+
+  test('has a neutral intensity throughout', async () => {
+    expect(new Set((await open()).intensity)).toEqual(new Set([NEUTRAL_INTENSITY]));
+  });
 });

@@ -1,98 +1,117 @@
-import type { Analysis, Phrase } from './types';
+import { latin1toString } from '@exodus/bytes/single-byte.js';
+import { z } from 'zod';
+
+import { decodeFormat1 } from './trackFormat1';
+import type { Analysis } from './types';
+import type { Files } from '../services/files';
 
 /**
- * The layout, little-endian: a header, three 32-bit fields a phrase, then the
- * track's three byte arrays one after another. Loading makes views of those and copies nothing.
+ * A track file is this header of little-endian 32-bit fields, an index in JSON, and then the byte
+ * tracks one after another. Everything is found by its name, so a later track needs no new format:
+ * give it a default where it is read, for the songs that were stored without it.
  */
-const HEADER = {
-  magic: 0,
-  version: 4,
-  durationMs: 8,
-  frameCount: 12,
-  phraseCount: 16,
-  tempoBpm: 20,
-  firstBeatMs: 28,
-};
-const HEADER_BYTES = 36;
-const PHRASE = { startMs: 0, endMs: 4, voiceCount: 8 };
-const PHRASE_BYTES = 12;
-const BYTES_PER_FRAME = 3;
+const HEADER = { magic: 0, format: 4, modelVersion: 8, indexBytes: 12 };
+const HEADER_BYTES = 16;
 
 /** "SPVT" in ASCII. */
 const MAGIC = 0x54565053;
-const VERSION = 1;
+const FORMAT = 2;
 
-export function encodeAnalysis({ durationMs, mouth, phrases, beat }: Analysis): Uint8Array {
-  const frameCount = mouth.visemes.length;
-  const framesOffset = HEADER_BYTES + phrases.length * PHRASE_BYTES;
-  const bytes = new Uint8Array(framesOffset + frameCount * BYTES_PER_FRAME);
+const indexSchema = z.object({
+  durationMs: z.number(),
+  loudnessLufs: z.number().nullable(),
+  phrases: z.array(z.object({ startMs: z.number(), endMs: z.number(), voiceCount: z.number() })),
+  beatsMs: z.array(z.number()),
+  byteTracks: z.array(z.object({ name: z.string(), length: z.int().nonnegative() })),
+});
+
+export function encodeAnalysis(analysis: Analysis): Uint8Array {
+  const { modelVersion, durationMs, loudnessLufs, phrases, beatsMs } = analysis;
+  const { mouth, phones, intensity } = analysis;
+  const tracks = Object.entries({ ...mouth, phones, intensity });
+  const byteTracks = tracks.map(([name, { length }]) => ({ name, length }));
+  const index = new TextEncoder().encode(
+    JSON.stringify({ durationMs, loudnessLufs, phrases, beatsMs, byteTracks }),
+  );
+
+  const parts = [index, ...tracks.map(([, track]) => track)];
+  const bytes = new Uint8Array(parts.reduce((sum, { length }) => sum + length, HEADER_BYTES));
   const view = new DataView(bytes.buffer);
-  const setWhole = (offset: number, value: number) =>
-    view.setUint32(offset, Math.round(value), true);
-
-  setWhole(HEADER.magic, MAGIC);
-  setWhole(HEADER.version, VERSION);
-  setWhole(HEADER.durationMs, durationMs);
-  setWhole(HEADER.frameCount, frameCount);
-  setWhole(HEADER.phraseCount, phrases.length);
-  view.setFloat64(HEADER.tempoBpm, beat.tempoBpm, true);
-  view.setFloat64(HEADER.firstBeatMs, beat.firstBeatMs, true);
-  phrases.forEach((phrase, index) => {
-    const offset = HEADER_BYTES + index * PHRASE_BYTES;
-    setWhole(offset + PHRASE.startMs, phrase.startMs);
-    setWhole(offset + PHRASE.endMs, phrase.endMs);
-    setWhole(offset + PHRASE.voiceCount, phrase.voiceCount);
-  });
-  bytes.set(mouth.visemes, framesOffset);
-  bytes.set(mouth.openness, framesOffset + frameCount);
-  bytes.set(mouth.voiceCounts, framesOffset + 2 * frameCount);
+  view.setUint32(HEADER.magic, MAGIC, true);
+  view.setUint32(HEADER.format, FORMAT, true);
+  view.setUint32(HEADER.modelVersion, modelVersion, true);
+  view.setUint32(HEADER.indexBytes, index.length, true);
+  let offset = HEADER_BYTES;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
   return bytes;
 }
 
-/** Throws if the bytes are damaged or from another version. The result shares their memory. */
+/** Throws if the bytes are damaged or in a later format. The result shares their memory. */
 export function decodeAnalysis(bytes: Uint8Array): Analysis {
+  const { format } = decodeHeader(bytes);
+  try {
+    const analysis = format === 1 ? decodeFormat1(bytes) : decodeNamedTracks(bytes);
+    if (!hasTimesInOrder(analysis)) throw new Error('Its times are out of order');
+    return analysis;
+  } catch (cause) {
+    throw new Error('This mouth track is damaged', { cause });
+  }
+}
+
+/** Which model made a stored analysis, from its header alone. Throws if that can't be read. */
+export async function readModelVersion(files: Files, path: string): Promise<number> {
+  const header = decodeHeader(await files.read(path, { offset: 0, length: HEADER_BYTES }));
+  return header.format === 1 ? 1 : header.modelVersion;
+}
+
+function decodeHeader(bytes: Uint8Array) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const whole = (offset: number) => view.getUint32(offset, true);
-  if (bytes.length < HEADER_BYTES || whole(HEADER.magic) !== MAGIC) {
+  const field = (name: keyof typeof HEADER) => view.getUint32(HEADER[name], true);
+  if (bytes.length < HEADER_BYTES || field('magic') !== MAGIC) {
     throw new Error('This is not a mouth track');
   }
-  if (whole(HEADER.version) !== VERSION) {
-    throw new Error(`This mouth track has format version ${whole(HEADER.version)}, not ${VERSION}`);
-  }
+  const format = field('format');
+  if (format > FORMAT) throw new Error(`This mouth track has the later format version ${format}`);
+  return { format, modelVersion: field('modelVersion'), indexBytes: field('indexBytes') };
+}
 
-  const frameCount = whole(HEADER.frameCount);
-  const phraseCount = whole(HEADER.phraseCount);
-  const framesOffset = HEADER_BYTES + phraseCount * PHRASE_BYTES;
-  if (bytes.length !== framesOffset + frameCount * BYTES_PER_FRAME) {
-    throw new Error('This mouth track is damaged: its length is wrong');
-  }
+function decodeNamedTracks(bytes: Uint8Array): Analysis {
+  const { modelVersion, indexBytes } = decodeHeader(bytes);
+  let offset = HEADER_BYTES + indexBytes;
+  const index: unknown = JSON.parse(latin1toString(bytes.subarray(HEADER_BYTES, offset)));
+  const { byteTracks, ...values } = indexSchema.parse(index);
 
-  const phrases = Array.from({ length: phraseCount }, (_, index) => {
-    const offset = HEADER_BYTES + index * PHRASE_BYTES;
-    return {
-      startMs: whole(offset + PHRASE.startMs),
-      endMs: whole(offset + PHRASE.endMs),
-      voiceCount: whole(offset + PHRASE.voiceCount),
-    };
-  });
-  const tempoBpm = view.getFloat64(HEADER.tempoBpm, true);
-  const firstBeatMs = view.getFloat64(HEADER.firstBeatMs, true);
-  if (!areInOrder(phrases) || tempoBpm <= 0 || !Number.isFinite(tempoBpm + firstBeatMs)) {
-    throw new Error('This mouth track is damaged: its times make no sense');
+  const tracks = new Map<string, Uint8Array>();
+  for (const { name, length } of byteTracks) {
+    tracks.set(name, bytes.subarray(offset, offset + length));
+    offset += length;
   }
+  if (offset !== bytes.length) throw new Error('Its length is wrong');
 
-  const row = (index: number) =>
-    bytes.subarray(framesOffset + index * frameCount, framesOffset + (index + 1) * frameCount);
+  const track = (name: string) => {
+    const found = tracks.get(name);
+    if (!found) throw new Error(`It has no ${name}`);
+    return found;
+  };
   return {
-    durationMs: whole(HEADER.durationMs),
-    mouth: { visemes: row(0), openness: row(1), voiceCounts: row(2) },
-    phrases,
-    beat: { tempoBpm, firstBeatMs },
+    ...values,
+    modelVersion,
+    mouth: {
+      visemes: track('visemes'),
+      openness: track('openness'),
+      voiceCounts: track('voiceCounts'),
+    },
+    phones: track('phones'),
+    intensity: track('intensity'),
   };
 }
 
-function areInOrder(phrases: Phrase[]): boolean {
-  return phrases.every(
+function hasTimesInOrder({ phrases, beatsMs }: Analysis): boolean {
+  const phrasesFollow = phrases.every(
     ({ startMs, endMs }, index) => startMs <= endMs && startMs >= (phrases[index - 1]?.endMs ?? 0),
   );
+  return phrasesFollow && beatsMs.every((tMs, index) => tMs > (beatsMs[index - 1] ?? -1));
 }

@@ -1,3 +1,8 @@
+import type { PhoneTrack } from './phones';
+
+/** Raised whenever the analysis improves enough that stored songs should be analyzed again. */
+export const MODEL_VERSION = 2;
+
 export const VISEMES = ['rest', 'ah', 'ee', 'oh', 'oo', 'mbp', 'fv', 'l'] as const;
 export type Viseme = (typeof VISEMES)[number];
 
@@ -23,15 +28,26 @@ export interface Phrase {
   voiceCount: number;
 }
 
-export interface Beat {
-  tempoBpm: number;
-  firstBeatMs: number;
-}
+export const INTENSITY_RATE_HZ = 10;
+
+/** Intensity is stored as a byte: 0 where the music stops, and this where it is at its fullest. */
+export const FULL_INTENSITY = 255;
+/** About that of a verse, and what stands in where the intensity isn't known. */
+export const NEUTRAL_INTENSITY = 128;
 
 /** A song with no singing has no phrases. */
 export interface Analysis {
+  /** The `MODEL_VERSION` that made it. */
+  modelVersion: number;
   durationMs: number;
   mouth: MouthTrack;
   phrases: Phrase[];
-  beat: Beat;
+  /** Empty in an analysis by model 1. */
+  phones: PhoneTrack;
+  /** Each beat's time, rising. The beats run on through breaks, and in a sound with no pulse. */
+  beatsMs: number[];
+  /** How intense the music is. Byte `i` covers the moment from `i / INTENSITY_RATE_HZ` s. */
+  intensity: Uint8Array;
+  /** Integrated loudness by ITU-R BS.1770. Null if it isn't known, or the sound is silent. */
+  loudnessLufs: number | null;
 }

@@ -57,9 +57,9 @@ test('in solo mode the others lean 4 degrees right on one beat and left on the n
   ]);
 });
 
-test('the sway keeps to where the first beat falls', () => {
-  const analysis = { ...madeUpAnalysis(30_000), beat: { tempoBpm: 100, firstBeatMs: 130 } };
-  expect(sways(scoreOf('solo', { analysis }), 130 + 4 * 600)).toEqual([0, 4, 4]);
+test('the sway keeps to a beat that slows down', () => {
+  const analysis = { ...madeUpAnalysis(30_000), beatsMs: [130, 630, 1180, 1780, 2430, 3130] };
+  expect(sways(scoreOf('solo', { analysis }), 2430)).toEqual([0, 4, 4]);
 });
 
 test('nobody sways in turns mode', () => {

@@ -2,6 +2,7 @@ import { easeMouth, type Mouth, mouthOf, PAUSING_MOUTH, RESTING_MOUTH, SETTLED_M
 import { FRAME_MS, LEAD_MS } from './mouthTiming';
 import { type Note, type Pose, strikePose } from './pose';
 import { bitOf, type Score } from './score';
+import { beatsAt } from '../analysis/beatTimes';
 import { FULLY_OPEN, type Viseme, VISEMES } from '../analysis/types';
 import { easeInOut } from '../lib/curves';
 
@@ -60,12 +61,12 @@ function spotlightOn({ watched }: Score, bit: number, current: number): number {
  */
 export function poseAt(score: Score, tMs: number, aliveMs?: number): Pose[] {
   'worklet';
-  const { beat, eyes, seed } = score;
+  const { beatsMs, eyes, seed } = score;
   // A frame is centered on its time, so it begins half a frame sooner.
   const position = (tMs + LEAD_MS) / FRAME_MS + 0.5;
   const frame = Math.floor(position);
   const spotlight = score.sways.map((_, index) => spotlightOn(score, bitOf(index + 1), frame));
-  const beats = ((tMs - beat.firstBeatMs) * beat.tempoBpm) / 60_000;
+  const beats = beatsAt(beatsMs, tMs);
   const moment = { tMs: aliveMs ?? tMs, seed, eyes, beats, spotlight };
 
   return score.sways.map((sways, index) => {

@@ -1,5 +1,4 @@
 import type { EyeSettings } from './eyes';
-import type { Beat } from '../analysis/types';
 
 /**
  * All that is needed to pose a show at any moment. Its tracks are a byte a frame, so a moment is
@@ -14,7 +13,7 @@ export interface Score {
   watched: Uint8Array;
   /** For each pumpkin on stage, whether it sways while it isn't singing. */
   sways: boolean[];
-  beat: Beat;
+  beatsMs: Uint32Array;
   eyes: EyeSettings;
   /** The same seed gives the same blinks, glances and flicker. */
   seed: number;

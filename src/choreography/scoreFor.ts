@@ -20,7 +20,7 @@ interface Production {
 /** A show's score. The editor, the projector and videos all ask here, so they all match. */
 export function scoreFor({ show, analysis, direction, eyes }: Production): Score {
   const { pumpkinCount, shareMode } = show;
-  const { mouth, phrases, beat } = analysis;
+  const { mouth, phrases } = analysis;
   const cues = castSong({ phrases, shareMode, pumpkinCount, direction });
   const frames = mouth.visemes.length;
   const noSinging = phrases.length === 0;
@@ -33,7 +33,7 @@ export function scoreFor({ show, analysis, direction, eyes }: Production): Score
       { length: pumpkinCount },
       (_, index) => noSinging || (shareMode === 'solo' && index > 0),
     ),
-    beat,
+    beatsMs: Uint32Array.from(analysis.beatsMs),
     eyes,
     // Any whole number will do that differs between songs and never changes for one.
     seed: Math.round(analysis.durationMs),

@@ -1,7 +1,10 @@
+import { steadyBeats } from '../../src/analysis/beatTimes';
+import { neutralIntensity } from '../../src/analysis/intensity';
 import {
   type Analysis,
   FRAME_RATE_HZ,
   FULLY_OPEN,
+  MODEL_VERSION,
   type Phrase,
   VISEMES,
 } from '../../src/analysis/types';
@@ -31,5 +34,14 @@ export function madeUpAnalysis(durationMs: number, phrases = evenPhrases(duratio
       mouth.voiceCounts[frame] = voiceCount;
     }
   }
-  return { durationMs, mouth, phrases, beat: { tempoBpm: 120, firstBeatMs: 0 } };
+  return {
+    modelVersion: MODEL_VERSION,
+    durationMs,
+    mouth,
+    phrases,
+    phones: new Uint8Array(0),
+    beatsMs: steadyBeats({ tempoBpm: 120, firstBeatMs: 0 }, durationMs),
+    intensity: neutralIntensity(durationMs),
+    loudnessLufs: null,
+  };
 }

@@ -16,7 +16,11 @@ const NOT_YET_READ: Analysis = {
   durationMs: 0,
   mouth: { visemes: NO_FRAMES, openness: NO_FRAMES, voiceCounts: NO_FRAMES },
   phrases: [],
-  beat: { tempoBpm: 0, firstBeatMs: 0 },
+  modelVersion: 0,
+  phones: NO_FRAMES,
+  beatsMs: [],
+  intensity: NO_FRAMES,
+  loudnessLufs: null,
 };
 
 interface Props {
