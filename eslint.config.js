@@ -16,6 +16,7 @@ const PLAIN_FOLDERS = [
   'unlock',
 ];
 const FEATURES = [...PLAIN_FOLDERS, 'stage', 'video'].map((folder) => `./src/${folder}`);
+const PROTOCOL = ['./unlock/protocol.ts', './unlock/codes.ts'];
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
 
 const DEVICE_MODULES = {
@@ -100,6 +101,17 @@ module.exports = defineConfig([
             { target: ['./src/screens', './src/components'], from: './src/phone' },
           ],
         },
+      ],
+    },
+  },
+  {
+    // The server is deployed without the app's packages, so it shares only the protocol.
+    files: ['server/**'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [{ target: './server', from: './src', except: PROTOCOL }] },
       ],
     },
   },

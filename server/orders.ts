@@ -3,8 +3,8 @@ import assert from 'node:assert';
 import type { Pool } from 'pg';
 
 import { randomCode } from './randomCode';
-import type { OrderRequest } from '../src/services/purchases';
 import { PURCHASE_ID_LENGTH, REFERENCE_LENGTH } from '../src/unlock/codes';
+import type { OrderRequest } from '../src/unlock/protocol';
 
 export type Order = {
   reference: string;

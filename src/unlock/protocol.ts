@@ -10,6 +10,7 @@ const MAX_EMAIL_LENGTH = 254;
 export const receiptAddress = z.email().max(MAX_EMAIL_LENGTH);
 
 export const orderRequest = z.object({ requestId: z.uuid(), email: receiptAddress.optional() });
+export type OrderRequest = z.infer<typeof orderRequest>;
 
 export const restoreRequest = z.object({ purchaseId: z.string().min(1) });
 
