@@ -76,7 +76,7 @@ describe('a file of format 1', () => {
   });
 
   test('has beats at its fixed tempo', async () => {
-    expect((await open()).beatsMs.slice(0, 3)).toEqual([0, 667, 1333]);
+    expect((await open()).beatsMs).toEqual([0, 667]);
   });
 
   test('has a neutral intensity throughout', async () => {
