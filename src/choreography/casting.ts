@@ -1,3 +1,4 @@
+import { findTurns, SPILL_MS, withoutEdges } from './turns';
 import type { Phrase } from '../analysis/types';
 import { overlapping, type Span, spanAt, startingInside } from '../lib/spans';
 import { type SungLine, sungLines } from '../lyrics/lines';
@@ -5,9 +6,6 @@ import type { Direction } from '../show/direction';
 import { directPhrases } from '../show/phraseEdits';
 import type { ShareMode } from '../show/show';
 import { firstPumpkins, sameSingers, tidySingers } from '../show/singers';
-
-/** Lyrics are timed by ear, and often miss a phrase's edge by up to this much. */
-const SPILL_MS = 200;
 
 /** Who sings one stretch of the song. A muted stretch has no singers. */
 export interface Cue extends Span {
@@ -21,7 +19,7 @@ interface Casting {
   direction?: Direction;
 }
 
-/** Who the sharing mode gives a phrase to. `turn` counts the earlier phrases that took a turn. */
+/** Who the sharing mode gives a phrase or line to. `turn` counts the turns taken before it. */
 export function singersFor(
   shareMode: ShareMode,
   pumpkinCount: number,
@@ -46,17 +44,15 @@ export function castSong({ phrases, shareMode, pumpkinCount, direction }: Castin
   const lines = direction?.lyrics ? sungLines(direction.lyrics) : [];
   const cues: Cue[] = [];
   let turn = 0;
-  for (const phrase of directPhrases(phrases, direction?.phraseEdits ?? [])) {
-    const { startMs, endMs, voiceCount } = phrase;
-    if (phrase.muted) {
-      cues.push({ startMs, endMs, singers: [] });
-      continue;
+  const directed = directPhrases(phrases, direction?.phraseEdits ?? []);
+  for (const { parts, voiceCount } of findTurns(directed, lines)) {
+    const byMode = singersFor(shareMode, pumpkinCount, turn, voiceCount);
+    for (const { startMs, endMs, singers, muted } of parts) {
+      const cue = { startMs, endMs, singers: onStage(singers, pumpkinCount) ?? byMode };
+      if (muted) cues.push({ ...cue, singers: [] });
+      else cues.push(...withoutTwitches(followLines(cue, lines, pumpkinCount)));
     }
-    const singers =
-      onStage(phrase.singers, pumpkinCount) ??
-      singersFor(shareMode, pumpkinCount, turn, voiceCount);
-    cues.push(...withoutTwitches(followLines({ startMs, endMs, singers }, lines, pumpkinCount)));
-    if (takesTurn(shareMode, voiceCount)) turn += 1;
+    if (takesTurn(shareMode, voiceCount) && parts.some((part) => !part.muted)) turn += 1;
   }
   return cues;
 }
@@ -64,12 +60,6 @@ export function castSong({ phrases, shareMode, pumpkinCount, direction }: Castin
 /** Everyone who sings in a lyric line or a phrase. */
 export function singersDuring(cues: readonly Cue[], part: Span): number[] {
   return tidySingers(overlapping(cues, withoutEdges(part)).flatMap((cue) => cue.singers));
-}
-
-/** A span without its edges, where lines and phrases spill into their neighbors. */
-function withoutEdges({ startMs, endMs }: Span): Span {
-  const marginMs = Math.min(SPILL_MS, (endMs - startMs) / 2);
-  return { startMs: startMs + marginMs, endMs: endMs - marginMs };
 }
 
 /** Cuts a phrase's cue wherever a lyric line hands it to other singers. */

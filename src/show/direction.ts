@@ -3,11 +3,28 @@ import { z } from 'zod';
 /** Pumpkin numbers, ascending. Empty follows the sharing mode. */
 const singers = z.array(z.int().min(1));
 
-const lyricLineRecord = z.object({ tMs: z.number(), text: z.string(), singers });
+const timedWordRecord = z.object({ text: z.string(), startMs: z.number(), endMs: z.number() });
+export type TimedWord = z.infer<typeof timedWordRecord>;
+
+const lyricLineRecord = z.object({
+  tMs: z.number(),
+  text: z.string(),
+  singers,
+  /** Where a file ends the line without timing its words. */
+  endMs: z.number().optional(),
+  /** One for each word between spaces, where a file or the app has timed them. */
+  words: z.array(timedWordRecord).optional(),
+  /** How each word between spaces is pronounced, such as "l ay t". */
+  pronunciations: z.array(z.string()).optional(),
+  /** The app timed this line, and may be wrong. */
+  unsure: z.boolean().optional(),
+});
 export type LyricLine = z.infer<typeof lyricLineRecord>;
 
 const lyricsRecord = z.object({
   sourceName: z.string(),
+  title: z.string().optional(),
+  artist: z.string().optional(),
   /** In order of time, as the file gave them. */
   lines: z.array(lyricLineRecord),
   /** Positive is later. Kept apart from the lines, so shifting past 0:00 and back loses nothing. */

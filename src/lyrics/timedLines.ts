@@ -1,0 +1,56 @@
+import { LONGEST_LINE_MS, sungLines, wordsOf } from './lines';
+import type { Analysis } from '../analysis/types';
+import { overlapping, type Span } from '../lib/spans';
+import type { LyricLine, Lyrics, TimedWord } from '../show/direction';
+
+/** A line from its timestamp until its last word ends. It never overlaps the next. */
+export interface TimedLine extends Span {
+  text: string;
+  /** Joined by spaces, they make `text`. */
+  words: TimedWord[];
+  singers: number[];
+}
+
+/**
+ * Any lyrics as they are sung: shifted, without blank lines or translations, and with a time for
+ * every word. Words that have no times of their own are spread over the line's singing.
+ */
+export function timedLines(lyrics: Lyrics, analysis?: Analysis): TimedLine[] {
+  return sungLines(lyrics).flatMap(({ startMs, endMs: nextMs, lead, singers }) => {
+    if (!lead) return [];
+    const words = lead.words ?? spreadWords(lead, nextMs, analysis?.phrases ?? []);
+    const endMs = Math.min(nextMs, words.at(-1)?.endMs ?? nextMs);
+    return [{ startMs, endMs, text: lead.text, words, singers }];
+  });
+}
+
+function spreadWords(line: LyricLine, nextMs: number, phrases: readonly Span[]): TimedWord[] {
+  const whole = {
+    startMs: line.tMs,
+    endMs: Math.min(nextMs, line.endMs ?? line.tMs + LONGEST_LINE_MS),
+  };
+  const heard = overlapping(phrases, whole).map(({ startMs, endMs }) => ({
+    startMs: Math.max(startMs, whole.startMs),
+    endMs: Math.min(endMs, whole.endMs),
+  }));
+  const singing = heard.length > 0 ? heard : [whole];
+  const texts = wordsOf(line.text);
+  const sungMs = singing.reduce((total, { startMs, endMs }) => total + endMs - startMs, 0);
+  const edgeOf = (word: number) => Math.round((word * sungMs) / texts.length);
+  return texts.map((text, index) => ({
+    text,
+    startMs: timeAfter(singing, edgeOf(index)),
+    // Its own last millisecond, so that a word before a breath doesn't last through it.
+    endMs: timeAfter(singing, edgeOf(index + 1) - 1) + 1,
+  }));
+}
+
+/** The time at which this much of the singing has gone by. */
+function timeAfter(singing: readonly Span[], sungMs: number): number {
+  let leftMs = sungMs;
+  for (const { startMs, endMs } of singing) {
+    if (leftMs < endMs - startMs) return startMs + leftMs;
+    leftMs -= endMs - startMs;
+  }
+  return singing.at(-1)?.endMs ?? 0;
+}
