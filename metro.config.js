@@ -1,6 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('onnx');
+config.resolver.assetExts.push('onnx', 'txt');
 
 module.exports = config;

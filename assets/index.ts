@@ -1,7 +1,13 @@
 import { YoungSerif_400Regular } from '@expo-google-fonts/young-serif/400Regular';
 
 import demoSong from './demo-song.m4a';
+import dictionary from './dictionary.txt';
 import { MODEL_ASSETS } from './models';
 
 /** Every file that ships inside the app and is read as bytes. */
-export const BUNDLED_ASSETS = { ...MODEL_ASSETS, demoSong, headingFont: YoungSerif_400Regular };
+export const BUNDLED_ASSETS = {
+  ...MODEL_ASSETS,
+  demoSong,
+  dictionary,
+  headingFont: YoungSerif_400Regular,
+};

@@ -7,6 +7,6 @@ const repository = path.dirname(__dirname);
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [repository];
 config.resolver.nodeModulesPaths = [path.join(repository, 'node_modules')];
-config.resolver.assetExts.push('onnx');
+config.resolver.assetExts.push('onnx', 'txt');
 
 module.exports = config;

@@ -9,6 +9,8 @@ export function assetPath(name: AssetName): string {
   switch (name) {
     case 'demoSong':
       return join(ASSETS_FOLDER, 'demo-song.m4a');
+    case 'dictionary':
+      return join(ASSETS_FOLDER, 'dictionary.txt');
     case 'headingFont':
       return require.resolve('@expo-google-fonts/young-serif/400Regular/YoungSerif_400Regular.ttf');
     default:

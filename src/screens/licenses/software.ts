@@ -102,6 +102,26 @@ export const SOFTWARE: Software[] = [
   },
   { name: 'Zod', maker: 'Colin McDonnell', license: 'MIT', address: 'zod.dev', packages: /^zod$/ },
   {
+    name: 'The CMU Pronouncing Dictionary',
+    maker: 'Carnegie Mellon University; packaged by Zeke Sikelianos',
+    license: 'BSD-2-Clause AND ISC',
+    address: 'github.com/cmusphinx/cmudict',
+  },
+  {
+    name: 'entities',
+    maker: 'Felix Böhm',
+    license: 'BSD-2-Clause',
+    address: 'github.com/fb55/entities',
+    packages: /^entities$/,
+  },
+  {
+    name: 'number-to-words',
+    maker: 'Martin Eneqvist',
+    license: 'MIT',
+    address: 'github.com/marlun78/number-to-words',
+    packages: /^number-to-words$/,
+  },
+  {
     name: 'midi-file',
     maker: 'Carter Thaxton',
     license: 'MIT',
