@@ -18,6 +18,9 @@ export interface MicrophoneListeners {
 /** Neither system reliably says that it took the microphone or gave it back, so we look. */
 export const CHECK_MS = 500;
 
+/** Fewer checks without a buffer may only mean a slow start, or a busy JavaScript thread. */
+const DEAD_AFTER_CHECKS = 3;
+
 /** Shared, so that one screen has closed the microphone before the next opens it. */
 const inTurn = oneAtATime();
 
@@ -31,17 +34,11 @@ export function listen(
   let inForeground = true;
   let stopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  const isWanted = () => inForeground && !stopped;
 
   function hear(samples: Float32Array) {
     silentChecks = 0;
     if (!stopped) onSamples(samples);
-  }
-
-  async function open(): Promise<MicrophoneStatus> {
-    if (!(await microphone.hasPermission())) return 'denied';
-    opened = await microphone.open(hear);
-    silentChecks = 0;
-    return 'listening';
   }
 
   async function close() {
@@ -50,18 +47,21 @@ export function listen(
     await closing?.close();
   }
 
-  async function mend() {
-    const wanted = inForeground && !stopped;
-    // One check without a buffer may only mean a slow start, or a busy JavaScript thread.
-    const alive = silentChecks++ < 2;
-    if (opened && !(wanted && alive && (await opened.isSameDevice()))) await close();
-    if (!opened && wanted) onStatus(await open());
+  async function keepOpen() {
+    silentChecks += 1;
+    const isWorking = silentChecks < DEAD_AFTER_CHECKS && (await opened?.isSameDevice());
+    if (isWorking) return;
+    await close();
+    if (!(await microphone.hasPermission())) return onStatus('denied');
+    opened = await microphone.open(hear);
+    silentChecks = 0;
+    onStatus('listening');
   }
 
   async function check() {
-    await inTurn(mend).catch(() => onStatus('busy'));
+    await inTurn(() => (isWanted() ? keepOpen() : close())).catch(() => onStatus('busy'));
     clearTimeout(timer);
-    if (inForeground && !stopped) timer = setTimeout(check, CHECK_MS);
+    if (isWanted()) timer = setTimeout(check, CHECK_MS);
   }
 
   const stopWatching = system.onForegroundChange((isBack) => {
