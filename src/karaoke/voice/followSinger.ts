@@ -1,5 +1,6 @@
 import { listen, type MicrophoneListeners, type MicrophoneServices } from './listen';
 import { createLiveMouth, type Voice } from './liveMouth';
+import { createShapeFinder } from './shapeFinder';
 import { createLiveShaper } from '../../analysis/liveShaper';
 import type { Services } from '../../services';
 import { MICROPHONE_RATE } from '../../services/microphone';
@@ -14,25 +15,23 @@ export function followSinger(
   { onVoice, onSamples, onStatus }: Listeners,
 ): () => void {
   const mouth = createLiveMouth(onVoice);
-  const loading = createLiveShaper(services.models, MICROPHONE_RATE).catch((error: unknown) => {
-    console.warn('The live model did not load, so the jaw works alone', error);
-    return undefined;
-  });
-  void loading.then(mouth.setShaper);
+  let finder: ReturnType<typeof createShapeFinder> | undefined;
+  const loading = createLiveShaper(services.models, MICROPHONE_RATE).then(
+    (shaper) => (finder = createShapeFinder(shaper, mouth.setShape)),
+    (error: unknown) => console.warn('The live model did not load, so the jaw works alone', error),
+  );
 
   const stopListening = listen(services, {
     onStatus,
     onSamples(samples) {
       mouth.hear(samples);
+      finder?.hear(samples);
       onSamples(samples);
     },
   });
 
   return () => {
     stopListening();
-    void loading.then(async (shaper) => {
-      await mouth.setShaper(undefined);
-      await shaper?.release();
-    });
+    void loading.then(() => finder?.release());
   };
 }

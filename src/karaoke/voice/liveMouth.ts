@@ -1,6 +1,7 @@
 import { createJaw } from './jaw';
 import { createNoiseGuard } from './noiseGuard';
-import type { LiveShape, LiveShaper } from '../../analysis/liveShaper';
+import { WITHOUT_MODEL } from './shapeFinder';
+import type { LiveShape } from '../../analysis/liveShaper';
 import { PHRASE_GAP_MS } from '../../analysis/phrases';
 import type { Viseme } from '../../analysis/types';
 import { clamp } from '../../lib/curves';
@@ -32,94 +33,50 @@ const CONSONANT_MS = 160;
 /** As a phrase begins the model still gives the shape of the silence, which must not hold the jaw. */
 const MODEL_CATCH_UP_MS = 50;
 
-const WITHOUT_MODEL: LiveShape = { viseme: 'ah', voice: 1 };
 const METER_RANGE_DB = 60;
 
-/** Follows a live voice. The jaw needs only loudness, so it works before the shaper has loaded. */
+/** Follows a live voice. The jaw needs only loudness, so it never waits for the model's shape. */
 export function createLiveMouth(onVoice: (voice: Voice) => void) {
   const followJaw = createJaw();
   const admits = createNoiseGuard();
   const powers: number[] = [];
-  let shaper: LiveShaper | undefined;
-  let window = new Float32Array(0);
-  let shaping: Promise<void> | undefined;
-  let hasNewSound = false;
-  let heard = WITHOUT_MODEL;
-  let modelHeardPhrase = false;
-  let openness = 0;
-  let level = 0;
-  let turn = 0;
-  let phraseMs = 0;
-  let gapMs = Infinity;
+  let shape = WITHOUT_MODEL;
+  let loudness = { openness: 0, level: 0 };
+  let phrase: LivePhrase = { turn: 0, sungMs: 0, gapMs: Infinity };
 
-  function visemeNow(): Viseme {
-    const { viseme } = heard;
-    if (openness > 0) return modelHeardPhrase ? viseme : WITHOUT_MODEL.viseme;
-    return QUIET_SHAPES.includes(viseme) && gapMs < CONSONANT_MS ? viseme : 'rest';
+  function report() {
+    const isConsonant = QUIET_SHAPES.includes(shape.viseme) && phrase.gapMs < CONSONANT_MS;
+    const viseme = loudness.openness > 0 || isConsonant ? shape.viseme : 'rest';
+    onVoice({ ...loudness, viseme, turn: phrase.turn });
   }
 
-  const report = () => onVoice({ viseme: visemeNow(), openness, level, turn });
-
-  function moveJaw(samples: Float32Array, elapsedMs: number) {
+  function hear(samples: Float32Array) {
+    const elapsedMs = (samples.length * 1000) / MICROPHONE_RATE;
     if (powers.push(powerOf(samples)) > LOUDNESS_BUFFERS) powers.shift();
     const levelDb = 10 * Math.log10(powers.reduce((sum, power) => sum + power) / powers.length);
-    const isVoice = heard.voice >= VOICE_CHANCE;
+    const isVoice = shape.voice >= VOICE_CHANCE;
     const jaw = followJaw(levelDb, elapsedMs, isVoice);
-    openness = admits(jaw > 0, isVoice, elapsedMs) ? jaw : 0;
-    level = clamp(1 + levelDb / METER_RANGE_DB, 0, 1);
-  }
-
-  function countTurns(elapsedMs: number) {
-    if (openness === 0) {
-      gapMs += elapsedMs;
-      return;
-    }
-    if (gapMs >= PHRASE_GAP_MS) {
-      if (phraseMs >= SHORTEST_PHRASE_MS) turn++;
-      phraseMs = 0;
-    }
-    gapMs = 0;
-    phraseMs += elapsedMs;
-  }
-
-  function giveUpShapes(error: unknown): LiveShape {
-    console.warn('The live model failed, so the jaw carries on alone', error);
-    shaper = undefined;
-    return WITHOUT_MODEL;
-  }
-
-  async function findShape(model: LiveShaper) {
-    hasNewSound = false;
-    const isInPhrase = gapMs < PHRASE_GAP_MS && phraseMs >= MODEL_CATCH_UP_MS;
-    heard = await model.shape(window.slice()).catch(giveUpShapes);
-    modelHeardPhrase = isInPhrase;
+    const openness = admits(jaw > 0, isVoice, elapsedMs) ? jaw : 0;
+    loudness = { openness, level: clamp(1 + levelDb / METER_RANGE_DB, 0, 1) };
+    phrase = advance(phrase, openness > 0, elapsedMs);
     report();
-    // Buffers come in bursts on iOS, so the answer may be out of date already.
-    shaping = shaper && hasNewSound ? findShape(shaper) : undefined;
   }
 
-  return {
-    hear(samples: Float32Array) {
-      const elapsedMs = (samples.length * 1000) / MICROPHONE_RATE;
-      moveJaw(samples, elapsedMs);
-      countTurns(elapsedMs);
-      report();
+  function setShape(found: LiveShape, ageMs: number) {
+    const isOfPhrase = phrase.gapMs < PHRASE_GAP_MS && phrase.sungMs - ageMs >= MODEL_CATCH_UP_MS;
+    shape = isOfPhrase ? found : { ...found, viseme: WITHOUT_MODEL.viseme };
+    report();
+  }
 
-      if (!shaper) return;
-      const latest = samples.subarray(-window.length);
-      window.copyWithin(0, latest.length).set(latest, window.length - latest.length);
-      hasNewSound = true;
-      // While the model is busy, sound slides past it. Nothing is queued.
-      shaping ??= findShape(shaper);
-    },
+  return { hear, setShape };
+}
 
-    /** Resolves once the earlier shaper is idle, and can be released. */
-    async setShaper(next: LiveShaper | undefined) {
-      shaper = next;
-      window = new Float32Array(next?.windowSamples ?? 0);
-      await shaping;
-    },
-  };
+type LivePhrase = { turn: number; sungMs: number; gapMs: number };
+
+function advance({ turn, sungMs, gapMs }: LivePhrase, isSung: boolean, ms: number): LivePhrase {
+  if (!isSung) return { turn, sungMs, gapMs: gapMs + ms };
+  if (gapMs < PHRASE_GAP_MS) return { turn, sungMs: sungMs + ms, gapMs: 0 };
+  return { turn: sungMs >= SHORTEST_PHRASE_MS ? turn + 1 : turn, sungMs: ms, gapMs: 0 };
 }
 
 /** Every fourth sample says as much about loudness as all of them. */
