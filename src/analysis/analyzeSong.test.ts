@@ -1,14 +1,14 @@
 import { join } from 'node:path';
 
+import { analyzeSong } from './analyzeSong';
+import { PHONE_RATE_HZ, phoneLogChance, PHONES, singingLogOdds } from './phones';
+import { VISEMES } from './types';
 import { tempFolder } from '../../test/support/tempFolder';
 import { TEST_SONG } from '../../test/support/testSong';
 import { ffmpeg } from '../../tools/node/ffmpeg';
 import { createNodeFiles } from '../../tools/node/files';
 import { nodeModels } from '../../tools/node/models';
 import { openWav } from '../sound/wav';
-import { analyzeSong } from './analyzeSong';
-import { PHONE_RATE_HZ, phoneLogChance, PHONES, singingLogOdds } from './phones';
-import { VISEMES } from './types';
 
 const PATHS = { wavPath: 'song.wav', vocalsPath: 'vocals.wav', accompanimentPath: 'band.wav' };
 const SONG = ['-i', TEST_SONG.path];
