@@ -1,28 +1,51 @@
+import { createPerformance } from './playback/performance';
 import type { Services } from './services';
-import { createShows } from './show/shows';
-import { createSongs } from './songs/songs';
+import { createPorchEdits } from './show/porchEdits';
+import { createSettingsEdits } from './show/settingsEdits';
+import type { Show } from './show/show';
+import { createShowEdits } from './show/showEdits';
+import { startAnalyses } from './songs/analyses';
+import { type Replacement, replaceSong } from './songs/replaceSong';
+import { createSongImporter } from './songs/songImporter';
+import { createSongReader } from './songs/songReader';
 import { createCache } from './storage/cache';
 import { openLibrary } from './storage/library';
-import { SONGS_FOLDER } from './storage/paths';
 import { recover } from './storage/recover';
-import { createUnlock } from './unlock/unlock';
+import { removeShow } from './storage/removeShow';
+import { createCheckout } from './unlock/checkout';
 import { openRenders } from './video/renders';
 
 /** What lives as long as the app does. Screens reach it with `useApp`. */
 export type OpenApp = Awaited<ReturnType<typeof openApp>>;
 
 export async function openApp(services: Services) {
-  // Songs with no library mean that it was lost. A new one would sweep them away as strays.
-  const hasSongs = (await services.files.namesIn(SONGS_FOLDER)).length > 0;
-  const library = await openLibrary(services.database, { mustExist: hasSongs });
+  const { files, system } = services;
+  const library = await openLibrary(services);
   await recover(services, library);
 
-  const songs = createSongs(services, library);
-  const unlock = createUnlock(services, library);
+  const reader = createSongReader(services, library);
+  const analyses = startAnalyses(services, library, reader);
+  const songs = {
+    ...reader,
+    ...createSongImporter(services, library),
+    replace: (replacement: Replacement) => replaceSong(files, library, analyses, replacement),
+  };
   const renders = await openRenders({ services, library, songs });
-  const shows = createShows(services, library, {
-    cancelRenders: renders.cancelForShow,
-    stopAnalysis: songs.stopAnalysis,
-  });
-  return { services, library, songs, shows, renders, unlock, cache: createCache(services.files) };
+
+  return {
+    services,
+    library,
+    songs,
+    analyses,
+    renders,
+    shows: {
+      ...createShowEdits(library, system.newId),
+      remove: (show: Show) => removeShow(files, library, { renders, analyses }, show),
+    },
+    porch: createPorchEdits(library),
+    settings: createSettingsEdits(library),
+    performance: createPerformance({ services, library, songs, analyses }),
+    unlock: createCheckout(services, library),
+    cache: createCache(files, analyses.betweenJobs),
+  };
 }

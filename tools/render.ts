@@ -53,7 +53,7 @@ async function render(options: RenderOptions, root: string) {
 
   const analysis = await analyzeSong({ files, models: nodeModels }, { wavPath: WAV, ...STEMS });
   const show = { ...options.cast, pumpkins: DEFAULT_PUMPKINS, stageLayout: null };
-  const score = scoreFor({ show, analysis, eyes: DEFAULT_SETTINGS });
+  const { score } = scoreFor({ show, analysis, eyes: DEFAULT_SETTINGS });
   const { look, resolution } = options;
   const aspect = 'landscape';
   const format = pictureFormat({ aspect, resolution });

@@ -5,6 +5,8 @@ import type { Database } from '../../src/services/database';
 const KEY = 'library';
 
 export const previewDatabase: Database = {
+  isEmpty: async () => localStorage.getItem(KEY) === null,
+
   persisterFor: (store, onError) => createLocalPersister(store, KEY, onError),
 
   async setAside() {

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 
 import { analyzeSong } from './analyzeSong';
+import { tempoOf } from './beatTimes';
 import { PHONE_RATE_HZ, phoneLogChance, PHONES, singingLogOdds } from './phones';
 import { VISEMES } from './types';
 import { tempFolder } from '../../test/support/tempFolder';
@@ -79,7 +80,7 @@ describe('the test song', () => {
   });
 
   test('has the tempo of its backing', () => {
-    expect(result.beat.tempoBpm).toBeCloseTo(TEST_SONG.tempoBpm, 0);
+    expect(tempoOf(result.beatsMs)).toBeCloseTo(TEST_SONG.tempoBpm, 0);
   });
 
   test('keeps its instrumental opening out of the vocal stem', () => {

@@ -23,7 +23,12 @@ function cast({
   const direction = {
     id: 'show',
     lyrics: lrc ? { sourceName: 'song.lrc', lines: readLrc(lrc), shiftMs } : null,
-    phraseEdits: edits.map((edit) => ({ singers: [], muted: false, ...edit })),
+    phraseEdits: edits.map((edit, index) => ({
+      endMs: edits[index + 1]?.startMs ?? edit.startMs + 2000,
+      singers: [],
+      muted: false,
+      ...edit,
+    })),
   };
   return castSong({ phrases, shareMode, pumpkinCount, direction });
 }

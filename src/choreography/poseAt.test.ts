@@ -7,7 +7,7 @@ import { DEFAULT_SETTINGS } from '../show/settings';
 /** Three pumpkins sing from 1 to 3 s, 4 to 6 s and so on, with a beat every 500 ms. */
 function scoreOf(shareMode, { eyes = {}, analysis = madeUpAnalysis(30_000) } = {}) {
   const show = { pumpkinCount: 3, shareMode };
-  return scoreFor({ show, analysis, eyes: { ...DEFAULT_SETTINGS, ...eyes } });
+  return scoreFor({ show, analysis, eyes: { ...DEFAULT_SETTINGS, ...eyes } }).score;
 }
 
 const LOUD = 0.8;

@@ -17,14 +17,17 @@ interface Production {
   eyes: EyeSettings;
 }
 
-/** A show's score. The editor, the projector and videos all ask here, so they all match. */
-export function scoreFor({ show, analysis, direction, eyes }: Production): Score {
+/** A show's cues and score. The editor, the projector and videos all ask here, so they all match. */
+export function scoreFor({ show, analysis, direction, eyes }: Production): {
+  cues: Cue[];
+  score: Score;
+} {
   const { pumpkinCount, shareMode } = show;
   const { mouth, phrases } = analysis;
   const cues = castSong({ phrases, shareMode, pumpkinCount, direction });
   const frames = mouth.visemes.length;
   const noSinging = phrases.length === 0;
-  return {
+  const score: Score = {
     visemes: holdShapes(closeLipsEarly(mouth.visemes)),
     openness: mouth.openness,
     singers: castTrack(cues, frames),
@@ -38,6 +41,7 @@ export function scoreFor({ show, analysis, direction, eyes }: Production): Score
     // Any whole number will do that differs between songs and never changes for one.
     seed: Math.round(analysis.durationMs),
   };
+  return { cues, score };
 }
 
 const frameAt = (ms: number) => Math.max(0, Math.round(ms / FRAME_MS));

@@ -9,11 +9,15 @@ const SQLITE_FOLDER = 'SQLite';
 
 let sqlite: SQLiteDatabase | undefined;
 
+const connect = () => (sqlite ??= openDatabaseSync('library.db'));
+
 export const phoneDatabase: Database = {
+  // TinyBase makes its table in the same transaction as its first save.
+  isEmpty: async () => (await connect().getFirstAsync('SELECT 1 FROM sqlite_master')) === null,
+
   persisterFor(store, onError) {
-    sqlite ??= openDatabaseSync('library.db');
     // In JSON mode the whole store is one row, so a save can't be half done.
-    return createExpoSqlitePersister(store, sqlite, { mode: 'json' }, undefined, onError);
+    return createExpoSqlitePersister(store, connect(), { mode: 'json' }, undefined, onError);
   },
 
   async setAside() {

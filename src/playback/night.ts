@@ -5,8 +5,6 @@ import { nextTimeOfDay } from './stopTime';
 import { createListeners } from '../lib/listeners';
 import type { Playlist } from '../show/porch';
 import type { Show } from '../show/show';
-import type { Wav } from '../sound/wav';
-import type { Meter } from '../unlock/meter';
 
 export type NightEnding = 'lastSong' | 'stopTime' | 'nothingPlays';
 
@@ -20,7 +18,7 @@ export interface NightState {
 }
 
 /** A playlist that is played like one song. Playing a night that is over starts it again. */
-interface Night extends Player {
+export interface Night extends Player {
   state(): NightState;
   skip(): void;
 }
@@ -28,14 +26,11 @@ interface Night extends Player {
 interface NightOptions {
   shows: [Show, ...Show[]];
   playlist: Pick<Playlist, 'loop' | 'pauseSeconds' | 'stopMinute'>;
-  openSound(show: Show): Promise<Wav>;
-  meter: Meter;
-  /** The free minute is used up, and the night has paused at the start of its song. */
-  onLimit(): void;
+  playerFor(show: Show, listeners: Pick<PlayerOptions, 'onEnd' | 'onError'>): Player;
 }
 
 export function createNight(services: PlayerServices, options: NightOptions): Night {
-  const { shows, playlist, meter } = options;
+  const { shows, playlist, playerFor } = options;
   const { notify, subscribe } = createListeners();
   let state: NightState = { show: shows[0], phase: 'song', skipped: [] };
   let player: Player | undefined;
@@ -48,23 +43,16 @@ export function createNight(services: PlayerServices, options: NightOptions): Ni
     sing(shows[0]);
   }
 
-  function playPhase(phase: 'song' | 'pause', show: Show, playerOptions: PlayerOptions) {
+  function playPhase(phase: 'song' | 'pause', show: Show, next: Player) {
     player?.pause();
     state = { ...state, show, phase };
-    player = createPlayer(services, playerOptions);
+    player = next;
     player.subscribe(notify);
     player.play();
   }
 
   function sing(show: Show) {
-    playPhase('song', show, {
-      openSound: () => options.openSound(show),
-      onPlayed(ms) {
-        if (!meter.charge(ms)) return;
-        player?.pause();
-        player?.seek(0);
-        options.onLimit();
-      },
+    const song = playerFor(show, {
       onEnd() {
         state = { ...state, skipped: skippedBesides(show) };
         moveTo(following(show), playlist.pauseSeconds > 0 ? pauseBefore : sing);
@@ -75,16 +63,18 @@ export function createNight(services: PlayerServices, options: NightOptions): Ni
         else moveTo(following(show), sing);
       },
     });
+    playPhase('song', show, song);
   }
 
   /** A pause is played as silence, so it waits out a call and keeps the speaker's link open. */
   function pauseBefore(show: Show) {
     const goOn = () => moveTo(show, sing);
-    playPhase('pause', show, {
+    const gap = createPlayer(services, {
       openSound: async () => silence(playlist.pauseSeconds * 1000),
       onEnd: goOn,
       onError: goOn,
     });
+    playPhase('pause', show, gap);
   }
 
   function moveTo(show: Show | undefined, start: (show: Show) => void) {

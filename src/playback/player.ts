@@ -42,6 +42,12 @@ export type PlayerServices = Pick<Services, 'audio'> & {
   system: Pick<Services['system'], 'onForegroundChange'>;
 };
 
+type Work =
+  | { step: 'none' }
+  | { step: 'opening' }
+  | { step: 'feeding'; stop: () => void }
+  | { step: 'waitingToRetry'; timer: ReturnType<typeof setTimeout> };
+
 export function createPlayer({ audio, system }: PlayerServices, options: PlayerOptions): Player {
   const { notify, subscribe } = createListeners();
   let status: PlayerStatus = 'paused';
@@ -50,8 +56,7 @@ export function createPlayer({ audio, system }: PlayerServices, options: PlayerO
   let movedAtMs = 0;
   /** Lasts from `play` to `pause`. */
   let session: { sound: Promise<Wav>; heard: boolean; end(): void } | undefined;
-  /** Stops whatever is under way: opening the sound, feeding the speaker or waiting to retry. */
-  let cancel: (() => void) | undefined;
+  let work: Work = { step: 'none' };
 
   function publish(next: ClockReading) {
     reading = next;
@@ -59,22 +64,23 @@ export function createPlayer({ audio, system }: PlayerServices, options: PlayerO
   }
 
   function enter(next: PlayerStatus) {
-    cancel?.();
-    cancel = undefined;
+    if (work.step === 'feeding') work.stop();
+    if (work.step === 'waitingToRetry') clearTimeout(work.timer);
+    work = { step: 'none' };
     status = next;
     publish(stoppedAt(positionMs));
   }
 
   function start() {
-    let canceled = false;
     enter('playing');
-    cancel = () => (canceled = true);
+    const opening: Work = { step: 'opening' };
+    work = opening;
     session?.sound.then(
       (sound) => {
-        if (!canceled) feed(sound);
+        if (work === opening) feed(sound);
       },
       (error: unknown) => {
-        if (!canceled) onError(error);
+        if (work === opening) onError(error);
       },
     );
   }
@@ -82,7 +88,13 @@ export function createPlayer({ audio, system }: PlayerServices, options: PlayerO
   function feed(sound: Wav) {
     positionMs = Math.min(positionMs, sound.durationMs);
     movedAtMs = clockNow();
-    cancel = feedSpeaker(audio, sound, positionMs, { onPosition, onEnd, onSpeakerBusy, onError });
+    const stop = feedSpeaker(audio, sound, positionMs, {
+      onPosition,
+      onEnd,
+      onSpeakerBusy,
+      onError,
+    });
+    work = { step: 'feeding', stop };
   }
 
   function onPosition(soundMs: number) {
@@ -109,8 +121,7 @@ export function createPlayer({ audio, system }: PlayerServices, options: PlayerO
 
   function onSpeakerBusy() {
     enter('waiting');
-    const retry = setTimeout(start, RETRY_MS);
-    cancel = () => clearTimeout(retry);
+    work = { step: 'waitingToRetry', timer: setTimeout(start, RETRY_MS) };
     if (!session?.heard) options.onSpeakerBusy?.();
   }
 

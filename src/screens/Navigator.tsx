@@ -1,5 +1,6 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { navigationTheme } from '../ui/theme';
@@ -23,15 +24,24 @@ import { SettingsScreen } from './settings/SettingsScreen';
 import { ShowEditorScreen } from './showEditor/ShowEditorScreen';
 import { UnlockScreen } from './unlock/UnlockScreen';
 import { VideoScreen } from './video/VideoScreen';
+import { PerformanceNotices } from '../components/playback/PerformanceNotices';
+import { StageInFront } from '../components/stage/Stage';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+function ScreenLayout({ children }: { children: ReactNode }) {
+  return <StageInFront value={useIsFocused()}>{children}</StageInFront>;
+}
 
 export function Navigator() {
   return (
     <NavigationContainer theme={navigationTheme}>
       {/* Dialogs render at this host, inside the app's and the navigator's contexts. */}
       <Portal.Host>
-        <Stack.Navigator screenOptions={ORDINARY}>
+        <Stack.Navigator
+          screenOptions={ORDINARY}
+          screenLayout={(screen) => <ScreenLayout {...screen} />}
+        >
           <Stack.Screen name="Library" component={LibraryScreen} />
           <Stack.Screen name="Analysis" component={AnalysisScreen} options={SHEET} />
           <Stack.Screen name="Greeting" component={GreetingScreen} />
@@ -52,6 +62,7 @@ export function Navigator() {
           <Stack.Screen name="Licenses" component={LicensesScreen} />
         </Stack.Navigator>
       </Portal.Host>
+      <PerformanceNotices />
     </NavigationContainer>
   );
 }

@@ -5,8 +5,8 @@ import type {
 
 export type Routes = {
   Library: undefined;
-  /** Duplicates share a song, so `showId` says which to open: in the editor, or else at `then`. */
-  Analysis: { songId: string; showId?: string; then?: 'Render' };
+  /** Cancel deletes a show that `isNew`. A ready one opens in the editor, or else at `then`. */
+  Analysis: { showId: string; isNew?: boolean; then?: 'Render' };
   Greeting: undefined;
   ShowEditor: { showId: string };
   /** Pumpkins are numbered from 1, as the user sees them. */

@@ -2,6 +2,8 @@ import type { Store } from 'tinybase';
 import type { AnyPersister } from 'tinybase/persisters';
 
 export interface Database {
+  /** True until the first save. */
+  isEmpty(): Promise<boolean>;
   /**
    * A save is all or nothing. TinyBase's persisters never throw: they report a failed load or
    * save to `onError`.

@@ -32,15 +32,20 @@ const lyricsRecord = z.object({
 });
 export type Lyrics = z.infer<typeof lyricsRecord>;
 
-/** Directs the phrase that starts at `startMs`. An edit in the middle of a phrase splits it there. */
-const phraseEditRecord = z.object({ startMs: z.number(), singers, muted: z.boolean() });
+/** Directs whatever is sung in a span of the song, so that it outlasts a new analysis. */
+const phraseEditRecord = z.object({
+  startMs: z.number(),
+  endMs: z.number(),
+  singers,
+  muted: z.boolean(),
+});
 export type PhraseEdit = z.infer<typeof phraseEditRecord>;
 
 /** Who sings what in one show, where the user has said so. Its id is the show's. */
 export const directionRecord = z.object({
   id: z.string(),
   lyrics: lyricsRecord.nullable(),
-  /** In order of time. */
+  /** In order of time, and never overlapping. */
   phraseEdits: z.array(phraseEditRecord),
 });
 export type Direction = z.infer<typeof directionRecord>;

@@ -3,19 +3,18 @@ import { showName } from './names';
 import type { Show } from './show';
 import type { Song } from './song';
 
-export type Cast = Pick<Show, 'pumpkinCount' | 'shareMode'>;
+export type Cast = Pick<Show, 'pumpkins' | 'pumpkinCount' | 'shareMode'>;
 
-const ONE_PUMPKIN: Cast = { pumpkinCount: 1, shareMode: 'auto' };
+const ONE_PUMPKIN: Cast = { pumpkins: DEFAULT_PUMPKINS, pumpkinCount: 1, shareMode: 'auto' };
 
-export function newShow(id: string, song: Song, cast = ONE_PUMPKIN): Show {
+export function newShow(id: string, song: Song, cast?: Partial<Cast>): Show {
   const now = Date.now();
   return {
     id,
     name: showName(song.title),
     songId: song.id,
-    pumpkinCount: cast.pumpkinCount,
-    shareMode: cast.shareMode,
-    pumpkins: [...DEFAULT_PUMPKINS],
+    ...ONE_PUMPKIN,
+    ...cast,
     stageLayout: null,
     createdAt: now,
     updatedAt: now,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { layoutRecord } from './layout';
+import type { Show } from './show';
 
 const playlistRecord = z.object({
   /** In playing order. A show that has since been deleted is passed over. */
@@ -24,3 +25,7 @@ export const EMPTY_PORCH: Porch = {
   layout: null,
   playlist: { showIds: [], loop: true, pauseSeconds: 10, betweenSongs: 'idle', stopMinute: null },
 };
+
+export function showsOf(playlist: Playlist, allShows: readonly Show[]): Show[] {
+  return playlist.showIds.flatMap((id) => allShows.find((show) => show.id === id) ?? []);
+}

@@ -8,8 +8,8 @@ export const songRecord = z.object({
   /** The singer alone, where they were recorded apart. The mouths then follow this. */
   voicePath: z.string().nullable(),
   durationMs: z.number(),
-  analysisState: z.enum(['pending', 'analyzing', 'ready', 'failed']),
-  /** True until its show can first be opened. Only then does a canceled analysis delete it. */
-  isNewImport: z.boolean(),
+  analysisState: z.enum(['pending', 'ready', 'failed']),
+  /** As its track has it, so that a launch finds the songs to renew without reading one. */
+  modelVersion: z.number().default(1),
 });
 export type Song = z.infer<typeof songRecord>;

@@ -4,12 +4,11 @@ import { seedShow } from '../../test/support/seedShow';
 import { seedVideo } from '../../test/support/seedVideo';
 import { writeTone } from '../../test/support/writeTone';
 import { emptyDirection } from '../show/direction';
-import { editShow } from '../show/editShow';
 import { openLibrary } from '../storage/library';
 
 async function seedFinishedShow(services) {
   const seeded = await seedShow(services, { durationMs: 500 });
-  const library = await openLibrary(services.database);
+  const library = await openLibrary(services);
   library.directions.put(emptyDirection(seeded.showId));
   await seedVideo(library, services.files, seeded.showId);
   return seeded;
@@ -31,12 +30,14 @@ const songStates = ({ songs }) =>
     .map(({ title, analysisState }) => `${title} ${analysisState}`)
     .join(', ');
 
+beforeAll(() => jest.spyOn(console, 'warn').mockImplementation());
+
 describe.each(FAULTS)('after a %s at any write', (fault) => {
   test('an import is absent, waiting for analysis, or ready', async () => {
     const outcomes = await outcomesOf(fault, {
-      async act({ services, songs }) {
+      async act({ services, songs, analyses }) {
         const { songId } = await songs.importFile(await pickTone(services));
-        await songs.analyze(songId);
+        await analyses.analyze(songId);
       },
       observe: songStates,
     });
@@ -63,8 +64,7 @@ describe.each(FAULTS)('after a %s at any write', (fault) => {
 
   test('an edit is saved whole or not at all', async () => {
     const outcomes = await outcomesOf(fault, {
-      act: ({ library }, { showId }) =>
-        editShow(library, showId, { pumpkinCount: 6, shareMode: 'solo' }),
+      act: ({ shows }, { show }) => shows.changeCast(show, { pumpkinCount: 6, shareMode: 'solo' }),
       observe: ({ shows }, { showId }) =>
         `${shows.get(showId).pumpkinCount} ${shows.get(showId).shareMode}`,
     });
@@ -84,8 +84,10 @@ describe.each(FAULTS)('after a %s at any write', (fault) => {
 
   test('a relinked show has its old song, or the new one with no mouths yet', async () => {
     const outcomes = await outcomesOf(fault, {
-      act: async ({ services, songs }, { songId }) =>
-        songs.relink(songId, await songs.storePickedFile(await pickTone(services))),
+      act: async ({ services, songs }, { show }) => {
+        const song = await songs.storePickedFile(await pickTone(services));
+        await songs.replace({ show, song, oldIsMissing: true });
+      },
       observe: songStates,
     });
 

@@ -3,16 +3,18 @@ import type { Services } from '../services';
 import { decodeSong } from './decodeSong';
 import { ImportError } from './songErrors';
 import { requireSpaceFor } from './space';
+import { MODEL_VERSION } from '../analysis/types';
 import type { PickedFile } from '../services/picker';
 import { extensionOf, titleOf } from '../show/names';
 import { type Cast, newShow } from '../show/newShow';
+import type { Show } from '../show/show';
 import type { Song } from '../show/song';
 import type { Library } from '../storage/library';
 import { decodedPath, sourcePath, voicePath } from '../storage/paths';
 import { removeSongFiles } from '../storage/songFiles';
 
 const DEMO_TITLE = 'Pumpkins on the Porch';
-const DEMO_CAST: Cast = { pumpkinCount: 3, shareMode: 'auto' };
+const DEMO_CAST: Partial<Cast> = { pumpkinCount: 3, shareMode: 'auto' };
 
 type WriteTo = (path: string) => Promise<void>;
 
@@ -24,7 +26,7 @@ interface Source {
   writeVoice?: WriteTo;
 }
 
-export type Recording = Omit<Source, 'extension'> & { cast?: Cast };
+export type Recording = Omit<Source, 'extension'> & { cast?: Partial<Cast> };
 
 /**
  * Takes songs in, ready for analysis. Files are written before the records that name them, so an
@@ -65,7 +67,7 @@ export function createSongImporter(
         voicePath: writeVoice ? voicePath(id) : null,
         durationMs,
         analysisState: 'pending',
-        isNewImport: true,
+        modelVersion: MODEL_VERSION,
       };
     });
   }
@@ -79,7 +81,7 @@ export function createSongImporter(
     }
   }
 
-  function addWithShow(song: Song, cast?: Cast): Promise<{ songId: string }> {
+  function addWithShow(song: Song, cast?: Partial<Cast>): Promise<Show> {
     const show = newShow(system.newId(), song, cast);
     return orLeaveNothing(song.id, async () => {
       library.transaction(() => {
@@ -88,7 +90,7 @@ export function createSongImporter(
       });
       try {
         await library.saved();
-        return { songId: song.id };
+        return show;
       } catch (error) {
         library.transaction(() => {
           library.shows.remove(show.id);
@@ -100,8 +102,11 @@ export function createSongImporter(
   }
 
   return {
-    /** Stores a song's files but not its record: the first step of relinking. */
+    /** Stores a song's files but not its record: the first step of replacing a show's song. */
     storePickedFile,
+
+    /** Undoes `storePickedFile`. */
+    discard: (song: Song) => removeSongFiles(files, song.id),
 
     importFile: async (picked: PickedFile) => addWithShow(await storePickedFile(picked)),
 

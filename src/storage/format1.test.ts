@@ -20,6 +20,7 @@ beforeAll(async () => {
   const services = { ...createTestServices(root), database };
   filesBefore = await services.files.list('');
   app = await openApp(services);
+  app.analyses.holdRenewals();
   library = app.library;
   show = library.shows.all().find(({ name }) => name === 'Front Porch 🎃');
 });
@@ -41,7 +42,7 @@ describe('a library of format 1', () => {
   test('keeps who sings what', () => {
     expect(library.directions.get(show.id)).toMatchObject({
       lyrics: { lines: [{ text: 'Boo', singers: [2] }] },
-      phraseEdits: [{ startMs: 500, singers: [1] }],
+      phraseEdits: [{ startMs: 500, endMs: 800, singers: [1] }],
     });
   });
 

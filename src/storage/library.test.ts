@@ -1,13 +1,15 @@
 import { openLibrary } from './library';
-import { createFakeDatabase } from '../../test/support/fakeDatabase';
+import { createTestServices } from '../../test/support/services';
+
+const reopen = (database) => openLibrary({ ...createTestServices(), database });
 
 function fillDisk(database) {
   database.beforeSave = () => Promise.reject(new Error('database or disk is full'));
 }
 
 async function newLibrary() {
-  const database = createFakeDatabase();
-  const library = await openLibrary(database);
+  const { database } = createTestServices();
+  const library = await reopen(database);
   await library.saved();
   return { database, library };
 }
@@ -20,7 +22,7 @@ async function libraryWithFailedSave() {
   return { database, library };
 }
 
-const storedOffset = async (database) => (await openLibrary(database)).settings.get().offsetMs;
+const storedOffset = async (database) => (await reopen(database)).settings.get().offsetMs;
 
 test('a change is saved without being asked', async () => {
   const { database, library } = await newLibrary();
@@ -45,7 +47,7 @@ test('opening a saved library writes nothing', async () => {
   const { database } = await newLibrary();
   database.beforeSave = jest.fn();
 
-  await (await openLibrary(database)).saved();
+  await (await reopen(database)).saved();
 
   expect(database.beforeSave).not.toHaveBeenCalled();
 });

@@ -1,9 +1,11 @@
 import { createStore, type Store } from 'tinybase';
 
 import { startAutosave } from './autosave';
-import { openTables } from './collection';
+import { migrateFromFormat1 } from './fromFormat1';
+import { SONGS_FOLDER } from './paths';
 import { persistenceFor } from './persistence';
-import type { Database } from '../services/database';
+import { openTables } from './table';
+import type { Services } from '../services';
 import { directionRecord } from '../show/direction';
 import { EMPTY_PORCH, porchRecord } from '../show/porch';
 import { renderRecord } from '../show/render';
@@ -13,7 +15,7 @@ import { songRecord } from '../show/song';
 import { entitlementRecord, FREE_TIER } from '../unlock/entitlement';
 
 /** Raise this, and migrate in `openLibrary`, when older releases could no longer read a record. */
-const FORMAT = 1;
+const FORMAT = 2;
 
 export class UnreadableLibraryError extends Error {
   constructor(
@@ -26,24 +28,26 @@ export class UnreadableLibraryError extends Error {
 
 export type Library = Awaited<ReturnType<typeof openLibrary>>;
 
-/**
- * Throws an `UnreadableLibraryError`, having written nothing, if the library can't be read.
- * With `mustExist`, finding none counts as that too.
- */
-export async function openLibrary(database: Database, { mustExist = false } = {}) {
+type StorageServices = Pick<Services, 'database' | 'files'>;
+
+/** Throws an `UnreadableLibraryError`, having written nothing, if the library can't be read. */
+export async function openLibrary(services: StorageServices) {
   const store = createStore();
-  const { found, save } = await load(store, database);
+  const save = await load(store, services).catch((cause: unknown) => {
+    throw new UnreadableLibraryError('damaged', { cause });
+  });
 
   const format = store.getValue('format');
-  const isNew = found === 'nothingStored' && !mustExist;
-  if (!isNew && format !== FORMAT) {
+  if (format === 1) {
+    await migrateFromFormat1(store, services.files);
+  } else if (format !== FORMAT && !(await isFirstLaunch(services))) {
     throw new UnreadableLibraryError(Number(format) > FORMAT ? 'newer' : 'damaged');
   }
 
   const autosave = startAutosave(store, save);
   store.setValue('format', FORMAT);
 
-  const { collection, single, unreadable } = openTables(store);
+  const { collection, single, countUnreadable } = openTables(store);
   return {
     shows: collection('shows', showRecord),
     songs: collection('songs', songRecord),
@@ -55,20 +59,19 @@ export async function openLibrary(database: Database, { mustExist = false } = {}
     ...autosave,
     /** Makes several changes that are saved together or not at all. */
     transaction: (change: () => void) => store.transaction(change),
-    /** The records that failed their check at launch. They stay in the store as they were. */
-    unreadable: {
-      count: () => unreadable.length,
-      mention: (id: string) => unreadable.some((text) => text.includes(id)),
-    },
+    /** Of the records that failed their check at launch. They stay in the store as they were. */
+    unreadableCount: countUnreadable(),
   };
 }
 
 /** Fills the store, and only then hands out the means to save it. */
-async function load(store: Store, database: Database) {
-  try {
-    const persistence = persistenceFor(store, database);
-    return { found: await persistence.load(), save: persistence.save };
-  } catch (cause) {
-    throw new UnreadableLibraryError('damaged', { cause });
-  }
+async function load(store: Store, { database }: StorageServices) {
+  const persistence = persistenceFor(store, database);
+  if (!(await database.isEmpty())) await persistence.load();
+  return persistence.save;
+}
+
+/** Songs with no library mean that it was lost. A new one would sweep them away as strays. */
+async function isFirstLaunch({ database, files }: StorageServices): Promise<boolean> {
+  return (await database.isEmpty()) && (await files.namesIn(SONGS_FOLDER)).length === 0;
 }

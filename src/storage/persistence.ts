@@ -2,9 +2,6 @@ import type { Store } from 'tinybase';
 
 import type { Database } from '../services/database';
 
-/** TinyBase reports storage that is still empty as an error: code 1, "the content is null". */
-const NOTHING_STORED = 'tinybase:1:null';
-
 /** Loading and saving that reject when they fail, as TinyBase's own don't. Run one at a time. */
 export function persistenceFor(store: Store, database: Database) {
   let errors: unknown[] = [];
@@ -17,15 +14,7 @@ export function persistenceFor(store: Store, database: Database) {
   }
 
   return {
-    async load(): Promise<'loaded' | 'nothingStored'> {
-      try {
-        await checked(() => persister.load());
-        return 'loaded';
-      } catch (error) {
-        if (error instanceof Error && error.message === NOTHING_STORED) return 'nothingStored';
-        throw error;
-      }
-    },
+    load: () => checked(() => persister.load()),
     save: () => checked(() => persister.save()),
   };
 }

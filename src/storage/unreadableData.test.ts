@@ -21,7 +21,7 @@ describe.each([
   ['is cut short', cutShort, 'damaged'],
   ['is JSON of another kind', () => '[1, 2]', 'damaged'],
   ['has vanished while its songs remain', () => null, 'damaged'],
-  ['has a newer format', (text) => text.replace('"format":1', '"format":2'), 'newer'],
+  ['has a newer format', (text) => text.replace('"format":2', '"format":3'), 'newer'],
 ])('a library that %s', (_, damage, reason) => {
   async function launch() {
     const phone = await phoneWithShow();
@@ -76,9 +76,12 @@ test('the files of an unreadable song are not swept away', async () => {
   expect(await services.files.list('')).toEqual(filesBefore);
 });
 
-test('a song that an unreadable show uses outlives its last readable show', async () => {
+test.each([
+  ['names', (songId) => JSON.stringify({ songId })],
+  ['may have named', () => 'nonsense'],
+])('a song that an unreadable show %s outlives its last readable show', async (_, recordOf) => {
   const { services, show, song } = await phoneWithShow();
-  damageRecord(services, 'shows', 'twin', () => JSON.stringify({ songId: song.id }));
+  damageRecord(services, 'shows', 'twin', () => recordOf(song.id));
 
   await (await openApp(services)).shows.remove(show);
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from 'react-native-paper';
 
+import { ignoringDoubleTaps } from './doubleTaps';
 import { HelpButton, type HelpTopic } from './HelpButton';
 import { MAX_LABEL_SCALE, radius, space, TOUCH_SIZE } from './theme';
 
@@ -14,14 +15,24 @@ interface Props {
   help?: HelpTopic;
   loading?: boolean;
   disabled?: boolean;
+  /** Takes quick taps one after another. */
+  repeats?: boolean;
   onPress: () => void;
 }
 
-export function ActionButton({ label, emphasis = 'filled', help, ...button }: Props) {
+export function ActionButton({
+  label,
+  emphasis = 'filled',
+  help,
+  repeats,
+  onPress,
+  ...button
+}: Props) {
   return (
     <View style={[styles.column, help && styles.withHelp]}>
       <Button
         {...button}
+        onPress={ignoringDoubleTaps(onPress, { repeats })}
         mode={MODES[emphasis]}
         accessibilityLabel={label}
         maxFontSizeMultiplier={MAX_LABEL_SCALE}

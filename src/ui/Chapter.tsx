@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 
 import { Passage } from './Passage';
+import { Tappable } from './Tappable';
 import { colors, radius, space } from './theme';
 
 interface Props {
@@ -16,7 +17,7 @@ export function Chapter({ title, icon, topics }: Props) {
   const [open, setOpen] = useState(false);
   return (
     <View style={styles.chapter}>
-      <TouchableRipple
+      <Tappable
         role="button"
         aria-label={title}
         aria-expanded={open}
@@ -29,7 +30,7 @@ export function Chapter({ title, icon, topics }: Props) {
           </Text>
           <Icon source={open ? 'chevron-up' : 'chevron-down'} size={24} color={colors.mist} />
         </View>
-      </TouchableRipple>
+      </Tappable>
       {open && (
         <View style={styles.topics}>
           {topics.map((topic) => (

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 
 import { Field } from './Field';
 import type { HelpTopic } from './HelpButton';
+import { Tappable } from './Tappable';
 import { colors, radius, space, TOUCH_SIZE } from './theme';
 
 export interface Choice<Value> {
@@ -27,7 +28,7 @@ export function ChoiceField<Value>({ help, choices, value, onChange }: Props<Val
           const chosen = choice.value === value;
           const color = chosen ? colors.lantern : colors.mist;
           return (
-            <TouchableRipple
+            <Tappable
               key={choice.label}
               borderless
               role="radio"
@@ -42,7 +43,7 @@ export function ChoiceField<Value>({ help, choices, value, onChange }: Props<Val
                   {choice.label}
                 </Text>
               </View>
-            </TouchableRipple>
+            </Tappable>
           );
         })}
       </View>

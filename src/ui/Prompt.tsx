@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Dialog, Portal, Text } from 'react-native-paper';
 
+import { ignoringDoubleTaps } from './doubleTaps';
 import { ScrollArea } from './ScrollArea';
 import { colors, MAX_LABEL_SCALE, space, TOUCH_SIZE } from './theme';
 
@@ -31,6 +32,7 @@ export function Prompt({
 }: Props) {
   const width = Math.min(WIDTH_SHARE * useWindowDimensions().width, MAX_WIDTH);
   const [room, setRoom] = useState(Infinity);
+  const dismiss = ignoringDoubleTaps(onDismiss);
 
   return (
     <Portal>
@@ -40,7 +42,7 @@ export function Prompt({
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
         style={styles.fill}
       >
-        <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { width }]}>
+        <Dialog visible onDismiss={dismiss} style={[styles.dialog, { width }]}>
           {room >= LEAST_HEIGHT_FOR_TITLE && (
             <Dialog.Title maxFontSizeMultiplier={MAX_LABEL_SCALE}>{title}</Dialog.Title>
           )}
@@ -56,7 +58,7 @@ export function Prompt({
             <Button
               maxFontSizeMultiplier={MAX_LABEL_SCALE}
               contentStyle={styles.button}
-              onPress={onDismiss}
+              onPress={dismiss}
             >
               {dismissLabel}
             </Button>
@@ -66,7 +68,7 @@ export function Prompt({
                 contentStyle={styles.button}
                 textColor={confirm.destructive ? colors.danger : colors.lantern}
                 disabled={confirm.disabled}
-                onPress={confirm.onPress}
+                onPress={ignoringDoubleTaps(confirm.onPress)}
               >
                 {confirm.label}
               </Button>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { IconButton } from 'react-native-paper';
 
+import { ignoringDoubleTaps } from './doubleTaps';
 import { colors, radius, TOUCH_SIZE } from './theme';
 
 const LOOKS = {
@@ -16,12 +17,20 @@ interface Props {
   label: string;
   emphasis?: keyof typeof LOOKS;
   disabled?: boolean;
+  /** Takes quick taps one after another. */
+  repeats?: boolean;
   onPress: () => void;
 }
 
-export function RoundButton({ label, emphasis = 'plain', ...button }: Props) {
+export function RoundButton({ label, emphasis = 'plain', repeats, onPress, ...button }: Props) {
   return (
-    <IconButton {...button} {...LOOKS[emphasis]} accessibilityLabel={label} style={styles.button} />
+    <IconButton
+      {...button}
+      {...LOOKS[emphasis]}
+      accessibilityLabel={label}
+      onPress={ignoringDoubleTaps(onPress, { repeats })}
+      style={styles.button}
+    />
   );
 }
 

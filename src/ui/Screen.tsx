@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'rea
 import { Appbar } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { ignoringDoubleTaps } from './doubleTaps';
 import { ScrollArea } from './ScrollArea';
 import { colors, MAX_CONTENT_WIDTH, space, TOUCH_SIZE } from './theme';
 import { useSideways } from './useSideways';
@@ -48,7 +49,7 @@ export function Screen({
         {canGoBack && (
           <Appbar.BackAction
             accessibilityLabel="Back"
-            onPress={() => navigation.goBack()}
+            onPress={ignoringDoubleTaps(() => navigation.goBack())}
             style={styles.back}
           />
         )}

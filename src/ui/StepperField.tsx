@@ -28,6 +28,7 @@ export function StepperField({
   const stepper = (
     <View style={styles.stepper}>
       <RoundButton
+        repeats
         icon="minus"
         label={`Decrease ${help.title}`}
         disabled={value <= min}
@@ -42,6 +43,7 @@ export function StepperField({
         {format(value)}
       </Text>
       <RoundButton
+        repeats
         icon="plus"
         label={`Increase ${help.title}`}
         disabled={value >= max}

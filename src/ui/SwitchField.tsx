@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
+import { ignoringDoubleTaps } from './doubleTaps';
 import { Field } from './Field';
 import type { HelpTopic } from './HelpButton';
 import { TOUCH_SIZE } from './theme';
@@ -18,7 +19,7 @@ export function SwitchField({ help, value, onChange }: Props) {
       <Pressable
         aria-hidden
         focusable={false}
-        onPress={() => onChange(!value)}
+        onPress={ignoringDoubleTaps(() => onChange(!value))}
         style={StyleSheet.absoluteFill}
       />
       <Switch accessibilityLabel={help.title} value={value} onValueChange={onChange} />

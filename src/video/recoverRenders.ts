@@ -8,7 +8,7 @@ const idOf = (path: string) => path.replace(/^.*\/|\.mp4$/g, '');
 /** Brings videos and their records back into agreement, after a run that may have been killed. */
 export async function recoverRenders(
   { files, video }: Pick<Services, 'files' | 'video'>,
-  { renders, unreadable }: Library,
+  { renders }: Library,
 ): Promise<void> {
   const unclaimed = new Set(await files.list(VIDEOS_FOLDER));
   for (const job of renders.all()) {
@@ -23,7 +23,7 @@ export async function recoverRenders(
     }
   }
   for (const path of unclaimed) {
-    if (!unreadable.mention(idOf(path))) await files.remove(path);
+    if (!renders.has(idOf(path))) await files.remove(path);
   }
   await video.encoder.removeLeftovers();
 }

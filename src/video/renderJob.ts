@@ -33,7 +33,7 @@ export async function renderJob(
       analysis: await songs.analysisOf(show.songId),
       direction: library.directions.get(show.id),
       eyes: library.settings.get(),
-    }),
+    }).score,
     watermarkFont: job.watermark ? await assets.read('headingFont') : null,
   };
 

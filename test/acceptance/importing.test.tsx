@@ -70,7 +70,7 @@ test('a file that is not audio is refused in plain words', async () => {
 test('canceling an analysis deletes the import', async () => {
   const { services, release } = withHeldModel();
   await pickOneSecond(await launchApp(services));
-  await screen.findByText('Separating vocals…');
+  await screen.findByRole('heading', { name: 'Separating vocals…' });
 
   await press('Cancel');
   await screen.findByText('Make your first singing pumpkin show');
@@ -106,7 +106,7 @@ describe('a failed analysis', () => {
 test('an analysis cut off by a kill is offered again at the next launch', async () => {
   const phone = createTestServices();
   await pickOneSecond(await launchApp(withHeldModel(phone).services));
-  await screen.findByText('Separating vocals…');
+  await screen.findByRole('heading', { name: 'Separating vocals…' });
   screen.unmount();
 
   await launchApp(phone);
@@ -120,23 +120,84 @@ test('a show whose song is missing opens again after Relink', async () => {
   await screen.findByText('Song file missing');
 
   await pickOneSecond(services, 'Relink');
+  await press('Use it');
 
   expect(await theEditor()).toBeOnTheScreen();
 });
 
-test('relinking to a song of another length asks first', async () => {
-  const services = await launchApp(await phoneWithMissingSong(9000));
+test('relinking asks first, even for a song of the same length', async () => {
+  const services = await launchApp(await phoneWithMissingSong(1000));
 
   await pickOneSecond(services, 'Relink');
 
-  expect(await screen.findByText('Is this a different song?')).toBeOnTheScreen();
+  expect(await screen.findByText('Use this song?')).toBeOnTheScreen();
 });
 
 test('canceling the analysis of a relinked song keeps the show', async () => {
   const { services } = withHeldModel(await phoneWithMissingSong(1000));
   await pickOneSecond(await launchApp(services), 'Relink');
+  await press('Use it');
+  await screen.findByRole('button', { name: 'Hide' });
 
   await press('Cancel');
 
   expect(await screen.findByRole('button', { name: 'Open Test Show' })).toBeOnTheScreen();
+});
+
+test('an analysis that is hidden shows its progress on the card', async () => {
+  await pickOneSecond(await launchApp(withHeldModel().services));
+
+  await press('Hide');
+
+  expect(screen.getByText('Separating vocals…')).toBeOnTheScreen();
+});
+
+test('an analysis that is hidden goes on to its end', async () => {
+  const { services, release } = withHeldModel();
+  await pickOneSecond(await launchApp(services));
+
+  await press('Hide');
+  release();
+
+  await waitFor(() => expect(services.database.text).toContain('ready'));
+});
+
+test('canceling an analysis that was begun before a kill keeps the show', async () => {
+  const phone = createTestServices();
+  await pickOneSecond(await launchApp(withHeldModel(phone).services));
+  await screen.findByRole('button', { name: 'Hide' });
+  screen.unmount();
+
+  await launchApp(withHeldModel(phone).services);
+  await press('Analyze');
+  await press('Cancel');
+
+  expect(screen.getByRole('button', { name: 'Open Boo' })).toBeOnTheScreen();
+});
+
+test("Relink on a duplicate's card opens the duplicate", async () => {
+  const services = await launchApp(await phoneWithMissingSong(1000));
+  await press('Options for Test Show');
+  await press('Duplicate');
+  await waitFor(() => expect(screen.getAllByText('Song file missing')).toHaveLength(2));
+
+  await pickOneSecond(services, 'Open Test Show copy');
+  await press('Use it');
+  await theEditor();
+
+  expect(screen.getByText('Test Show copy')).toBeOnTheScreen();
+});
+
+test("a show's song can be changed from its menu", async () => {
+  const services = createTestServices();
+  await seedShow(services, { durationMs: 1000 });
+  await launchApp(services);
+
+  await press('Options for Test Show');
+  await pickOneSecond(services, 'Change song');
+  await press('Use it');
+  await theEditor();
+  await press('Back');
+
+  expect(screen.getByText('Boo')).toBeOnTheScreen();
 });

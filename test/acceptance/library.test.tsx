@@ -10,7 +10,7 @@ import { createTestServices } from '../support/services';
 async function launchWithShow(options) {
   const services = createTestServices();
   const { showId } = await seedShow(services, options);
-  await seedVideo(await openLibrary(services.database), services.files, showId);
+  await seedVideo(await openLibrary(services), services.files, showId);
   return launchApp(services);
 }
 

@@ -10,7 +10,7 @@ import { createTestServices } from '../support/services';
 async function openEarlierVideo() {
   const services = createTestServices();
   const { showId } = await seedShow(services);
-  const { path } = await seedVideo(await openLibrary(services.database), services.files, showId);
+  const { path } = await seedVideo(await openLibrary(services), services.files, showId);
   await launchApp(services);
   await press('Open Test Show');
   await press('Render');

@@ -6,14 +6,20 @@ import { persistenceFor } from '../../src/storage/persistence';
 export function databaseContract(open) {
   let database;
   const save = (values) => persistenceFor(createStore().setValues(values), database).save();
-  const load = (store = createStore()) => persistenceFor(store, database).load();
+  const load = (store) => persistenceFor(store, database).load();
 
   beforeEach(() => {
     database = open();
   });
 
   test('a new database says that nothing is stored', async () => {
-    expect(await load()).toBe('nothingStored');
+    expect(await database.isEmpty()).toBe(true);
+  });
+
+  test('a database that has been saved to is not empty', async () => {
+    await save({ old: true });
+
+    expect(await database.isEmpty()).toBe(false);
   });
 
   test('a load gives what was last saved', async () => {
@@ -31,6 +37,6 @@ export function databaseContract(open) {
 
     await database.setAside();
 
-    expect(await load()).toBe('nothingStored');
+    expect(await database.isEmpty()).toBe(true);
   });
 }

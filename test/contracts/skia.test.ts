@@ -16,7 +16,7 @@ import { phoneSkia } from '../support/phoneSkia';
 
 const show = { pumpkins: DEFAULT_PUMPKINS, pumpkinCount: 2, shareMode: 'auto', stageLayout: null };
 const ON_THE_PORCH = { show, porchLayout: null, look: 'porch', aspect: 'landscape' };
-const score = scoreFor({ show, analysis: madeUpAnalysis(5000), eyes: DEFAULT_SETTINGS });
+const { score } = scoreFor({ show, analysis: madeUpAnalysis(5000), eyes: DEFAULT_SETTINGS });
 
 describe("with only the methods that a phone's Skia has", () => {
   let skia;

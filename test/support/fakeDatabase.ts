@@ -7,6 +7,7 @@ export function createFakeDatabase(text = null) {
     textsSetAside: [],
     /** Replace it with a function that throws to make saving fail. */
     beforeSave: () => {},
+    isEmpty: async () => database.text === null,
     persisterFor: (store, onError, beforeSave = () => database.beforeSave()) =>
       createCustomPersister(
         store,

@@ -4,6 +4,13 @@ import { openApp } from '../../src/openApp';
 import * as paths from '../../src/storage/paths';
 import { videoPath } from '../../src/video/format';
 
+const OPTIONAL_FILES = [
+  paths.trackPath,
+  paths.decodedPath,
+  paths.vocalsPath,
+  paths.accompanimentPath,
+];
+
 export const FAULTS = ['kill', 'full disk'];
 
 /**
@@ -36,10 +43,10 @@ export async function relaunchesAfter(fault, { prepare = () => {}, act }) {
 
 /** What is wrong with an app's storage, as a list of sentences: stray files and half-made shows. */
 export async function flawsIn({ library, services }) {
-  const { shows, songs, directions, renders, unreadable } = library;
+  const { shows, songs, directions, renders, unreadableCount } = library;
   const stored = await services.files.list('');
   const needed = songs.all().flatMap(neededFiles);
-  const allowed = songs.all().flatMap(({ id }) => [paths.decodedPath(id), paths.trackPath(id)]);
+  const allowed = songs.all().flatMap(({ id }) => OPTIONAL_FILES.map((pathOf) => pathOf(id)));
   const videos = renders
     .all()
     .filter(({ state }) => state === 'done')
@@ -73,11 +80,10 @@ export async function flawsIn({ library, services }) {
       'video without a show',
       renders.all().filter(({ showId }) => !shows.get(showId)),
     ),
-    ...(unreadable.count() > 0 ? ['unreadable records'] : []),
+    ...(unreadableCount > 0 ? ['unreadable records'] : []),
   ];
 }
 
 function neededFiles({ id, localPath, voicePath, analysisState }) {
-  const results = [paths.trackPath(id), paths.vocalsPath(id), paths.accompanimentPath(id)];
-  return [localPath, voicePath, ...(analysisState === 'ready' ? results : [])].filter(Boolean);
+  return [localPath, voicePath, analysisState === 'ready' && paths.trackPath(id)].filter(Boolean);
 }

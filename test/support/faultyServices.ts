@@ -67,6 +67,7 @@ export function withFault(services, fault) {
           write(() => decoder.decodeToWav(from, to), { half: () => create(`${to}.part`) }),
       },
       database: {
+        ...database,
         persisterFor: (store, onError) =>
           database.persisterFor(store, onError, () => write(async () => {})),
       },

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { writeTone } from './writeTone';
 import { encodeAnalysis } from '../../src/analysis/trackFile';
+import { MODEL_VERSION } from '../../src/analysis/types';
 import { writeWhole } from '../../src/lib/writeWhole';
 import { newShow } from '../../src/show/newShow';
 import { openLibrary } from '../../src/storage/library';
@@ -18,9 +19,11 @@ export async function seedShow(
     title = 'Test Song',
     durationMs = 10_000,
     phrases = evenPhrases(durationMs),
+    modelVersion = MODEL_VERSION,
     ...showFields
   } = {},
 ) {
+  const library = await openLibrary({ database, files });
   const songId = randomUUID();
   const song = {
     id: songId,
@@ -29,7 +32,7 @@ export async function seedShow(
     voicePath: null,
     durationMs,
     analysisState: 'ready',
-    isNewImport: false,
+    modelVersion,
   };
   const show = { ...newShow(randomUUID(), song), name: 'Test Show', ...showFields };
   const analysis = madeUpAnalysis(
@@ -43,7 +46,6 @@ export async function seedShow(
   }
   await writeWhole(files, paths.trackPath(songId), (file) => file.append(encodeAnalysis(analysis)));
 
-  const library = await openLibrary(database);
   library.songs.put(song);
   library.shows.put(show);
   await library.saved();

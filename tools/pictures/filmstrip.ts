@@ -14,7 +14,7 @@ const STEP_MS = 100;
 /** Jack singing the song's first line, as the app would show it. */
 export function filmstrip(analysis: Analysis): Picture {
   const show = { pumpkinCount: 1, shareMode: 'solo' } as const;
-  const score = scoreFor({ show, analysis, eyes: DEFAULT_SETTINGS });
+  const { score } = scoreFor({ show, analysis, eyes: DEFAULT_SETTINGS });
   const firstStep = Math.floor((analysis.phrases[0]?.startMs ?? 0) / STEP_MS) - 1;
 
   return {

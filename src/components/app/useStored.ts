@@ -1,12 +1,14 @@
 import { useSyncExternalStore } from 'react';
 
-import type { Collection, Single } from '../../storage/collection';
+import type { Collection, Single } from '../../storage/table';
 
-export function useRecord<Item>(collection: Collection<Item>, id: string): Item | undefined {
+type Readable<Item> = Pick<Collection<Item>, 'get' | 'all' | 'subscribe'>;
+
+export function useRecord<Item>(collection: Readable<Item>, id: string): Item | undefined {
   return useSyncExternalStore(collection.subscribe, () => collection.get(id));
 }
 
-export function useRecords<Item>(collection: Collection<Item>): readonly Item[] {
+export function useRecords<Item>(collection: Readable<Item>): readonly Item[] {
   return useSyncExternalStore(collection.subscribe, collection.all);
 }
 

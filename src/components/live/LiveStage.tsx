@@ -1,17 +1,17 @@
 import { useCallback, useMemo } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
-import type { LiveCast } from './useLiveCast';
 import { singersFor } from '../../choreography/casting';
 import { livePoseAt } from '../../choreography/livePoseAt';
 import { type LiveFace, liveMouthAt } from '../../karaoke/voice/liveFace';
 import type { Layout } from '../../show/layout';
+import type { Cast } from '../../show/newShow';
 import { lineUp } from '../../stage/layout';
 import { Stage } from '../stage/Stage';
 import { useEyes } from '../stage/useEyes';
 
 interface Props {
-  cast: LiveCast;
+  cast: Cast;
   face: SharedValue<LiveFace>;
   /** The line-up, unless given. */
   layout?: Layout;

@@ -1,15 +1,13 @@
 import { useState } from 'react';
 
 import { DEFAULT_PUMPKINS } from '../../show/characters';
-import type { Show } from '../../show/show';
+import type { Cast } from '../../show/newShow';
 import { useApp } from '../app/useApp';
-
-export type LiveCast = Pick<Show, 'pumpkins' | 'pumpkinCount' | 'shareMode'>;
 
 /** The pumpkins at the microphone. They wear the faces of the show that was last worked on. */
 export function useLiveCast(pumpkinCount: number) {
   const { library } = useApp();
-  const [cast, setCast] = useState((): LiveCast => {
+  const [cast, setCast] = useState((): Cast => {
     const [latest] = [...library.shows.all()].sort((a, b) => b.updatedAt - a.updatedAt);
     const pumpkins = DEFAULT_PUMPKINS.map((pumpkin, index) => ({
       ...pumpkin,
@@ -17,6 +15,6 @@ export function useLiveCast(pumpkinCount: number) {
     }));
     return { pumpkins, pumpkinCount, shareMode: 'auto' };
   });
-  const changeCast = (changes: Partial<LiveCast>) => setCast({ ...cast, ...changes });
+  const changeCast = (changes: Partial<Cast>) => setCast({ ...cast, ...changes });
   return { cast, changeCast };
 }

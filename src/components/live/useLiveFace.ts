@@ -10,7 +10,7 @@ import { useApp } from '../app/useApp';
 
 /** Listens while the screen is in front, and hands the singer's face to the UI thread. */
 export function useLiveFace(onSamples: (samples: Float32Array, isVoiced: boolean) => void) {
-  const { services } = useApp();
+  const { services, analyses } = useApp();
   const face = useSharedValue(RESTING_FACE);
   const [microphone, setMicrophone] = useState<MicrophoneStatus>();
 
@@ -34,6 +34,7 @@ export function useLiveFace(onSamples: (samples: Float32Array, isVoiced: boolean
     });
   }, [face, services]);
   useFocusEffect(follow);
+  useFocusEffect(analyses.holdRenewals);
 
   return { face, microphone };
 }

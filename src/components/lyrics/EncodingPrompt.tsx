@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
 import { ENCODINGS, type NotUnicodeError, sampleText } from '../../lyrics/decodeText';
 import { Prompt } from '../../ui/Prompt';
+import { Tappable } from '../../ui/Tappable';
 import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
 
 interface Props {
@@ -18,7 +19,7 @@ export function EncodingPrompt({ error, onChoose, onDismiss }: Props) {
       {ENCODINGS.map(({ label, name }) => {
         const sample = sampleText(error.bytes, label);
         return (
-          <TouchableRipple
+          <Tappable
             key={label}
             borderless
             role="button"
@@ -35,7 +36,7 @@ export function EncodingPrompt({ error, onChoose, onDismiss }: Props) {
                 {name} · {label}
               </Text>
             </View>
-          </TouchableRipple>
+          </Tappable>
         );
       })}
     </Prompt>

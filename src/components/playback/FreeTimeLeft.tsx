@@ -1,36 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 
 import { formatTime } from '../../lib/formatTime';
 import type { Navigation } from '../../screens/routes';
+import { Tappable } from '../../ui/Tappable';
 import { colors, MAX_LABEL_SCALE, radius, space, TOUCH_SIZE } from '../../ui/theme';
-import type { Meter } from '../../unlock/meter';
 import { useApp } from '../app/useApp';
 
 /** Rounded up, so that it reads 0:00 only at the limit. As text, it changes once a second. */
-function readTimeLeft(meter: Meter): string | null {
-  const leftMs = meter.leftMs();
+function formatTimeLeft(leftMs: number | null): string | null {
   return leftMs === null ? null : formatTime(Math.ceil(leftMs / 1000) * 1000);
 }
 
 interface Props {
-  meterKey: string;
+  minuteId: string;
   /** Two short lines, for a top bar. */
   compact?: boolean;
 }
 
 /** What is left of the free minute. It opens Unlock, and is gone in the full version. */
-export function FreeTimeLeft({ meterKey, compact = false }: Props) {
+export function FreeTimeLeft({ minuteId, compact = false }: Props) {
   const navigation = useNavigation<Navigation>();
-  const meter = useApp().unlock.meterFor(meterKey);
-  const timeLeft = useSyncExternalStore(meter.subscribe, () => readTimeLeft(meter));
+  const { leftMs, subscribe } = useApp().performance.freeMinutes;
+  const timeLeft = useSyncExternalStore(subscribe, () => formatTimeLeft(leftMs(minuteId)));
   if (timeLeft === null) return null;
 
   const message = `${timeLeft} of free play left`;
   return (
-    <TouchableRipple
+    <Tappable
       borderless
       role="button"
       aria-label={`${message}. Unlock`}
@@ -50,7 +49,7 @@ export function FreeTimeLeft({ meterKey, compact = false }: Props) {
           Unlock
         </Text>
       </View>
-    </TouchableRipple>
+    </Tappable>
   );
 }
 

@@ -1,24 +1,33 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
-import type { SharedValue } from 'react-native-reanimated';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import { useFaceClock } from './useFaceClock';
-import type { ClockReading } from '../../playback/clock';
+import { type ClockReading, delayed } from '../../playback/clock';
 import type { Player } from '../../playback/player';
-
-export const SPEAKER_BUSY = 'The speaker is busy. Try again after the call or alarm.';
+import { useApp } from '../app/useApp';
+import { useSingle } from '../app/useStored';
 
 export interface Playback extends Pick<Player, 'play' | 'pause' | 'seek' | 'positionMs'> {
-  /** The time to draw, with the user's offset applied. */
+  /** The time to draw, with the user's offset applied. It reaches the UI thread without a render. */
   clock: SharedValue<ClockReading>;
   playing: boolean;
 }
 
-/** A player as a screen sees it. It pauses when the screen is left or covered. */
+/** A player as a screen sees it. It is paused when the screen is left or covered. */
 export function usePlayback(player: Player): Playback {
   const { play, pause, seek, positionMs } = player;
-  const clock = useFaceClock(player);
-  const playing = useSyncExternalStore(player.subscribe, player.status) === 'playing';
+  const { offsetMs } = useSingle(useApp().library.settings);
+  const clock = useSharedValue(player.reading());
+  // A covered screen must not follow, or steer, what the one in front is playing.
+  const inFront = useIsFocused();
+  const playing = useSyncExternalStore(player.subscribe, player.status) === 'playing' && inFront;
+
+  useEffect(() => {
+    if (!inFront) return;
+    const update = () => clock.set(delayed(player.reading(), offsetMs));
+    update();
+    return player.subscribe(update);
+  }, [clock, inFront, offsetMs, player]);
 
   useFocusEffect(useCallback(() => pause, [pause]));
 

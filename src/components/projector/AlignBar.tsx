@@ -26,6 +26,7 @@ export function AlignBar({ alignment, align, onCancel, onReset, onPorch, onDone 
       <Panel>
         <RoundButton icon="close" label="Cancel aligning" onPress={onCancel} />
         <ToolButton
+          repeats
           icon="undo"
           label="Undo"
           disabled={alignment.past.length === 0}

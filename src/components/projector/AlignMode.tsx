@@ -9,7 +9,6 @@ import { AlignTools } from './AlignTools';
 import { Overlay } from './Panel';
 import { PorchPrompt } from './PorchPrompt';
 import { SavePrompt, type SaveTarget } from './SavePrompt';
-import { editShow } from '../../show/editShow';
 import type { Layout } from '../../show/layout';
 import type { Show } from '../../show/show';
 import { Prompt } from '../../ui/Prompt';
@@ -27,7 +26,7 @@ interface Props {
 }
 
 export function AlignMode({ show, linedUp, porchLayout, alignment, align, onClose }: Props) {
-  const { library } = useApp();
+  const { library, porch } = useApp();
   const [question, setQuestion] = useState<'save' | 'discard' | 'porch'>();
   const dismiss = () => setQuestion(undefined);
   const changed = alignment.past.length > 0;
@@ -42,18 +41,16 @@ export function AlignMode({ show, linedUp, porchLayout, alignment, align, onClos
   }
 
   function forgetPorch() {
-    library.porch.update({ layout: null });
+    porch.forgetLayout();
     onClose();
   }
 
   function save(target: SaveTarget) {
     const wholePorch = library.porch.get().layout;
     if (show && target === 'show') {
-      const stageLayout = savedOver(alignment.layout, show.stageLayout ?? wholePorch);
-      editShow(library, show.id, { stageLayout });
+      porch.alignShow(show, savedOver(alignment.layout, show.stageLayout ?? wholePorch));
     } else {
-      library.porch.update({ layout: savedOver(alignment.layout, wholePorch) });
-      if (show?.stageLayout) editShow(library, show.id, { stageLayout: null });
+      porch.align(savedOver(alignment.layout, wholePorch), show);
     }
     onClose();
   }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import type { Align, Alignment, Light } from './alignment';
 import { LightSlider } from './LightSlider';
@@ -9,6 +8,7 @@ import { Panel } from './Panel';
 import { PumpkinBadge } from './PumpkinBadge';
 import { ToolButton } from './ToolButton';
 import { RoundButton } from '../../ui/RoundButton';
+import { Tappable } from '../../ui/Tappable';
 import { radius, space, TOUCH_SIZE } from '../../ui/theme';
 
 interface LightTool {
@@ -30,7 +30,8 @@ export function AlignTools({ alignment, align }: { alignment: Alignment; align: 
   return (
     <View style={styles.tools}>
       <Panel style={styles.panel}>
-        <TouchableRipple
+        <Tappable
+          repeats
           borderless
           role="button"
           aria-label={`Pumpkin ${pumpkin}. Choose the next`}
@@ -38,7 +39,7 @@ export function AlignTools({ alignment, align }: { alignment: Alignment; align: 
           style={styles.chooser}
         >
           <PumpkinBadge pumpkin={pumpkin} />
-        </TouchableRipple>
+        </Tappable>
         {[...NUDGE_TOOLS, ...LIGHT_TOOLS].map((each) => (
           <ToolButton
             key={each.label}
@@ -55,6 +56,7 @@ export function AlignTools({ alignment, align }: { alignment: Alignment; align: 
         <Panel style={styles.panel}>
           {tool.nudges.map(({ icon, label, by }) => (
             <RoundButton
+              repeats
               key={label}
               icon={icon}
               label={label}

@@ -16,7 +16,7 @@ export interface ProjectorAction {
 }
 
 interface Props {
-  meterKey: string;
+  minuteId: string;
   caption?: string;
   actions: ProjectorAction[];
   onAnyAction: () => void;
@@ -24,7 +24,7 @@ interface Props {
   onExit: () => void;
 }
 
-export function Controls({ meterKey, caption, actions, onAnyAction, onHelp, onExit }: Props) {
+export function Controls({ minuteId, caption, actions, onAnyAction, onHelp, onExit }: Props) {
   const buttons = actions.map(({ icon, label, main, onPress }, index) => {
     const press = () => {
       onAnyAction();
@@ -44,7 +44,7 @@ export function Controls({ meterKey, caption, actions, onAnyAction, onHelp, onEx
           <RoundButton icon="close" label="Exit" onPress={onExit} />
         </Panel>
         <Panel style={styles.timeLeft}>
-          <FreeTimeLeft meterKey={meterKey} />
+          <FreeTimeLeft minuteId={minuteId} />
         </Panel>
         <Panel>
           <RoundButton

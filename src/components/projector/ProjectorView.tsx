@@ -11,6 +11,7 @@ import type { Navigation } from '../../screens/routes';
 import type { Layout } from '../../show/layout';
 import type { Show } from '../../show/show';
 import { lineUp, projectorLayout } from '../../stage/layout';
+import { ignoringDoubleTaps } from '../../ui/doubleTaps';
 import { colors } from '../../ui/theme';
 import { useApp } from '../app/useApp';
 import { useSingle } from '../app/useStored';
@@ -18,7 +19,7 @@ import { useSingle } from '../app/useStored';
 interface Props {
   /** A show, or just the pumpkins of a live performance. */
   cast: Show | Pick<Show, 'pumpkins' | 'pumpkinCount'>;
-  meterKey: string;
+  minuteId: string;
   playing?: boolean;
   /** Turn off to let the phone sleep. */
   awake?: boolean;
@@ -86,13 +87,13 @@ export function ProjectorView(props: Props) {
           aria-label={controls.visible ? 'Hide controls' : 'Show controls'}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={() => controls.toggle('screenReader')}
-          onPress={() => controls.toggle('tap')}
+          onPress={ignoringDoubleTaps(() => controls.toggle('tap'))}
           style={StyleSheet.absoluteFill}
         />
       )}
       {controls.visible && !alignment && (
         <Controls
-          meterKey={props.meterKey}
+          minuteId={props.minuteId}
           caption={props.caption}
           actions={actions}
           onAnyAction={controls.prolong}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 
+import { Tappable } from '../../ui/Tappable';
 import { colors, MAX_LABEL_SCALE, radius, space, TOUCH_SIZE } from '../../ui/theme';
 
 interface Props {
@@ -9,19 +10,20 @@ interface Props {
   /** Given only when the button is one of a set of choices. */
   chosen?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
   onPress: () => void;
 }
 
-export function ToolButton({ icon, label, chosen, disabled, onPress }: Props) {
+export function ToolButton({ icon, label, chosen, disabled, ...press }: Props) {
   const color = chosen ? colors.lantern : colors.moon;
   return (
-    <TouchableRipple
+    <Tappable
       borderless
       role={chosen === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={chosen}
       disabled={disabled}
-      onPress={onPress}
+      {...press}
       style={[styles.button, chosen && styles.chosen, disabled && styles.disabled]}
     >
       <View style={styles.content}>
@@ -30,7 +32,7 @@ export function ToolButton({ icon, label, chosen, disabled, onPress }: Props) {
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Tappable>
   );
 }
 

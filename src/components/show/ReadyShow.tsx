@@ -1,34 +1,32 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { useAnalysis } from './useAnalysis';
-import type { Analysis } from '../../analysis/types';
-import type { Show } from '../../show/show';
+import type { ScoredShow } from '../../playback/showOnStage';
 import { Explanation } from '../../ui/Explanation';
 import { Screen } from '../../ui/Screen';
 import { useApp } from '../app/useApp';
-import { useRecord } from '../app/useStored';
 
 interface Props {
   showId: string;
   /** Of the screen that is shown until then. */
   title: string;
-  children: (show: Show, analysis: Analysis) => ReactNode;
+  children: (scored: ScoredShow) => ReactNode;
 }
 
-/** Renders a show's screen once its analysis has been read. */
-export function ReadyShow({ showId, ...screen }: Props) {
-  const show = useRecord(useApp().library.shows, showId);
-  return show && <AnalyzedShow show={show} {...screen} />;
-}
+/** Puts a show on, and renders its screen once it has a score. */
+export function ReadyShow({ showId, title, children }: Props) {
+  const { onStage, openShow } = useApp().performance;
+  useFocusEffect(useCallback(() => openShow(showId), [openShow, showId]));
+  const scored = useSyncExternalStore(onStage.subscribe, () =>
+    onStage.showId() === showId ? onStage.get() : 'loading',
+  );
 
-function AnalyzedShow({ show, title, children }: Omit<Props, 'showId'> & { show: Show }) {
-  const load = useAnalysis(show.songId);
-  if (load.status === 'ready') return children(show, load.analysis);
+  if (typeof scored === 'object') return children(scored);
   return (
     <Screen title={title}>
-      {load.status === 'loading' ? (
+      {scored === 'loading' ? (
         <ActivityIndicator accessibilityLabel="Opening the show" style={styles.fill} />
       ) : (
         <Explanation

@@ -1,20 +1,15 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
-import { Stage } from './Stage';
+import { Stage, StageInFront } from './Stage';
 import { idlePoseAt } from '../../choreography/livePoseAt';
 import { CHARACTERS, DEFAULT_PUMPKINS } from '../../show/characters';
 import { DEFAULT_SETTINGS } from '../../show/settings';
 import { lineUp } from '../../stage/layout';
 
-const Stack = createNativeStackNavigator();
-
 const letFramesPass = () => act(() => jest.advanceTimersByTimeAsync(200));
 
-async function showStage() {
-  const navigation = createNavigationContainerRef();
+async function showStage({ inFront = true } = {}) {
   const onRender = jest.fn();
   const posesAt = jest.fn((nowMs) => idlePoseAt(1, DEFAULT_SETTINGS, nowMs));
   const stage = (
@@ -22,18 +17,11 @@ async function showStage() {
       <Stage faces={[CHARACTERS.Jack]} layout={lineUp(DEFAULT_PUMPKINS, 1)} posesAt={posesAt} />
     </Profiler>
   );
-  render(
-    <NavigationContainer ref={navigation}>
-      <Stack.Navigator>
-        <Stack.Screen name="Stage">{() => stage}</Stack.Screen>
-        <Stack.Screen name="Other">{() => null}</Stack.Screen>
-      </Stack.Navigator>
-    </NavigationContainer>,
-  );
+  render(<StageInFront value={inFront}>{stage}</StageInFront>);
   const nativeEvent = { layout: { width: 320, height: 180 } };
   fireEvent(screen.getByTestId('stage'), 'layout', { nativeEvent });
   await letFramesPass();
-  return { navigation, onRender, posesAt };
+  return { onRender, posesAt };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -53,13 +41,8 @@ test('React renders nothing for a frame', async () => {
   expect(onRender).not.toHaveBeenCalled();
 });
 
-test('a stage behind another screen stops drawing', async () => {
-  const { navigation, posesAt } = await showStage();
-  act(() => navigation.navigate('Other'));
-  await letFramesPass();
-  posesAt.mockClear();
-
-  await letFramesPass();
+test('a stage behind another screen draws nothing', async () => {
+  const { posesAt } = await showStage({ inFront: false });
 
   expect(posesAt).not.toHaveBeenCalled();
 });

@@ -1,11 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Canvas, Picture } from '@shopify/react-native-skia';
-import { useMemo, useState } from 'react';
+import { createContext, use, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type Scene, useStagePicture } from './useStagePicture';
 import type { Placement } from '../../show/layout';
 import { sizeOf, STAGE } from '../../stage/layout';
+import { ignoringDoubleTaps } from '../../ui/doubleTaps';
 import { colors, radius } from '../../ui/theme';
 
 export interface StageProps extends Scene {
@@ -13,6 +13,9 @@ export interface StageProps extends Scene {
   /** Fills its parent, letterboxed and with square corners. */
   fill?: boolean;
 }
+
+/** False while a stage's screen is covered by another. */
+export const StageInFront = createContext(true);
 
 const ASPECT = STAGE.width / STAGE.height;
 
@@ -30,8 +33,8 @@ function boxOver(placement: Placement, mirrored: boolean): ViewStyle {
 /** Live faces on black. They are drawn on the UI thread, and only while their screen is in front. */
 export function Stage({ onPressFace, fill = false, ...scene }: StageProps) {
   const [width, setWidth] = useState(0);
-  const focused = useIsFocused();
-  const picture = useStagePicture(scene, width, focused && width > 0);
+  const inFront = use(StageInFront);
+  const picture = useStagePicture(scene, width, inFront && width > 0);
   // New children would make the canvas start its drawing over.
   const drawing = useMemo(() => <Picture picture={picture} />, [picture]);
 
@@ -54,7 +57,7 @@ export function Stage({ onPressFace, fill = false, ...scene }: StageProps) {
               key={index}
               role="button"
               aria-label={`Edit pumpkin ${index + 1}`}
-              onPress={() => onPressFace(index + 1)}
+              onPress={ignoringDoubleTaps(() => onPressFace(index + 1))}
               style={({ pressed }) => [
                 styles.face,
                 boxOver(placement, scene.layout.mirrored),

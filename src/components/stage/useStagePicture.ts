@@ -10,6 +10,7 @@ import type { Layout } from '../../show/layout';
 import type { Face } from '../../show/pumpkin';
 import { type FacePaint, createFacePaints, disposeFacePaints } from '../../stage/facePaints';
 import { recordStage } from '../../stage/recordStage';
+import { useSameItems } from '../app/useSameItems';
 
 export interface Scene {
   faces: readonly Face[];
@@ -18,14 +19,14 @@ export interface Scene {
   posesAt: (nowMs: number) => Pose[];
 }
 
-/** The faces' facePaints, lit again only when a carving really changes. */
+/** The faces' paints, made again only when a carving changes. */
 function useFacePaints(faces: readonly Face[]): SharedValue<FacePaint[]> {
   const facePaints = useSharedValue<FacePaint[]>([]);
-  const carvings = JSON.stringify(faces);
+  const carvings = useSameItems(faces);
   useEffect(() => {
-    const lit = createFacePaints(Skia, JSON.parse(carvings) as Face[]);
+    const made = createFacePaints(Skia, carvings);
     // Both steps queue on the UI thread, so neither falls in the middle of a frame.
-    scheduleOnUI(() => facePaints.set(lit));
+    scheduleOnUI(() => facePaints.set(made));
     return () =>
       scheduleOnUI(() => {
         disposeFacePaints(facePaints.get());

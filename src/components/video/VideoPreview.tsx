@@ -4,18 +4,17 @@ import { PixelRatio, StyleSheet } from 'react-native';
 import { type DerivedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import type { Analysis } from '../../analysis/types';
+import type { Score } from '../../choreography/score';
 import type { Look, Aspect } from '../../show/render';
 import type { Show } from '../../show/show';
 import { recordPicture } from '../../stage/recordPicture';
 import { buildScene, disposeScene, drawScene, type VideoScene } from '../../video/scene';
 import { useApp } from '../app/useApp';
 import { useSingle } from '../app/useStored';
-import { useScore } from '../stage/useScore';
 
 interface Props {
   show: Show;
-  analysis: Analysis;
+  score: Score;
   look: Look;
   aspect: Aspect;
   /** The moment of the song to show. */
@@ -42,8 +41,7 @@ function useScene({ show, look, aspect, width }: Props) {
 
 /** What a video will show, drawn on the UI thread. It goes in a `<VideoFrame>`. */
 export function VideoPreview(props: Props) {
-  const { show, analysis, tMs, width } = props;
-  const score = useScore(show, analysis);
+  const { score, tMs, width } = props;
   const scene = useScene(props);
 
   const picture = useDerivedValue(() => {

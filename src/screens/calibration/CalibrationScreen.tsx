@@ -4,36 +4,19 @@ import { ClickStage } from './ClickStage';
 import { CALIBRATION_HELP } from './help';
 import { OffsetField } from './OffsetField';
 import { useApp } from '../../components/app/useApp';
-import { SPEAKER_BUSY, usePlayback } from '../../components/playback/usePlayback';
-import { clamp } from '../../lib/curves';
-import { clicks } from '../../playback/madeSounds';
-import { createPlayer } from '../../playback/player';
-import { MAX_OFFSET_MS } from '../../show/settings';
+import { usePlayback } from '../../components/playback/usePlayback';
 import { ActionButton } from '../../ui/ActionButton';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Field } from '../../ui/Field';
-import { useNotify } from '../../ui/Notices';
 import { Screen } from '../../ui/Screen';
 
 /** About the least change that people can tell. */
 const NUDGE_MS = 20;
 
 export function CalibrationScreen() {
-  const { library, services } = useApp();
-  const notify = useNotify();
-  const [player] = useState(() =>
-    createPlayer(services, {
-      openSound: async () => clicks(),
-      onSpeakerBusy: () => notify(SPEAKER_BUSY),
-      onError: () => notify("Couldn't play the click. Try again."),
-    }),
-  );
-  const { clock, playing, play, pause } = usePlayback(player);
-
-  function nudge(ms: number) {
-    const offsetMs = clamp(library.settings.get().offsetMs + ms, -MAX_OFFSET_MS, MAX_OFFSET_MS);
-    library.settings.update({ offsetMs });
-  }
+  const { library, performance, settings } = useApp();
+  const { clock, playing, play, pause } = usePlayback(performance.clickPlayer);
+  const nudge = (ms: number) => settings.setOffset(library.settings.get().offsetMs + ms);
 
   const playButton = (
     <ActionButton
@@ -49,8 +32,8 @@ export function CalibrationScreen() {
     <Screen title="Sync the sound" stage={<ClickStage clock={clock} />} footer={playButton}>
       <Field help={CALIBRATION_HELP.verdict}>
         <ButtonRow>
-          <ActionButton label="Too early" onPress={() => nudge(NUDGE_MS)} />
-          <ActionButton label="Too late" onPress={() => nudge(-NUDGE_MS)} />
+          <ActionButton repeats label="Too early" onPress={() => nudge(NUDGE_MS)} />
+          <ActionButton repeats label="Too late" onPress={() => nudge(-NUDGE_MS)} />
         </ButtonRow>
       </Field>
       <OffsetField />

@@ -9,8 +9,8 @@ const STEP_MS = 10;
 const formatOffset = (ms: number) => (ms > 0 ? `+${ms} ms` : `${ms} ms`);
 
 export function OffsetField() {
-  const { settings } = useApp().library;
-  const { offsetMs } = useSingle(settings);
+  const { library, settings } = useApp();
+  const { offsetMs } = useSingle(library.settings);
   return (
     <SliderField
       help={CALIBRATION_HELP.offset}
@@ -19,7 +19,7 @@ export function OffsetField() {
       max={MAX_OFFSET_MS}
       step={STEP_MS}
       format={formatOffset}
-      onChange={(ms) => settings.update({ offsetMs: Math.round(ms) })}
+      onChange={settings.setOffset}
     />
   );
 }

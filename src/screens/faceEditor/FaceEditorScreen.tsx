@@ -3,24 +3,18 @@ import { PlacingFields } from './PlacingFields';
 import { RehearsalStage } from './RehearsalStage';
 import { useApp } from '../../components/app/useApp';
 import { useRecord } from '../../components/app/useStored';
-import { editShow } from '../../show/editShow';
 import type { Pumpkin } from '../../show/pumpkin';
 import { Screen } from '../../ui/Screen';
 import type { ScreenProps } from '../routes';
 
 export function FaceEditorScreen({ navigation, route }: ScreenProps<'FaceEditor'>) {
   const { showId, pumpkin: number } = route.params;
-  const { library } = useApp();
+  const { library, shows } = useApp();
   const show = useRecord(library.shows, showId);
   const pumpkin = show?.pumpkins[number - 1];
   if (!show || !pumpkin) return null;
 
-  const edit = (changes: Partial<Pumpkin>) =>
-    editShow(library, showId, {
-      pumpkins: show.pumpkins.map((each, index) =>
-        index === number - 1 ? { ...each, ...changes } : each,
-      ),
-    });
+  const edit = (changes: Partial<Pumpkin>) => shows.changePumpkin(show, number, changes);
 
   const stage = (
     <RehearsalStage

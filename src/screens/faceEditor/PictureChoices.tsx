@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { ignoringDoubleTaps } from '../../ui/doubleTaps';
 import { Field } from '../../ui/Field';
 import type { HelpTopic } from '../../ui/HelpButton';
 import { colors, MAX_LABEL_SCALE, radius, space } from '../../ui/theme';
@@ -31,7 +32,7 @@ export function PictureChoices({ help, choices }: Props) {
             role="radio"
             aria-label={`${help.title}: ${name}`}
             aria-checked={chosen}
-            onPress={onPress}
+            onPress={ignoringDoubleTaps(onPress)}
             style={({ pressed }) => [styles.choice, { width }, pressed && styles.pressed]}
           >
             <View style={[styles.frame, chosen && styles.chosenFrame]}>{picture}</View>

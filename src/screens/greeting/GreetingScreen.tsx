@@ -7,6 +7,7 @@ import { GREETING_HELP } from './help';
 import { LevelMeter } from '../../components/live/LevelMeter';
 import { LiveStage } from '../../components/live/LiveStage';
 import { MicrophoneBusy, MicrophoneDenied } from '../../components/live/MicrophoneProblems';
+import { SavingPrompt } from '../../components/live/SavingPrompt';
 import { useDiscardPrompt } from '../../components/live/useDiscardPrompt';
 import { useLiveCast } from '../../components/live/useLiveCast';
 import { useLiveFace } from '../../components/live/useLiveFace';
@@ -102,7 +103,7 @@ export function GreetingScreen({ navigation, route }: ScreenProps<'Greeting'>) {
         </Screen>
       )}
       {discard.prompt}
-      {saving.prompt}
+      {saving.underWay && <SavingPrompt {...saving.underWay} />}
     </>
   );
 }

@@ -4,16 +4,15 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import type { SingControls } from './SingButtons';
 import { LiveStage } from '../../components/live/LiveStage';
-import type { LiveCast } from '../../components/live/useLiveCast';
 import { ProjectorView } from '../../components/projector/ProjectorView';
 import type { LiveFace } from '../../karaoke/voice/liveFace';
+import { KARAOKE_MINUTE } from '../../playback/freeMinutes';
+import type { Cast } from '../../show/newShow';
 import type { Navigation } from '../routes';
 import { ORDINARY, PROJECTED } from '../screenOptions';
 
-export const KARAOKE_METER = 'karaoke';
-
 interface Props {
-  cast: LiveCast;
+  cast: Cast;
   face: SharedValue<LiveFace>;
   controls: SingControls;
   onExit: () => void;
@@ -40,7 +39,7 @@ export function KaraokeProjector({ cast, face, controls, onExit }: Props) {
   return (
     <ProjectorView
       cast={cast}
-      meterKey={KARAOKE_METER}
+      minuteId={KARAOKE_MINUTE}
       actions={actions[controls.status]}
       onExit={onExit}
     >

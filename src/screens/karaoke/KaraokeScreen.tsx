@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { KARAOKE_HELP } from './help';
-import { KaraokeProjector, KARAOKE_METER } from './KaraokeProjector';
+import { KaraokeProjector } from './KaraokeProjector';
 import { SingButtons, type SingControls } from './SingButtons';
 import { Teleprompter } from './Teleprompter';
 import { useBacking } from './useBacking';
@@ -12,12 +12,14 @@ import { CastFields } from '../../components/cast/CastFields';
 import { LevelMeter } from '../../components/live/LevelMeter';
 import { LiveStage } from '../../components/live/LiveStage';
 import { MicrophoneBusy, MicrophoneDenied } from '../../components/live/MicrophoneProblems';
+import { SavingPrompt } from '../../components/live/SavingPrompt';
 import { useDiscardPrompt } from '../../components/live/useDiscardPrompt';
 import { useLiveCast } from '../../components/live/useLiveCast';
 import { useLiveFace } from '../../components/live/useLiveFace';
 import { useSaveTake } from '../../components/live/useSaveTake';
 import { useSingAlong } from '../../components/live/useSingAlong';
 import { FreeTimeLeft } from '../../components/playback/FreeTimeLeft';
+import { KARAOKE_MINUTE } from '../../playback/freeMinutes';
 import { MICROPHONE_RATE } from '../../services/microphone';
 import { HelpButton } from '../../ui/HelpButton';
 import { Note } from '../../ui/Note';
@@ -28,15 +30,11 @@ import type { ScreenProps } from '../routes';
 const TITLE = 'Karaoke';
 
 export function KaraokeScreen({ navigation }: ScreenProps<'Karaoke'>) {
-  const { unlock } = useApp();
+  const { freeMinutes } = useApp().performance;
   const [projecting, setProjecting] = useState(false);
   const { cast, changeCast } = useLiveCast(3);
 
-  function chargeFreeMinute(sungMs: number): boolean {
-    const usedUp = unlock.meterFor(KARAOKE_METER).charge(sungMs);
-    if (usedUp) navigation.navigate('Unlock', { limit: 'playback' });
-    return usedUp;
-  }
+  const chargeFreeMinute = (sungMs: number) => freeMinutes.charge(KARAOKE_MINUTE, sungMs);
 
   const { singAlong, status, startOver } = useSingAlong(chargeFreeMinute);
   const { backing } = singAlong;
@@ -88,7 +86,7 @@ export function KaraokeScreen({ navigation }: ScreenProps<'Karaoke'>) {
               onPress={() => setProjecting(true)}
             />
             <HelpButton topic={KARAOKE_HELP.projector} />
-            <FreeTimeLeft compact meterKey={KARAOKE_METER} />
+            <FreeTimeLeft compact minuteId={KARAOKE_MINUTE} />
           </>
         }
         stage={
@@ -114,7 +112,7 @@ export function KaraokeScreen({ navigation }: ScreenProps<'Karaoke'>) {
     <>
       {content()}
       {discard.prompt}
-      {saving.prompt}
+      {saving.underWay && <SavingPrompt {...saving.underWay} />}
     </>
   );
 }

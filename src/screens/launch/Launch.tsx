@@ -9,11 +9,15 @@ import { setLibraryAside } from '../../storage/setLibraryAside';
 
 type Outcome = { app: OpenApp } | { error: unknown };
 
-function outcomeOf(opening: Promise<OpenApp>): Promise<Outcome> {
-  return opening.then(
-    (app) => ({ app }),
-    (error: unknown) => ({ error }),
-  );
+/** Android can mount the app again in the same JavaScript, where its jobs are still running. */
+const launches = new WeakMap<Services, Promise<Outcome>>();
+
+function launch(services: Services, firstStep = Promise.resolve()): Promise<Outcome> {
+  const outcome = firstStep
+    .then(async () => ({ app: await openApp(services) }))
+    .catch((error: unknown) => ({ error }));
+  launches.set(services, outcome);
+  return outcome;
 }
 
 /** Opens the user's library, then shows the app. */
@@ -21,12 +25,12 @@ export function Launch({ services, children }: { services: Services; children: R
   const [outcome, setOutcome] = useState<Outcome>();
 
   useEffect(() => {
-    void outcomeOf(openApp(services)).then(setOutcome);
+    void (launches.get(services) ?? launch(services)).then(setOutcome);
   }, [services]);
 
-  function reopenAfter(step: Promise<void>) {
+  function relaunch(firstStep?: Promise<void>) {
     setOutcome(undefined);
-    void outcomeOf(step.then(() => openApp(services))).then(setOutcome);
+    void launch(services, firstStep).then(setOutcome);
   }
 
   if (!outcome) return null;
@@ -34,8 +38,8 @@ export function Launch({ services, children }: { services: Services; children: R
     return (
       <UnreadableLibrary
         error={outcome.error}
-        onRetry={() => reopenAfter(Promise.resolve())}
-        onStartNew={() => reopenAfter(setLibraryAside(services))}
+        onRetry={() => relaunch()}
+        onStartNew={() => relaunch(setLibraryAside(services))}
       />
     );
   }

@@ -59,7 +59,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
         <ShowList
           shows={shows}
           header={!sideways && <Shortcuts onDemo={actions.demo} />}
-          onRelink={actions.relink}
+          onChangeSong={actions.pickReplacement}
         />
       )}
       <ImportPrompt state={state} actions={actions} />

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 
+import { Tappable } from '../../ui/Tappable';
 import { colors, MAX_LABEL_SCALE, radius, space } from '../../ui/theme';
 import type { Navigation } from '../routes';
 
@@ -27,7 +28,7 @@ export function Shortcuts({ roomy = false, onDemo }: Props) {
   return (
     <View style={styles.shortcuts}>
       {shortcuts.map(({ icon, label, onPress }) => (
-        <TouchableRipple
+        <Tappable
           key={label}
           borderless
           role="button"
@@ -45,7 +46,7 @@ export function Shortcuts({ roomy = false, onDemo }: Props) {
               {label}
             </Text>
           </View>
-        </TouchableRipple>
+        </Tappable>
       ))}
     </View>
   );

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
+import { describeAnalysis } from '../../components/show/describeAnalysis';
 import { useSongStatus } from '../../components/show/useSongStatus';
 import { formatTime } from '../../lib/formatTime';
 import type { Show } from '../../show/show';
@@ -13,8 +14,13 @@ import type { Navigation } from '../routes';
 import { LIBRARY_HELP } from './help';
 import { ShowPoster } from './ShowPoster';
 import { SwipeActions } from './SwipeActions';
+import { useApp } from '../../components/app/useApp';
+import { useAnalysisStatus } from '../../components/show/useAnalysisStatus';
+import { isUnderWay } from '../../songs/analysisQueue';
+import { ProgressLine } from '../../ui/ProgressLine';
+import { Tappable } from '../../ui/Tappable';
 
-export type ShowAction = 'options' | 'rename' | 'duplicate' | 'delete' | 'relink';
+export type ShowAction = 'options' | 'rename' | 'duplicate' | 'delete' | 'changeSong';
 
 const PROBLEMS = {
   missing: { message: 'Song file missing', remedy: 'Relink', color: colors.danger },
@@ -30,13 +36,20 @@ interface Props {
 export const ShowCard = memo(function ShowCard({ show, onAction }: Props) {
   const navigation = useNavigation<Navigation>();
   const { song, problem } = useSongStatus(show.songId);
+  const { analyses } = useApp();
+  const analysis = useAnalysisStatus(show.songId);
   const [swiped, setSwiped] = useState(false);
   const pumpkins = show.pumpkinCount === 1 ? '1 pumpkin' : `${show.pumpkinCount} pumpkins`;
   const facts = song ? ` · ${formatTime(song.durationMs)} · ${pumpkins}` : pumpkins;
 
+  function analyze() {
+    void analyses.analyze(show.songId);
+    navigation.navigate('Analysis', { showId: show.id });
+  }
+
   function open() {
-    if (problem === 'missing') onAction('relink', show);
-    else if (problem) navigation.navigate('Analysis', { songId: show.songId, showId: show.id });
+    if (problem === 'missing') onAction('changeSong', show);
+    else if (problem) analyze();
     else navigation.navigate('ShowEditor', { showId: show.id });
   }
 
@@ -47,7 +60,7 @@ export const ShowCard = memo(function ShowCard({ show, onAction }: Props) {
       onSwipedChange={setSwiped}
     >
       <View style={styles.card}>
-        <TouchableRipple
+        <Tappable
           role="button"
           aria-label={`Open ${show.name}`}
           accessibilityHint={`${song?.title ?? ''}${facts}`}
@@ -70,7 +83,7 @@ export const ShowCard = memo(function ShowCard({ show, onAction }: Props) {
               </View>
             </View>
           </View>
-        </TouchableRipple>
+        </Tappable>
         <View style={styles.options}>
           <RoundButton
             icon="dots-vertical"
@@ -79,7 +92,8 @@ export const ShowCard = memo(function ShowCard({ show, onAction }: Props) {
           />
         </View>
       </View>
-      {problem && (
+      {problem && isUnderWay(analysis) && <AnalysisLine {...describeAnalysis(analysis)} />}
+      {problem && !isUnderWay(analysis) && (
         <View style={[styles.card, styles.problem]}>
           <Text variant="labelLarge" style={{ color: PROBLEMS[problem].color }}>
             {PROBLEMS[problem].message}
@@ -95,6 +109,17 @@ export const ShowCard = memo(function ShowCard({ show, onAction }: Props) {
   );
 });
 
+function AnalysisLine({ label, done }: { label: string; done: number }) {
+  return (
+    <View style={[styles.card, styles.analysis]}>
+      <Text variant="labelLarge" style={styles.quiet}>
+        {label}
+      </Text>
+      <ProgressLine label={label} progress={done} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { backgroundColor: colors.porch },
   words: { gap: 2, paddingVertical: space.m, paddingLeft: space.l, paddingRight: TOUCH_SIZE },
@@ -102,6 +127,7 @@ const styles = StyleSheet.create({
   quiet: { color: colors.mist, flexShrink: 0, maxWidth: '100%' },
   title: { flexShrink: 1 },
   options: { position: 'absolute', right: 0, bottom: space.m },
+  analysis: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.l },
   problem: {
     flexDirection: 'row',
     flexWrap: 'wrap',

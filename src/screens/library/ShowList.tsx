@@ -9,7 +9,7 @@ import { UnreadableNote } from './UnreadableNote';
 import { useApp } from '../../components/app/useApp';
 import { RenamePrompt } from '../../components/show/RenamePrompt';
 import type { Show } from '../../show/show';
-import { newestFirst } from '../../show/shows';
+import { newestFirst } from '../../show/showEdits';
 import { Field } from '../../ui/Field';
 import { space } from '../../ui/theme';
 
@@ -20,10 +20,10 @@ interface Props {
   shows: readonly Show[];
   /** Scrolls away above the cards. */
   header: ReactNode;
-  onRelink: (songId: string) => void;
+  onChangeSong: (show: Show) => void;
 }
 
-export function ShowList({ shows, header, onRelink }: Props) {
+export function ShowList({ shows, header, onChangeSong }: Props) {
   const app = useApp();
   const list = useRef<FlatList<Show>>(null);
   const [asking, setAsking] = useState<{ action: ShowAction; show: Show }>();
@@ -39,10 +39,10 @@ export function ShowList({ shows, header, onRelink }: Props) {
     (action: ShowAction, show: Show) => {
       setAsking(undefined);
       if (action === 'duplicate') app.shows.duplicate(show);
-      else if (action === 'relink') onRelink(show.songId);
+      else if (action === 'changeSong') onChangeSong(show);
       else setAsking({ action, show });
     },
-    [app, onRelink],
+    [app, onChangeSong],
   );
 
   return (

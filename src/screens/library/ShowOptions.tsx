@@ -3,12 +3,14 @@ import { List } from 'react-native-paper';
 
 import type { ShowAction } from './ShowCard';
 import type { Show } from '../../show/show';
+import { ignoringDoubleTaps } from '../../ui/doubleTaps';
 import { Prompt } from '../../ui/Prompt';
 import { colors } from '../../ui/theme';
 
 const OPTIONS = [
   { action: 'rename', label: 'Rename', icon: 'pencil-outline', color: colors.moon },
   { action: 'duplicate', label: 'Duplicate', icon: 'content-copy', color: colors.moon },
+  { action: 'changeSong', label: 'Change song', icon: 'swap-horizontal', color: colors.moon },
   { action: 'delete', label: 'Delete', icon: 'trash-can-outline', color: colors.danger },
 ] as const;
 
@@ -30,7 +32,7 @@ export function ShowOptions({ show, onAction, onDismiss }: Props) {
             title={label}
             titleStyle={{ color }}
             left={() => <List.Icon icon={icon} color={color} />}
-            onPress={() => onAction(action, show)}
+            onPress={ignoringDoubleTaps(() => onAction(action, show))}
           />
         ))}
       </View>

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon, Text } from 'react-native-paper';
 
+import { ignoringDoubleTaps } from '../../ui/doubleTaps';
 import { colors, radius, space } from '../../ui/theme';
 
 interface Props {
@@ -42,10 +43,10 @@ export function SwipeActions({ onDuplicate, onDelete, onSwipedChange, children }
           {actions.map(({ label, icon, color, ground, act }) => (
             <Pressable
               key={label}
-              onPress={() => {
+              onPress={ignoringDoubleTaps(() => {
                 swipeable.close();
                 act();
-              }}
+              })}
               style={({ pressed }) => [
                 styles.action,
                 { backgroundColor: ground },

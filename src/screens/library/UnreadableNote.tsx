@@ -2,7 +2,7 @@ import { useApp } from '../../components/app/useApp';
 import { Note } from '../../ui/Note';
 
 export function UnreadableNote() {
-  const count = useApp().library.unreadable.count();
+  const count = useApp().library.unreadableCount;
   if (count === 0) return null;
   return (
     <Note icon="alert-circle-outline" tone="problem">

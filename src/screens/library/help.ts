@@ -19,7 +19,7 @@ export const LIBRARY_HELP = {
   },
   shows: {
     title: 'Your shows',
-    body: 'Tap a show to open it. Its ⋮ button renames, duplicates or deletes it, and swiping it left does the last two. A duplicate shares the song, so it takes almost no space.',
+    body: 'Tap a show to open it. Its ⋮ button renames it, changes its song, duplicates it or deletes it, and swiping it left does the last two. A duplicate shares the song, so it takes almost no space.',
   },
   relink: {
     title: 'Relink',

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 
 import { useApp } from '../../components/app/useApp';
-import type { Song } from '../../show/song';
-import { areSameLength } from '../../songs/relink';
+import type { Show } from '../../show/show';
+import type { Replacement } from '../../songs/replaceSong';
 import { describeImportError } from '../../songs/songErrors';
 import type { Navigation } from '../routes';
 
@@ -11,15 +11,15 @@ export type ImportState =
   | { step: 'idle' }
   | { step: 'opening' }
   | { step: 'refused'; message: string }
-  | { step: 'doubted'; missing: Song; picked: Song };
+  | { step: 'asking'; replacement: Replacement };
 
 const IDLE: ImportState = { step: 'idle' };
 
 export type ImportActions = ReturnType<typeof useSongImport>['actions'];
 
-/** Brings a song in, for a new show or a relink, and hands it on to the Analysis sheet. */
+/** Brings a song in, for a new show or in place of a show's song, and has it analyzed. */
 export function useSongImport() {
-  const { services, library, songs } = useApp();
+  const { services, songs, analyses } = useApp();
   const navigation = useNavigation<Navigation>();
   const [state, setState] = useState(IDLE);
   const busy = useRef(false);
@@ -37,15 +37,10 @@ export function useSongImport() {
       busy.current = false;
     }
 
-    function analyze({ songId }: { songId: string }) {
-      // If the user has gone on to another screen, the show's card offers the analysis later.
-      if (navigation.isFocused()) navigation.navigate('Analysis', { songId });
+    function analyze({ id, songId }: Pick<Show, 'id' | 'songId'>, { isNew = true } = {}) {
+      void analyses.analyze(songId);
+      if (navigation.isFocused()) navigation.navigate('Analysis', { showId: id, isNew });
       return IDLE;
-    }
-
-    async function replace(missingId: string, song: Song) {
-      await songs.relink(missingId, song);
-      return analyze({ songId: song.id });
     }
 
     async function pickNewSong() {
@@ -53,25 +48,28 @@ export function useSongImport() {
       return file ? analyze(await songs.importFile(file)) : IDLE;
     }
 
-    async function pickReplacement(missingId: string): Promise<ImportState> {
+    async function pickReplacement(show: Show): Promise<ImportState> {
       const file = await services.picker.pick('song');
       if (!file) return IDLE;
-      const picked = await songs.storePickedFile(file);
-      const missing = library.songs.get(missingId);
-      if (missing && !areSameLength(missing, picked)) return { step: 'doubted', missing, picked };
-      return replace(missingId, picked);
+      const song = await songs.storePickedFile(file);
+      const oldIsMissing = await songs.isMissing(show.songId);
+      return { step: 'asking', replacement: { show, song, oldIsMissing } };
+    }
+
+    async function replace(replacement: Replacement) {
+      await songs.replace(replacement);
+      return analyze({ id: replacement.show.id, songId: replacement.song.id }, { isNew: false });
     }
 
     return {
       newShow: () => void attempt(pickNewSong),
       demo: () => void attempt(() => songs.importDemo().then(analyze)),
-      relink: (missingId: string) => void attempt(() => pickReplacement(missingId)),
-      relinkAnyway: (missing: Song, picked: Song) =>
-        void attempt(() => replace(missing.id, picked)),
-      discard: (picked: Song) => void attempt(() => songs.discard(picked).then(() => IDLE)),
+      pickReplacement: (show: Show) => void attempt(() => pickReplacement(show)),
+      replace: (replacement: Replacement) => void attempt(() => replace(replacement)),
+      discard: ({ song }: Replacement) => void attempt(() => songs.discard(song).then(() => IDLE)),
       dismiss: () => setState(IDLE),
     };
-  }, [services, library, songs, navigation]);
+  }, [services, songs, analyses, navigation]);
 
   return { state, actions };
 }

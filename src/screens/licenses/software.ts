@@ -37,6 +37,13 @@ export const SOFTWARE: Software[] = [
     address: 'onnxruntime.ai',
     packages: /^onnxruntime-/,
   },
+  {
+    name: 'memoize-one',
+    maker: 'Alexander Reardon',
+    license: 'MIT',
+    address: 'github.com/alexreardon/memoize-one',
+    packages: /^memoize-one$/,
+  },
   { name: 'Skia', maker: 'Google', license: 'BSD-3-Clause', address: 'skia.org' },
   {
     name: 'React Native Skia and FlashList',

@@ -7,15 +7,13 @@ import { LyricsFileCard } from './LyricsFileCard';
 import { PhraseList } from './PhraseList';
 import { Splitter } from './Splitter';
 import { useDirecting } from './useDirecting';
-import type { Analysis } from '../../analysis/types';
+import { useApp } from '../../components/app/useApp';
 import { useLyricsPicker } from '../../components/lyrics/useLyricsPicker';
-import { useShowPlayback } from '../../components/playback/useShowPlayback';
+import { usePlayback } from '../../components/playback/usePlayback';
 import { ShowStage } from '../../components/stage/ShowStage';
-import { useScore } from '../../components/stage/useScore';
 import { Transport } from '../../components/timeline/Transport';
-import { useCues } from '../../components/timeline/useCues';
+import type { ScoredShow } from '../../playback/showOnStage';
 import { splitPhrase } from '../../show/phraseEdits';
-import type { Show } from '../../show/show';
 import { ActionButton } from '../../ui/ActionButton';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
 import { Field } from '../../ui/Field';
@@ -34,12 +32,10 @@ const TABS: Choice<Tab>[] = [
   { value: 'phrases', label: 'Phrases' },
 ];
 
-export function Director({ show, analysis }: { show: Show; analysis: Analysis }) {
+export function Director({ show, analysis, cues, score }: ScoredShow) {
   const { width, height } = useWindowDimensions();
   const notify = useNotify();
-  const playback = useShowPlayback(show);
-  const score = useScore(show, analysis);
-  const cues = useCues(show, analysis);
+  const playback = usePlayback(useApp().performance);
   const { direction, direct, ...history } = useDirecting(show.id);
   const { lyrics, phraseEdits } = direction;
 
@@ -58,8 +54,20 @@ export function Director({ show, analysis }: { show: Show; analysis: Analysis })
 
   const actions = (
     <>
-      <RoundButton icon="undo" label="Undo" disabled={!history.canUndo} onPress={history.undo} />
-      <RoundButton icon="redo" label="Redo" disabled={!history.canRedo} onPress={history.redo} />
+      <RoundButton
+        repeats
+        icon="undo"
+        label="Undo"
+        disabled={!history.canUndo}
+        onPress={history.undo}
+      />
+      <RoundButton
+        repeats
+        icon="redo"
+        label="Redo"
+        disabled={!history.canRedo}
+        onPress={history.redo}
+      />
       <HelpButton topic={LYRICS_HELP.undo} />
     </>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 
 import { LYRICS_HELP } from './help';
 import { TimingField } from './TimingField';
@@ -10,6 +10,7 @@ import type { Lyrics } from '../../show/direction';
 import { ActionButton } from '../../ui/ActionButton';
 import { HelpButton } from '../../ui/HelpButton';
 import { useNotify } from '../../ui/Notices';
+import { Tappable } from '../../ui/Tappable';
 import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
 
 interface Props {
@@ -38,7 +39,7 @@ export function LyricsFileCard({ lyrics, onChange, onReplace }: Props) {
   return (
     <View style={styles.card}>
       <View style={styles.row}>
-        <TouchableRipple
+        <Tappable
           borderless
           role="button"
           aria-label={`Options for ${lyrics.sourceName}`}
@@ -53,7 +54,7 @@ export function LyricsFileCard({ lyrics, onChange, onReplace }: Props) {
             </Text>
             <Icon source={open ? 'chevron-up' : 'chevron-down'} size={24} color={colors.moon} />
           </View>
-        </TouchableRipple>
+        </Tappable>
         <HelpButton topic={LYRICS_HELP.file} />
       </View>
       {open && (

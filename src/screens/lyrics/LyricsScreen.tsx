@@ -5,7 +5,7 @@ import { Director } from './Director';
 export function LyricsScreen({ route }: ScreenProps<'Lyrics'>) {
   return (
     <ReadyShow showId={route.params.showId} title="Lyrics">
-      {(show, analysis) => <Director show={show} analysis={analysis} />}
+      {(scored) => <Director {...scored} />}
     </ReadyShow>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 
 import type { RowProps } from './PartList';
 import { SingerToggles } from './SingerToggles';
@@ -9,6 +9,7 @@ import { singersName } from '../../components/timeline/singerMarks';
 import { formatTime } from '../../lib/formatTime';
 import type { Span } from '../../lib/spans';
 import { absentSingers } from '../../show/singers';
+import { Tappable } from '../../ui/Tappable';
 import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
 
 interface Props extends Omit<RowProps<Span & { singers: number[] }>, 'number'> {
@@ -46,7 +47,7 @@ export function PartRow({
   return (
     <View style={[styles.row, current && styles.current]}>
       <View style={styles.heading}>
-        <TouchableRipple
+        <Tappable
           borderless
           role="button"
           aria-label={`Play from ${name}`}
@@ -68,7 +69,7 @@ export function PartRow({
               )}
             </View>
           </View>
-        </TouchableRipple>
+        </Tappable>
         {children}
       </View>
       {onAssign && (

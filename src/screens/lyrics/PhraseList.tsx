@@ -8,7 +8,13 @@ import { PartRow } from './PartRow';
 import type { Rehearsal } from './rehearsal';
 import type { Phrase } from '../../analysis/types';
 import type { PhraseEdit } from '../../show/direction';
-import { type DirectedPhrase, directPhrases, editPhrase, joinPhrase } from '../../show/phraseEdits';
+import {
+  type DirectedPhrase,
+  directPhrases,
+  editPhrase,
+  joinPhrases,
+} from '../../show/phraseEdits';
+import { ignoringDoubleTaps } from '../../ui/doubleTaps';
 import { Explanation } from '../../ui/Explanation';
 import { colors, TOUCH_SIZE } from '../../ui/theme';
 
@@ -25,7 +31,7 @@ export function PhraseList({ phrases, edits, ...list }: Props) {
     <PartList
       {...list}
       parts={directed}
-      renderRow={(row) => <PhraseRow {...row} edits={edits} />}
+      renderRow={(row) => <PhraseRow {...row} edits={edits} previous={directed[row.number - 2]} />}
       empty={
         <Explanation
           icon="microphone-off"
@@ -40,15 +46,17 @@ export function PhraseList({ phrases, edits, ...list }: Props) {
 const PhraseRow = memo(function PhraseRow({
   number,
   edits,
+  previous,
   ...row
-}: RowProps<DirectedPhrase> & { edits: PhraseEdit[] }) {
+}: RowProps<DirectedPhrase> & { edits: PhraseEdit[]; previous?: DirectedPhrase }) {
   const { part: phrase, rehearsal } = row;
   const { startMs, endMs, voiceCount, muted, splitOff } = phrase;
   const name = `Phrase ${number}`;
   const length = formatSeconds(endMs - startMs);
   const edit = (changes: Partial<PhraseEdit>) =>
     rehearsal.direct({ phraseEdits: editPhrase(edits, { ...phrase, ...changes }) });
-  const join = () => rehearsal.direct({ phraseEdits: joinPhrase(edits, startMs) });
+  const join = (first: DirectedPhrase) =>
+    rehearsal.direct({ phraseEdits: joinPhrases(edits, first, phrase) });
 
   return (
     <PartRow
@@ -58,7 +66,9 @@ const PhraseRow = memo(function PhraseRow({
       aside={muted ? `Muted, ${length}` : ''}
       onAssign={muted ? undefined : (singers) => edit({ singers })}
     >
-      {splitOff && <RowAction action="Join" name={name} onPress={join} />}
+      {splitOff && previous && (
+        <RowAction action="Join" name={name} onPress={() => join(previous)} />
+      )}
       <RowAction
         action={muted ? 'Unmute' : 'Mute'}
         name={name}
@@ -83,7 +93,7 @@ function RowAction({
       accessibilityLabel={`${action} ${name}`}
       textColor={colors.mist}
       contentStyle={styles.action}
-      onPress={onPress}
+      onPress={ignoringDoubleTaps(onPress)}
     >
       {action}
     </Button>

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { EVERYONE, isEveryone, toggleSinger } from '../../show/singers';
+import { ignoringDoubleTaps } from '../../ui/doubleTaps';
 import {
   colors,
   MAX_LABEL_SCALE,
@@ -65,7 +66,7 @@ function Toggle({ text, label, color, chosen, singing, offStage, onPress }: Togg
       aria-label={label}
       aria-checked={chosen}
       accessibilityHint={singing && !chosen ? 'Sings this already' : undefined}
-      onPress={onPress}
+      onPress={ignoringDoubleTaps(onPress)}
       style={({ pressed }) => [styles.toggle, pressed && styles.pressed]}
     >
       <View

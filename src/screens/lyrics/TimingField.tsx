@@ -24,6 +24,7 @@ interface Props {
 export function TimingField({ shiftMs, onChange }: Props) {
   const step = (icon: string, byMs: number) => (
     <RoundButton
+      repeats
       icon={icon}
       label={`Move lyrics ${describeShift(byMs)}`}
       onPress={() => onChange(shiftMs + byMs)}

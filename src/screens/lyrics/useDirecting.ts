@@ -3,28 +3,22 @@ import { useMemo, useState } from 'react';
 import { useApp } from '../../components/app/useApp';
 import { useRecord } from '../../components/app/useStored';
 import { type Direction, emptyDirection } from '../../show/direction';
-import { editShow } from '../../show/editShow';
 
 /** A show's direction, and changes to it that are saved at once and can be undone. */
 export function useDirecting(showId: string) {
-  const { library } = useApp();
+  const { library, shows } = useApp();
   const empty = useMemo(() => emptyDirection(showId), [showId]);
   const direction = useRecord(library.directions, showId) ?? empty;
   // Both have their nearest step first.
   const [past, setPast] = useState<Direction[]>([]);
   const [future, setFuture] = useState<Direction[]>([]);
 
-  function save(next: Direction) {
-    library.directions.put(next);
-    editShow(library, showId, {});
-  }
-
   function direct(changes: Partial<Direction>) {
     // Read afresh, since a file picker may call this long after the render that made it.
     const current = library.directions.get(showId) ?? empty;
     setPast((steps) => [current, ...steps]);
     setFuture([]);
-    save({ ...current, ...changes });
+    shows.direct({ ...current, ...changes });
   }
 
   function undo() {
@@ -32,7 +26,7 @@ export function useDirecting(showId: string) {
     if (!previous) return;
     setPast(earlier);
     setFuture([direction, ...future]);
-    save(previous);
+    shows.direct(previous);
   }
 
   function redo() {
@@ -40,7 +34,7 @@ export function useDirecting(showId: string) {
     if (!next) return;
     setPast([direction, ...past]);
     setFuture(later);
-    save(next);
+    shows.direct(next);
   }
 
   return { direction, direct, undo, redo, canUndo: past.length > 0, canRedo: future.length > 0 };

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Checkbox } from 'react-native-paper';
 
 import type { Show } from '../../show/show';
-import { newestFirst } from '../../show/shows';
+import { newestFirst } from '../../show/showEdits';
+import { ignoringDoubleTaps } from '../../ui/doubleTaps';
 import { Prompt } from '../../ui/Prompt';
 
 interface Props {
@@ -31,7 +32,7 @@ export function AddShowsPrompt({ shows, onAdd, onDismiss }: Props) {
             mode="android"
             label={name}
             status={chosen.includes(id) ? 'checked' : 'unchecked'}
-            onPress={() => toggle(id)}
+            onPress={ignoringDoubleTaps(() => toggle(id))}
             style={styles.item}
           />
         ))}

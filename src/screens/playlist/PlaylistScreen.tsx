@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FreeTimeLeft } from '../../components/playback/FreeTimeLeft';
-import { PLAYLIST_METER, usePlaylist } from '../../components/playback/usePlaylist';
+import { usePlaylist } from '../../components/playback/usePlaylist';
 import { PROJECTOR_HELP } from '../../components/projector/help';
 import { ActionButton } from '../../ui/ActionButton';
 import { Chapter } from '../../ui/Chapter';
@@ -15,21 +15,29 @@ import { AddShowsPrompt } from './AddShowsPrompt';
 import { PLAYLIST_HELP } from './help';
 import { NightFields } from './NightFields';
 import { PlaylistRow } from './PlaylistRow';
+import { useApp } from '../../components/app/useApp';
+import { PLAYLIST_MINUTE } from '../../playback/freeMinutes';
 
 export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
-  const { playlist, shows, others, update } = usePlaylist();
+  const { performance, porch } = useApp();
+  const { playlist, shows, others } = usePlaylist();
   const [adding, setAdding] = useState(false);
   const showIds = shows.map(({ id }) => id);
   const without = (id: string) => showIds.filter((other) => other !== id);
 
   function moveTo(id: string, index: number) {
     const rest = without(id);
-    update({ showIds: [...rest.slice(0, index), id, ...rest.slice(index)] });
+    porch.changePlaylist({ showIds: [...rest.slice(0, index), id, ...rest.slice(index)] });
   }
 
   function add(ids: string[]) {
-    update({ showIds: [...showIds, ...ids] });
+    porch.changePlaylist({ showIds: [...showIds, ...ids] });
     setAdding(false);
+  }
+
+  function startNight() {
+    performance.startNight();
+    navigation.navigate('Night');
   }
 
   const addButton = (emphasis: 'main' | 'filled') => (
@@ -73,14 +81,14 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
       icon="play"
       emphasis="main"
       help={PLAYLIST_HELP.start}
-      onPress={() => navigation.navigate('Night')}
+      onPress={startNight}
     />
   );
 
   return (
     <Screen
       title="Playlist"
-      actions={<FreeTimeLeft compact meterKey={PLAYLIST_METER} />}
+      actions={<FreeTimeLeft compact minuteId={PLAYLIST_MINUTE} />}
       footer={start}
     >
       <Field help={PLAYLIST_HELP.shows}>
@@ -90,13 +98,13 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
               key={show.id}
               show={show}
               onMoveUp={index > 0 ? () => moveTo(show.id, index - 1) : undefined}
-              onRemove={() => update({ showIds: without(show.id) })}
+              onRemove={() => porch.changePlaylist({ showIds: without(show.id) })}
             />
           ))}
           {others.length > 0 && addButton('filled')}
         </View>
       </Field>
-      <NightFields playlist={playlist} onChange={update} />
+      <NightFields playlist={playlist} onChange={porch.changePlaylist} />
       <Chapter
         title="Before you start"
         icon="projector"

@@ -1,6 +1,6 @@
 import { useApp } from '../../components/app/useApp';
 import { useRecord } from '../../components/app/useStored';
-import { useShowPlayback } from '../../components/playback/useShowPlayback';
+import { usePlayback } from '../../components/playback/usePlayback';
 import { ProjectedStage } from '../../components/projector/ProjectedStage';
 import { ProjectorView } from '../../components/projector/ProjectorView';
 import { transportActions } from '../../components/projector/transportActions';
@@ -13,12 +13,12 @@ export function ProjectorScreen({ navigation, route }: ScreenProps<'Projector'>)
 }
 
 function Projector({ show, onExit }: { show: Show; onExit: () => void }) {
-  const playback = useShowPlayback(show);
+  const playback = usePlayback(useApp().performance);
   const { clock, playing } = playback;
   return (
     <ProjectorView
       cast={show}
-      meterKey={show.id}
+      minuteId={show.id}
       playing={playing}
       actions={transportActions(playback)}
       onExit={onExit}

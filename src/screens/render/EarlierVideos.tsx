@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 
 import { RENDER_HELP } from './help';
 import { useApp } from '../../components/app/useApp';
@@ -11,6 +11,7 @@ import type { RenderJob } from '../../show/render';
 import { ActionButton } from '../../ui/ActionButton';
 import { HelpButton } from '../../ui/HelpButton';
 import { Prompt } from '../../ui/Prompt';
+import { Tappable } from '../../ui/Tappable';
 import { colors, radius, space } from '../../ui/theme';
 import type { Navigation } from '../routes';
 
@@ -63,7 +64,7 @@ function VideoRow({ job, onPress }: { job: RenderJob; onPress: () => void }) {
   const title = describeVideo(job);
   const status = statusOf(job);
   return (
-    <TouchableRipple
+    <Tappable
       borderless
       role="button"
       aria-label={`${title}, ${ASPECT_NAMES[job.aspect]}, ${status}`}
@@ -79,7 +80,7 @@ function VideoRow({ job, onPress }: { job: RenderJob; onPress: () => void }) {
           </Text>
         </View>
       </View>
-    </TouchableRipple>
+    </Tappable>
   );
 }
 

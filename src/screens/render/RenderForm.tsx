@@ -6,10 +6,10 @@ import { RENDER_HELP } from './help';
 import { MakeVideoButton } from './MakeVideoButton';
 import { RangeFields } from './RangeFields';
 import { RenderStage } from './RenderStage';
-import type { Analysis } from '../../analysis/types';
 import { useApp } from '../../components/app/useApp';
 import { useSingle } from '../../components/app/useStored';
 import { LOOK_NAMES, ASPECT_NAMES } from '../../components/video/videoNames';
+import type { ScoredShow } from '../../playback/showOnStage';
 import {
   type Look,
   LOOKS,
@@ -18,7 +18,6 @@ import {
   type Aspect,
   ASPECTS,
 } from '../../show/render';
-import type { Show } from '../../show/show';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Screen } from '../../ui/Screen';
 import { videoLimits } from '../../unlock/limits';
@@ -28,7 +27,8 @@ import type { Navigation } from '../routes';
 const LOOK_CHOICES = LOOKS.map((value) => ({ value, label: LOOK_NAMES[value] }));
 const ASPECT_CHOICES = ASPECTS.map((value) => ({ value, label: ASPECT_NAMES[value] }));
 
-export function RenderForm({ show, analysis }: { show: Show; analysis: Analysis }) {
+export function RenderForm(scored: ScoredShow) {
+  const { show, analysis } = scored;
   const { navigate } = useNavigation<Navigation>();
   const limits = videoLimits(useSingle(useApp().library.entitlement).fullUnlocked);
   const [look, setLook] = useState<Look>('porch');
@@ -56,8 +56,7 @@ export function RenderForm({ show, analysis }: { show: Show; analysis: Analysis 
       actions={<EarlierVideos showId={show.id} />}
       stage={
         <RenderStage
-          show={show}
-          analysis={analysis}
+          {...scored}
           look={look}
           aspect={aspect}
           range={{ ...range, onChange: setRange }}

@@ -5,7 +5,7 @@ import { RenderForm } from './RenderForm';
 export function RenderScreen({ route }: ScreenProps<'Render'>) {
   return (
     <ReadyShow showId={route.params.showId} title="Render">
-      {(show, analysis) => <RenderForm show={show} analysis={analysis} />}
+      {(scored) => <RenderForm {...scored} />}
     </ReadyShow>
   );
 }

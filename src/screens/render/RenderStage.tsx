@@ -1,30 +1,26 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Analysis } from '../../analysis/types';
-import { useShowPlayback } from '../../components/playback/useShowPlayback';
+import { useApp } from '../../components/app/useApp';
+import { usePlayback } from '../../components/playback/usePlayback';
 import type { Range } from '../../components/timeline/range';
 import { Transport } from '../../components/timeline/Transport';
-import { useCues } from '../../components/timeline/useCues';
 import { useAtPlayhead, usePlayhead } from '../../components/timeline/usePlayhead';
 import { VideoFrame } from '../../components/video/VideoFrame';
 import { VideoPreview } from '../../components/video/VideoPreview';
+import type { ScoredShow } from '../../playback/showOnStage';
 import type { Look, Aspect } from '../../show/render';
-import type { Show } from '../../show/show';
 import { colors, radius } from '../../ui/theme';
 
-interface Props {
-  show: Show;
-  analysis: Analysis;
+interface Props extends ScoredShow {
   look: Look;
   aspect: Aspect;
   range: Range;
 }
 
 /** Plays the chosen range as the video will show it, over the timeline that chooses it. */
-export function RenderStage({ range, ...video }: Props) {
-  const playback = useShowPlayback(video.show);
-  const cues = useCues(video.show, video.analysis);
+export function RenderStage({ range, analysis, cues, ...video }: Props) {
+  const playback = usePlayback(useApp().performance);
   const tMs = usePlayhead(playback);
 
   const { playing, pause, seek } = playback;
@@ -44,7 +40,7 @@ export function RenderStage({ range, ...video }: Props) {
           {(width) => <VideoPreview {...video} tMs={tMs} width={width} />}
         </VideoFrame>
       </View>
-      <Transport playback={playback} analysis={video.analysis} cues={cues} range={range} />
+      <Transport playback={playback} analysis={analysis} cues={cues} range={range} />
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 
 import { HelpButton, type HelpTopic } from '../../ui/HelpButton';
+import { Tappable } from '../../ui/Tappable';
 import { colors, radius, space } from '../../ui/theme';
 
 interface Props {
@@ -20,7 +21,7 @@ interface Props {
 export function ActionRow({ help, detail, icon = 'chevron-right', disabled, onPress }: Props) {
   return (
     <View style={styles.row}>
-      <TouchableRipple
+      <Tappable
         borderless
         role="button"
         aria-label={detail ? `${help.title}, ${detail}` : help.title}
@@ -29,7 +30,7 @@ export function ActionRow({ help, detail, icon = 'chevron-right', disabled, onPr
         style={styles.button}
       >
         <View />
-      </TouchableRipple>
+      </Tappable>
       <View aria-hidden style={styles.words}>
         <Text variant="titleMedium">{help.title}</Text>
       </View>

@@ -16,8 +16,8 @@ import { RestorePrompt } from '../unlock/RestorePrompt';
 const EYE_SETTINGS = ['blink', 'glance', 'followSinger'] as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const { library } = useApp();
-  const settings = useSingle(library.settings);
+  const { library, settings } = useApp();
+  const eyes = useSingle(library.settings);
   const { fullUnlocked } = useSingle(library.entitlement);
   const [restoring, setRestoring] = useState(false);
 
@@ -37,8 +37,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           <SwitchField
             key={name}
             help={SETTINGS_HELP[name]}
-            value={settings[name]}
-            onChange={(value) => library.settings.update({ [name]: value })}
+            value={eyes[name]}
+            onChange={(on) => settings.switchEyes(name, on)}
           />
         ))}
       </Section>

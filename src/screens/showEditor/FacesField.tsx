@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
 import { EDITOR_HELP } from './help';
 import { FacePicture } from '../../components/stage/FacePicture';
 import type { Show } from '../../show/show';
 import { Field } from '../../ui/Field';
+import { Tappable } from '../../ui/Tappable';
 import { colors, radius, singerColor, space, TOUCH_SIZE } from '../../ui/theme';
 
 interface Props {
@@ -20,7 +21,7 @@ export function FacesField({ show, onPressFace }: Props) {
         {show.pumpkins.slice(0, show.pumpkinCount).map(({ face }, index) => {
           const pumpkin = index + 1;
           return (
-            <TouchableRipple
+            <Tappable
               key={pumpkin}
               borderless
               role="button"
@@ -34,7 +35,7 @@ export function FacesField({ show, onPressFace }: Props) {
                   {pumpkin}
                 </Text>
               </>
-            </TouchableRipple>
+            </Tappable>
           );
         })}
       </View>

@@ -3,17 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { FacesField } from './FacesField';
 import { EDITOR_HELP } from './help';
 import { NameField } from './NameField';
-import type { Analysis } from '../../analysis/types';
 import { useApp } from '../../components/app/useApp';
 import { CastFields } from '../../components/cast/CastFields';
 import { FreeTimeLeft } from '../../components/playback/FreeTimeLeft';
-import { useShowPlayback } from '../../components/playback/useShowPlayback';
+import { usePlayback } from '../../components/playback/usePlayback';
 import { ShowStage } from '../../components/stage/ShowStage';
-import { useScore } from '../../components/stage/useScore';
 import { Transport } from '../../components/timeline/Transport';
-import { useCues } from '../../components/timeline/useCues';
-import { editShow } from '../../show/editShow';
-import type { Show } from '../../show/show';
+import type { ScoredShow } from '../../playback/showOnStage';
 import { ActionButton } from '../../ui/ActionButton';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Field } from '../../ui/Field';
@@ -21,14 +17,17 @@ import { Note } from '../../ui/Note';
 import { Screen } from '../../ui/Screen';
 import type { Navigation } from '../routes';
 
-export function ShowEditor({ show, analysis }: { show: Show; analysis: Analysis }) {
-  const { library } = useApp();
+export function ShowEditor({ show, analysis, cues, score }: ScoredShow) {
+  const { performance, shows } = useApp();
   const { navigate } = useNavigation<Navigation>();
-  const playback = useShowPlayback(show);
-  const score = useScore(show, analysis);
-  const cues = useCues(show, analysis);
+  const playback = usePlayback(performance);
   const showId = show.id;
   const editFace = (pumpkin: number) => navigate('FaceEditor', { showId, pumpkin });
+
+  function project() {
+    performance.seek(0);
+    navigate('Projector', { showId });
+  }
 
   const stage = (
     <>
@@ -43,25 +42,21 @@ export function ShowEditor({ show, analysis }: { show: Show; analysis: Analysis 
         help={EDITOR_HELP.render}
         onPress={() => navigate('Render', { showId })}
       />
-      <ActionButton
-        label="Projector"
-        help={EDITOR_HELP.projector}
-        onPress={() => navigate('Projector', { showId })}
-      />
+      <ActionButton label="Projector" help={EDITOR_HELP.projector} onPress={project} />
     </ButtonRow>
   );
 
   return (
     <Screen
       title={show.name}
-      actions={<FreeTimeLeft compact meterKey={showId} />}
+      actions={<FreeTimeLeft compact minuteId={showId} />}
       stage={stage}
       footer={footer}
     >
       {analysis.phrases.length === 0 && (
         <Note icon="microphone-off">No singing found. The pumpkins sway to the music instead.</Note>
       )}
-      <CastFields cast={show} onChange={(changes) => editShow(library, showId, changes)} />
+      <CastFields cast={show} onChange={(changes) => shows.changeCast(show, changes)} />
       <Field
         help={EDITOR_HELP.lyrics}
         trailing={

@@ -5,7 +5,7 @@ import { ShowEditor } from './ShowEditor';
 export function ShowEditorScreen({ route }: ScreenProps<'ShowEditor'>) {
   return (
     <ReadyShow showId={route.params.showId} title="Show">
-      {(show, analysis) => <ShowEditor show={show} analysis={analysis} />}
+      {(scored) => <ShowEditor {...scored} />}
     </ReadyShow>
   );
 }

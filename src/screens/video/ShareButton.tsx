@@ -8,7 +8,7 @@ import { Prompt } from '../../ui/Prompt';
 
 /** Opens the share sheet. The first time, a reminder about music rights comes before it. */
 export function ShareButton({ path }: { path: string }) {
-  const { services, library } = useApp();
+  const { services, library, settings } = useApp();
   const notify = useNotify();
   const [state, setState] = useState<'ready' | 'reminding' | 'sharing'>('ready');
 
@@ -27,7 +27,7 @@ export function ShareButton({ path }: { path: string }) {
   }
 
   function acceptReminder() {
-    library.settings.update({ rightsReminderSeen: true });
+    settings.acceptRightsReminder();
     share();
   }
 

@@ -5,7 +5,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { VIDEO_HELP } from './help';
 import { Showing } from './Showing';
 import { timeLeft } from './timeLeft';
-import type { Analysis } from '../../analysis/types';
+import type { Score } from '../../choreography/score';
 import { useApp } from '../../components/app/useApp';
 import { useSingle } from '../../components/app/useStored';
 import { VideoPreview } from '../../components/video/VideoPreview';
@@ -19,12 +19,12 @@ import { colors, space } from '../../ui/theme';
 interface Props {
   job: RenderJob;
   show: Show;
-  analysis: Analysis;
+  score: Score;
   onCancel: () => void;
 }
 
 /** Shows the frame that the job has come to, and how long the rest will take. */
-export function UnfinishedVideo({ job, show, analysis, onCancel }: Props) {
+export function UnfinishedVideo({ job, show, score, onCancel }: Props) {
   const progress = useSingle(useApp().renders.progress);
   const isWaiting = job.state === 'queued';
   const percent = isWaiting ? 0 : progress.percent;
@@ -35,7 +35,7 @@ export function UnfinishedVideo({ job, show, analysis, onCancel }: Props) {
   const picture = (width: number) => (
     <VideoPreview
       show={show}
-      analysis={analysis}
+      score={score}
       look={job.look}
       aspect={job.aspect}
       tMs={tMs}

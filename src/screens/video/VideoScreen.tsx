@@ -28,8 +28,8 @@ export function VideoScreen({ route, navigation }: ScreenProps<'Video'>) {
   if (job.state === 'failed') return <FailedVideo job={job} onDelete={onDelete} />;
   return (
     <ReadyShow showId={job.showId} title="Video">
-      {(show, analysis) => (
-        <UnfinishedVideo job={job} show={show} analysis={analysis} onCancel={onCancel} />
+      {({ show, score }) => (
+        <UnfinishedVideo job={job} show={show} score={score} onCancel={onCancel} />
       )}
     </ReadyShow>
   );

@@ -1,26 +1,6 @@
-import { emptyDirection } from './direction';
+import { openLibrary } from './library';
 import { appWithShow } from '../../test/support/appWithShow';
 import { seedVideo } from '../../test/support/seedVideo';
-import { openLibrary } from '../storage/library';
-
-test('a duplicate adds no files', async () => {
-  const { services, shows, show } = await appWithShow();
-  const before = await services.files.list('');
-
-  shows.duplicate(show);
-
-  expect(await services.files.list('')).toEqual(before);
-});
-
-test('a duplicate is directed like its original', async () => {
-  const { library, shows, show } = await appWithShow();
-  const phraseEdits = [{ startMs: 1000, singers: [2], muted: false }];
-  library.directions.put({ ...emptyDirection(show.id), phraseEdits });
-
-  const copy = shows.duplicate(show);
-
-  expect(library.directions.get(copy.id).phraseEdits).toEqual(phraseEdits);
-});
 
 test('a song stays while a duplicate still uses it', async () => {
   const { services, shows, show } = await appWithShow();
@@ -59,5 +39,5 @@ test('a show can be deleted from a disk too full to save on', async () => {
 
   await shows.remove(show);
 
-  expect((await openLibrary(services.database)).shows.all()).toEqual([]);
+  expect((await openLibrary(services)).shows.all()).toEqual([]);
 });

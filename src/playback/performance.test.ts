@@ -1,0 +1,92 @@
+import { KARAOKE_MINUTE, PLAYLIST_MINUTE } from './freeMinutes';
+import { appWithShow } from '../../test/support/appWithShow';
+
+async function showOnStage() {
+  const app = await appWithShow({ pumpkinCount: 2 });
+  app.performance.openShow(app.showId);
+  await app.performance.onStage.whenRead();
+  return app;
+}
+
+async function nightOfOneShow(playlist) {
+  const app = await appWithShow({ durationMs: 10_000 });
+  app.porch.changePlaylist({ showIds: [app.showId], loop: true, ...playlist });
+  app.performance.startNight();
+  return app;
+}
+
+test('a show that is opened again keeps its place', async () => {
+  const { performance, showId } = await showOnStage();
+  performance.seek(4000);
+
+  performance.openShow(showId);
+
+  expect(performance.positionMs()).toBe(4000);
+});
+
+test('a new sharing mode casts the song again', async () => {
+  const { performance, shows, show } = await showOnStage();
+
+  shows.changeCast(show, { shareMode: 'together' });
+
+  expect(performance.onStage.get().cues[0].singers).toEqual([1, 2]);
+});
+
+test('a new name leaves the score as it is', async () => {
+  const { performance, shows, show } = await showOnStage();
+  const { score } = performance.onStage.get();
+
+  shows.rename(show, 'Boo');
+
+  expect(performance.onStage.get().score).toBe(score);
+});
+
+describe('the free minute', () => {
+  test('of karaoke is not spent by a show', async () => {
+    const { performance, showId } = await showOnStage();
+
+    performance.freeMinutes.charge(showId, 10_000);
+
+    expect(performance.freeMinutes.leftMs(KARAOKE_MINUTE)).toBe(60_000);
+  });
+
+  test('is used up at exactly 60 s', async () => {
+    const { charge } = (await showOnStage()).performance.freeMinutes;
+
+    expect([charge(KARAOKE_MINUTE, 59_999), charge(KARAOKE_MINUTE, 1)]).toEqual([false, true]);
+  });
+
+  test('is never used up in the full version', async () => {
+    const { library, performance } = await showOnStage();
+
+    library.entitlement.update({ fullUnlocked: true });
+
+    expect(performance.freeMinutes.charge(KARAOKE_MINUTE, 61_000)).toBe(false);
+  });
+
+  test('tells its listeners when a purchase lifts the limit', async () => {
+    const { library, performance } = await showOnStage();
+    const listener = jest.fn();
+    performance.freeMinutes.subscribe(listener);
+
+    library.entitlement.update({ fullUnlocked: true });
+
+    expect(listener).toHaveBeenCalled();
+  });
+
+  test('is not outlasted by looping a short song', async () => {
+    const { performance, services } = await nightOfOneShow({ pauseSeconds: 0 });
+
+    await services.audio.advance(60_000);
+
+    expect(performance.status()).toBe('paused');
+  });
+
+  test('is not spent by the pauses of a night', async () => {
+    const { performance, services } = await nightOfOneShow({ pauseSeconds: 5 });
+
+    await services.audio.advance(15_000);
+
+    expect(performance.freeMinutes.leftMs(PLAYLIST_MINUTE)).toBe(50_000);
+  });
+});

@@ -1,0 +1,97 @@
+import memoizeOne from 'memoize-one';
+
+import type { Analysis } from '../analysis/types';
+import type { Cue } from '../choreography/casting';
+import type { Score } from '../choreography/score';
+import { scoreFor } from '../choreography/scoreFor';
+import { createListeners } from '../lib/listeners';
+import type { Direction } from '../show/direction';
+import type { Settings } from '../show/settings';
+import type { ShareMode, Show } from '../show/show';
+import type { Song } from '../show/song';
+import type { SongReader } from '../songs/songReader';
+import type { Library } from '../storage/library';
+
+/** A show with all that is needed to draw it. */
+export interface ScoredShow {
+  show: Show;
+  analysis: Analysis;
+  cues: Cue[];
+  score: Score;
+}
+
+/** One reading of one song's analysis. */
+interface Reading {
+  song: Song | undefined;
+  result: Analysis | 'loading' | 'failed';
+  done: Promise<Analysis>;
+}
+
+/** Keeps one show's analysis, cues and score in step with the library, making each only once. */
+export function createShowOnStage(library: Library, songs: Pick<SongReader, 'analysisOf'>) {
+  const { notify, subscribe } = createListeners();
+  let show: Show | undefined;
+  let reading: Reading | undefined;
+
+  function read(songId: string): Reading {
+    const song = library.songs.get(songId);
+    if (reading && reading.song === song && reading.result !== 'failed') return reading;
+    // A renewed song stays on stage with its old analysis until the new one has been read.
+    const old = reading?.song?.id === songId ? reading.result : undefined;
+    const meanwhile = typeof old === 'object' ? old : 'loading';
+    const started: Reading = { song, result: meanwhile, done: songs.analysisOf(songId) };
+    const finish = (result: Reading['result']) => {
+      started.result = result;
+      notify();
+    };
+    started.done.then(finish, () => finish('failed'));
+    return started;
+  }
+
+  function open(showId: string) {
+    show = library.shows.get(showId);
+    reading = show && read(show.songId);
+    notify();
+  }
+
+  for (const records of [library.shows, library.songs, library.directions, library.settings]) {
+    records.subscribe(() => show && open(show.id));
+  }
+
+  // Given the show's fields one by one, so that a new carving or name doesn't cast the song again.
+  const cast = memoizeOne(
+    (
+      analysis: Analysis,
+      pumpkinCount: number,
+      shareMode: ShareMode,
+      eyes: Settings,
+      direction?: Direction,
+    ) => ({
+      analysis,
+      ...scoreFor({ show: { pumpkinCount, shareMode }, analysis, direction, eyes }),
+    }),
+  );
+  const withShow = memoizeOne((latest: Show, scored: Omit<ScoredShow, 'show'>) => ({
+    ...scored,
+    show: latest,
+  }));
+
+  return {
+    open,
+    showId: () => show?.id,
+    /** Rejects if the open show's analysis can't be read. */
+    whenRead: async () => reading?.done,
+
+    get(): ScoredShow | 'loading' | 'failed' {
+      if (!show || !reading) return 'loading';
+      if (typeof reading.result === 'string') return reading.result;
+      const { id, pumpkinCount, shareMode } = show;
+      const { directions, settings } = library;
+      return withShow(
+        show,
+        cast(reading.result, pumpkinCount, shareMode, settings.get(), directions.get(id)),
+      );
+    },
+    subscribe,
+  };
+}

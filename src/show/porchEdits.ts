@@ -1,0 +1,28 @@
+import type { Layout } from './layout';
+import type { Playlist } from './porch';
+import type { Show } from './show';
+import type { Library } from '../storage/library';
+
+export function createPorchEdits({ porch, shows, transaction }: Library) {
+  function alignShow(show: Show, stageLayout: Layout | null) {
+    shows.update(show.id, { stageLayout, updatedAt: Date.now() });
+  }
+
+  return {
+    alignShow,
+
+    /** The show in which it was aligned gives up its own alignment. */
+    align(layout: Layout, alignedIn?: Show) {
+      transaction(() => {
+        porch.update({ layout });
+        if (alignedIn?.stageLayout) alignShow(alignedIn, null);
+      });
+    },
+
+    forgetLayout: () => porch.update({ layout: null }),
+
+    changePlaylist(changes: Partial<Playlist>) {
+      porch.update({ playlist: { ...porch.get().playlist, ...changes } });
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import { MAX_OFFSET_MS } from './settings';
+import { clamp } from '../lib/curves';
+import type { Library } from '../storage/library';
+
+export function createSettingsEdits({ settings }: Library) {
+  return {
+    switchEyes(behavior: 'blink' | 'glance' | 'followSinger', on: boolean) {
+      settings.update({ [behavior]: on });
+    },
+
+    setOffset(ms: number) {
+      settings.update({ offsetMs: clamp(Math.round(ms), -MAX_OFFSET_MS, MAX_OFFSET_MS) });
+    },
+
+    acceptRightsReminder: () => settings.update({ rightsReminderSeen: true }),
+  };
+}

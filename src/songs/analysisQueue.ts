@@ -1,0 +1,110 @@
+import { describeImportError } from './songErrors';
+import type { SongReader } from './songReader';
+import { requireSpaceFor } from './space';
+import { type AnalysisProgress, analyzeSong } from '../analysis/analyzeSong';
+import { encodeAnalysis } from '../analysis/trackFile';
+import { createListeners } from '../lib/listeners';
+import { oneAtATime } from '../lib/oneAtATime';
+import { writeWhole } from '../lib/writeWhole';
+import type { Services } from '../services';
+import type { Song } from '../show/song';
+import type { Library } from '../storage/library';
+import { accompanimentPath, decodedPath, trackPath, vocalsPath } from '../storage/paths';
+
+export type AnalysisStatus =
+  | { state: 'waiting' }
+  | { state: 'running'; progress: AnalysisProgress }
+  | { state: 'ready' }
+  | { state: 'stopped' }
+  | { state: 'failed'; message: string };
+
+interface Job {
+  controller: AbortController;
+  status: AnalysisStatus;
+  outcome: Promise<AnalysisStatus>;
+}
+
+export type AnalysisQueue = ReturnType<typeof createAnalysisQueue>;
+
+export function isUnderWay(status: AnalysisStatus | undefined): boolean {
+  return status?.state === 'waiting' || status?.state === 'running';
+}
+
+/** Analyzes stored songs, one at a time. A song keeps its old analysis until a new one is whole. */
+export function createAnalysisQueue(
+  services: Pick<Services, 'files' | 'models'>,
+  { songs }: Library,
+  reader: SongReader,
+) {
+  const { files } = services;
+  const { notify, subscribe } = createListeners();
+  const inTurn = oneAtATime();
+  const latestJobs = new Map<string, Job>();
+
+  function report(job: Job, status: AnalysisStatus): AnalysisStatus {
+    job.status = job.controller.signal.aborted ? { state: 'stopped' } : status;
+    notify();
+    return job.status;
+  }
+
+  async function writeAnalysis(song: Song, job: Job) {
+    await reader.soundOf(song.id); // Decodes it again if the cache was cleared.
+    const analysis = await analyzeSong(services, {
+      wavPath: song.voicePath ?? decodedPath(song.id),
+      vocalsPath: vocalsPath(song.id),
+      accompanimentPath: accompanimentPath(song.id),
+      signal: job.controller.signal,
+      onProgress: (progress) => report(job, { state: 'running', progress }),
+    });
+    await writeWhole(files, trackPath(song.id), (file) => file.append(encodeAnalysis(analysis)));
+    songs.update(song.id, { analysisState: 'ready', modelVersion: analysis.modelVersion });
+  }
+
+  async function run(songId: string, job: Job): Promise<AnalysisStatus> {
+    const { signal } = job.controller;
+    const song = songs.get(songId);
+    if (!song || signal.aborted) return { state: 'stopped' };
+    try {
+      report(job, { state: 'running', progress: { stage: 'separating', fraction: 0 } });
+      await writeAnalysis(song, job);
+      return { state: 'ready' };
+    } catch (error) {
+      if (signal.aborted) return { state: 'stopped' };
+      console.warn('The analysis failed:', error);
+      if (song.analysisState === 'pending') songs.update(songId, { analysisState: 'failed' });
+      const noSpace = await requireSpaceFor(files, song.durationMs).catch((full: unknown) => full);
+      return { state: 'failed', message: describeImportError(noSpace ?? error) };
+    }
+  }
+
+  return {
+    /** Queues a song, unless it is queued already. Never rejects: the outcome says how it ended. */
+    analyze(songId: string): Promise<AnalysisStatus> {
+      const latest = latestJobs.get(songId);
+      if (latest && isUnderWay(latest.status)) return latest.outcome;
+      const job: Job = {
+        controller: new AbortController(),
+        status: { state: 'waiting' },
+        outcome: inTurn(async () => report(job, await run(songId, job))),
+      };
+      latestJobs.set(songId, job);
+      notify();
+      return job.outcome;
+    },
+
+    /** Resolves once the song's analysis, if it has one, will write nothing more. */
+    async stop(songId: string): Promise<void> {
+      const job = latestJobs.get(songId);
+      if (!job) return;
+      job.controller.abort();
+      report(job, { state: 'stopped' });
+      await job.outcome;
+    },
+
+    /** Of the song's latest job since launch. */
+    statusOf: (songId: string) => latestJobs.get(songId)?.status,
+    subscribe,
+    /** For work that would take a running job's files away. */
+    betweenJobs: inTurn,
+  };
+}

@@ -1,0 +1,67 @@
+import type { Store } from 'tinybase';
+import { z } from 'zod';
+
+import { trackPath } from './paths';
+import { readRecord, writeRecord } from './table';
+import { decodeAnalysis } from '../analysis/trackFile';
+import type { Span } from '../lib/spans';
+import type { Files } from '../services/files';
+
+/** In format 1, an edit this near to a phrase's start was that phrase's own. Any other split it. */
+const NEAR_START_MS = 100;
+
+/** How far an edit reaches if its song's phrases can no longer be read. */
+const USUAL_PHRASE_MS = 3000;
+
+const editAtStart = z.looseObject({ startMs: z.number() });
+type EditAtStart = z.infer<typeof editAtStart>;
+
+/** Changes the store in memory, so it is saved whole or not at all. It skips unreadable records. */
+export async function migrateFromFormat1(store: Store, files: Files): Promise<void> {
+  async function rewrite<Old>(
+    table: string,
+    schema: z.ZodType<Old>,
+    change: (old: Old) => unknown,
+  ) {
+    for (const id of store.getRowIds(table)) {
+      const old = readRecord(store, table, id, schema);
+      if (old) writeRecord(store, table, id, await change(old));
+    }
+  }
+
+  async function phrasesOf(showId: string): Promise<Span[] | undefined> {
+    const show = readRecord(store, 'shows', showId, z.object({ songId: z.string() }));
+    try {
+      return show && decodeAnalysis(await files.read(trackPath(show.songId))).phrases;
+    } catch {
+      return undefined;
+    }
+  }
+
+  const edited = z.looseObject({ id: z.string(), phraseEdits: z.array(editAtStart).nonempty() });
+  await rewrite('directions', edited, async (direction) => ({
+    ...direction,
+    phraseEdits: asSpans(direction.phraseEdits, await phrasesOf(direction.id)),
+  }));
+  await rewrite('songs', z.looseObject({ analysisState: z.literal('analyzing') }), (song) => ({
+    ...song,
+    analysisState: 'pending',
+  }));
+  await rewrite('renders', z.looseObject({ shape: z.string() }), ({ shape, ...render }) => ({
+    ...render,
+    aspect: shape,
+  }));
+  await files.remove('cache/decoded').catch(console.warn);
+}
+
+/** An edit lasted until the next one, or the end of its phrase. */
+function asSpans(edits: EditAtStart[], phrases: Span[] | undefined) {
+  return edits.flatMap((edit, index) => {
+    const { startMs } = edit;
+    const phrase = phrases
+      ? phrases.find((each) => each.startMs - NEAR_START_MS < startMs && startMs < each.endMs)
+      : { endMs: startMs + USUAL_PHRASE_MS };
+    if (!phrase) return [];
+    return { ...edit, endMs: Math.min(phrase.endMs, edits[index + 1]?.startMs ?? Infinity) };
+  });
+}
