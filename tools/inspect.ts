@@ -1,4 +1,4 @@
-// Prints what the app's readers make of an .lrc, .mid or .kar file.
+// Prints what the app's readers make of an .lrc, .srt, .vtt, .mid or .kar file.
 import { stat } from 'node:fs/promises';
 import { basename, dirname } from 'node:path';
 import { parseArgs } from 'node:util';
@@ -13,8 +13,8 @@ import {
 } from '../src/karaoke/midi/parseMidiFile';
 import { readMidi } from '../src/karaoke/midi/readMidi';
 import { textOf } from '../src/karaoke/prompter';
-import { ENCODINGS, NotUnicodeError } from '../src/lyrics/decodeText';
-import { loadLyricsFile, readLyrics } from '../src/lyrics/lyricsFile';
+import { decodeText, ENCODINGS, NotUnicodeError } from '../src/lyrics/decodeText';
+import { loadLyricsFile, readTimedLyrics } from '../src/lyrics/lyricsFile';
 
 const USAGE = 'Usage: npm run inspect -- FILE [--encoding LABEL]';
 
@@ -32,7 +32,11 @@ async function inspect(file: string, encoding?: string) {
       lines: lines.map(({ startMs, syllables }) => ({ tMs: startMs, text: textOf(syllables) })),
     };
   }
-  return { lines: readLyrics(await loadLyricsFile(files, { path, sizeBytes }), encoding) };
+  const text = decodeText(await loadLyricsFile(files, { path, sizeBytes }), encoding);
+  const lyrics = readTimedLyrics({ name: path, text });
+  if (!lyrics)
+    throw new Error('This file has no timed lines. `npm run analyze` can time its words.');
+  return { lines: lyrics.lines };
 }
 
 async function main() {

@@ -6,8 +6,14 @@ const TIME = String.raw`\d{1,9}(?:(?::\d{1,3}){1,2}(?:[.,]\d{1,9})?|\.\d{1,3})`;
 /** NetEase Cloud Music numbers some of its stamps, as in `[00:00.00-1]`. */
 export const LEADING_STAMP = new RegExp(String.raw`^\[ *(${TIME})(?:-\d)? *\]\s*`);
 
-/** Times single words, or the end of a line: `<01:02.30>` or `[01:02.30]` among the words. */
-export const WORD_TAGS = new RegExp(String.raw`<${TIME}>|\[${TIME}\]`, 'g');
+/**
+ * Times single words, or the end of a line: `<01:02.30>` or `[01:02.30]` among the words. Kugou's
+ * `<300,200>` is a word's offset in its line and its length, in milliseconds.
+ */
+export const WORD_TAGS = new RegExp(
+  String.raw`<${TIME}>|\[${TIME}\]|<\d{1,9}(?:,\d{1,9}){1,2}>`,
+  'g',
+);
 
 export function readTime(time: string): number {
   const [clock = '', decimals] = time.split(/[.,]/);
@@ -28,8 +34,16 @@ export function writeTime(tMs: number): string {
 const NUMBER = String.raw`[1-9]\d{0,3}`;
 const NUMBERED_MARK = new RegExp(`^v(${NUMBER}(?: *, *v?${NUMBER})*) *[:：]`, 'i');
 const ALL_MARK = /^all *[:：]/i;
-const DUET_MARK = /^([MFD]) *[:：]/;
-const DUET_PARTS: Record<string, number[]> = { M: [1], F: [2], D: EVERYONE };
+/** Files made from Apple Music's lyrics call the whole group voice 1000. */
+const GROUP_VOICE = 1000;
+
+// prettier-ignore
+const DUET_PARTS: Record<string, number[]> = {
+  M: [1], F: [2], D: EVERYONE,
+  男: [1], 女: [2], 合: EVERYONE,
+  Both: EVERYONE, both: EVERYONE, BOTH: EVERYONE,
+};
+const DUET_MARK = new RegExp(`^(${Object.keys(DUET_PARTS).join('|')}) *[:：]`);
 
 interface SingerMark {
   singers: number[];
@@ -43,7 +57,8 @@ interface SingerMark {
 export function readMark(text: string): SingerMark | null {
   const numbered = NUMBERED_MARK.exec(text)?.[0];
   if (numbered) {
-    const singers = tidySingers((numbered.match(/\d+/g) ?? []).map(Number));
+    const voices = (numbered.match(/\d+/g) ?? []).map(Number);
+    const singers = voices.includes(GROUP_VOICE) ? EVERYONE : tidySingers(voices);
     return { singers, carriesOn: false, length: numbered.length };
   }
   const all = ALL_MARK.exec(text)?.[0];

@@ -1,25 +1,40 @@
-import { decodeText } from './decodeText';
-import { LyricsError, readLrc } from './readLrc';
+import { isStamped } from './lrcRows';
+import { LyricsError } from './LyricsError';
+import { refuseBinary, refuseMarkup } from './otherFormats';
+import { readLrc, readLrcCredits } from './readLrc';
+import { isSubtitleRow, readSubtitles } from './readSubtitles';
+import { rowsOf } from './rows';
 import type { Files } from '../services/files';
-import type { LyricLine } from '../show/direction';
+import type { Lyrics } from '../show/direction';
 
 /** The words of a long song come to about 10 KB. */
 const MAX_LYRICS_BYTES = 1024 * 1024;
+const SIGNATURE_BYTES = 64;
 
-/** Refuses a file that is too big without reading it. */
+/** A picked file's text, or words that were pasted. */
+export interface LyricsSource {
+  name: string;
+  text: string;
+}
+
+/** Refuses a file of another format, or one that is too big, without reading all of it. */
 export async function loadLyricsFile(
   files: Pick<Files, 'read'>,
   { path, sizeBytes }: { path: string; sizeBytes: number },
 ): Promise<Uint8Array> {
+  refuseBinary(await files.read(path, { offset: 0, length: SIGNATURE_BYTES }));
   if (sizeBytes > MAX_LYRICS_BYTES) {
-    throw new LyricsError(
-      'This file is over 1 MB, which is too big to be lyrics. Choose an .lrc file.',
-    );
+    throw new LyricsError('This file is over 1 MB, which is too big to be lyrics. Choose another.');
   }
   return files.read(path);
 }
 
-/** Throws `LyricsError`, or `NotUnicodeError` if the user must choose an encoding. */
-export function readLyrics(bytes: Uint8Array, encoding?: string): LyricLine[] {
-  return readLrc(decodeText(bytes, encoding));
+/** Null for plain words, which have yet to be timed. Throws `LyricsError`. */
+export function readTimedLyrics({ name, text }: LyricsSource): Lyrics | null {
+  refuseMarkup(text);
+  const rows = rowsOf(text);
+  const lyrics = { sourceName: name, shiftMs: 0 };
+  if (rows.some(isSubtitleRow)) return { ...lyrics, lines: readSubtitles(text) };
+  if (rows.some(isStamped)) return { ...lyrics, ...readLrcCredits(text), lines: readLrc(text) };
+  return null;
 }

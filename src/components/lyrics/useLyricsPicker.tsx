@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
 import { EncodingPrompt } from './EncodingPrompt';
-import { NotUnicodeError } from '../../lyrics/decodeText';
-import { loadLyricsFile, readLyrics } from '../../lyrics/lyricsFile';
-import { LyricsError } from '../../lyrics/readLrc';
+import { decodeText, NotUnicodeError } from '../../lyrics/decodeText';
+import { LyricsError } from '../../lyrics/LyricsError';
+import { loadLyricsFile, readTimedLyrics } from '../../lyrics/lyricsFile';
+import { readLrc } from '../../lyrics/readLrc';
 import type { Lyrics } from '../../show/direction';
 import { Prompt } from '../../ui/Prompt';
 import { useApp } from '../app/useApp';
@@ -18,7 +19,14 @@ export function useLyricsPicker(onRead: (lyrics: Lyrics) => void) {
 
   function read(sourceName: string, bytes: Uint8Array, encoding?: string) {
     try {
-      onRead({ sourceName, lines: readLyrics(bytes, encoding), shiftMs: 0 });
+      const text = decodeText(bytes, encoding);
+      onRead(
+        readTimedLyrics({ name: sourceName, text }) ?? {
+          sourceName,
+          lines: readLrc(text),
+          shiftMs: 0,
+        },
+      );
       dismiss();
     } catch (error) {
       setFailure({ error, sourceName });

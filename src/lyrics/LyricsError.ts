@@ -1,0 +1,2 @@
+/** Its message is written for the user. */
+export class LyricsError extends Error {}
