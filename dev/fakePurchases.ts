@@ -1,5 +1,4 @@
 import type { PurchaseService } from '../src/services/purchases';
-import { tidyCode } from '../src/unlock/codes';
 
 export const TEST_PURCHASE_ID = 'test_purchase_123';
 
@@ -8,8 +7,16 @@ const PAID = { status: 'paid', id: TEST_PURCHASE_ID } as const;
 /** Every order is paid at once, and only the test purchase can be restored. */
 export function createFakePurchases(): PurchaseService {
   return {
+    offer: async () => ({
+      status: 'open',
+      price: '$4.99',
+      instructions: 'This is a test purchase, so there is nothing to pay.',
+      usualWait: 'a second',
+      contact: 'help@example.com',
+    }),
     buy: async () => PAID,
     restore: async (purchaseId) =>
-      tidyCode(purchaseId) === tidyCode(TEST_PURCHASE_ID) ? PAID : { status: 'unknown' },
+      purchaseId.toLowerCase().includes(TEST_PURCHASE_ID) ? PAID : { status: 'unknown' },
+    resendReceipt: async () => ({ status: 'accepted' }),
   };
 }

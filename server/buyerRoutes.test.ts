@@ -2,6 +2,41 @@ import { randomUUID } from 'node:crypto';
 
 import { startTestServer } from '../test/support/purchaseServer';
 
+test('the offer gives the price, the instructions, the usual wait and the contact', async () => {
+  const server = await startTestServer({ USUAL_WAIT: 'an hour' });
+
+  expect((await server.get('/offer')).body).toEqual({
+    status: 'open',
+    price: '$4.99',
+    instructions: 'Pay by transfer.',
+    usualWait: 'an hour',
+    contact: 'help@example.com',
+  });
+});
+
+describe.each(['PRICE', 'PAYMENT_INSTRUCTIONS', 'CONTACT'])('a server without %s', (name) => {
+  test('opens no order', async () => {
+    const server = await startTestServer({ [name]: '' });
+
+    expect(await server.check(randomUUID())).toEqual({ status: 'closed' });
+    expect(await server.list()).toEqual([]);
+  });
+
+  test('says so at its start', async () => {
+    const server = await startTestServer({ [name]: '' });
+
+    expect(server.readLog()).toContain(`No orders are taken until you set ${name}`);
+  });
+
+  test('still tells a buyer that they have paid', async () => {
+    const { requestId, purchaseId } = await (await startTestServer()).purchase();
+
+    const server = await startTestServer({ [name]: '' });
+
+    expect(await server.check(requestId)).toMatchObject({ purchaseId });
+  });
+});
+
 describe('an order', () => {
   test('opens as pending, with the payment instructions and a reference', async () => {
     const server = await startTestServer({ PAYMENT_INSTRUCTIONS: 'Pay by transfer.', PRICE: '$5' });
@@ -41,6 +76,31 @@ describe('an order', () => {
     const { requestId } = await server.openOrder('typo@example.com');
 
     await server.post('/orders', { requestId, email: 'buyer@example.com' });
+
+    expect(await server.list()).toMatchObject([{ email: 'buyer@example.com' }]);
+  });
+
+  test('keeps its address through a check that sends none', async () => {
+    const server = await startTestServer();
+    const { requestId } = await server.openOrder('r&b@example.com');
+
+    expect(await server.check(requestId)).toMatchObject({ email: 'r&b@example.com' });
+  });
+
+  test('can have its address removed', async () => {
+    const server = await startTestServer();
+    const { requestId } = await server.openOrder('typo@example.com');
+
+    await server.post('/orders', { requestId, email: null });
+
+    expect(await server.list()).toMatchObject([{ email: null }]);
+  });
+
+  test('keeps its address once it is paid', async () => {
+    const server = await startTestServer();
+    const { requestId } = await server.purchase('buyer@example.com');
+
+    await server.post('/orders', { requestId, email: 'other@example.com' });
 
     expect(await server.list()).toMatchObject([{ email: 'buyer@example.com' }]);
   });
@@ -108,7 +168,7 @@ describe('restore', () => {
     ['the payment reference', ({ reference }) => reference],
     ['the request id', ({ requestId }) => requestId],
     ['part of a purchase id', ({ purchaseId }) => purchaseId.slice(0, -1)],
-    ['text that the database cannot hold', ({ purchaseId }) => `${purchaseId}\0`],
+    ['text that the database cannot hold', () => 'AAAA-AAAA-AAAA-AAAA-AAAA\0'],
   ])('knows nothing of %s', async (_, textFrom) => {
     const server = await startTestServer();
     const purchaseId = textFrom(await server.purchase());

@@ -5,7 +5,7 @@ export interface LogStream {
 }
 
 /** A mail server or the database may quote a purchase id in its error. */
-function hidePurchaseIds(text: string): string {
+export function hidePurchaseIds(text: string): string {
   return text.replace(/\w{4}(-\w{4}){4}/g, '[purchase id]');
 }
 

@@ -1,9 +1,7 @@
-import assert from 'node:assert';
-
 import type { Pool } from 'pg';
 
 import { randomCode } from './randomCode';
-import { PURCHASE_ID_LENGTH, REFERENCE_LENGTH } from '../src/unlock/codes';
+import { PURCHASE_ID_LENGTH, REFERENCE_LENGTH, tidyCode } from '../src/unlock/codes';
 import type { OrderRequest } from '../src/unlock/protocol';
 
 export type Order = {
@@ -18,8 +16,13 @@ export type Order = {
   | { status: 'declined'; message: string }
 );
 
-interface Page {
+interface Filter {
   status?: Order['status'];
+  /** Part of a reference or of an address. */
+  search?: string;
+}
+
+interface Page {
   /** The reference of the last order on the page before. */
   after?: string;
   limit: number;
@@ -28,48 +31,69 @@ interface Page {
 const COLUMNS = `reference, email, price, status, opened_at AS "openedAt",
   settled_at AS "settledAt", purchase_id AS "purchaseId", decline_message AS message`;
 
+const FILTER = `($1::text IS NULL OR status = $1) AND ($2::text IS NULL
+  OR strpos(lower(email), lower($2)) > 0
+  OR strpos(replace(reference, '-', ''), replace($3, '-', '')) > 0)`;
+
+const filterValues = ({ status, search }: Filter) => [status, search, search && tidyCode(search)];
+
 export type Orders = ReturnType<typeof createOrders>;
 
 /** Each change is one statement, so any number of servers can work on the same orders. */
 export function createOrders(pool: Pool) {
+  async function select(where: string, values: unknown[]): Promise<Order[]> {
+    return (await pool.query<Order>(`SELECT ${COLUMNS} FROM orders WHERE ${where}`, values)).rows;
+  }
+
   return {
-    async openOrFind({ requestId, email }: OrderRequest, price?: string): Promise<Order> {
-      const { rows } = await pool.query<Order>(
+    /** Does nothing if the request already has its order. */
+    async open({ requestId, email }: OrderRequest, price: string): Promise<void> {
+      await pool.query(
         `INSERT INTO orders (request_id, reference, email, price) VALUES ($1, $2, $3, $4)
-         ON CONFLICT (request_id) DO UPDATE SET email = coalesce(excluded.email, orders.email)
-         RETURNING ${COLUMNS}`,
+         ON CONFLICT (request_id) DO NOTHING`,
         [requestId, randomCode(REFERENCE_LENGTH), email, price],
       );
-      assert(rows[0]);
-      return rows[0];
     },
 
-    async find(reference: string): Promise<Order | undefined> {
-      const { rows } = await pool.query<Order>(
-        `SELECT ${COLUMNS} FROM orders WHERE reference = $1`,
-        [reference],
-      );
-      return rows[0];
+    /** A paid order's address is final. */
+    async setEmail({ requestId, email }: OrderRequest): Promise<void> {
+      await pool.query(`UPDATE orders SET email = $2 WHERE request_id = $1 AND status <> 'paid'`, [
+        requestId,
+        email,
+      ]);
     },
+
+    async findByRequestId(requestId: string): Promise<Order | undefined> {
+      const [order] = await select('request_id = $1', [requestId]);
+      return order;
+    },
+
+    findByReferences: (references: string[]) => select('reference = ANY($1)', [references]),
 
     /** Newest first. */
-    async list({ status, after, limit }: Page): Promise<Order[]> {
-      const { rows } = await pool.query<Order>(
-        `SELECT ${COLUMNS} FROM orders
-         WHERE ($1::text IS NULL OR status = $1)
-           AND ($2::text IS NULL OR number < (SELECT number FROM orders WHERE reference = $2))
-         ORDER BY number DESC LIMIT $3`,
-        [status, after, limit],
+    list: (filter: Filter, { after, limit }: Page) =>
+      select(
+        `${FILTER}
+         AND ($4::text IS NULL OR number < (SELECT number FROM orders WHERE reference = $4))
+         ORDER BY number DESC LIMIT $5`,
+        [...filterValues(filter), after, limit],
+      ),
+
+    async count(filter: Filter): Promise<number> {
+      const { rows } = await pool.query<{ count: string }>(
+        `SELECT count(*) FROM orders WHERE ${FILTER}`,
+        filterValues(filter),
       );
-      return rows;
+      return Number(rows[0]?.count);
     },
 
-    /** Gives a pending order its purchase id and queues its receipt, both or neither. */
+    /** Gives an unpaid order its purchase id and queues its receipt, both or neither. */
     async confirm(reference: string): Promise<void> {
       await pool.query(
         `WITH paid AS (
-           UPDATE orders SET status = 'paid', purchase_id = $2, settled_at = now()
-           WHERE reference = $1 AND status = 'pending'
+           UPDATE orders
+           SET status = 'paid', purchase_id = $2, decline_message = NULL, settled_at = now()
+           WHERE reference = $1 AND status <> 'paid'
            RETURNING number, email
          )
          INSERT INTO unsent_receipts (order_number) SELECT number FROM paid WHERE email IS NOT NULL`,
@@ -82,6 +106,21 @@ export function createOrders(pool: Pool) {
         `UPDATE orders SET status = 'declined', decline_message = $2, settled_at = now()
          WHERE reference = $1 AND status = 'pending'`,
         [reference, message],
+      );
+    },
+
+    /** At most once an hour, so that a stranger can't fill a buyer's mailbox. */
+    async queueReceiptsAgain(email: string): Promise<void> {
+      await pool.query(
+        `WITH asked AS (
+           UPDATE orders SET resent_at = now()
+           WHERE lower(email) = lower($1) AND status = 'paid'
+             AND (resent_at IS NULL OR resent_at < now() - interval '1 hour')
+           RETURNING number
+         )
+         INSERT INTO unsent_receipts (order_number) SELECT number FROM asked
+         ON CONFLICT (order_number) DO UPDATE SET attempts = 0, due_at = now()`,
+        [email],
       );
     },
 

@@ -62,7 +62,15 @@ test('the addresses of one IPv6 network share an allowance', async () => {
   expect(await tryRestore(server, '2001:db8::2')).toBe(LIMITED);
 });
 
-test('a wrong operator token uses up the allowance', async () => {
+test('the right operator token uses up no allowance', async () => {
+  const server = await startTestServer(ONE_A_MINUTE);
+  const { reference } = await server.openOrder();
+  await server.confirm(reference);
+
+  expect(await server.confirm(reference)).toMatchObject({ code: 200 });
+});
+
+test('after too many wrong operator tokens, even the right one is refused', async () => {
   const server = await startTestServer(ONE_A_MINUTE);
   await server.get('/operator/orders', { Authorization: 'Bearer wrong' });
 

@@ -1,7 +1,5 @@
 import { createTransport } from 'nodemailer';
 
-import type { Settings } from './settings';
-
 export interface Receipt {
   email: string;
   reference: string;
@@ -14,9 +12,11 @@ export type SendReceipt = (receipt: Receipt) => Promise<void>;
 /** A shutdown waits for the mail under way, so a silent mail server must not hold it for long. */
 const SMTP_TIMEOUT_MS = 10_000;
 
-export function createReceiptMailer({ SMTP_URL, MAIL_FROM }: Settings): SendReceipt {
+export function createReceiptMailer(url: string, from?: string): SendReceipt {
   const transport = createTransport({
-    url: SMTP_URL,
+    url,
+    // Otherwise the password goes in the clear to any server that doesn't offer STARTTLS.
+    ...(new URL(url).password && { requireTLS: true, ignoreTLS: false, opportunisticTLS: false }),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
@@ -32,7 +32,7 @@ export function createReceiptMailer({ SMTP_URL, MAIL_FROM }: Settings): SendRece
     if (price) paragraphs.push(`Price: ${price}`);
 
     await transport.sendMail({
-      from: MAIL_FROM,
+      from,
       to: email,
       subject: 'Your Singing Pumpkin Video receipt',
       text: paragraphs.join('\n\n'),

@@ -1,5 +1,5 @@
 import { openMailbox } from '../test/support/mailbox';
-import { sql, startTestServer } from '../test/support/purchaseServer';
+import { OPERATOR, sql, startTestServer } from '../test/support/purchaseServer';
 import { until } from '../test/support/until';
 
 let mailbox;
@@ -16,11 +16,11 @@ const sendingFailed = (server) => until(() => expect(server.readLog()).toContain
 test('the buyer is mailed a receipt with the purchase id', async () => {
   const server = await startTestServer(mailbox.settings);
 
-  const { purchaseId } = await server.purchase('buyer@example.com');
+  const { purchaseId } = await server.purchase('r&b@example.com');
   await allSent();
 
   expect(mailbox.messages).toEqual([
-    { to: ['buyer@example.com'], text: expect.stringContaining(purchaseId) },
+    { to: ['r&b@example.com'], text: expect.stringContaining(purchaseId) },
   ]);
 });
 
@@ -80,4 +80,70 @@ test('three servers send each waiting receipt once', async () => {
   await allSent();
 
   expect(mailbox.messages.flatMap(({ to }) => to).sort()).toEqual(buyers);
+});
+
+describe('a refused receipt', () => {
+  let server;
+
+  beforeEach(async () => {
+    mailbox.refusal = 'Mailbox full';
+    server = await startTestServer(mailbox.settings);
+    await server.purchase('buyer@example.com');
+    await sendingFailed(server);
+  });
+
+  test("is listed for the operator with the mail server's words", async () => {
+    expect((await server.get('/operator/receipts', OPERATOR)).body.receipts).toMatchObject([
+      { email: 'buyer@example.com', error: expect.stringContaining('Mailbox full') },
+    ]);
+  });
+
+  test('can be tried again after its last attempt', async () => {
+    await sql('UPDATE unsent_receipts SET attempts = 50');
+    mailbox.refusal = null;
+
+    await server.post('/operator/receipts/retry', {}, OPERATOR);
+    await allSent();
+
+    expect(mailbox.messages).toHaveLength(1);
+  });
+});
+
+describe('a lost purchase id', () => {
+  let server;
+  let purchaseId;
+
+  beforeEach(async () => {
+    server = await startTestServer(mailbox.settings);
+    ({ purchaseId } = await server.purchase('buyer@example.com'));
+    await allSent();
+    mailbox.messages = [];
+  });
+
+  async function askFor(email) {
+    const answer = await server.post('/resend', { email });
+    await allSent();
+    return answer;
+  }
+
+  test("is mailed again to the receipt's address, typed in any letter case", async () => {
+    await askFor('Buyer@Example.com');
+
+    expect(mailbox.messages).toEqual([
+      { to: ['buyer@example.com'], text: expect.stringContaining(purchaseId) },
+    ]);
+  });
+
+  test('is mailed once an hour', async () => {
+    await askFor('buyer@example.com');
+    await askFor('BUYER@example.com');
+    await sql("UPDATE orders SET resent_at = resent_at - interval '1 hour'");
+    await askFor('buyer@example.com');
+
+    expect(mailbox.messages).toHaveLength(2);
+  });
+
+  test("gets the same answer for a buyer's address and a stranger's", async () => {
+    expect(await askFor('stranger@example.com')).toEqual(await askFor('buyer@example.com'));
+  });
 });

@@ -1,7 +1,10 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 
+import { hidePurchaseIds } from './logging';
+import type { StuckReceipt, StuckReceipts } from './operator/answers';
 import type { Receipt, SendReceipt } from './receiptMail';
+import type { Settings } from './settings';
 
 /** How long a receipt is left to the server that took it. If that one dies, another takes over. */
 const CLAIM_SECONDS = 300;
@@ -32,11 +35,12 @@ async function claimDueReceipt(pool: Pool): Promise<Claim | undefined> {
   return rows[0];
 }
 
-async function postpone(pool: Pool, { orderNumber, attempts }: Claim): Promise<void> {
+async function postpone(pool: Pool, { orderNumber, attempts }: Claim, err: unknown): Promise<void> {
   const seconds = Math.min(FIRST_RETRY_SECONDS * 2 ** (attempts - 1), LONGEST_RETRY_SECONDS);
   await pool.query(
-    'UPDATE unsent_receipts SET due_at = now() + make_interval(secs => $2) WHERE order_number = $1',
-    [orderNumber, seconds],
+    `UPDATE unsent_receipts SET due_at = now() + make_interval(secs => $2), error = $3
+     WHERE order_number = $1`,
+    [orderNumber, seconds, hidePurchaseIds(String(err))],
   );
 }
 
@@ -56,8 +60,34 @@ export async function sendDueReceipts(
       await pool.query('DELETE FROM unsent_receipts WHERE order_number = $1', [orderNumber]);
       log.info({ reference }, 'Receipt sent');
     } catch (err) {
-      await postpone(pool, claim);
+      await postpone(pool, claim, err);
       log.warn({ err, reference, attemptsLeft: MAX_ATTEMPTS - attempts }, 'Receipt not sent');
     }
   }
+}
+
+/** Those whose latest attempt failed, or all that wait if there is no mail server. */
+export async function listStuckReceipts(
+  pool: Pool,
+  { SMTP_URL }: Settings,
+): Promise<StuckReceipts> {
+  const { rows } = await pool.query<StuckReceipt & { total: number }>(
+    `SELECT reference, email, coalesce($1, error) AS error, count(*) OVER ()::int AS total
+     FROM unsent_receipts JOIN orders ON number = order_number
+     WHERE coalesce($1, error) IS NOT NULL
+     ORDER BY number DESC LIMIT 100`,
+    [SMTP_URL ? null : 'SMTP_URL is not set.'],
+  );
+  return {
+    receipts: rows.map(({ reference, email, error }) => ({ reference, email, error })),
+    total: rows[0]?.total ?? 0,
+  };
+}
+
+/** Returns how many there were. */
+export async function retryFailedReceipts(pool: Pool): Promise<number> {
+  const { rowCount } = await pool.query(
+    'UPDATE unsent_receipts SET attempts = 0, due_at = now() WHERE error IS NOT NULL',
+  );
+  return rowCount ?? 0;
 }

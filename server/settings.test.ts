@@ -1,6 +1,10 @@
 import { readSettings } from './settings';
 
-const REQUIRED = { DATABASE_URL: 'postgres://localhost/shop', PORT: '8080', OPERATOR_TOKEN: 'key' };
+const REQUIRED = {
+  DATABASE_URL: 'postgres://localhost/shop',
+  PORT: '8080',
+  OPERATOR_TOKEN: 'the-operator-token',
+};
 
 test('every missing setting is named at once', () => {
   expect(() => readSettings({})).toThrow(
@@ -15,10 +19,11 @@ test('a blank operator token counts as missing', () => {
 });
 
 test('the three required settings are enough', () => {
-  expect(readSettings(REQUIRED)).toMatchObject({ PORT: 8080, OPERATOR_TOKEN: 'key' });
+  expect(readSettings(REQUIRED)).toMatchObject({ ...REQUIRED, PORT: 8080 });
 });
 
 test.each([
+  [{ OPERATOR_TOKEN: 'x' }, 'OPERATOR_TOKEN must have at least 16 characters'],
   [{ PORT: 'eighty' }, 'PORT must be a whole number'],
   [{ PORT: '70000' }, 'PORT must be at most 65535'],
   [{ REQUESTS_PER_MINUTE: '0' }, 'REQUESTS_PER_MINUTE must not be 0'],

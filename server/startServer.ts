@@ -6,17 +6,21 @@ import { buyerRoutes } from './buyerRoutes';
 import { openDatabase } from './database';
 import { answerError, Refusal } from './errors';
 import { loggerOptions, logRequest, type LogStream } from './logging';
-import { operatorRoutes } from './operatorRoutes';
+import { pageRoutes } from './operator/pageRoutes';
+import { operatorRoutes } from './operator/routes';
 import { createOrders } from './orders';
 import { forgetIdleClients, sharedRateLimitStore } from './rateLimit';
 import { createReceiptMailer } from './receiptMail';
 import { sendDueReceipts } from './receiptQueue';
 import { type Chore, repeat } from './repeat';
-import type { Settings } from './settings';
+import { OFFER_SETTINGS, type Settings } from './settings';
 
 /** Twice the largest honest request, a decline message in a script of wide characters. */
 const MAX_BODY_BYTES = 4_096;
 const REQUEST_TIMEOUT_MS = 15_000;
+
+/** How long a shutdown waits for the requests under way. */
+const SHUTDOWN_GRACE_MS = 5_000;
 
 export async function startServer(settings: Settings, logStream: LogStream) {
   const app = fastify({
@@ -44,7 +48,18 @@ export async function startServer(settings: Settings, logStream: LogStream) {
 
   await addRoutes(app, pool, settings);
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
-  return { url, stop: () => app.close() };
+
+  const missing = OFFER_SETTINGS.filter((name) => !settings[name]);
+  if (missing.length > 0) app.log.warn(`No orders are taken until you set ${missing.join(', ')}`);
+
+  return { url, stop: () => shutDown(app) };
+}
+
+/** Node stops timing requests once it is closing, so half a request would hold it open for good. */
+async function shutDown(app: FastifyInstance) {
+  const timer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await app.close();
+  clearTimeout(timer);
 }
 
 async function addRoutes(app: FastifyInstance, pool: Pool, settings: Settings) {
@@ -69,20 +84,19 @@ async function addRoutes(app: FastifyInstance, pool: Pool, settings: Settings) {
     throw new Refusal(404, 'No such route');
   });
 
-  // The limit comes before the token check, so that it also slows guesses at the token.
+  const orders = createOrders(pool);
   await app.register(async (limited) => {
-    const { PAYMENT_INSTRUCTIONS: instructions, PRICE: price, OPERATOR_TOKEN: token } = settings;
-    const orders = createOrders(pool);
     limited.addHook('onRequest', app.rateLimit());
-    await limited.register(buyerRoutes, { orders, instructions, price });
-    await limited.register(operatorRoutes, { prefix: '/operator', orders, token });
+    await limited.register(buyerRoutes, { orders, settings });
   });
+  await app.register(operatorRoutes, { prefix: '/operator', pool, orders, settings });
+  await app.register(pageRoutes, { prefix: '/operator' });
 }
 
 function choresFor(app: FastifyInstance, pool: Pool, settings: Settings): Chore[] {
   const chores: Chore[] = [() => forgetIdleClients(pool)];
   if (settings.SMTP_URL) {
-    const send = createReceiptMailer(settings);
+    const send = createReceiptMailer(settings.SMTP_URL, settings.MAIL_FROM);
     chores.push((stopping) => sendDueReceipts(pool, send, app.log, stopping));
   } else {
     app.log.warn('SMTP_URL is not set, so receipts wait until it is');

@@ -13,10 +13,29 @@ beforeEach(async () => {
   order = { requestId: randomUUID(), email: 'buyer@example.com' };
 });
 
+test("the app's client is given the offer", async () => {
+  expect(await client.offer()).toMatchObject({ status: 'open', price: '4,99 €' });
+});
+
+test("the app's client is told that a server takes no orders", async () => {
+  const { url } = await startTestServer({ CONTACT: '' });
+
+  expect(await createPurchaseClient(url).buy(order)).toEqual({ status: 'closed' });
+});
+
+test("the app's client can ask for a receipt again", async () => {
+  expect(await client.resendReceipt(order.email)).toEqual({ status: 'accepted' });
+});
+
 test("the app's client is told how to pay", async () => {
   expect(await client.buy(order)).toEqual({
     status: 'pending',
-    payment: { reference: expect.any(String), instructions: 'Überweisung an uns', price: '4,99 €' },
+    payment: {
+      reference: expect.any(String),
+      instructions: 'Überweisung an uns',
+      price: '4,99 €',
+      email: order.email,
+    },
   });
 });
 
@@ -30,7 +49,10 @@ test("the app's client restores the id that buying gave it", async () => {
 test("the app's client is given the operator's decline message", async () => {
   await server.decline((await client.buy(order)).payment.reference, 'The amount was short.');
 
-  expect(await client.buy(order)).toEqual({ status: 'declined', message: 'The amount was short.' });
+  expect(await client.buy(order)).toMatchObject({
+    status: 'declined',
+    message: 'The amount was short.',
+  });
 });
 
 test.each([
@@ -44,7 +66,7 @@ test.each([
 });
 
 test("the app's client is told that a mistyped id is unknown", async () => {
-  expect(await client.restore('AAAA-AAAA')).toEqual({ status: 'unknown' });
+  expect(await client.restore('AAAA-AAAA-AAAA-AAAA-AAAA')).toEqual({ status: 'unknown' });
 });
 
 test("the app's client works with a slash after the address", async () => {

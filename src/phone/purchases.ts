@@ -1,7 +1,7 @@
 import type { PurchaseService } from '../services/purchases';
 import { createPurchaseClient } from '../unlock/purchaseClient';
 
-/** Without an HTTPS address nothing is sent: buying fails, and the rest of the app works. */
+/** A release can't be built without an HTTPS address. A debug build without one sends nothing. */
 export function createPhonePurchases(
   serverUrl = process.env.EXPO_PUBLIC_PURCHASE_SERVER_URL,
 ): PurchaseService {
@@ -10,5 +10,5 @@ export function createPhonePurchases(
   const refuse = async () => {
     throw new Error('EXPO_PUBLIC_PURCHASE_SERVER_URL must be an https:// address');
   };
-  return { buy: refuse, restore: refuse };
+  return { offer: refuse, buy: refuse, restore: refuse, resendReceipt: refuse };
 }

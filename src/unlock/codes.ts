@@ -8,21 +8,48 @@ export const PURCHASE_ID_LENGTH = 20;
 export const REFERENCE_LENGTH = 12;
 
 // Keyboards and mail programs swap hyphens for other dashes, and slip in zero-width spaces.
-const SEPARATORS = /[\s\u200b\u2010-\u2015\u2212-]/g;
+const withPlainSeparators = (text: string) =>
+  text.replace(/[\u2010-\u2015\u2212]/g, '-').replaceAll('\u200b', '');
 
 /** The one spelling of a purchase id or payment reference, however it was typed: `7Q2M-K01D`. */
 export function tidyCode(typed: string): string {
-  return typed
+  return withPlainSeparators(typed)
     .toUpperCase()
-    .replace(SEPARATORS, '')
+    .replace(/[\s-]/g, '')
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1')
     .replace(/.{4}(?=.)/g, '$&-');
 }
 
+const CODE_CHARACTERS = new RegExp(`^[${CODE_ALPHABET}-]+$`);
+
 function isCode(text: string, length: number): boolean {
-  return new RegExp(`^[${CODE_ALPHABET}]{${length}}$`).test(text.replaceAll('-', ''));
+  return CODE_CHARACTERS.test(text) && text.replaceAll('-', '').length === length;
 }
 
 export const isPurchaseId = (text: string) => isCode(text, PURCHASE_ID_LENGTH);
 export const isReference = (text: string) => isCode(text, REFERENCE_LENGTH);
+
+/** A lookahead, so that matches can overlap: a word of four letters may stand beside the id. */
+const FIVE_GROUPS = /\b(?=((?:\w{4}[\s-]*){4}\w{4})\b)/g;
+const FIVE_DASHED_GROUPS = /\w{4}(-\w{4}){4}/g;
+const THREE_DASHED_GROUPS = /(?<![\w-])\w{4}-\w{4}-\w{4}(?![\w-])/g;
+
+/** Ordinary words can fall into groups of four too, but have few digits or capitals. */
+const codeLikeness = (text: string) => text.replace(/[^\dA-Z]/g, '').length;
+
+/** The purchase id in whatever was typed or pasted, such as a whole receipt. */
+export function findPurchaseId(text: string): string | undefined {
+  const plain = withPlainSeparators(text);
+  const dashed = plain.match(FIVE_DASHED_GROUPS) ?? [];
+  const loose = [...plain.matchAll(FIVE_GROUPS)]
+    .map(([, found = '']) => found)
+    .sort((a, b) => codeLikeness(b) - codeLikeness(a));
+  return [text, ...dashed, ...loose].map(tidyCode).find(isPurchaseId);
+}
+
+/** The payment references that stand alone, or are spelled with their dashes. */
+export function findReferences(text: string): string[] {
+  const groups = withPlainSeparators(text).match(THREE_DASHED_GROUPS) ?? [];
+  return [...new Set([text, ...groups].map(tidyCode).filter(isReference))];
+}

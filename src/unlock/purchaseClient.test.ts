@@ -78,3 +78,11 @@ test('the release refuses a server that is not on HTTPS', async () => {
 
   await expect(purchases.restore(ID)).rejects.toThrow('https://');
 });
+
+test('pasted text that is no purchase id is not sent', async () => {
+  const answer = jest.fn();
+
+  await createPurchaseClient(await serve(answer)).restore('my bank password');
+
+  expect(answer).not.toHaveBeenCalled();
+});

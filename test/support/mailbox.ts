@@ -9,11 +9,18 @@ afterAll(() =>
 );
 
 /** A real SMTP listener on loopback. While `refusal` is set, it turns mail down in those words. */
-export async function openMailbox() {
-  const mailbox = { messages: [], refusal: null };
+export async function openMailbox(options = {}) {
+  const mailbox = { messages: [], logins: [], refusal: null };
   const listener = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: ['STARTTLS'],
+    authOptional: true,
+    allowInsecureAuth: true,
     disableReverseLookup: true,
+    ...options,
+    onAuth({ username, password }, { secure }, done) {
+      mailbox.logins.push({ password, secure });
+      done(null, { user: username });
+    },
     async onData(stream, { envelope }, done) {
       const message = {
         to: envelope.rcptTo.map(({ address }) => address),
@@ -24,6 +31,8 @@ export async function openMailbox() {
       done();
     },
   });
+  // A sender that distrusts the certificate hangs up, which the listener reports as an error.
+  listener.on('error', () => {});
   listeners.push(listener);
   await new Promise((listening) => listener.listen(0, '127.0.0.1', listening));
 

@@ -1,10 +1,14 @@
+import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 
+import { until } from './until';
 import { readSettings } from '../../server/settings';
 import { startServer } from '../../server/startServer';
 import { createThrowawayDatabase, query } from '../../tools/node/postgres';
 
-export const OPERATOR = { Authorization: 'Bearer the-operator-token' };
+export const TOKEN = 'the-operator-token';
+export const OPERATOR = { Authorization: `Bearer ${TOKEN}` };
 
 let database;
 const servers = [];
@@ -29,7 +33,10 @@ export function testEnvironment() {
     DATABASE_URL: database.url,
     HOST: '127.0.0.1',
     PORT: '0',
-    OPERATOR_TOKEN: 'the-operator-token',
+    OPERATOR_TOKEN: TOKEN,
+    PRICE: '$4.99',
+    PAYMENT_INSTRUCTIONS: 'Pay by transfer.',
+    CONTACT: 'help@example.com',
   };
 }
 
@@ -43,7 +50,23 @@ export async function startTestServer(settings = {}) {
   return { ...server, ...callsTo(server.url), readLog: () => log.join('') };
 }
 
-export function callsTo(url) {
+/** Runs the server's own command, in a process of its own. */
+export function runServerCommand(env) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], { env });
+  servers.push({ stop: () => child.kill('SIGKILL') });
+  return { child, exitCode: once(child, 'exit').then(([code]) => code) };
+}
+
+export async function spawnTestServer(settings = {}) {
+  const command = runServerCommand({ ...testEnvironment(), ...settings });
+  let log = '';
+  command.child.stdout.on('data', (lines) => (log += lines));
+  await until(() => expect(log).toContain('listening at'));
+  const [, url] = log.match(/listening at (.+?)"/);
+  return { ...command, url, ...callsTo(url) };
+}
+
+function callsTo(url) {
   async function send(path, request) {
     const response = await fetch(url + path, request);
     return { code: response.status, body: await response.json() };

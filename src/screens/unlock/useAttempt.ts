@@ -10,6 +10,8 @@ function problemWith(outcome: Outcome): string | null {
       return null;
     case 'declined':
       return outcome.message;
+    case 'closed':
+      return "The full version isn't on sale just now. Try again later.";
     case 'offline':
       return 'Connect to the internet to unlock.';
     case 'unreachable':
