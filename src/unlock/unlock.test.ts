@@ -1,4 +1,5 @@
 import { createCheckout } from './checkout';
+import { TEST_PURCHASE_ID } from '../../dev/fakePurchases';
 import { createTestServices } from '../../test/support/services';
 import { openLibrary } from '../storage/library';
 

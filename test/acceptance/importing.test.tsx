@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { encodeSound } from '../support/encodeSound';
+import { createFakeSystem } from '../support/fakeSystem';
 import { launchApp } from '../support/launchApp';
 import { press } from '../support/press';
 import { seedShow } from '../support/seedShow';
@@ -15,8 +16,8 @@ beforeAll(async () => {
 
 // A held analysis keeps its files open until it ends.
 afterEach(async () => {
-  for (const { services, release } of heldPhones.splice(0)) {
-    release();
+  heldPhones.forEach(({ release }) => release());
+  for (const { services } of heldPhones.splice(0)) {
     await waitFor(() => expect(services.system.awakeHolds).toBe(0));
   }
 });
@@ -41,6 +42,19 @@ function withHeldModel(services) {
 async function pickOneSecond({ picker }, button = 'New Show') {
   picker.willPick('Boo.wav', oneSecond);
   await press(button);
+}
+
+async function phoneKilledInAnalysis() {
+  const phone = createTestServices();
+  // A killed app's analysis never moves again.
+  const files = {
+    ...phone.files,
+    create: (path) => (path.includes('vocals') ? new Promise(() => {}) : phone.files.create(path)),
+  };
+  await pickOneSecond(await launchApp({ ...phone, files, system: createFakeSystem() }));
+  await screen.findByRole('button', { name: 'Hide' });
+  screen.unmount();
+  return phone;
 }
 
 async function phoneWithMissingSong(durationMs) {
@@ -104,10 +118,7 @@ describe('a failed analysis', () => {
 });
 
 test('an analysis cut off by a kill is offered again at the next launch', async () => {
-  const phone = createTestServices();
-  await pickOneSecond(await launchApp(withHeldModel(phone).services));
-  await screen.findByRole('heading', { name: 'Separating vocals…' });
-  screen.unmount();
+  const phone = await phoneKilledInAnalysis();
 
   await launchApp(phone);
   await press('Analyze');
@@ -163,10 +174,7 @@ test('an analysis that is hidden goes on to its end', async () => {
 });
 
 test('canceling an analysis that was begun before a kill keeps the show', async () => {
-  const phone = createTestServices();
-  await pickOneSecond(await launchApp(withHeldModel(phone).services));
-  await screen.findByRole('button', { name: 'Hide' });
-  screen.unmount();
+  const phone = await phoneKilledInAnalysis();
 
   await launchApp(withHeldModel(phone).services);
   await press('Analyze');

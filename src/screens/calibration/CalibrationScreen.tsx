@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { ClickStage } from './ClickStage';
 import { CALIBRATION_HELP } from './help';
 import { OffsetField } from './OffsetField';
