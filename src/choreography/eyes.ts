@@ -9,8 +9,6 @@ export interface Gaze {
   y: number;
 }
 
-export const STRAIGHT_AHEAD: Gaze = { x: 0, y: 0 };
-
 interface Interval {
   minMs: number;
   maxMs: number;
@@ -26,6 +24,7 @@ const LID_LIFT_MS = 140;
 
 /** Eyes dart; a slow slide looks mechanical. */
 const DART_MS = 140;
+const HEAD_FOLLOWS_MS = 650;
 
 /**
  * The latest of a series of randomly spaced events. Each falls early in a slot of its own, so it
@@ -54,11 +53,13 @@ function glanceTarget(seed: number, count: number): Gaze {
   return { x: 1.6 * chance(~seed, 2 * count) - 0.8, y: chance(~seed, 2 * count + 1) - 0.55 };
 }
 
-export function glanceAt(seed: number, tMs: number): Gaze {
+/** `headX` is `x` as the head follows it, more slowly. */
+export function glanceAt(seed: number, tMs: number): Gaze & { headX: number } {
   'worklet';
   const { count, sinceMs } = latestEvent(GLANCE_EVERY, seed, tMs);
   const from = glanceTarget(seed, count - 1);
   const to = glanceTarget(seed, count);
   const share = easeInOut(sinceMs / DART_MS);
-  return { x: mix(from.x, to.x, share), y: mix(from.y, to.y, share) };
+  const headX = mix(from.x, to.x, easeInOut(sinceMs / HEAD_FOLLOWS_MS));
+  return { x: mix(from.x, to.x, share), y: mix(from.y, to.y, share), headX };
 }

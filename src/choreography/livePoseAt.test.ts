@@ -20,7 +20,7 @@ test('the others sway behind a live solo', () => {
   expect(poses.map(({ swayDeg }) => swayDeg)).toEqual([0, 4, 4]);
 });
 
-test.each(['bob', 'tiltDeg', 'flare'])("a waiting face's %s keeps moving", (movement) => {
+test.each(['stretch', 'tiltDeg', 'flare'])("a waiting face's %s keeps moving", (movement) => {
   const at = (tMs) => idlePoseAt(1, DEFAULT_SETTINGS, tMs)[0][movement];
   expect(at(1000)).not.toBe(at(1200));
 });

@@ -1,6 +1,10 @@
+import { trackOf } from './acts';
+import { dance } from './dance';
+import { NEUTRAL } from './expression';
 import type { EyeSettings } from './eyes';
 import { type Mouth, RESTING_MOUTH } from './mouth';
-import { noteOf, type Pose, strikePose } from './pose';
+import { startActing } from './playActs';
+import { type Pose, SILENT, strikePose } from './pose';
 import type { ShareMode } from '../show/show';
 
 /** A performance that isn't known in advance. */
@@ -16,19 +20,28 @@ interface LiveScene {
 /** A live voice has no known tempo, so pumpkins sway at a ballad's. */
 const EASY_BEAT_MS = 830;
 
+const NO_ACTS = trackOf([]);
+
 /** The pose of each pumpkin, with `tMs` from any steady clock. */
 export function livePoseAt(scene: LiveScene, tMs: number): Pose[] {
   'worklet';
-  const spotlight = Array.from({ length: scene.pumpkinCount }, (_, index) =>
-    scene.singers.includes(index + 1) ? 1 : 0,
-  );
-  const moment = { tMs, seed: 0, eyes: scene.eyes, beats: tMs / EASY_BEAT_MS, spotlight };
+  const { eyes, singers, mouth } = scene;
+  const actors = Array.from({ length: scene.pumpkinCount }, (_, index) => ({
+    stance: NEUTRAL,
+    size: 1,
+    lagMs: 0,
+    voice: 1,
+    sways: scene.shareMode === 'solo' && index > 0,
+  }));
+  const cast = startActing(actors);
+  dance(cast, NO_ACTS, { beats: tMs / EASY_BEAT_MS, steps: 0, swell: 0.5, playing: 1 });
+  const spotlight = actors.map((_, index) => Number(singers.includes(index + 1)));
 
-  return spotlight.map((share, index) => {
-    const singing = share > 0;
-    const mouth = singing ? scene.mouth : RESTING_MOUTH;
-    const sways = scene.shareMode === 'solo' && index > 0;
-    return strikePose({ pumpkin: index + 1, singing, mouth, note: noteOf(mouth), sways }, moment);
+  return cast.map((acting, index) => {
+    const singing = singers.includes(index + 1);
+    if (eyes.followSinger && !singing) acting.watching = acting.facing = spotlight;
+    const voice = singing ? { ...SILENT, singing, mouth } : SILENT;
+    return strikePose({ actors, eyes, seed: 0 }, index, acting, voice, tMs);
   });
 }
 

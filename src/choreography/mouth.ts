@@ -1,3 +1,4 @@
+import type { Expression } from './expression';
 import type { Viseme } from '../analysis/types';
 import { mix } from '../lib/curves';
 
@@ -47,6 +48,9 @@ const QUIET_HEIGHT = 0.58;
 const QUIET_WIDTH = 0.9;
 const QUIET_ROUND_WIDTH = 0.7;
 
+/** The share by which a trembling jaw opens and closes. */
+const TREMBLE = 0.08;
+
 // Time constants. The eye catches a late start at once, but a quick finish looks like chatter.
 const SNAP_MS = 16;
 const MORPH_MS = 30;
@@ -85,11 +89,8 @@ function paceMs(from: Mouth, to: Mouth): number {
   return opening || to.viseme === 'mbp' ? SNAP_MS : MORPH_MS;
 }
 
-/** Where a mouth has got to, `elapsedMs` after setting off. It snaps open and eases shut. */
-export function easeMouth(from: Mouth, to: Mouth, elapsedMs: number): Mouth {
+export function mixMouths(from: Mouth, to: Mouth, share: number): Mouth {
   'worklet';
-  if (elapsedMs >= SETTLED_MS) return to;
-  const share = 1 - Math.exp(-Math.max(0, elapsedMs) / paceMs(from, to));
   return {
     viseme: to.viseme,
     openness: mix(from.openness, to.openness, share),
@@ -102,4 +103,22 @@ export function easeMouth(from: Mouth, to: Mouth, elapsedMs: number): Mouth {
     lowerTeeth: mix(from.lowerTeeth, to.lowerTeeth, share),
     tongue: mix(from.tongue, to.tongue, share),
   };
+}
+
+/** Where a mouth has got to, `elapsedMs` after setting off. It snaps open and eases shut. */
+export function easeMouth(from: Mouth, to: Mouth, elapsedMs: number): Mouth {
+  'worklet';
+  if (elapsedMs >= SETTLED_MS) return to;
+  return mixMouths(from, to, 1 - Math.exp(-Math.max(0, elapsedMs) / paceMs(from, to)));
+}
+
+/** The mouth with its laugh, yawn or tremble. Its viseme and openness still say what is sung. */
+export function expressMouth(sung: Mouth, { gape, round, tongue, tremble }: Expression): Mouth {
+  'worklet';
+  let mouth = sung;
+  if (gape > 0) mouth = mixMouths(mouth, mouthOf('ah', 1), Math.min(1, gape));
+  if (round > 0) mouth = mixMouths(mouth, mouthOf('oh', 1), Math.min(1, round));
+  if (tongue > 0) mouth = mixMouths(mouth, mouthOf('l', 1), Math.min(1, tongue));
+  const jaw = mouth.jaw * (1 + TREMBLE * tremble);
+  return { ...mouth, viseme: sung.viseme, openness: sung.openness, jaw };
 }

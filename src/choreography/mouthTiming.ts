@@ -2,6 +2,8 @@ import { FRAME_RATE_HZ, VISEMES } from '../analysis/types';
 
 export const FRAME_MS = 1000 / FRAME_RATE_HZ;
 
+export const frameAt = (ms: number) => Math.max(0, Math.round(ms / FRAME_MS));
+
 /** Lips move before the sound comes out, so a mouth that is exactly on time looks late. */
 export const LEAD_MS = 40;
 

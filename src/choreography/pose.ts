@@ -1,29 +1,28 @@
-import { blinkAt, type EyeSettings, type Gaze, glanceAt, STRAIGHT_AHEAD } from './eyes';
-import { type Mouth, RESTING_MOUTH } from './mouth';
-import { easeInOut, mix, wander } from '../lib/curves';
+import { ASLEEP, CHANNELS, type Expression, NEUTRAL } from './expression';
+import { blinkAt, glanceAt } from './eyes';
+import { expressMouth, type Mouth, RESTING_MOUTH } from './mouth';
+import type { Acting } from './playActs';
+import type { Troupe } from './score';
+import { clamp, easeInOut, mix, wander } from '../lib/curves';
 
-/** Everything that moves in one face, at one moment. */
-export interface Pose {
+/** Everything that moves in one pumpkin, at one moment. */
+export interface Pose extends Expression {
   /** Whether the line being sung is this pumpkin's. */
   singing: boolean;
   mouth: Mouth;
-  /** From 0, open, to 1, shut. */
-  blink: number;
-  /** From 0 to 1: loud open notes lift the eyes, and loud wide ones narrow them. */
-  lift: number;
-  squint: number;
-  glance: Gaze;
-  /** How closely it watches each pumpkin, from 0 to 1. The stage knows which way that is. */
+  /** How far its eyes, and its head, are turned to each pumpkin. The stage knows which way that is. */
   watching: readonly number[];
-  /** Its lean to the beat, clockwise. */
+  facing: readonly number[];
+  /** From 0, open, to 1, shut, whatever else the lids are doing. */
+  blink: number;
+  /** Its lean to the beat behind a solo, clockwise. */
   swayDeg: number;
-  /** The small tilt of a head that isn't swaying. */
-  tiltDeg: number;
-  /** How far it has bobbed up, from about -1 to 1. */
-  bob: number;
-  /** The candle's flicker: each from -1 to 1. */
-  flare: number;
+  /** How far its stem has whipped over, clockwise. */
+  stemDeg: number;
+  /** From -1 to 1. */
   flameLean: number;
+  /** The time that it was struck for. Where that jumps, the show has been paused or moved. */
+  aliveMs: number;
 }
 
 /** How loud the note being sung is, from 0 to 1, split between wide "ee" sounds and the rest. */
@@ -32,37 +31,24 @@ export interface Note {
   wide: number;
 }
 
-/** What one pumpkin is doing. */
-interface Part {
-  pumpkin: number;
+/** What one pumpkin is singing. */
+export interface Voice {
   singing: boolean;
   mouth: Mouth;
   note: Note;
-  sways: boolean;
 }
 
-/** What all the pumpkins share. */
-interface Moment {
-  /** Times the blinks, glances, breathing and flicker. */
-  tMs: number;
-  seed: number;
-  eyes: EyeSettings;
-  /** How many beats of the music have gone by. */
-  beats: number;
-  /** How far each pumpkin is the center of attention, from 0 to 1. */
-  spotlight: readonly number[];
-}
-
-const SWAY_DEG = 4;
-const LISTENER_TILT_DEG = 0.8;
-const SINGER_TILT_DEG = 2.6;
+export const SILENT: Voice = { singing: false, mouth: RESTING_MOUTH, note: { open: 0, wide: 0 } };
 
 // Unrelated paces, so that no pattern shows.
 const BREATH_MS = 3800;
-const NOD_MS = 1300;
+const DRIFT_MS = 1700;
 const FLAME_SWELL_MS = 340;
 const FLAME_LEAN_MS = 260;
 const FLAME_FLUTTER_MS = 90;
+
+/** Eyes that are fixed on something keep this much of their glancing, or they look painted on. */
+const RESTLESSNESS = 0.2;
 
 const EE_WIDER_BY = 0.14;
 
@@ -70,58 +56,126 @@ const EE_WIDER_BY = 0.14;
 const LOUD_FROM = 0.3;
 const LOUDEST = 0.9;
 
+/** However many moves add up, a head eases toward these limits and never reaches them. */
+const MOST_TILT_DEG = 17;
+const MOST_MOVE = 1.7;
+
 /** Room for each of a pumpkin's random movements to have a seed of its own. */
 const SEEDS_PER_PUMPKIN = 8;
 
 /** The note that a mouth is singing, for when there is no track to look it up in. */
-export function noteOf({ openness, width }: Mouth): Note {
-  'worklet';
+function noteOf({ openness, width }: Mouth): Note {
   // Only "ee" is wider than a resting grin.
   const wide = openness * easeInOut((width - RESTING_MOUTH.width) / EE_WIDER_BY);
   return { open: openness - wide, wide };
 }
 
-export function strikePose({ pumpkin, singing, mouth, note, sways }: Part, moment: Moment): Pose {
+/** Loud open notes lift the brows, and loud wide ones narrow the eyes. */
+function addNote(face: Expression, { open, wide }: Note) {
   'worklet';
-  const { tMs, eyes, beats, spotlight } = moment;
-  const seed = moment.seed + pumpkin * SEEDS_PER_PUMPKIN;
-  const starring = spotlight[pumpkin - 1] ?? 0;
-  const swaying = sways ? 1 - starring : 0;
-  // Furthest over on each beat, to the right and left by turns.
-  const swing = Math.cos(Math.PI * beats);
-  const breath = Math.sin((2 * Math.PI * tMs) / BREATH_MS + 2 * pumpkin);
-  const nod = wander(seed + 2, tMs / NOD_MS);
-  const tiltDeg = mix(LISTENER_TILT_DEG, SINGER_TILT_DEG, starring) * nod;
-  const dipOnBeat = 0.5 - swing * swing;
+  face.brows += 0.35 * easeInOut((open - LOUD_FROM) / (LOUDEST - LOUD_FROM));
+  face.squint += 0.55 * easeInOut((wide - LOUD_FROM) / (LOUDEST - LOUD_FROM));
+  face.stretch += 0.3 * (open - wide);
+}
 
-  return {
+/** Breathing, a head that is never quite still, and the candle's flicker. */
+function addLife(face: Expression, seed: number, tMs: number) {
+  'worklet';
+  const breath = Math.sin((2 * Math.PI * tMs) / BREATH_MS + seed);
+  face.stretch += 0.12 * breath;
+  face.chin += 0.05 * breath;
+  face.tiltDeg += 0.9 * wander(seed + 2, tMs / DRIFT_MS);
+  face.flare +=
+    0.45 * wander(seed + 3, tMs / FLAME_SWELL_MS) + 0.25 * wander(seed + 4, tMs / FLAME_FLUTTER_MS);
+}
+
+function addGlance(face: Expression, watching: readonly number[], seed: number, tMs: number) {
+  'worklet';
+  const watched = watching.reduce((sum, share) => sum + share, 0);
+  const fixed = watched + Math.hypot(face.lookX, face.lookY, face.cross);
+  const glance = glanceAt(seed, tMs);
+  const share = mix(1, RESTLESSNESS, easeInOut(fixed));
+  face.lookX += share * glance.x;
+  face.lookY += share * glance.y;
+  face.turn += 0.2 * glance.headX;
+}
+
+function limitHead(face: Expression, size: number) {
+  'worklet';
+  face.tiltDeg = MOST_TILT_DEG * Math.tanh((size * face.tiltDeg) / MOST_TILT_DEG);
+  face.turn = MOST_MOVE * Math.tanh((size * face.turn) / MOST_MOVE);
+  face.chin = MOST_MOVE * Math.tanh((size * face.chin) / MOST_MOVE);
+  face.slide = MOST_MOVE * Math.tanh((size * face.slide) / MOST_MOVE);
+  face.bob = MOST_MOVE * Math.tanh((size * face.bob) / MOST_MOVE);
+  face.stretch = MOST_MOVE * Math.tanh((size * face.stretch) / MOST_MOVE);
+}
+
+function fallAsleep(pose: Pose) {
+  'worklet';
+  const asleep = clamp(pose.asleep, 0, 1);
+  const awake = 1 - asleep;
+  for (const channel of CHANNELS) pose[channel] = awake * pose[channel] + asleep * ASLEEP[channel];
+  pose.asleep = asleep;
+  pose.watching = pose.watching.map((share) => awake * share);
+  pose.facing = pose.facing.map((share) => awake * share);
+  pose.blink *= awake;
+  pose.swayDeg *= awake;
+  pose.stemDeg *= awake;
+  pose.flameLean *= awake;
+}
+
+/** Adds to a pumpkin's acts what isn't planned: its voice, and signs of life timed by `aliveMs`. */
+export function strikePose(
+  troupe: Troupe,
+  index: number,
+  { actor, expression, watching, facing, swayDeg, stemDeg }: Acting,
+  { singing, mouth, note }: Voice,
+  aliveMs: number,
+): Pose {
+  'worklet';
+  const { eyes } = troupe;
+  const seed = troupe.seed + (index + 1) * SEEDS_PER_PUMPKIN;
+  const blink = eyes.blink ? blinkAt(seed, aliveMs) * (1 - easeInOut(expression.stare)) : 0;
+  const flameLean = wander(seed + 5, aliveMs / FLAME_LEAN_MS);
+  const pose = {
+    ...expression,
     singing,
     mouth,
-    blink: eyes.blink ? blinkAt(seed, tMs) : 0,
-    lift: easeInOut((note.open - LOUD_FROM) / (LOUDEST - LOUD_FROM)),
-    squint: easeInOut((note.wide - LOUD_FROM) / (LOUDEST - LOUD_FROM)),
-    glance: eyes.glance ? glanceAt(seed + 1, tMs) : STRAIGHT_AHEAD,
-    watching: eyes.followSinger ? spotlight.map((share) => share * (1 - starring)) : [],
-    swayDeg: swaying > 0 ? SWAY_DEG * swing * swaying : 0,
-    tiltDeg: (1 - swaying) * tiltDeg,
-    bob: 0.25 * breath + 0.75 * (note.open + note.wide) + 0.7 * swaying * dipOnBeat,
-    flare:
-      0.6 * wander(seed + 3, tMs / FLAME_SWELL_MS) + 0.4 * wander(seed + 4, tMs / FLAME_FLUTTER_MS),
-    flameLean: wander(seed + 5, tMs / FLAME_LEAN_MS),
+    watching,
+    facing,
+    blink,
+    swayDeg,
+    stemDeg,
+    flameLean,
+    aliveMs,
   };
+
+  addNote(pose, note);
+  addLife(pose, seed, aliveMs);
+  if (eyes.glance) addGlance(pose, watching, seed + 1, aliveMs);
+  else pose.lookX = pose.lookY = 0;
+  limitHead(pose, actor.size);
+  // The sway is the whole of a backing pumpkin's lean.
+  if (actor.sways) pose.tiltDeg = 0;
+  if (pose.asleep > 0) fallAsleep(pose);
+  pose.mouth = expressMouth(mouth, pose);
+  return pose;
 }
 
 /** A face holding still for its picture. */
 export function stillPose(mouth: Mouth): Pose {
-  const pose = strikePose(
-    { pumpkin: 1, singing: mouth.viseme !== 'rest', mouth, note: noteOf(mouth), sways: false },
-    {
-      tMs: 0,
-      seed: 0,
-      eyes: { blink: false, glance: false, followSinger: false },
-      beats: 0,
-      spotlight: [],
-    },
-  );
-  return { ...pose, tiltDeg: 0, bob: 0, flare: 0, flameLean: 0 };
+  const expression = { ...NEUTRAL };
+  addNote(expression, noteOf(mouth));
+  return {
+    ...expression,
+    singing: mouth.viseme !== 'rest',
+    mouth,
+    watching: [],
+    facing: [],
+    blink: 0,
+    swayDeg: 0,
+    stemDeg: 0,
+    flameLean: 0,
+    aliveMs: 0,
+  };
 }

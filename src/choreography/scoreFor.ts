@@ -1,59 +1,80 @@
+import { bitsOf, trackOf } from './acts';
 import { castSong, type Cue } from './casting';
+import { ENERGY_LEVELS } from './energy';
+import { NEUTRAL } from './expression';
 import type { EyeSettings } from './eyes';
-import { closeLipsEarly, FRAME_MS, holdShapes } from './mouthTiming';
-import { bitOf, type Score } from './score';
+import { closeLipsEarly, FRAME_MS, frameAt, holdShapes } from './mouthTiming';
+import { musicOf } from './music';
+import { personalityOf } from './personalities';
+import { cuesWithin, linesOf } from './plan/lines';
+import { planDances } from './plan/planDances';
+import { planGestures } from './plan/planGestures';
+import { planRest } from './plan/planRest';
+import { planEnd, planStart } from './plan/planStartAndEnd';
+import type { Script } from './plan/script';
+import type { Score } from './score';
 import type { Analysis } from '../analysis/types';
+import type { Span } from '../lib/spans';
 import type { Direction } from '../show/direction';
-import type { Show } from '../show/show';
-
-// Listeners turn as a singer draws breath, and don't look away at every pause.
-const WATCH_BEFORE_MS = 300;
-const WATCH_AFTER_MS = 1000;
+import { type Cast, DEFAULT_CAST } from '../show/newShow';
+import type { Face } from '../show/pumpkin';
 
 interface Production {
-  show: Pick<Show, 'pumpkinCount' | 'shareMode'>;
+  show: Partial<Cast>;
   analysis: Analysis;
   direction?: Direction;
   eyes: EyeSettings;
+  /** Everyone on stage, if not the show's own pumpkins. Those beyond its count only listen. */
+  faces?: readonly Face[];
+  /** The part of the song that is performed, if not all. They wake at its start and bow at its end. */
+  range?: Span;
 }
 
 /** A show's cues and score. The editor, the projector and videos all ask here, so they all match. */
-export function scoreFor({ show, analysis, direction, eyes }: Production): {
-  cues: Cue[];
-  score: Score;
-} {
-  const { pumpkinCount, shareMode } = show;
-  const { mouth, phrases } = analysis;
+export function scoreFor(production: Production): { cues: Cue[]; score: Score } {
+  const { show, analysis, direction, eyes } = production;
+  const { pumpkinCount, shareMode, pumpkins, energy } = { ...DEFAULT_CAST, ...show };
+  const { mouth, phrases, durationMs } = analysis;
+  const faces = production.faces ?? pumpkins.slice(0, pumpkinCount).map(({ face }) => face);
+  const range = production.range ?? { startMs: 0, endMs: durationMs };
+  const { size, playfulness } = ENERGY_LEVELS[energy];
+  // Any whole number will do that differs between songs and never changes for one.
+  const seed = Math.round(durationMs);
+
   const cues = castSong({ phrases, shareMode, pumpkinCount, direction });
-  const frames = mouth.visemes.length;
-  const noSinging = phrases.length === 0;
-  const score: Score = {
-    visemes: holdShapes(closeLipsEarly(mouth.visemes)),
-    openness: mouth.openness,
-    singers: castTrack(cues, frames),
-    watched: castTrack(cues, frames, WATCH_BEFORE_MS, WATCH_AFTER_MS),
-    sways: Array.from(
-      { length: pumpkinCount },
-      (_, index) => noSinging || (shareMode === 'solo' && index > 0),
-    ),
-    beatsMs: Uint32Array.from(analysis.beatsMs),
+  const sung = cuesWithin(cues, range);
+  const sound = { visemes: holdShapes(closeLipsEarly(mouth.visemes)), openness: mouth.openness };
+  const music = musicOf(analysis);
+  const players = faces.map((face, index) => ({ ...personalityOf(face), pumpkin: index + 1 }));
+  const script: Script = { players, lines: linesOf(sung), music, range, eyes, playfulness, seed };
+
+  const score = {
+    actors: players.map((player, index) => ({
+      stance: { ...NEUTRAL, ...player.stance },
+      size: size * player.size,
+      lagMs: player.lagFrames * FRAME_MS,
+      voice: player.voice,
+      sways: shareMode === 'solo' && index > 0,
+    })),
     eyes,
-    // Any whole number will do that differs between songs and never changes for one.
-    seed: Math.round(analysis.durationMs),
+    seed,
+    ...sound,
+    singers: castTrack(sung, mouth.visemes.length),
+    music,
+    gestures: trackOf(planGestures(script, sound)),
+    dances: trackOf(planDances(script)),
+    startAndEnd: trackOf([...planStart(script), ...planEnd(script)]),
+    rest: trackOf(planRest(script)),
+    endMs: range.endMs,
   };
   return { cues, score };
 }
 
-const frameAt = (ms: number) => Math.max(0, Math.round(ms / FRAME_MS));
-
-/** Each cue's singers, frame by frame, spread this far into the gaps on either side of it. */
-function castTrack(cues: readonly Cue[], frames: number, beforeMs = 0, afterMs = 0): Uint8Array {
+/** Each cue's singers, frame by frame. */
+function castTrack(cues: readonly Cue[], frames: number): Uint8Array {
   const track = new Uint8Array(frames);
-  let lastEndMs = 0;
   for (const { startMs, endMs, singers } of cues) {
-    const bits = singers.reduce((sum, pumpkin) => sum | bitOf(pumpkin), 0);
-    track.fill(bits, frameAt(Math.max(lastEndMs, startMs - beforeMs)), frameAt(endMs + afterMs));
-    lastEndMs = endMs;
+    track.fill(bitsOf(singers), frameAt(startMs), frameAt(endMs));
   }
   return track;
 }

@@ -6,8 +6,9 @@ import type { Score } from '../choreography/score';
 import { scoreFor } from '../choreography/scoreFor';
 import { createListeners } from '../lib/listeners';
 import type { Direction } from '../show/direction';
+import type { Face } from '../show/pumpkin';
 import type { Settings } from '../show/settings';
-import type { ShareMode, Show } from '../show/show';
+import type { Energy, ShareMode, Show } from '../show/show';
 import type { Song } from '../show/song';
 import type { SongReader } from '../songs/songReader';
 import type { Library } from '../storage/library';
@@ -58,17 +59,19 @@ export function createShowOnStage(library: Library, songs: Pick<SongReader, 'ana
     records.subscribe(() => show && open(show.id));
   }
 
-  // Given the show's fields one by one, so that a new carving or name doesn't cast the song again.
+  // Given the show's fields one by one, so that a new name or size doesn't cast the song again.
   const cast = memoizeOne(
     (
       analysis: Analysis,
       pumpkinCount: number,
       shareMode: ShareMode,
+      energy: Energy,
       eyes: Settings,
-      direction?: Direction,
+      direction: Direction | undefined,
+      ...faces: Face[]
     ) => ({
       analysis,
-      ...scoreFor({ show: { pumpkinCount, shareMode }, analysis, direction, eyes }),
+      ...scoreFor({ show: { pumpkinCount, shareMode, energy }, analysis, direction, eyes, faces }),
     }),
   );
   const withShow = memoizeOne((latest: Show, scored: Omit<ScoredShow, 'show'>) => ({
@@ -85,11 +88,20 @@ export function createShowOnStage(library: Library, songs: Pick<SongReader, 'ana
     get(): ScoredShow | 'loading' | 'failed' {
       if (!show || !reading) return 'loading';
       if (typeof reading.result === 'string') return reading.result;
-      const { id, pumpkinCount, shareMode } = show;
+      const { id, pumpkins, pumpkinCount, shareMode, energy } = show;
+      const faces = pumpkins.slice(0, pumpkinCount).map(({ face }) => face);
       const { directions, settings } = library;
       return withShow(
         show,
-        cast(reading.result, pumpkinCount, shareMode, settings.get(), directions.get(id)),
+        cast(
+          reading.result,
+          pumpkinCount,
+          shareMode,
+          energy,
+          settings.get(),
+          directions.get(id),
+          ...faces,
+        ),
       );
     },
     subscribe,

@@ -3,9 +3,14 @@ import { showName } from './names';
 import type { Show } from './show';
 import type { Song } from './song';
 
-export type Cast = Pick<Show, 'pumpkins' | 'pumpkinCount' | 'shareMode'>;
+export type Cast = Pick<Show, 'pumpkins' | 'pumpkinCount' | 'shareMode' | 'energy'>;
 
-const ONE_PUMPKIN: Cast = { pumpkins: DEFAULT_PUMPKINS, pumpkinCount: 1, shareMode: 'auto' };
+export const DEFAULT_CAST: Cast = {
+  pumpkins: DEFAULT_PUMPKINS,
+  pumpkinCount: 1,
+  shareMode: 'auto',
+  energy: 'lively',
+};
 
 export function newShow(id: string, song: Song, cast?: Partial<Cast>): Show {
   const now = Date.now();
@@ -13,7 +18,7 @@ export function newShow(id: string, song: Song, cast?: Partial<Cast>): Show {
     id,
     name: showName(song.title),
     songId: song.id,
-    ...ONE_PUMPKIN,
+    ...DEFAULT_CAST,
     ...cast,
     stageLayout: null,
     createdAt: now,

@@ -9,12 +9,16 @@ export const MAX_NAME_LENGTH = 40;
 export const SHARE_MODES = ['auto', 'turns', 'together', 'solo'] as const;
 export type ShareMode = (typeof SHARE_MODES)[number];
 
+export const ENERGIES = ['calm', 'lively', 'wild'] as const;
+export type Energy = (typeof ENERGIES)[number];
+
 export const showRecord = z.object({
   id: z.string(),
   name: z.string(),
   songId: z.string(),
   pumpkinCount: z.int().min(1).max(MAX_PUMPKINS),
   shareMode: z.enum(SHARE_MODES),
+  energy: z.enum(ENERGIES).default('lively'),
   /** All six are kept, so lowering the count loses no carving. */
   pumpkins: z.array(pumpkinRecord).length(MAX_PUMPKINS),
   /** This show's own alignment on real pumpkins. Null follows the porch layout, if one is saved. */

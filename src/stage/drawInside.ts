@@ -1,8 +1,8 @@
 import { drawBall } from './drawBall';
 import { type FaceCanvas, trace } from './faceCanvas';
+import { type Head, onHead } from './head';
 import { LID_RADIUS, type ShapedEye } from './shapeEye';
 import type { ShapedMouth } from './shapeMouth';
-import type { Gaze } from '../choreography/eyes';
 import type { Pose } from '../choreography/pose';
 
 // `swell` is the share by which each grows as the candle flares.
@@ -10,8 +10,8 @@ const CANDLE = { y: 64, reach: 150, swell: 0.16, drift: 5 };
 const FLAME = { width: 12, height: 23, swell: 0.2, slant: 0.14 };
 
 const EYEBALL_RADIUS = 29;
-const PUPIL_TRAVEL = { x: 9, y: 6 };
 const LASH_WIDTH = 1.5;
+const LASH_ALPHA = 0.9;
 
 /** As shares of the open mouth. */
 const TONGUE = { width: 0.42, length: 0.8 };
@@ -34,44 +34,42 @@ export function drawCandle({ canvas, facePaint }: FaceCanvas, { flare, flameLean
   canvas.restore();
 }
 
-export function drawEyeballs({ canvas, facePaint }: FaceCanvas, eye: ShapedEye, gaze: Gaze): void {
+export function drawEye(faceCanvas: FaceCanvas, { center, pupil, lid, shut }: ShapedEye): void {
   'worklet';
-  const { paints } = facePaint;
-  const { width, height } = facePaint.eye.pupil;
-  const y = eye.pupil.y + PUPIL_TRAVEL.y * gaze.y;
-  for (const restX of [-eye.pupil.x, eye.pupil.x]) {
-    const x = restX + PUPIL_TRAVEL.x * gaze.x;
-    drawBall(canvas, paints.eyeball, restX, eye.pupil.y, EYEBALL_RADIUS, EYEBALL_RADIUS);
-    drawBall(canvas, paints.iris, x, y, width, height);
-    drawBall(canvas, paints.pupil, x, y - 0.07 * height, 0.68 * width, 0.72 * height);
-    canvas.drawCircle(x - 0.34 * width, y - 0.36 * height, 0.25 * width, paints.glint);
-  }
-}
+  const { canvas } = faceCanvas;
+  const { paints } = faceCanvas.facePaint;
+  const { x, y, width, height } = pupil;
+  drawBall(canvas, paints.eyeball, center.x, center.y, EYEBALL_RADIUS, EYEBALL_RADIUS);
+  // A shut eye is a plain slit of light, which reads from across a street.
+  if (shut >= 1) return;
+  drawBall(canvas, paints.iris, x, y, width, height);
+  drawBall(canvas, paints.pupil, x, y - 0.07 * height, 0.68 * width, 0.72 * height);
+  canvas.drawCircle(x - 0.34 * width, y - 0.36 * height, 0.25 * width * (1 - shut), paints.glint);
 
-export function drawLids(faceCanvas: FaceCanvas, eye: ShapedEye): void {
-  'worklet';
-  const { canvas, facePaint } = faceCanvas;
-  const lid = trace(faceCanvas, [eye.lid]);
-  for (const side of [-1, 1]) {
-    // The lash line is a dark copy of the lid, showing just below it.
-    canvas.save();
-    canvas.translate(side * eye.center.x, eye.center.y + LASH_WIDTH);
-    canvas.scale(side * LID_RADIUS, LID_RADIUS);
-    canvas.drawPath(lid, facePaint.paints.lash);
-    canvas.translate(0, -LASH_WIDTH / LID_RADIUS);
-    canvas.drawPath(lid, facePaint.paints.lid);
-    canvas.restore();
-  }
-  lid.dispose();
+  // The lash line is a dark copy of the lid, showing just below it.
+  const path = trace(faceCanvas, [lid]);
+  const fading = 1 - shut ** 4;
+  paints.lash.setAlphaf(LASH_ALPHA * fading ** 4);
+  paints.lid.setAlphaf(fading);
+  canvas.save();
+  canvas.translate(center.x, center.y + LASH_WIDTH);
+  canvas.scale(LID_RADIUS, LID_RADIUS);
+  canvas.drawPath(path, paints.lash);
+  canvas.translate(0, -LASH_WIDTH / LID_RADIUS);
+  canvas.drawPath(path, paints.lid);
+  canvas.restore();
+  path.dispose();
 }
 
 export function drawTongue(
   { canvas, facePaint }: FaceCanvas,
+  head: Head,
   mouth: ShapedMouth,
   raised: number,
 ): void {
   'worklet';
-  const width = TONGUE.width * mouth.halfWidth;
-  const length = TONGUE.length * raised * (mouth.bottom - mouth.top);
-  if (length > 1) drawBall(canvas, facePaint.paints.tongue, 0, mouth.bottom, width, length);
+  const width = TONGUE.width * mouth.halfWidth * head.scaleX;
+  const length = TONGUE.length * raised * (mouth.bottom - mouth.top) * head.scaleY;
+  const root = onHead(head, 0, mouth.bottom);
+  if (length > 1) drawBall(canvas, facePaint.paints.tongue, root.x, root.y, width, length);
 }

@@ -2,7 +2,8 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { drawFace } from './drawFace';
 import type { FacePaint } from './facePaints';
-import { gazeOf } from './gaze';
+import { directionOf } from './gaze';
+import { movedHead } from './head';
 import { STAGE } from './layout';
 import { FACE_SIZE } from './outline';
 import type { SkiaApi } from './skia';
@@ -14,10 +15,6 @@ export interface StageFrame {
   layout: Layout;
   poses: readonly Pose[];
 }
-
-// In the face's own units. Both are small, so that the light stays on a real pumpkin.
-const BOB_HEIGHT = 4;
-const HEAD_TURN = 3.5;
 
 /** Moves the canvas to a pumpkin's place and lean, in units of which its face is `FACE_SIZE` wide. */
 export function moveToPumpkin(canvas: SkCanvas, placement: Placement, pose: Pose): void {
@@ -46,11 +43,11 @@ export function drawStage(skia: SkiaApi, canvas: SkCanvas, frame: StageFrame): v
     const pose = frame.poses[index];
     // When the count changes, the three reach the UI thread one at a time.
     if (!facePaint || !pose) return;
-    const gaze = gazeOf(pose, placement, placements);
+    const head = movedHead(pose, directionOf(pose.facing, placement, placements));
+    const watched = directionOf(pose.watching, placement, placements);
     canvas.save();
     moveToPumpkin(canvas, placement, pose);
-    canvas.translate(HEAD_TURN * gaze.x, 0.5 * HEAD_TURN * gaze.y - BOB_HEIGHT * pose.bob);
-    drawFace({ skia, canvas, facePaint }, pose, gaze, glow);
+    drawFace({ skia, canvas, facePaint }, pose, head, watched, glow);
     canvas.restore();
   });
   canvas.restore();

@@ -1,9 +1,7 @@
-import { gazeOf } from './gaze';
-import { RESTING_MOUTH } from '../choreography/mouth';
-import { stillPose } from '../choreography/pose';
+import { directionOf } from './gaze';
 
 const at = (x, y, rotationDeg = 0) => ({ x, y, rotationDeg, size: 100, stretch: 1 });
-const watchingSecond = { ...stillPose(RESTING_MOUTH), watching: [0, 1] };
+const watchingSecond = [0, 1];
 const toward = (x, y) => ({ x: expect.closeTo(x), y: expect.closeTo(y) });
 
 test.each([
@@ -12,15 +10,15 @@ test.each([
   ['up', at(500, 100), toward(0, -1)],
 ])('a face looks %s at a singer placed there', (_, singer, gaze) => {
   const own = at(500, 500);
-  expect(gazeOf(watchingSecond, own, [own, singer])).toEqual(gaze);
+  expect(directionOf(watchingSecond, own, [own, singer])).toEqual(gaze);
 });
 
 test('a rotated face still looks at the singer', () => {
   const own = at(500, 500, 90);
-  expect(gazeOf(watchingSecond, own, [own, at(900, 500)])).toEqual(toward(0, -1));
+  expect(directionOf(watchingSecond, own, [own, at(900, 500)])).toEqual(toward(0, -1));
 });
 
 test('a face placed on top of the singer looks ahead', () => {
   const own = at(500, 500);
-  expect(gazeOf(watchingSecond, own, [own, own])).toEqual(toward(0, 0));
+  expect(directionOf(watchingSecond, own, [own, own])).toEqual(toward(0, 0));
 });

@@ -1,18 +1,17 @@
 import type { Gaze } from '../choreography/eyes';
-import type { Pose } from '../choreography/pose';
-import { mix } from '../lib/curves';
 import type { Placement } from '../show/layout';
 
-/** Eyes fixed on a singer keep this much of their glancing, or they would look painted on. */
-const RESTLESSNESS = 0.2;
-
-/** Where a face looks: toward the pumpkins that it watches, wherever they have been placed. */
-export function gazeOf(pose: Pose, own: Placement, placements: readonly Placement[]): Gaze {
+/** Which way the pumpkins with a share of a face's attention lie from it, wherever they are placed. */
+export function directionOf(
+  shares: readonly number[],
+  own: Placement,
+  placements: readonly Placement[],
+): Gaze {
   'worklet';
   let towardX = 0;
   let towardY = 0;
   let attention = 0;
-  pose.watching.forEach((share, index) => {
+  shares.forEach((share, index) => {
     const other = placements[index];
     if (!other || share === 0) return;
     const distance = Math.hypot(other.x - own.x, other.y - own.y);
@@ -24,9 +23,8 @@ export function gazeOf(pose: Pose, own: Placement, placements: readonly Placemen
 
   const turn = (own.rotationDeg * Math.PI) / 180;
   const watched = Math.max(1, attention);
-  const glancing = mix(1, RESTLESSNESS, Math.min(1, attention));
   return {
-    x: (towardX * Math.cos(turn) + towardY * Math.sin(turn)) / watched + glancing * pose.glance.x,
-    y: (towardY * Math.cos(turn) - towardX * Math.sin(turn)) / watched + glancing * pose.glance.y,
+    x: (towardX * Math.cos(turn) + towardY * Math.sin(turn)) / watched,
+    y: (towardY * Math.cos(turn) - towardX * Math.sin(turn)) / watched,
   };
 }

@@ -19,3 +19,9 @@ export function lit(color: SkColor, heat: number, alpha = 1): SkColor {
   });
   return Float32Array.of(...channels, alpha);
 }
+
+/** A color to multiply by. It darkens toward red, since a gray shadow on yellow looks green. */
+export function shade(level: number, alpha = 1): SkColor {
+  'worklet';
+  return Float32Array.of(level ** 0.4, level, level ** 1.5, alpha);
+}

@@ -1,8 +1,9 @@
 import type { SkColor, SkPaint, SkShader } from '@shopify/react-native-skia';
 
-import { lit } from './light';
+import { lit, shade } from './light';
+import { FACE_SIZE } from './outline';
 import { CLAMP, MIRROR, MODULATE, type SkiaApi, STROKE } from './skia';
-import { chance } from '../lib/curves';
+import { chance, mix } from '../lib/curves';
 
 export type Paints = ReturnType<typeof mixPaints>;
 
@@ -12,19 +13,16 @@ type Ring = [radius: number, heat: number, alpha?: number];
 const KNIFE_MARKS = 16;
 const ORIGIN = { x: 0, y: 0 };
 
-/** Darkens toward red, since a gray shadow on yellow looks green. */
-const dim = (level: number, alpha = 1) => Float32Array.of(level ** 0.4, level, level ** 1.5, alpha);
-
 /** Cut flesh: x runs along the cut, and y from the skin at 0 to a soft inner edge at 1. */
 function fleshTexture(skia: SkiaApi): SkShader {
   const ridges = Array.from({ length: KNIFE_MARKS }, (_, mark) =>
-    dim(1 - 0.17 * chance(1, mark) ** 2),
+    shade(1 - 0.17 * chance(1, mark) ** 2),
   );
   const marks = skia.Shader.MakeLinearGradient(ORIGIN, { x: 3, y: 0 }, ridges, null, MIRROR);
   const layers = skia.Shader.MakeLinearGradient(
     ORIGIN,
     { x: 0, y: 1 },
-    [dim(0.8), dim(1), dim(1), dim(1, 0)],
+    [shade(0.8), shade(1), shade(1), shade(1, 0)],
     [0, 0.3, 0.85, 1],
     CLAMP,
   );
@@ -36,9 +34,9 @@ function fleshTexture(skia: SkiaApi): SkShader {
 
 /** Everything that a face of this color is painted with. The caller disposes of each. */
 export function mixPaints(skia: SkiaApi, color: SkColor) {
-  function flat(heat: number, alpha?: number): SkPaint {
+  function flat(heat: number): SkPaint {
     const paint = skia.Paint();
-    paint.setColor(lit(color, heat, alpha));
+    paint.setColor(lit(color, heat));
     return paint;
   }
 
@@ -63,9 +61,16 @@ export function mixPaints(skia: SkiaApi, color: SkColor) {
     return shaded(skia.Shader.MakeRadialGradient(ORIGIN, 1, colors, radii, CLAMP));
   }
 
+  /** Even out to this share of the face's circle, and gone at its edge. */
+  function withinFace(heat: number, evenTo: number): SkPaint {
+    const colors = [1, 0.85, 0.5, 0.15, 0].map((alpha) => lit(color, heat, alpha));
+    const radii = colors.map((_, ring) => mix(evenTo, 1, ring / (colors.length - 1)));
+    return shaded(skia.Shader.MakeRadialGradient(ORIGIN, FACE_SIZE / 2, colors, radii, CLAMP));
+  }
+
   return {
-    halo: flat(0.39),
-    rim: flat(0.37),
+    halo: withinFace(0.41, 0.72),
+    rim: withinFace(0.37, 0.93),
     skin: line(0.8, 0.28),
     wall: shaded(fleshTexture(skia)),
     candlelight: round([0, 0.97], [0.12, 0.85], [0.27, 0.69], [0.5, 0.61], [1, 0.56]),
@@ -75,7 +80,7 @@ export function mixPaints(skia: SkiaApi, color: SkColor) {
     pupil: flat(0),
     glint: flat(1.2),
     lid: round([0, 0.57], [0.55, 0.5], [1, 0.42]),
-    lash: flat(0.17, 0.9),
+    lash: flat(0.17),
     tongue: round([0.2, 0.2], [0.72, 0.36], [0.92, 0.38], [1, 0.46]),
   };
 }

@@ -1,7 +1,7 @@
 import type { Span } from '../lib/spans';
 import { FRAMES_PER_SECOND, type PictureFormat } from '../services/video';
 import type { RenderJob } from '../show/render';
-import { SCENE_SIZES } from '../stage/porch/seating';
+import { SCENE_SIZES } from '../stage/scenery/seating';
 import { videoFolder } from '../storage/paths';
 
 /** About 4 Mbit/s at 720p and 8 at 1080p, which keeps the glow from breaking into blocks. */

@@ -2,7 +2,7 @@ import { buildScene, disposeScene, drawScene, type SceneOptions } from './scene'
 import { paintWatermark } from './watermark';
 import type { Score } from '../choreography/score';
 import type { Size } from '../stage/layout';
-import { drawSprite } from '../stage/porch/sprite';
+import { drawSprite } from '../stage/scenery/sprite';
 import { JPEG, type SkiaApi } from '../stage/skia';
 
 /** High enough that H.264, and not this step, sets the video's quality. */

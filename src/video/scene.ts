@@ -8,9 +8,9 @@ import type { Show } from '../show/show';
 import { drawStage } from '../stage/drawStage';
 import { type FacePaint, createFacePaints, disposeFacePaints } from '../stage/facePaints';
 import { lineUp, projectorLayout, type Size } from '../stage/layout';
-import { drawPorch } from '../stage/porch/drawPorch';
-import { buildPorch, disposePorch, type PorchSet } from '../stage/porch/porch';
-import { SCENE_SIZES } from '../stage/porch/seating';
+import { drawPorch } from '../stage/scenery/drawPorch';
+import { buildPorch, disposePorch, type PorchSet } from '../stage/scenery/porch';
+import { SCENE_SIZES } from '../stage/scenery/seating';
 import type { SkiaApi } from '../stage/skia';
 
 export interface SceneOptions {

@@ -1,6 +1,6 @@
 import type { Size } from '../stage/layout';
-import { paintOf } from '../stage/porch/brush';
-import { paintSprite, type Sprite } from '../stage/porch/sprite';
+import { paintOf } from '../stage/scenery/brush';
+import { paintSprite, type Sprite } from '../stage/scenery/sprite';
 import type { SkiaApi } from '../stage/skia';
 
 const APP_NAME = 'Singing Pumpkin Video';

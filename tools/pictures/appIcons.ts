@@ -3,9 +3,9 @@ import { mouthOf } from '../../src/choreography/mouth';
 import { stillPose } from '../../src/choreography/pose';
 import { CHARACTERS } from '../../src/show/characters';
 import { FACE_SIZE } from '../../src/stage/outline';
-import type { Brush } from '../../src/stage/porch/brush';
-import { paintPumpkin, PUMPKIN } from '../../src/stage/porch/paintPumpkin';
-import { drawSprite, paintSprite } from '../../src/stage/porch/sprite';
+import type { Brush } from '../../src/stage/scenery/brush';
+import { paintPumpkin, PUMPKIN } from '../../src/stage/scenery/paintPumpkin';
+import { drawSprite, paintSprite } from '../../src/stage/scenery/sprite';
 import { drawPortrait } from '../../src/stage/snapshot';
 
 const SIDE = 1024;

@@ -5,9 +5,9 @@ import { DEFAULT_PUMPKINS } from '../../src/show/characters';
 import type { Aspect } from '../../src/show/render';
 import { drawStage } from '../../src/stage/drawStage';
 import { createFacePaints } from '../../src/stage/facePaints';
-import { drawPorch } from '../../src/stage/porch/drawPorch';
-import { buildPorch } from '../../src/stage/porch/porch';
-import { SCENE_SIZES } from '../../src/stage/porch/seating';
+import { drawPorch } from '../../src/stage/scenery/drawPorch';
+import { buildPorch } from '../../src/stage/scenery/porch';
+import { SCENE_SIZES } from '../../src/stage/scenery/seating';
 
 /** The first `count` characters on the porch, singing to one another. */
 export function hero(count: number, aspect: Aspect, width: number): Picture {
@@ -16,7 +16,7 @@ export function hero(count: number, aspect: Aspect, width: number): Picture {
   const faces = pumpkins.map(({ face }) => face);
   const poses = pumpkins.map((_, index) => ({
     ...stillPose(mouthOf(index % 3 === 1 ? 'oh' : 'ah', 0.65)),
-    glance: { x: 0.6 - (1.2 * index) / (count - 1), y: 0 },
+    lookX: 0.6 - (1.2 * index) / (count - 1),
     tiltDeg: index % 3 === 1 ? -3 : 2,
   }));
   return {

@@ -1,9 +1,9 @@
 import { CAST_HELP } from './help';
-import { MAX_PUMPKINS, type ShareMode, type Show } from '../../show/show';
+import { type Energy, MAX_PUMPKINS, type ShareMode, type Show } from '../../show/show';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
 import { StepperField } from '../../ui/StepperField';
 
-type Cast = Pick<Show, 'pumpkinCount' | 'shareMode'>;
+type Cast = Pick<Show, 'pumpkinCount' | 'shareMode' | 'energy'>;
 
 const MODES: Choice<ShareMode>[] = [
   { value: 'auto', label: 'Auto' },
@@ -12,12 +12,18 @@ const MODES: Choice<ShareMode>[] = [
   { value: 'solo', label: 'Solo' },
 ];
 
+const ENERGIES: Choice<Energy>[] = [
+  { value: 'calm', label: 'Calm' },
+  { value: 'lively', label: 'Lively' },
+  { value: 'wild', label: 'Wild' },
+];
+
 interface Props {
   cast: Cast;
   onChange: (changes: Partial<Cast>) => void;
 }
 
-/** How many pumpkins there are, and how they share the song. */
+/** How many pumpkins there are, how they share the song, and how much they move. */
 export function CastFields({ cast, onChange }: Props) {
   return (
     <>
@@ -33,6 +39,12 @@ export function CastFields({ cast, onChange }: Props) {
         choices={MODES}
         value={cast.shareMode}
         onChange={(shareMode) => onChange({ shareMode })}
+      />
+      <ChoiceField
+        help={CAST_HELP.energy}
+        choices={ENERGIES}
+        value={cast.energy}
+        onChange={(energy) => onChange({ energy })}
       />
     </>
   );

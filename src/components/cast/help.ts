@@ -12,4 +12,8 @@ export const CAST_HELP = {
       'Solo: pumpkin 1 sings while the others sway to the beat.',
     ].join('\n\n'),
   },
+  energy: {
+    title: 'Energy',
+    body: 'How much the pumpkins dance and clown. Calm suits a ballad, and Wild a party. However much a face moves, its light stays on its pumpkin.',
+  },
 };

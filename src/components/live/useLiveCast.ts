@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { DEFAULT_PUMPKINS } from '../../show/characters';
-import type { Cast } from '../../show/newShow';
+import { type Cast, DEFAULT_CAST } from '../../show/newShow';
 import { useApp } from '../app/useApp';
 
 /** The pumpkins at the microphone. They wear the faces of the show that was last worked on. */
@@ -13,7 +13,7 @@ export function useLiveCast(pumpkinCount: number) {
       ...pumpkin,
       face: latest?.pumpkins[index]?.face ?? pumpkin.face,
     }));
-    return { pumpkins, pumpkinCount, shareMode: 'auto' };
+    return { ...DEFAULT_CAST, pumpkins, pumpkinCount };
   });
   const changeCast = (changes: Partial<Cast>) => setCast({ ...cast, ...changes });
   return { cast, changeCast };

@@ -21,7 +21,7 @@ export function ShowStage({ show, score, clock, onPressFace }: Props) {
       'worklet';
       const reading = clock.get();
       const tMs = positionAt(reading, nowMs);
-      return poseAt(score, tMs, reading.running ? tMs : nowMs);
+      return poseAt(score, tMs, reading.running ? undefined : nowMs);
     },
     [score, clock],
   );

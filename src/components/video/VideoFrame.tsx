@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Aspect } from '../../show/render';
-import { SCENE_SIZES } from '../../stage/porch/seating';
+import { SCENE_SIZES } from '../../stage/scenery/seating';
 import { colors, radius } from '../../ui/theme';
 
 interface Props {

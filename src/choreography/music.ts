@@ -1,0 +1,83 @@
+import { beatsAt, tempoOf } from '../analysis/beatTimes';
+import { type Analysis, FULL_INTENSITY, INTENSITY_RATE_HZ } from '../analysis/types';
+import { clamp, easeInOut, mix } from '../lib/curves';
+
+/** The band, as a dancer hears it. Its tracks run from 0 to 1, a value each `STEP_MS`. */
+export interface Music {
+  beatsMs: Uint32Array;
+  /** 2 in a song so fast that a dance takes every other beat. */
+  beatsPerStep: number;
+  /** How full the music is, over a bar or so. */
+  swell: Float32Array;
+  /** 0 in a break, and in speech. */
+  playing: Float32Array;
+}
+
+export interface MusicNow {
+  /** How many beats have gone by, and how many of those that dances count. */
+  beats: number;
+  steps: number;
+  swell: number;
+  playing: number;
+}
+
+export const STEP_MS = 1000 / INTENSITY_RATE_HZ;
+
+/** A head that bobs faster than this seems to shake. */
+const FASTEST_DANCE_BPM = 148;
+
+// How far before and after a moment each is judged.
+const SWELL_REACH_MS = 900;
+const PASSAGE_REACH_MS = 3000;
+const STOPPING_REACH_MS = 200;
+
+/** The band has stopped where it falls to this share of the passage around it. */
+const BREAK_SHARE = 0.3;
+/** Below this intensity there is no band at all. */
+const SILENT = 0.03;
+
+function meanAround(values: Float32Array, reachMs: number): Float32Array {
+  const reach = Math.round(reachMs / STEP_MS);
+  const first = values[0] ?? 0;
+  const last = values.at(-1) ?? 0;
+  const means = new Float32Array(values.length);
+  let sum = first * (2 * reach + 1);
+  for (let step = -reach; step < values.length; step++) {
+    sum +=
+      (values[step + reach] ?? last) - (step > reach ? (values[step - reach - 1] ?? 0) : first);
+    if (step >= 0) means[step] = sum / (2 * reach + 1);
+  }
+  return means;
+}
+
+export function musicOf({ beatsMs, intensity }: Pick<Analysis, 'beatsMs' | 'intensity'>): Music {
+  const levels = new Float32Array(intensity).map((level) => level / FULL_INTENSITY);
+  const playing = meanAround(levels, PASSAGE_REACH_MS).map((passage, step) =>
+    easeInOut((levels[step] ?? 0) / Math.max(SILENT, BREAK_SHARE * passage) - 1),
+  );
+  return {
+    beatsMs: Uint32Array.from(beatsMs),
+    beatsPerStep: tempoOf(beatsMs) > FASTEST_DANCE_BPM ? 2 : 1,
+    swell: meanAround(levels, SWELL_REACH_MS),
+    playing: meanAround(playing, STOPPING_REACH_MS),
+  };
+}
+
+/** One of the music's tracks at any time. Beyond the song it keeps its first or last value. */
+export function levelAt(track: Float32Array, tMs: number): number {
+  'worklet';
+  const position = clamp(tMs / STEP_MS - 0.5, 0, Math.max(0, track.length - 1));
+  const step = Math.floor(position);
+  return mix(track[step] ?? 0, track[step + 1] ?? 0, position - step);
+}
+
+export function musicAt(music: Music, tMs: number): MusicNow {
+  'worklet';
+  const beats = beatsAt(music.beatsMs, tMs);
+  return {
+    beats,
+    steps: beats / music.beatsPerStep,
+    swell: levelAt(music.swell, tMs),
+    playing: levelAt(music.playing, tMs),
+  };
+}

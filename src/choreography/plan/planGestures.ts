@@ -1,0 +1,22 @@
+import type { Sound } from './notes';
+import { momentsOf, planReactions, planSharedLooks, planWatching } from './planListening';
+import { planAccents, planBreaths, planHeldNotes, planMoods } from './planSinging';
+import { planFreezes, planStartles } from './planSurprises';
+import type { Script } from './script';
+import type { Act } from '../acts';
+
+/** All that singers and listeners do during a song, but for dancing. */
+export function planGestures(script: Script, sound: Sound): Act[] {
+  const moments = momentsOf(script);
+  return [
+    planBreaths(script),
+    planMoods(script),
+    planAccents(script, sound),
+    planHeldNotes(script, sound),
+    script.eyes.followSinger ? planWatching(script) : [],
+    script.eyes.glance ? planSharedLooks(script, moments) : [],
+    planReactions(script, moments),
+    planStartles(script, sound),
+    planFreezes(script),
+  ].flat();
+}

@@ -1,0 +1,97 @@
+import { createTurns, inTurn, listenersOf, type Script, sideBy } from './script';
+import { chance, mix } from '../../lib/curves';
+import { type Act, actOf } from '../acts';
+import type { Cue } from '../casting';
+import { MOVES } from '../moves';
+
+// Listeners turn about when a singer draws breath, each in its own time.
+const EARLIEST_TURN_MS = -400;
+const LATEST_TURN_MS = 100;
+const WATCH_AFTER_MS = 700;
+
+/** How likely a listener is to look again at a singer who has just sung the line before. */
+const LOOKS_AGAIN = 0.55;
+
+const SHARED_LOOK_MS = 1900;
+const ANSWER_MS = 220;
+
+/** A reaction needs this much time to be seen in. */
+const SHORTEST_MOMENT_MS = 1200;
+/** With nobody singing, there is a chance to react about this often. */
+const IDLE_MOMENT_MS = 4000;
+/** Waking, and the ending, have this long to themselves. */
+const EDGE_MS = 3500;
+
+/** These are meant for the audience, or need the eyes for themselves. */
+const TO_THE_AUDIENCE: readonly string[] = ['wink', 'eyeRoll', 'waggleBrows'];
+
+export function planWatching({ lines, players, seed }: Script): Act[] {
+  return lines.flatMap((line, index) => {
+    const isNewSinger = line.singers[0] !== lines[index - 1]?.singers[0];
+    return listenersOf(players, line)
+      .filter(({ pumpkin }) => isNewSinger || chance(seed - pumpkin, index) < LOOKS_AGAIN)
+      .map(({ pumpkin }): Act => ({
+        move: 'look',
+        who: [pumpkin],
+        toward: line.singers,
+        startMs: line.startMs + mix(EARLIEST_TURN_MS, LATEST_TURN_MS, chance(index, pumpkin)),
+        endMs: line.endMs + WATCH_AFTER_MS,
+      }));
+  });
+}
+
+/** The lines, and between them stretches of about a line's length that nobody sings. */
+export function momentsOf({ lines, range }: Script): Cue[] {
+  const moments: Cue[] = [];
+  let startMs = range.startMs + EDGE_MS;
+  const idleUntil = (endMs: number) => {
+    for (; startMs + IDLE_MOMENT_MS <= endMs; startMs += IDLE_MOMENT_MS) {
+      moments.push({ startMs, endMs: startMs + IDLE_MOMENT_MS, singers: [] });
+    }
+  };
+  for (const line of lines) {
+    idleUntil(line.startMs);
+    if (line.endMs - line.startMs >= SHORTEST_MOMENT_MS) moments.push(line);
+    startMs = line.endMs;
+  }
+  idleUntil(range.endMs - EDGE_MS);
+  return moments;
+}
+
+/** One listener at a time reacts, or two in a crowd, so that the singer isn't upstaged. */
+export function planReactions({ players, playfulness, seed }: Script, moments: Cue[]): Act[] {
+  const turnOf = createTurns(seed);
+  const freeAtMs: number[] = [];
+  const acts: Act[] = [];
+  moments.forEach((moment, index) => {
+    const listeners = listenersOf(players, moment);
+    const first = Math.floor(listeners.length * chance(seed + 1, index));
+    for (let count = 0; count < listeners.length / 3; count++) {
+      const { pumpkin, reactions } = inTurn(listeners, first + 2 * count);
+      const share = mix(0.25, 0.6, chance(seed + 2, index + pumpkin));
+      const startMs = mix(moment.startMs, moment.endMs, share);
+      const busy = startMs < (freeAtMs[pumpkin] ?? 0);
+      if (busy || chance(seed + 3 + count, index) > playfulness) continue;
+      const move = inTurn(reactions, turnOf(pumpkin));
+      const toward = TO_THE_AUDIENCE.includes(move) ? [pumpkin] : [];
+      acts.push(actOf(move, pumpkin, startMs, { toward, side: sideBy(pumpkin, seed + index) }));
+      freeAtMs[pumpkin] = startMs + MOVES[move].ms;
+    }
+  });
+  return acts;
+}
+
+/** Now and then two listeners, or two who sing together, catch each other's eye. */
+export function planSharedLooks({ players, playfulness, seed }: Script, moments: Cue[]): Act[] {
+  return moments.flatMap((moment, index): Act[] => {
+    if (players.length < 2 || chance(seed + 5, index) > 0.6 * playfulness) return [];
+    const one = 1 + Math.floor((players.length - 1) * chance(seed + 6, index));
+    const other = one + 1;
+    const startMs = mix(moment.startMs, moment.endMs, 0.4);
+    const endMs = startMs + SHARED_LOOK_MS;
+    return [
+      { move: 'shareLook', who: [one], toward: [other], startMs, endMs },
+      { move: 'shareLook', who: [other], toward: [one], startMs: startMs + ANSWER_MS, endMs },
+    ];
+  });
+}

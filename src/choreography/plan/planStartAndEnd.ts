@@ -1,0 +1,95 @@
+import { listenersOf, type Script, singersOf } from './script';
+import { clamp } from '../../lib/curves';
+import { type Act, actOf } from '../acts';
+import { MOVES } from '../moves';
+import { STEP_MS } from '../music';
+
+/** Those who wake early would otherwise have stirred by the first frame. */
+const FIRST_CANDLE_MS = 40;
+const CANDLES_APART_MS = 380;
+/** Waking can be hurried to this share of its length, and still be read. */
+const MOST_HURRIED = 0.6;
+/** Longer than any wait for a speaker. */
+const ASLEEP_BEFORE_MS = 60_000;
+
+const LAST_NOTE_MS = 1300;
+/** The last pose is held into the silence. */
+const HOLD_MS = 450;
+const ENDINGS_APART_MS = 70;
+/** What the hold and the longest laugh need. */
+const ENDING_MS = 2800;
+
+/** A joke takes this long to sink in. */
+const GETTING_IT_MS = 120;
+
+/** Speech may have a stray noise in it, but a band plays for more than this share of the time. */
+const LEAST_MUSIC = 0.2;
+
+/** The candles catch one after another, and everyone is awake by the first line. */
+export function planStart({ players, lines, range }: Script): Act[] {
+  const firstMs = range.startMs + FIRST_CANDLE_MS;
+  const roomMs = (lines[0]?.startMs ?? range.endMs) - firstMs;
+  const neededMs = Math.max(
+    ...players.map(({ waking }, index) => index * CANDLES_APART_MS + MOVES[waking].ms),
+  );
+  const pace = Math.min(1, roomMs / neededMs);
+
+  return players.flatMap(({ pumpkin, waking }, index) => {
+    const startMs = firstMs + Math.max(0, pace) * index * CANDLES_APART_MS;
+    const endMs = startMs + pace * MOVES[waking].ms;
+    return [
+      actOf('sleep', pumpkin, range.startMs - ASLEEP_BEFORE_MS, { endMs: startMs }),
+      pace < MOST_HURRIED
+        ? actOf('wakeAtOnce', pumpkin, startMs)
+        : actOf(waking, pumpkin, startMs, { endMs, side: index % 2 === 0 ? 1 : -1 }),
+    ];
+  });
+}
+
+/** When the band is last heard within the range, or null if there is no band. */
+function musicEndMs({ music, range }: Script): number | null {
+  const playing = music.playing.subarray(range.startMs / STEP_MS, range.endMs / STEP_MS);
+  let heard = 0;
+  let lastStep = 0;
+  playing.forEach((level, step) => {
+    if (level < 0.5) return;
+    heard++;
+    lastStep = step;
+  });
+  return heard > LEAST_MUSIC * playing.length ? range.startMs + lastStep * STEP_MS : null;
+}
+
+/** After speech, those who heard the last line laugh, and whoever said it winks. */
+function planPunchLine({ players, lines }: Script): Act[] {
+  const last = lines.at(-1);
+  if (!last) return [];
+  const startMs = last.endMs + GETTING_IT_MS;
+  return [
+    ...singersOf(players, last).map(({ pumpkin }) =>
+      actOf('wink', pumpkin, startMs, { toward: [pumpkin] }),
+    ),
+    ...listenersOf(players, last).map(({ pumpkin, ending }, index) =>
+      actOf(ending === 'bow' ? 'laugh' : ending, pumpkin, startMs + index * ENDINGS_APART_MS),
+    ),
+  ];
+}
+
+/** All hit the last note, and then each laughs or bows. No ending cuts into the singing. */
+export function planEnd(script: Script): Act[] {
+  const { players, lines, range } = script;
+  const bandEndMs = musicEndMs(script);
+  if (bandEndMs === null) return planPunchLine(script);
+  const sungMs = lines.at(-1)?.endMs ?? range.startMs + LAST_NOTE_MS;
+  const finishMs = Math.max(sungMs, Math.min(bandEndMs, range.endMs - ENDING_MS));
+
+  return players.flatMap(({ pumpkin, ending }, index) => {
+    // They fan out from the middle of the row.
+    const side = clamp(2 * index + 1 - players.length, -1, 1);
+    const toward = [pumpkin];
+    const heldMs = finishMs + HOLD_MS + index * ENDINGS_APART_MS;
+    return [
+      actOf('lastNote', pumpkin, finishMs - LAST_NOTE_MS, { endMs: heldMs, side, toward }),
+      actOf(ending, pumpkin, heldMs - MOVES.lastNote.fadeMs, { side, toward }),
+    ];
+  });
+}
