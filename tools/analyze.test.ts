@@ -11,12 +11,16 @@ let run;
 beforeAll(() => {
   const notAudio = join(tempFolder(), 'letter.mp3');
   writeFileSync(notAudio, 'Dear Great Pumpkin');
-  const args = [join(__dirname, 'analyze.ts'), '--out', out, notAudio, TEST_SONG.path];
+  const args = [join(__dirname, 'analyze.ts'), '--out', out, '--backing', notAudio, TEST_SONG.path];
   run = spawnSync(process.execPath, ['--import', 'tsx', ...args], { encoding: 'utf8' });
 });
 
-test('a song gives a JSON file and its vocals, even after a file that failed', () => {
-  expect(readdirSync(out).sort()).toEqual(['demo-song.json', 'demo-song.vocals.wav']);
+test('a song gives a JSON file, its vocals and its backing, even after a file that failed', () => {
+  expect(readdirSync(out).sort()).toEqual([
+    'demo-song.backing.wav',
+    'demo-song.json',
+    'demo-song.vocals.wav',
+  ]);
 });
 
 test('each frame is written with its time, shape, openness and voice count', () => {

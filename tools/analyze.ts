@@ -8,7 +8,7 @@ import { tempoOf } from '../src/analysis/beatTimes';
 import { toMs } from '../src/analysis/series';
 import { type Analysis, FULLY_OPEN, VISEMES } from '../src/analysis/types';
 
-const USAGE = 'Usage: npm run analyze -- --out DIR FILE...';
+const USAGE = 'Usage: npm run analyze -- --out DIR [--backing] FILE...';
 
 function describe({ durationMs, beatsMs, mouth, phrases }: Analysis) {
   const frames = Array.from(mouth.visemes, (viseme, frame) => ({
@@ -20,11 +20,12 @@ function describe({ durationMs, beatsMs, mouth, phrases }: Analysis) {
   return { durationMs, tempoBpm: Number(tempoOf(beatsMs).toFixed(2)), beatsMs, frames, phrases };
 }
 
-async function analyzeInto(out: string, path: string): Promise<void> {
-  const { analysis, vocalsWav } = await analyzeFile(userPath(path));
+async function analyzeInto(out: string, path: string, withBacking: boolean): Promise<void> {
+  const { analysis, vocalsWav, backingWav } = await analyzeFile(userPath(path), { withBacking });
   const base = join(out, parse(path).name);
   await writeFile(`${base}.json`, JSON.stringify(describe(analysis)));
   await writeFile(`${base}.vocals.wav`, vocalsWav);
+  if (backingWav) await writeFile(`${base}.backing.wav`, backingWav);
   const { length } = analysis.phrases;
   const singing = length === 0 ? 'no singing found' : `phrases: ${length}`;
   console.log(`${base}.json: ${tempoOf(analysis.beatsMs).toFixed(1)} BPM, ${singing}`);
@@ -37,7 +38,7 @@ function fail(subject: string, error: unknown): void {
 
 async function main(): Promise<void> {
   const { values, positionals: paths } = parseArgs({
-    options: { out: { type: 'string' } },
+    options: { out: { type: 'string' }, backing: { type: 'boolean', default: false } },
     allowPositionals: true,
   });
   if (!values.out || paths.length === 0) throw new Error(USAGE);
@@ -48,7 +49,9 @@ async function main(): Promise<void> {
   const out = userPath(values.out);
   await mkdir(out, { recursive: true });
   for (const path of paths) {
-    await analyzeInto(out, path).catch((error) => fail(`Couldn't analyze ${path}`, error));
+    await analyzeInto(out, path, values.backing).catch((error) =>
+      fail(`Couldn't analyze ${path}`, error),
+    );
   }
 }
 

@@ -1,5 +1,6 @@
+import backing from './backing.onnx';
 import live from './live.onnx';
 import mouth from './mouth.onnx';
 import separator from './separator.onnx';
 
-export const MODEL_ASSETS = { live, mouth, separator };
+export const MODEL_ASSETS = { backing, live, mouth, separator };

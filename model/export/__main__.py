@@ -1,4 +1,4 @@
-"""Writes the app's three ONNX files from trained checkpoints."""
+"""Writes the app's ONNX files from trained checkpoints."""
 
 import argparse
 from pathlib import Path
@@ -6,6 +6,7 @@ from pathlib import Path
 import torch
 from torch import Tensor, nn
 
+from export.backing import BACKING_EXAMPLES, BackingGraph
 from export.graphs import LiveGraph, MouthGraph, SeparatorGraph
 from mixing.effects import RATE
 from nets.checkpoint import trained
@@ -63,6 +64,7 @@ def main() -> None:
         ["shape", "voice"],
         args.out / "live.onnx",
     )
+    write(BackingGraph(), BACKING_EXAMPLES, ["backing"], args.out / "backing.onnx")
 
 
 if __name__ == "__main__":

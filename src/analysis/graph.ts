@@ -2,7 +2,7 @@ import type { InferenceSession, Tensor } from 'onnxruntime-common';
 
 import type { Models } from '../services/models';
 
-/** What each graph takes and gives; model/export/graphs.py defines them. */
+/** What each graph takes and gives; model/export defines them. */
 interface Signatures {
   separator: {
     inputs: 'blocks' | 'filter' | 'seam';
@@ -25,6 +25,10 @@ interface Signatures {
       onsets: Float32Array;
       periodicity: Float32Array;
     };
+  };
+  backing: {
+    inputs: 'blocks' | 'filter' | 'margin' | 'vocals' | 'accompaniment' | 'singerLevel';
+    outputs: { backing: Int16Array };
   };
   live: {
     inputs: 'blocks' | 'filter';

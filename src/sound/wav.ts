@@ -19,6 +19,7 @@ export interface Wav extends SoundFormat {
 export const BYTES_PER_SAMPLE = 2;
 const FORMAT_BYTES = 16;
 const WAV_HEADER_BYTES = 44;
+const COPY_SECONDS = 10;
 
 export async function openWav(files: Files, path: string): Promise<Wav> {
   const { format, dataOffset, dataBytes } = await findSamples(files, path);
@@ -53,6 +54,16 @@ export function writeWav(
       return writer.append(new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength));
     });
     await writer.overwrite(0, wavHeader(format, dataBytes));
+  });
+}
+
+/** Writes any sound to a file, a few seconds at a time. */
+export function copyWav(files: Files, path: string, sound: Wav): Promise<void> {
+  const step = COPY_SECONDS * sound.sampleRate;
+  return writeWav(files, path, sound, async (append) => {
+    for (let frame = 0; frame < sound.frameCount; frame += step) {
+      await append(await sound.read(frame, step));
+    }
   });
 }
 

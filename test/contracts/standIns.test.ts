@@ -31,7 +31,7 @@ describe('models', () => {
     });
   });
 
-  test.each(['separator', 'mouth', 'live'])(
+  test.each(['separator', 'mouth', 'live', 'backing'])(
     "%s takes and gives only tensors that a phone's runtime can pass to Hermes",
     async (name) => {
       const session = await services.models.open(name);

@@ -4,8 +4,8 @@ import { createNodeDecoder } from './decoder';
 import { createNodeFiles } from './files';
 import { nodeModels } from './models';
 import { withTempFolder } from './withTempFolder';
+import { writeBacking } from './writeBacking';
 import { type AnalysisJob, analyzeSong } from '../../src/analysis/analyzeSong';
-import type { Analysis } from '../../src/analysis/types';
 import type { Files } from '../../src/services/files';
 
 const JOB: AnalysisJob = {
@@ -25,9 +25,10 @@ export async function withDecoded<Result>(
   });
 }
 
-export function analyzeFile(path: string): Promise<{ analysis: Analysis; vocalsWav: Uint8Array }> {
+export function analyzeFile(path: string, { withBacking = false } = {}) {
   return withDecoded(path, async (files, job) => ({
     analysis: await analyzeSong({ files, models: nodeModels }, job),
     vocalsWav: await files.read(job.vocalsPath),
+    backingWav: withBacking ? await writeBacking(files, job) : undefined,
   }));
 }
