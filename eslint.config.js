@@ -5,6 +5,7 @@ const globals = require('globals');
 const PLAIN_FOLDERS = [
   'analysis',
   'choreography',
+  'jokes',
   'karaoke',
   'lib',
   'lyrics',

@@ -1,3 +1,4 @@
+import { createJokeReader } from './jokes/jokes';
 import { createPerformance } from './playback/performance';
 import type { Services } from './services';
 import { createPorchEdits } from './show/porchEdits';
@@ -30,6 +31,7 @@ export async function openApp(services: Services) {
     ...createSongImporter(services, library),
     replace: (replacement: Replacement) => replaceSong(files, library, analyses, replacement),
   };
+  const jokes = createJokeReader(services);
   const renders = await openRenders({ services, library, songs });
 
   return {
@@ -37,6 +39,7 @@ export async function openApp(services: Services) {
     library,
     songs,
     analyses,
+    jokes,
     renders,
     shows: {
       ...createShowEdits(library, system.newId),

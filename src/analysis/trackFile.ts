@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 import { decodeFormat1 } from './trackFormat1';
 import type { Analysis } from './types';
-import type { Files } from '../services/files';
 
 /**
  * A track file is this header of little-endian 32-bit fields, an index in JSON, and then the byte
@@ -59,12 +58,6 @@ export function decodeAnalysis(bytes: Uint8Array): Analysis {
   } catch (cause) {
     throw new Error('This mouth track is damaged', { cause });
   }
-}
-
-/** Which model made a stored analysis, from its header alone. Throws if that can't be read. */
-export async function readModelVersion(files: Files, path: string): Promise<number> {
-  const header = decodeHeader(await files.read(path, { offset: 0, length: HEADER_BYTES }));
-  return header.format === 1 ? 1 : header.modelVersion;
 }
 
 function decodeHeader(bytes: Uint8Array) {

@@ -11,6 +11,8 @@ export function assetPath(name: AssetName): string {
       return join(ASSETS_FOLDER, 'demo-song.m4a');
     case 'dictionary':
       return join(ASSETS_FOLDER, 'dictionary.txt');
+    case 'jokes':
+      return join(ASSETS_FOLDER, 'jokes/jokes.m4a');
     case 'headingFont':
       return require.resolve('@expo-google-fonts/young-serif/400Regular/YoungSerif_400Regular.ttf');
     default:

@@ -25,6 +25,10 @@ export const NOTICES = [
         title: '“Pumpkins on the Porch”',
         body: "The demo song's words, tune and arrangement are our own. Its singer is synthesized from Piper's “john” voice, made from public-domain LibriVox recordings, and tuned with the WORLD vocoder. Its band plays the FluidR3 GM sound font by Frank Wen (MIT).",
       },
+      {
+        title: "The pumpkins' jokes",
+        body: "The jokes are our own. They are spoken by Piper's synthetic voices “john”, “cori” and “ljspeech”, which Bryce Beattie made from public-domain LibriVox recordings and Keith Ito's public-domain LJ Speech Dataset.",
+      },
     ],
   },
   {
