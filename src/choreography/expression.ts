@@ -85,5 +85,5 @@ export const ASLEEP: Expression = {
   stretch: -0.3,
   lids: 1,
   smile: -0.25,
-  dim: 0.7,
+  dim: 0.6,
 };

@@ -17,7 +17,7 @@ export interface StageFrame {
 }
 
 /** Moves the canvas to a pumpkin's place and lean, in units of which its face is `FACE_SIZE` wide. */
-export function moveToPumpkin(canvas: SkCanvas, placement: Placement, pose: Pose): void {
+function moveToPumpkin(canvas: SkCanvas, placement: Placement, pose: Pose): void {
   'worklet';
   const scale = placement.size / FACE_SIZE;
   canvas.translate(placement.x, placement.y);

@@ -23,6 +23,7 @@ export const MIRROR: TileMode.Mirror = 2;
 export const INTERSECT: ClipOp.Intersect = 1;
 export const NORMAL_BLUR: BlurStyle.Normal = 0;
 export const MODULATE: BlendMode.Modulate = 13;
+export const TRIANGLES: VertexMode.Triangles = 0;
 export const TRIANGLE_STRIP: VertexMode.TriangleStrip = 1;
 export const JPEG: ImageFormat.JPEG = 3;
 export const PNG: ImageFormat.PNG = 4;

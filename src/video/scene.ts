@@ -5,6 +5,7 @@ import type { Score } from '../choreography/score';
 import type { Layout } from '../show/layout';
 import type { Look, Aspect } from '../show/render';
 import type { Show } from '../show/show';
+import { drawBodies } from '../stage/body/drawBodies';
 import { drawStage } from '../stage/drawStage';
 import { type FacePaint, createFacePaints, disposeFacePaints } from '../stage/facePaints';
 import { lineUp, projectorLayout, type Size } from '../stage/layout';
@@ -46,7 +47,7 @@ export function buildScene(skia: SkiaApi, options: SceneOptions, pixelWidth: num
   return {
     size,
     facePaints: createFacePaints(skia, faces),
-    layout: porch?.layout ?? layoutOnBlack(options),
+    layout: layoutOnBlack(options),
     porch,
   };
 }
@@ -62,9 +63,13 @@ export function drawScene(
   'worklet';
   const { facePaints, layout, porch } = scene;
   const poses = poseAt(score, tMs);
-  if (porch) drawPorch(canvas, porch, poses, tMs);
-  else canvas.drawColor(Float32Array.of(0, 0, 0, 1));
-  drawStage(skia, canvas, { facePaints, layout, poses });
+  if (porch) {
+    drawPorch(canvas, porch, tMs);
+    drawBodies(skia, canvas, { bodies: porch.bodies, facePaints, poses });
+  } else {
+    canvas.drawColor(Float32Array.of(0, 0, 0, 1));
+    drawStage(skia, canvas, { facePaints, layout, poses });
+  }
 }
 
 export function disposeScene({ facePaints, porch }: VideoScene): void {

@@ -2,14 +2,17 @@ import type { Picture, SoundGraphs } from './picture';
 import { mouthOf } from '../../src/choreography/mouth';
 import { stillPose } from '../../src/choreography/pose';
 import { CHARACTERS } from '../../src/show/characters';
+import { paintPumpkin, paintStem, PUMPKIN } from '../../src/stage/body/paintPumpkin';
 import { FACE_SIZE } from '../../src/stage/outline';
 import type { Brush } from '../../src/stage/scenery/brush';
-import { paintPumpkin, PUMPKIN } from '../../src/stage/scenery/paintPumpkin';
 import { drawSprite, paintSprite } from '../../src/stage/scenery/sprite';
 import { drawPortrait } from '../../src/stage/snapshot';
 
 const SIDE = 1024;
 const SQUARE = { x: 0, y: 0, width: SIDE, height: SIDE };
+
+/** Holds a pumpkin with its stem, in its face's own units. */
+const BOUNDS = { x: -136, y: -170, width: 272, height: 290 };
 
 const QUAVER =
   'M0 0 V-46 H5 C7 -36 24 -34 19 -14 C18 -25 10 -29 5 -30 V2 C5 14 -18 18 -19 6 C-19 -2 -8 -6 0 -3 Z';
@@ -17,8 +20,11 @@ const QUAVER =
 /** Jack in full voice, in the middle of the square. His body is `share` of its width. */
 function drawSinger({ skia, canvas }: SoundGraphs, share: number) {
   const scale = (share * SIDE) / PUMPKIN.width;
-  const sprite = (paint: (brush: Brush) => void) => paintSprite(skia, PUMPKIN.bounds, scale, paint);
-  const body = sprite((brush) => paintPumpkin(brush, 2));
+  const sprite = (paint: (brush: Brush) => void) => paintSprite(skia, BOUNDS, scale, paint);
+  const body = sprite((brush) => {
+    paintPumpkin(brush, 2);
+    paintStem(brush, 2);
+  });
   const note = sprite((brush) =>
     brush.at([92, -115], [0.9, 0.9], () => brush.fill(QUAVER, '#FFD27A')),
   );
@@ -29,7 +35,7 @@ function drawSinger({ skia, canvas }: SoundGraphs, share: number) {
   canvas.rotate(7, 0, 0);
   drawSprite(canvas, body);
   const pose = stillPose(mouthOf('ah', 0.65));
-  drawPortrait(skia, canvas, CHARACTERS.Jack, pose, { x: 0, y: -6, size: 1.1 * FACE_SIZE });
+  drawPortrait(skia, canvas, CHARACTERS.Jack, pose, { x: 0, y: -6, size: 1.17 * FACE_SIZE });
 }
 
 export const icon: Picture = {

@@ -3,7 +3,7 @@ import { mouthOf } from '../../src/choreography/mouth';
 import { stillPose } from '../../src/choreography/pose';
 import { DEFAULT_PUMPKINS } from '../../src/show/characters';
 import type { Aspect } from '../../src/show/render';
-import { drawStage } from '../../src/stage/drawStage';
+import { drawBodies } from '../../src/stage/body/drawBodies';
 import { createFacePaints } from '../../src/stage/facePaints';
 import { drawPorch } from '../../src/stage/scenery/drawPorch';
 import { buildPorch } from '../../src/stage/scenery/porch';
@@ -17,6 +17,7 @@ export function hero(count: number, aspect: Aspect, width: number): Picture {
   const poses = pumpkins.map((_, index) => ({
     ...stillPose(mouthOf(index % 3 === 1 ? 'oh' : 'ah', 0.65)),
     lookX: 0.6 - (1.2 * index) / (count - 1),
+    turn: 0.4 - (0.8 * index) / (count - 1),
     tiltDeg: index % 3 === 1 ? -3 : 2,
   }));
   return {
@@ -26,8 +27,8 @@ export function hero(count: number, aspect: Aspect, width: number): Picture {
       const porch = buildPorch(skia, aspect, pumpkins, scale);
       const facePaints = createFacePaints(skia, faces);
       canvas.scale(scale, scale);
-      drawPorch(canvas, porch, poses, 1000);
-      drawStage(skia, canvas, { facePaints, layout: porch.layout, poses });
+      drawPorch(canvas, porch, 1000);
+      drawBodies(skia, canvas, { bodies: porch.bodies, facePaints, poses });
     },
   };
 }

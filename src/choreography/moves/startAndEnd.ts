@@ -3,7 +3,7 @@ import type { MoveSheet } from '../move';
 /** The candle sputters, catches and flares before the eyes open. */
 const CATCH = {
   asleep: { 0: 1, 14: 0 },
-  dim: { 0: 0.7, 9: 0.4, 15: 0.5, 30: 0 },
+  dim: { 0: 0.6, 9: 0.35, 15: 0.42, 30: 0 },
   flare: { 15: 0, 32: 1.3, 60: 0 },
   still: { 0: 1, 72: 1 },
 };

@@ -4,6 +4,7 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { useLivePicture } from './useLivePicture';
+import { easeCuts, NOTHING_SHOWN } from '../../choreography/easeCuts';
 import type { Pose } from '../../choreography/pose';
 import { clockNow } from '../../playback/clock';
 import type { Layout } from '../../show/layout';
@@ -46,15 +47,18 @@ export function useStagePicture(
   // Sent apart from the worklet, so that dragging a face doesn't copy the score again.
   const liveLayout = useSharedValue(layout);
   useEffect(() => liveLayout.set(layout), [liveLayout, layout]);
+  const shown = useSharedValue(NOTHING_SHOWN);
 
   const record = useCallback(() => {
     'worklet';
-    const poses = posesAt(clockNow());
+    const nowMs = clockNow();
+    shown.set(easeCuts(shown.get(), posesAt(nowMs), nowMs));
+    const { poses } = shown.get();
     return recordStage(
       Skia,
       { facePaints: facePaints.get(), layout: liveLayout.get(), poses },
       width,
     );
-  }, [facePaints, liveLayout, posesAt, width]);
+  }, [facePaints, liveLayout, posesAt, shown, width]);
   return useLivePicture(record, active);
 }

@@ -1,10 +1,8 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { Pose } from '../../choreography/pose';
 import { chance, wander } from '../../lib/curves';
 import { drawBall } from '../drawBall';
-import { moveToPumpkin } from '../drawStage';
-import type { Body, PorchSet } from './porch';
+import type { PorchSet } from './porch';
 import { drawSprite } from './sprite';
 
 const BATS = 3;
@@ -47,40 +45,10 @@ function drawFireflies(canvas: SkCanvas, { sky, firefly }: PorchSet, tMs: number
   }
 }
 
-/** The light on the boards flickers with the candle, and floods out as the mouth opens. */
-function drawSpill(canvas: SkCanvas, { seat, spill }: Body, { flare, flameLean, mouth }: Pose) {
-  'worklet';
-  const reach = seat.width * (0.52 + 0.12 * mouth.openness);
-  const depth = Math.min(0.3 * reach, 0.62 * seat.boardsInFront);
-  spill.setAlphaf(0.52 + 0.08 * flare + 0.4 * mouth.openness);
-  drawBall(
-    canvas,
-    spill,
-    seat.x - 0.02 * seat.width * flameLean,
-    seat.y + 0.7 * depth,
-    reach,
-    depth,
-  );
-}
-
-/** Draws all of the porch look but the faces, which go over it. */
-export function drawPorch(
-  canvas: SkCanvas,
-  porch: PorchSet,
-  poses: readonly Pose[],
-  tMs: number,
-): void {
+/** Draws all of the porch look but the pumpkins, which go over it. */
+export function drawPorch(canvas: SkCanvas, porch: PorchSet, tMs: number): void {
   'worklet';
   drawSprite(canvas, porch.backdrop);
   drawBats(canvas, porch, tMs);
   drawFireflies(canvas, porch, tMs);
-  for (const body of porch.bodies) {
-    const pose = poses[body.index];
-    if (!pose) continue;
-    drawSpill(canvas, body, pose);
-    canvas.save();
-    moveToPumpkin(canvas, body.placement, pose);
-    drawSprite(canvas, body.sprite);
-    canvas.restore();
-  }
 }

@@ -1,43 +1,25 @@
 import type { SkPaint, SkPath } from '@shopify/react-native-skia';
 
 import { clamp } from '../../lib/curves';
-import type { Layout, Placement } from '../../show/layout';
 import type { Pumpkin } from '../../show/pumpkin';
 import type { Aspect } from '../../show/render';
-import { FACE_SIZE } from '../outline';
 import type { SkiaApi } from '../skia';
 import { type Brush, downward, paintOf, pathOf } from './brush';
 import { paintNight, type Sky } from './paintNight';
-import { paintPumpkin, PUMPKIN } from './paintPumpkin';
 import { paintCobweb, paintLights } from './paintTrimmings';
 import { paintRailing, paintSteps } from './paintWoodwork';
-import { SCENE_SIZES, type Seat, type Seating, seatPumpkins } from './seating';
+import { SCENE_SIZES, type Seating, seatPumpkins } from './seating';
 import { paintSprite, type Sprite } from './sprite';
+import { type Body, createBody, disposeBody } from '../body/body';
 
-export interface Body {
-  /** Which pumpkin this is, counted from 0. */
-  index: number;
-  seat: Seat;
-  placement: Placement;
-  sprite: Sprite;
-  /** The light that its face throws on the boards, on a circle of radius 1. */
-  spill: SkPaint;
-}
-
-/** The night scene under the faces, with all that holds still painted ahead. */
+/** The night scene and its pumpkins, with all that holds still painted ahead. */
 export interface PorchSet {
-  layout: Layout;
   sky: Sky;
   backdrop: Sprite;
-  /** From the back to the front. */
   bodies: Body[];
   bat: { body: SkPath; wings: SkPath; paint: SkPaint };
   firefly: SkPaint;
 }
-
-// No two pumpkins grow alike, or sit quite straight.
-const STRETCHES = [1, 0.92, 1.04, 0.95, 1.03, 0.94];
-const LEANS_DEG = [-1, 2, -1.5, 2.5, -2.5, 1.5];
 
 const BAT_BODY = 'M-5 -14 L-2 -9 H2 L5 -14 Q9 2 0 13 Q-9 2 -5 -14';
 const BAT_WINGS =
@@ -80,41 +62,7 @@ function paintBackdrop(brush: Brush, aspect: Aspect, sky: Sky, { seats, steps }:
       70: '#FF7A1E10',
       100: '#FF7A1E00',
     });
-    brush.oval([x, y - 0.025 * size], [0.56 * size, 0.11 * size], {
-      55: '#050208F0',
-      100: '#05020800',
-    });
   }
-}
-
-function bodyOf(
-  skia: SkiaApi,
-  { face }: Pumpkin,
-  seat: Seat,
-  index: number,
-  pixelsPerUnit: number,
-): Body {
-  const scale = seat.width / PUMPKIN.width;
-  const color = face.glowColor;
-  return {
-    index,
-    seat,
-    placement: {
-      x: seat.x,
-      y: seat.y - scale * PUMPKIN.bottom,
-      size: scale * FACE_SIZE,
-      stretch: STRETCHES[index] ?? 1,
-      rotationDeg: LEANS_DEG[index] ?? 0,
-    },
-    sprite: paintSprite(skia, PUMPKIN.bounds, scale * pixelsPerUnit, (brush) =>
-      paintPumpkin(brush, index),
-    ),
-    spill: paintOf(skia, {
-      center: [0, 0],
-      radius: 1,
-      stops: { 0: `${color}D0`, 45: `${color}60`, 100: `${color}00` },
-    }),
-  };
 }
 
 /** Hand the result to `disposePorch` when done, to free its pictures. */
@@ -129,19 +77,17 @@ export function buildPorch(
     pumpkins.map(({ scale }) => scale),
   );
   const sky = skyOver(aspect, seating);
-  const bodies = pumpkins.flatMap((pumpkin, index) => {
+  const bodies = pumpkins.flatMap(({ face }, index) => {
     const seat = seating.seats[index];
-    return seat ? bodyOf(skia, pumpkin, seat, index, pixelsPerUnit) : [];
+    return seat ? createBody(skia, face, seat, index, pixelsPerUnit) : [];
   });
-  const placements = bodies.map(({ placement }) => placement);
 
   return {
-    layout: { placements, brightness: 1, glow: 1, mirrored: false },
     sky,
     backdrop: paintSprite(skia, { x: 0, y: 0, ...SCENE_SIZES[aspect] }, pixelsPerUnit, (brush) =>
       paintBackdrop(brush, aspect, sky, seating),
     ),
-    bodies: bodies.sort((a, b) => a.seat.y - b.seat.y),
+    bodies,
     bat: {
       body: pathOf(skia, BAT_BODY),
       wings: pathOf(skia, BAT_WINGS),
@@ -157,7 +103,6 @@ export function buildPorch(
 
 export function disposePorch({ backdrop, bodies, bat, firefly }: PorchSet): void {
   'worklet';
-  const ofBodies = bodies.flatMap(({ sprite, spill }) => [sprite.image, spill]);
-  for (const held of [backdrop.image, bat.body, bat.wings, bat.paint, firefly, ...ofBodies])
-    held.dispose();
+  bodies.forEach(disposeBody);
+  for (const held of [backdrop.image, bat.body, bat.wings, bat.paint, firefly]) held.dispose();
 }

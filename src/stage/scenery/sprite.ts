@@ -1,6 +1,13 @@
-import type { FilterMode, MipmapMode, SkCanvas, SkImage, SkRect } from '@shopify/react-native-skia';
+import type {
+  FilterMode,
+  MipmapMode,
+  SkCanvas,
+  SkImage,
+  SkPaint,
+  SkRect,
+} from '@shopify/react-native-skia';
 
-import type { SkiaApi } from '../skia';
+import { CLAMP, type SkiaApi } from '../skia';
 import { type Brush, createBrush } from './brush';
 
 /** A picture that is painted once and drawn in every frame. */
@@ -32,6 +39,18 @@ export function paintSprite(
   const image = surface.makeImageSnapshot();
   surface.dispose();
   return { image, pixels: { x: 0, y: 0, width, height }, bounds };
+}
+
+/** Takes over the sprite, as a paint that shows it within its bounds. */
+export function textureOf(skia: SkiaApi, { image, pixels, bounds }: Sprite): SkPaint {
+  const [scaleX, scaleY] = [bounds.width / pixels.width, bounds.height / pixels.height];
+  const toBounds = skia.Matrix([scaleX, 0, bounds.x, 0, scaleY, bounds.y, 0, 0, 1]);
+  const shader = image.makeShaderOptions(CLAMP, CLAMP, SMOOTH, NO_MIPMAPS, toBounds);
+  const paint = skia.Paint();
+  paint.setShader(shader);
+  shader.dispose();
+  image.dispose();
+  return paint;
 }
 
 export function drawSprite(canvas: SkCanvas, { image, pixels, bounds }: Sprite): void {

@@ -1,11 +1,13 @@
-import { type Brush, downward } from './brush';
 import { chance } from '../../lib/curves';
+import { type Brush, downward } from '../scenery/brush';
 
 /** In a face's own units, around the face's center. */
 export const PUMPKIN = {
   width: 266,
   bottom: 112,
-  bounds: { x: -136, y: -170, width: 272, height: 290 },
+  stemFootY: -97,
+  rindBounds: { x: -136, y: -120, width: 272, height: 240 },
+  stemBounds: { x: -42, y: -166, width: 124, height: 78 },
 };
 
 interface Rib {
@@ -81,7 +83,7 @@ function paintFreckles(brush: Brush, variety: number) {
   }
 }
 
-/** Paints an uncarved pumpkin by night. Each `variety` has its own stem and freckles. */
+/** Paints an uncarved pumpkin by night, without its stem. Each `variety` has its own freckles. */
 export function paintPumpkin(brush: Brush, variety: number): void {
   paintRind(brush);
   paintFreckles(brush, variety);
@@ -99,9 +101,11 @@ export function paintPumpkin(brush: Brush, variety: number): void {
   });
   brush.glaze(downward(70, 116, { 0: '#12040A00', 100: '#12040A90' }));
   brush.glaze({ center: [-26, 44], radius: 196, stops: { 80: '#FFB86000', 100: '#FFD9A090' } });
-
-  const stem = STEMS[variety % STEMS.length] ?? STEMS[0];
   brush.oval([0, -99], [48, 15], { 0: '#2A0A04F0', 100: '#2A0A0400' });
+}
+
+export function paintStem(brush: Brush, variety: number): void {
+  const stem = STEMS[variety % STEMS.length] ?? STEMS[0];
   if (variety % 2 === 1) brush.stroke(TENDRIL, 2.6, '#6F8038');
   brush.fill(stem.outline, {
     from: [-22, -110],

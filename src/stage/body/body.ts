@@ -1,0 +1,62 @@
+import type { SkPaint } from '@shopify/react-native-skia';
+
+import { paintPumpkin, paintStem, PUMPKIN } from './paintPumpkin';
+import type { Placement } from '../../show/layout';
+import type { Face } from '../../show/pumpkin';
+import { FACE_SIZE } from '../outline';
+import { paintOf } from '../scenery/brush';
+import type { Seat } from '../scenery/seating';
+import { paintSprite, type Sprite, textureOf } from '../scenery/sprite';
+import type { SkiaApi } from '../skia';
+
+/** A drawn pumpkin, with all but its face painted ahead. */
+export interface Body {
+  seat: Seat;
+  placement: Placement;
+  /** Its texture, in the face's own units. */
+  rind: SkPaint;
+  stem: Sprite;
+  /** Its shadow, and the light that its face throws on the ground, each on a circle of radius 1. */
+  shadow: SkPaint;
+  spill: SkPaint;
+}
+
+// No two pumpkins grow alike, or sit quite straight.
+const STRETCHES = [1, 0.92, 1.04, 0.95, 1.03, 0.94];
+const LEANS_DEG = [-1, 2, -1.5, 2.5, -2.5, 1.5];
+
+/** Hand the result to `disposeBody` when done. */
+export function createBody(
+  skia: SkiaApi,
+  { glowColor }: Face,
+  seat: Seat,
+  index: number,
+  pixelsPerUnit: number,
+): Body {
+  const scale = seat.width / PUMPKIN.width;
+  const sharpness = scale * pixelsPerUnit;
+  const round = (stops: Record<number, string>) =>
+    paintOf(skia, { center: [0, 0], radius: 1, stops });
+  return {
+    seat,
+    placement: {
+      x: seat.x,
+      y: seat.y - scale * PUMPKIN.bottom,
+      size: scale * FACE_SIZE,
+      stretch: STRETCHES[index] ?? 1,
+      rotationDeg: LEANS_DEG[index] ?? 0,
+    },
+    rind: textureOf(
+      skia,
+      paintSprite(skia, PUMPKIN.rindBounds, sharpness, (brush) => paintPumpkin(brush, index)),
+    ),
+    stem: paintSprite(skia, PUMPKIN.stemBounds, sharpness, (brush) => paintStem(brush, index)),
+    shadow: round({ 55: '#050208F0', 100: '#05020800' }),
+    spill: round({ 0: `${glowColor}D0`, 45: `${glowColor}60`, 100: `${glowColor}00` }),
+  };
+}
+
+export function disposeBody({ rind, stem, shadow, spill }: Body): void {
+  'worklet';
+  for (const held of [rind, stem.image, shadow, spill]) held.dispose();
+}
