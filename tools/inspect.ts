@@ -26,7 +26,7 @@ async function inspect(file: string, encoding?: string) {
 
   if (isMidiName(path) || looksLikeMidi(await readStart(MIDI_SIGNATURE_BYTES))) {
     // One byte over the limit is enough for the reader to refuse it.
-    const { durationMs, lines } = readMidi(await readStart(MAX_MIDI_BYTES + 1), encoding);
+    const { durationMs, lines } = await readMidi(await readStart(MAX_MIDI_BYTES + 1), encoding);
     return {
       durationMs,
       lines: lines.map(({ startMs, syllables }) => ({ tMs: startMs, text: textOf(syllables) })),

@@ -5,13 +5,12 @@ import { titleOf } from '../show/names';
 import { decodeSong } from '../songs/decodeSong';
 import type { Wav } from '../sound/wav';
 import { workPath } from '../storage/paths';
+import { MIDI_PROBLEMS, MidiError } from './midi/MidiError';
 import {
   isMidiName,
   looksLikeMidi,
   MAX_MIDI_BYTES,
-  MIDI_PROBLEMS,
   MIDI_SIGNATURE_BYTES,
-  MidiError,
 } from './midi/parseMidiFile';
 import { type MidiSong, readMidi } from './midi/readMidi';
 import { arrange, type Arrangement } from './synth/arrange';
@@ -66,11 +65,14 @@ async function isMeantAsMidi(files: Files, { name, path }: PickedFile): Promise<
   return looksLikeMidi(await files.read(path, { offset: 0, length: MIDI_SIGNATURE_BYTES }));
 }
 
-export function readMidiBacking({ title, bytes }: MidiFile, encoding?: string): MidiBacking {
-  const song = readMidi(bytes, encoding);
-  return { kind: 'midi', title, song, semitones: 0, arrangement: arrange(song, 0) };
+export async function readMidiBacking(
+  { title, bytes }: MidiFile,
+  encoding?: string,
+): Promise<MidiBacking> {
+  const song = await readMidi(bytes, encoding);
+  return { kind: 'midi', title, song, semitones: 0, arrangement: await arrange(song) };
 }
 
 export function inKey(backing: MidiBacking, semitones: number): MidiBacking {
-  return { ...backing, semitones, arrangement: arrange(backing.song, semitones) };
+  return { ...backing, semitones, arrangement: { ...backing.arrangement, semitones } };
 }

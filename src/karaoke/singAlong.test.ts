@@ -7,7 +7,7 @@ import { sine } from '../../test/support/measureSound';
 import { midiFile, note } from '../../test/support/midiFile';
 
 const SECOND = sine({ ms: 1000 });
-const MIDI = readMidiBacking({ title: 'Song', bytes: midiFile([[note(0, 2000)]]) });
+const midi = () => readMidiBacking({ title: 'Song', bytes: midiFile([[note(0, 2000)]]) });
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -44,7 +44,7 @@ test('only what is heard while singing is recorded', () => {
 });
 
 test('the recording keeps pace with the backing across a pause', async () => {
-  const { singAlong, singFor } = setUp({ backing: MIDI });
+  const { singAlong, singFor } = setUp({ backing: await midi() });
 
   await singFor(800);
   singAlong.pause();
@@ -55,7 +55,7 @@ test('the recording keeps pace with the backing across a pause', async () => {
 });
 
 test('the take finishes with its backing', async () => {
-  const { singAlong, singFor } = setUp({ backing: MIDI });
+  const { singAlong, singFor } = setUp({ backing: await midi() });
 
   await singFor(3000);
 
@@ -84,7 +84,7 @@ test.each([
 });
 
 test('a backing whose clock has stopped is reported', async () => {
-  const { singFor, onBackingLost } = setUp({ backing: MIDI });
+  const { singFor, onBackingLost } = setUp({ backing: await midi() });
   await singFor(500);
 
   await jest.advanceTimersByTimeAsync(4000);

@@ -1,4 +1,4 @@
-import type { MidiEvent } from 'midi-file';
+import { type ChannelEvent, KIND } from './trackEvents';
 
 export interface Change {
   tMs: number;
@@ -31,7 +31,6 @@ export interface Note {
   bend: Curve;
 }
 
-const DRUM_CHANNEL = 9;
 const MAX_VALUE = 127;
 const MIDDLE_VALUE = 64;
 const DEFAULT_VOLUME = 100 / MAX_VALUE;
@@ -69,7 +68,7 @@ interface Sounding {
 }
 
 /** Follows one channel's events, and adds each note to `notes` as it starts. */
-export function createChannel(number: number, notes: Note[]) {
+export function createChannel(notes: Note[], playsDrums: () => boolean) {
   const sounding = new Map<number, Sounding>();
   const volumes: Change[] = [];
   const bends: Change[] = [];
@@ -91,7 +90,7 @@ export function createChannel(number: number, notes: Note[]) {
       key,
       velocity: Math.min(1, velocity / MAX_VALUE),
       program,
-      isDrum: number === DRUM_CHANNEL,
+      isDrum: playsDrums(),
       pan,
       volume: { initial: volume * expression, changes: [] },
       bend: { initial: bends.at(-1)?.value ?? 0, changes: [] },
@@ -168,22 +167,13 @@ export function createChannel(number: number, notes: Note[]) {
     }
   }
 
-  function follow(event: MidiEvent, tMs: number) {
-    switch (event.type) {
-      case 'noteOn':
-        start(event.noteNumber, event.velocity, tMs);
-        break;
-      case 'noteOff':
-        release(event.noteNumber, tMs);
-        break;
-      case 'programChange':
-        program = event.programNumber;
-        break;
-      case 'pitchBend':
-        bends.push({ tMs, value: (event.value / FULL_BEND) * bendSemitones });
-        break;
-      case 'controller':
-        control(event.controllerType, Math.min(MAX_VALUE, event.value), tMs);
+  function follow({ kind, first, second }: ChannelEvent, tMs: number) {
+    if (kind === KIND.noteOn && second > 0) start(first, second, tMs);
+    else if (kind === KIND.noteOn || kind === KIND.noteOff) release(first, tMs);
+    else if (kind === KIND.control) control(first, Math.min(MAX_VALUE, second), tMs);
+    else if (kind === KIND.program) program = first;
+    else if (kind === KIND.bend) {
+      bends.push({ tMs, value: ((second * 128 + first) / FULL_BEND - 1) * bendSemitones });
     }
   }
 

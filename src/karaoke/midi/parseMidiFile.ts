@@ -1,33 +1,20 @@
-import { type MidiData, type MidiEvent, parseMidi } from 'midi-file';
-
+import { MIDI_PROBLEMS, MidiError } from './MidiError';
+import { KIND, type MidiEvent, trackEvents } from './trackEvents';
 import { CHUNK_HEADER_BYTES, idAt, RIFF_HEADER_BYTES } from '../../sound/riff';
-
-/** Its message is for the user. */
-export class MidiError extends Error {}
 
 /** Karaoke files are seldom a tenth of this. */
 export const MAX_MIDI_BYTES = 1_000_000;
 
-export const MIDI_PROBLEMS = {
-  notMidi: "This isn't a MIDI file. Choose a .mid or .kar file.",
-  tooBig: 'This MIDI file is larger than 1 MB, the most that can be played.',
-  tooLong: 'This MIDI file is longer than 15 minutes, the most that can be played.',
-  cutShort: 'This MIDI file is cut short. Try copying or downloading it again.',
-  damaged: "This MIDI file is damaged and can't be played.",
-  noNotes: 'This MIDI file has no notes to play.',
-};
-
-const END_OF_TRACK = [0xff, 0x2f, 0x00];
-
 /** Enough of a file's start for `looksLikeMidi`. */
 export const MIDI_SIGNATURE_BYTES = RIFF_HEADER_BYTES;
 
-interface Chunk {
-  id: string;
-  /** With its header. */
-  bytes: Uint8Array;
-  complete: boolean;
-}
+const END_OF_TRACK = [KIND.meta, KIND.endOfTrack, 0];
+
+/** In this format the tracks follow one another instead of sounding together. */
+const SEQUENTIAL_FORMAT = 2;
+
+type Events = Generator<MidiEvent, void>;
+type Chunk = { id: string; body: Uint8Array; complete: boolean };
 
 export const isMidiName = (name: string) => /\.(midi?|kar|rmi)$/i.test(name);
 
@@ -35,20 +22,27 @@ export function looksLikeMidi(bytes: Uint8Array): boolean {
   return idAt(bytes, 0) === 'MThd' || (idAt(bytes, 0) === 'RIFF' && idAt(bytes, 8) === 'RMID');
 }
 
-/** Checks the file's frame first, since midi-file reads a cut-off file without complaint. */
-export function parseMidiFile(bytes: Uint8Array): MidiData {
+export const bigEndian = (bytes: Uint8Array) => bytes.reduce((sum, byte) => sum * 256 + byte, 0);
+
+/** The header's time division, and every track's events in order of time. */
+export function parseMidiFile(bytes: Uint8Array): { division: number; events: Events } {
   if (!looksLikeMidi(bytes)) throw new MidiError(MIDI_PROBLEMS.notMidi);
   if (bytes.length > MAX_MIDI_BYTES) throw new MidiError(MIDI_PROBLEMS.tooBig);
 
   // The standard asks readers to skip chunks that they don't know.
-  const chunks = splitChunks(unwrapRiff(bytes), 'midi').filter(
-    ({ id }) => id === 'MThd' || id === 'MTrk',
+  const chunks = splitChunks(unwrapRiff(bytes), 'midi');
+  const bodiesOf = (id: string) => chunks.filter((chunk) => chunk.id === id).map(wholeBodyOf);
+  const [header] = bodiesOf('MThd');
+  if (!header) throw new MidiError(MIDI_PROBLEMS.cutShort);
+  const [format, trackCount = 0, division = 0] = [0, 2, 4].map((at) =>
+    bigEndian(header.subarray(at, at + 2)),
   );
-  if (chunks.length === 0 || chunks.some(isCutShort)) throw new MidiError(MIDI_PROBLEMS.cutShort);
+  const music = bodiesOf('MTrk').slice(0, trackCount);
+  if (music.length < trackCount) throw new MidiError(MIDI_PROBLEMS.cutShort);
 
-  const { header, tracks } = parseChunks(chunks);
-  if (tracks.length < header.numTracks) throw new MidiError(MIDI_PROBLEMS.cutShort);
-  return { header, tracks: tracks.map(wholeEvents) };
+  // Yamaha's XF files keep their words in a track under another name.
+  const tracks = [...music, ...bodiesOf('XFKM')].map(trackEvents);
+  return { division, events: format === SEQUENTIAL_FORMAT ? chain(tracks) : merge(tracks) };
 }
 
 function unwrapRiff(bytes: Uint8Array): Uint8Array {
@@ -56,7 +50,7 @@ function unwrapRiff(bytes: Uint8Array): Uint8Array {
   const chunks = splitChunks(bytes.subarray(RIFF_HEADER_BYTES), 'riff');
   const data = chunks.find(({ id }) => id === 'data');
   if (!data) throw new MidiError(MIDI_PROBLEMS.cutShort);
-  return data.bytes.subarray(CHUNK_HEADER_BYTES);
+  return data.body;
 }
 
 /** RIFF's chunks are MIDI's, but little-endian and padded to an even length. */
@@ -67,45 +61,41 @@ function splitChunks(bytes: Uint8Array, style: 'midi' | 'riff'): Chunk[] {
   while (start + CHUNK_HEADER_BYTES <= bytes.length) {
     const size = view.getUint32(start + 4, style === 'riff');
     const end = start + CHUNK_HEADER_BYTES + size;
-    const complete = end <= bytes.length;
-    chunks.push({ id: idAt(bytes, start), bytes: bytes.subarray(start, end), complete });
+    const body = bytes.subarray(end - size, end);
+    chunks.push({ id: idAt(bytes, start), body, complete: end <= bytes.length });
     start = style === 'riff' ? end + (size % 2) : end;
   }
   return chunks;
 }
 
 /** Some editors overstate the last track's length, though all of the track is there. */
-function isCutShort({ bytes, complete }: Chunk): boolean {
-  const ending = bytes.subarray(-END_OF_TRACK.length);
-  return !complete && !END_OF_TRACK.every((byte, index) => ending[index] === byte);
+function wholeBodyOf({ body, complete }: Chunk): Uint8Array {
+  const ending = body.subarray(-END_OF_TRACK.length);
+  if (complete || END_OF_TRACK.every((byte, index) => ending[index] === byte)) return body;
+  throw new MidiError(MIDI_PROBLEMS.cutShort);
 }
 
-function parseChunks(chunks: Chunk[]): MidiData {
-  const file = new Uint8Array(chunks.reduce((size, { bytes }) => size + bytes.length, 0));
-  let offset = 0;
-  for (const { bytes } of chunks) {
-    file.set(bytes, offset);
-    offset += bytes.length;
-  }
-  try {
-    return parseMidi(withStrictSlices(file));
-  } catch {
-    throw new MidiError(MIDI_PROBLEMS.damaged);
+function* chain(tracks: Events[]): Events {
+  let tick = 0;
+  for (const events of tracks) {
+    const startTick = tick;
+    for (const event of events) {
+      tick = startTick + event.tick;
+      yield { ...event, tick };
+    }
   }
 }
 
-/** midi-file trusts each event's stated length, and a negative one sends it round for ever. */
-function withStrictSlices(bytes: Uint8Array): Uint8Array {
-  return Object.assign(bytes, {
-    slice(start: number, end: number) {
-      if (end < start) throw new RangeError('An event has a negative length');
-      return withStrictSlices(bytes.subarray(start, end));
-    },
-  });
-}
-
-/** Drops the padding after a track's end mark or, where it has none, an event that may be cut. */
-function wholeEvents(track: MidiEvent[]): MidiEvent[] {
-  const end = track.findIndex(({ type }) => type === 'endOfTrack');
-  return track.slice(0, end < 0 ? -1 : end + 1);
+/** A merge sort. Of events at one tick, the earlier track's come first. */
+function* merge(tracks: Events[]): Events {
+  if (tracks.length < 2) return yield* tracks[0] ?? [];
+  const half = Math.floor(tracks.length / 2);
+  const later = merge(tracks.slice(half));
+  let waiting = later.next().value;
+  for (const event of merge(tracks.slice(0, half))) {
+    for (; waiting && waiting.tick < event.tick; waiting = later.next().value) yield waiting;
+    yield event;
+  }
+  if (waiting) yield waiting;
+  yield* later;
 }

@@ -1,98 +1,100 @@
+import { linesOf } from './lines';
+import { withoutMarks } from './marks';
+import { type DataEvent, KIND } from './trackEvents';
+import { forEachPaced } from '../../lib/forEachPaced';
+import { countStarted } from '../../lib/spans';
 import { decodeText, NotUnicodeError } from '../../lyrics/decodeText';
-import { type PromptLine, type Syllable, textOf } from '../prompter';
-import type { TimedEvent } from './timeEvents';
+import type { PromptLine, Syllable } from '../prompter';
 
-/** A .kar file's title and credits, and the {tags} of lyric events. */
-const HEADER = /^(@|\{[@#].*\}$|\{\}$)/;
+export type TextEvent = DataEvent & { tMs: number };
+
+/** With each of its first bytes as one character, since its encoding isn't known yet. */
+type RawText = TextEvent & { raw: string };
+const RAW_BYTES = 200;
+
+/** A .kar file's title and credits, the {tags} of lyric events, and chord marks such as %Am. */
+const NOT_SUNG = /^(@|\{[@#].*\}$|\{\}$|%[A-HN])/;
 const KAR_MARK = /^(@K|[\\/])/;
 
-/** A slash counts only at either end of a syllable, so "and/or" stays whole. */
-const LINE_BREAK = /^\s*[\\/]+|[\\/]+\s*$|[\r\n]+/;
+/** Text events are also used for notes to the band: numbers, sections and chords. */
+const REMARKS = [
+  /\d/,
+  /^\W*(intro|verse|chorus|refrain|bridge|solo|break|fill|interlude|outro|coda|end(ing)?)\b/i,
+  /^[A-H][#b]?(m|maj|min|dim|aug|sus)?(\/[A-H][#b]?)?$/,
+];
+const FEWEST_PLAIN_TEXTS = 6;
 
-/** About two rows of the teleprompter. Some files mark no line ends at all. */
-const MAX_LINE_LENGTH = 60;
+/** A file doesn't say how long a line's last syllable is held. */
+const LAST_SYLLABLE_MS = 1500;
 
-/** The sung words, from whichever track has the most. Throws `NotUnicodeError`. */
-export function readWords(events: TimedEvent[], encoding?: string): PromptLine[] {
-  // Plain text events are comments, unless they carry the marks of a .kar file.
-  const karTracks = textsByTrack(events, 'text').filter((texts) =>
-    texts.some(({ text }) => KAR_MARK.test(text)),
-  );
-  const fullest = [...karTracks, ...textsByTrack(events, 'lyrics')]
-    .map((texts) => texts.filter(({ text }) => !HEADER.test(text)))
-    .reduce((most, texts) => (countWritten(texts) > countWritten(most) ? texts : most), []);
-
-  return breakLines(decode(fullest, encoding)).flatMap(wrap).flatMap(toLine);
-}
-
-function textsByTrack(events: TimedEvent[], type: 'text' | 'lyrics'): Syllable[][] {
-  const tracks: Syllable[][] = [];
-  for (const { tMs, track, event } of events) {
-    if (event.type === type) (tracks[track] ??= []).push({ startMs: tMs, text: event.text });
+/** The sung words. Throws `NotUnicodeError`. */
+export async function readWords(events: TextEvent[], encoding?: string): Promise<PromptLine[]> {
+  let lines: PromptLine[] = [];
+  for (const texts of await sungTracks(events)) {
+    const added = linesOf(withoutMarks(await decode(texts, encoding)));
+    // A duet's other singer has lines between these. A choir's other parts would only repeat them.
+    const between = added.filter((line) => !isMostlyDuring(lines, line));
+    lines = [...lines, ...between].sort((a, b) => a.startMs - b.startMs);
   }
-  return Object.values(tracks);
+  return lines.map((line, index) => ({
+    ...line,
+    endMs: Math.min(line.endMs + LAST_SYLLABLE_MS, lines[index + 1]?.startMs ?? Infinity),
+  }));
 }
 
-function countWritten(syllables: Syllable[]): number {
-  return syllables.filter(({ text }) => text.trim() !== '').length;
-}
-
-/** midi-file gives each byte of a text as one character. */
-function bytesOf(text: string): Uint8Array {
-  return Uint8Array.from(text, (character) => character.charCodeAt(0));
-}
-
-function decode(syllables: Syllable[], encoding?: string): Syllable[] {
-  try {
-    return syllables.map(({ startMs, text }) => ({
-      startMs: Math.round(startMs),
-      text: decodeText(bytesOf(text), encoding).replaceAll('\0', ''),
-    }));
-  } catch (error) {
-    // One syllable would be too little for the user to know the right encoding by.
-    if (error instanceof NotUnicodeError) throw new NotUnicodeError(bytesOf(textOf(syllables)));
-    throw error;
-  }
-}
-
-function breakLines(syllables: Syllable[]): Syllable[][] {
-  let line: Syllable[] = [];
-  const lines = [line];
-  for (const { startMs, text } of syllables) {
-    text.split(LINE_BREAK).forEach((piece, breaksBefore) => {
-      if (breaksBefore > 0) {
-        line = [];
-        lines.push(line);
-      }
-      const previous = line.at(-1);
-      if (piece.trim() !== '') line.push({ startMs, text: piece });
-      else if (previous) previous.text += piece;
-    });
-  }
-  return lines;
-}
-
-/** Halves a line that is too long, at the longest pause between words near its middle. */
-function wrap(line: Syllable[]): Syllable[][] {
-  if (line.length < 2 || textOf(line).length <= MAX_LINE_LENGTH) return [line];
-  const cuts = line.flatMap((after, index) => {
-    const before = line[index - 1];
-    if (!before || Math.abs(index / line.length - 0.5) > 0.25) return [];
-    const partsWords = before.text.endsWith(' ') || after.text.startsWith(' ');
-    return [{ index, partsWords, pauseMs: after.startMs - before.startMs }];
+/** The tracks with words, fullest first. Many files hold them twice, as text and as lyrics. */
+async function sungTracks(events: TextEvent[]): Promise<RawText[][]> {
+  const byTrack = { text: [] as RawText[][], lyrics: [] as RawText[][] };
+  await forEachPaced(events, (event) => {
+    const raw = String.fromCharCode(...event.data.subarray(0, RAW_BYTES));
+    const tracks = event.kind === KIND.text ? byTrack.text : byTrack.lyrics;
+    (tracks[event.track] ??= []).push({ ...event, raw });
   });
-  const betweenWords = cuts.filter(({ partsWords }) => partsWords);
-  const { index } = (betweenWords.length > 0 ? betweenWords : cuts).reduce((best, cut) =>
-    cut.pauseMs > best.pauseMs ? cut : best,
-  );
-  return [...wrap(line.slice(0, index)), ...wrap(line.slice(index))];
+  const text = Object.values(byTrack.text);
+  const kar = fullestFirst(text.filter((texts) => texts.some(({ raw }) => KAR_MARK.test(raw))));
+  const lyrics = fullestFirst(Object.values(byTrack.lyrics));
+  const marked = countWritten(lyrics[0]) > countWritten(kar[0]) ? lyrics : kar;
+  return marked.length > 0 ? marked : fullestFirst(text.map(withoutTitle).filter(seemsSung));
 }
 
-function toLine(syllables: Syllable[]): PromptLine[] {
-  const first = syllables[0];
-  const last = syllables.at(-1);
-  if (!first || !last) return [];
-  first.text = first.text.trimStart();
-  last.text = last.text.trimEnd();
-  return [{ startMs: first.startMs, syllables }];
+function fullestFirst(tracks: RawText[][]): RawText[][] {
+  return tracks
+    .map((texts) => texts.filter(({ raw }) => !NOT_SUNG.test(raw)))
+    .filter((texts) => countWritten(texts) > 0)
+    .sort((a, b) => countWritten(b) - countWritten(a));
+}
+
+function countWritten(texts: RawText[] = []): number {
+  return texts.filter(({ raw }) => raw.trim() !== '').length;
+}
+
+function withoutTitle(texts: RawText[]): RawText[] {
+  return texts.filter(({ tick, raw }) => tick > 0 || !/\S\s+\S/.test(raw));
+}
+
+function seemsSung(texts: RawText[]): boolean {
+  const sung = texts.filter(({ raw }) => !REMARKS.some((remark) => remark.test(raw)));
+  const moments = new Set(sung.map(({ tick }) => tick)).size;
+  return moments >= Math.max(FEWEST_PLAIN_TEXTS, countWritten(texts) / 2);
+}
+
+async function decode(texts: RawText[], encoding?: string): Promise<Syllable[]> {
+  const syllables: Syllable[] = [];
+  try {
+    await forEachPaced(texts, ({ tMs, data }) => {
+      syllables.push({ startMs: Math.round(tMs), text: decodeText(data, encoding) });
+    });
+    return syllables;
+  } catch (error) {
+    if (!(error instanceof NotUnicodeError)) throw error;
+    // One syllable would be too little for the user to know the right encoding by.
+    throw new NotUnicodeError(Uint8Array.from(texts.flatMap(({ data }) => Array.from(data))));
+  }
+}
+
+function isMostlyDuring(lines: PromptLine[], { syllables }: PromptLine): boolean {
+  const during = syllables.filter(
+    ({ startMs }) => startMs <= (lines[countStarted(lines, startMs) - 1]?.endMs ?? -1),
+  );
+  return during.length >= syllables.length / 2;
 }

@@ -40,17 +40,17 @@ test('the voice is in step with an audio backing of another sample rate', async 
 });
 
 test('the voice is in step with a MIDI backing', async () => {
-  const backing = midi(program(19), note(11_000, 100));
+  const backing = await midi(program(19), note(11_000, 100));
 
   expect((await mix({ voice: beepAt(11_500), backing })).onsetsMs).toEqual([11_000, 11_500]);
 });
 
 test('the mix ends where the singer stopped', async () => {
-  expect((await mix({ backing: midi(note(0, 20_000)) })).wav.durationMs).toBe(DURATION_MS);
+  expect((await mix({ backing: await midi(note(0, 20_000)) })).wav.durationMs).toBe(DURATION_MS);
 });
 
 test('a note held from one piece of the mix into the next has no click', async () => {
-  const { left } = await mix({ backing: midi(program(73), note(7003, 5000, 46)) });
+  const { left } = await mix({ backing: await midi(program(73), note(7003, 5000, 46)) });
 
   const steps = left.map((sample, index) => sample - left[index - 1]);
   const largestStepNear = (ms) => peakOf(steps.subarray((ms - 100) * 48, (ms + 100) * 48));
@@ -84,7 +84,7 @@ test("a dense score never overfills the phone's offline graph", async () => {
     control(i * 25 + 1, CONTROLS.pan, (i * 13) % 128),
   ]);
 
-  await mix({ backing: midi(...runs) }, services);
+  await mix({ backing: await midi(...runs) }, services);
 
   const nodesAndConnections = 2 * Math.max(...nodeCounts);
   expect(nodesAndConnections).toBeGreaterThan(900);

@@ -55,7 +55,8 @@ export async function mixDown(
     if (score) {
       const gain = score.gain * MIDI_BACKING_GAIN;
       const songStartsAt = ROUNDING_GUARD_SECONDS - renderFromMs / 1000;
-      piece.tones.forEach(createSynthesizer(graph, { output, gain, songStartsAt }).play);
+      const options = { output, gain, semitones: score.semitones, songStartsAt };
+      piece.tones.forEach(createSynthesizer(graph, options).play);
     }
     const rendered = await graph.startRendering();
     // Reading the graph here also keeps it from being collected while its thread renders.

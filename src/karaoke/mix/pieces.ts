@@ -22,8 +22,7 @@ const MAX_TONES_PER_PIECE = 115;
 const gridBefore = (ms: number) => Math.floor(ms / GRID_MS) * GRID_MS;
 const firstHeardMs = (tone?: Tone) => gridBefore((tone?.startMs ?? Infinity) - RUN_UP_MS);
 
-export function splitIntoPieces(durationMs: number, tones: Tone[]): Piece[] {
-  const pieces: Piece[] = [];
+export function* splitIntoPieces(durationMs: number, tones: Tone[]): Generator<Piece> {
   let carried: Tone[] = [];
   let next = 0;
   for (let startMs = 0; startMs < durationMs;) {
@@ -35,10 +34,9 @@ export function splitIntoPieces(durationMs: number, tones: Tone[]): Piece[] {
     while (firstHeardMs(tones[next]) < endMs) next++;
     const heard = [...carried, ...tones.slice(first, next)].slice(0, MAX_TONES_PER_PIECE);
     const renderFromMs = Math.min(startMs - GRID_MS, firstHeardMs(heard[0]));
-    pieces.push({ renderFromMs, startMs, endMs, tones: heard });
+    yield { renderFromMs, startMs, endMs, tones: heard };
 
     carried = heard.filter((tone) => tone.endMs > endMs);
     startMs = endMs;
   }
-  return pieces;
 }

@@ -1,5 +1,6 @@
 import { FADE_LENGTHS, gainOf, heldLevelAt, type Tone, tonesOf } from './tones';
 import { percentile } from '../../analysis/series';
+import { forEachPaced } from '../../lib/forEachPaced';
 import type { MidiSong } from '../midi/readMidi';
 
 /** A score made ready for the synthesizer. */
@@ -10,6 +11,8 @@ export interface Arrangement {
   gain: number;
   /** Until the last tone has died away. */
   durationMs: number;
+  /** The key change. It is made as each tone sounds, so that it costs nothing to choose. */
+  semitones: number;
 }
 
 /** Twice what General MIDI asks of a synthesizer, and few enough for a phone's audio thread. */
@@ -22,20 +25,25 @@ const YIELD_MS = 20;
 const LOUD_GAIN = 0.28;
 const LOUD_PERCENTILE = 0.95;
 
-export function arrange({ notes, durationMs }: MidiSong, semitones: number): Arrangement {
-  const tones = limitVoices(notes.flatMap((note) => tonesOf(note, semitones)));
-  const loud = loudPassageGain(tones);
-  return {
-    tones,
-    gain: loud > 0 ? LOUD_GAIN / loud : 0,
-    durationMs: tones.reduce((last, { endMs }) => Math.max(last, endMs), durationMs),
-  };
+export async function arrange({ notes, durationMs }: MidiSong): Promise<Arrangement> {
+  const tones: Tone[] = [];
+  const findsVoice = createVoices();
+  await forEachPaced(notes, (note) => tones.push(...tonesOf(note).filter(findsVoice)));
+
+  const powerWith = createPowerMeter();
+  const powers: number[] = [];
+  await forEachPaced(tones, (tone) => {
+    powers.push(powerWith(tone));
+    durationMs = Math.max(durationMs, tone.endMs);
+  });
+  const loud = Math.sqrt(percentile(powers, LOUD_PERCENTILE));
+  return { tones, gain: loud > 0 ? LOUD_GAIN / loud : 0, durationMs, semitones: 0 };
 }
 
 /** When every voice is busy, the tone that was let go first, or will be, makes way. */
-function limitVoices(tones: Tone[]): Tone[] {
+function createVoices() {
   let sounding: Tone[] = [];
-  return tones.filter((tone) => {
+  return function findsVoice(tone: Tone): boolean {
     if (sounding.length === MAX_VOICES) {
       sounding = sounding.filter(({ endMs }) => endMs > tone.startMs);
     }
@@ -48,7 +56,7 @@ function limitVoices(tones: Tone[]): Tone[] {
     }
     sounding.push(tone);
     return true;
-  });
+  };
 }
 
 function cutShort(tone: Tone, letGoMs: number, endMs: number) {
@@ -57,10 +65,10 @@ function cutShort(tone: Tone, letGoMs: number, endMs: number) {
   tone.envelope = { ...tone.envelope, releaseMs: (endMs - letGoMs) / FADE_LENGTHS };
 }
 
-/** Unrelated tones add by power. This sums it as each tone starts, and takes a high percentile. */
-function loudPassageGain(tones: Tone[]): number {
+/** Unrelated tones add by power. This sums it as each tone starts. */
+function createPowerMeter() {
   let held: { tone: Tone; gain: number }[] = [];
-  const powers = tones.map((next) => {
+  return function powerWith(next: Tone): number {
     const { initial, changes } = next.volume;
     const volume = changes.reduce((most, { value }) => Math.max(most, value), initial);
     held = held.filter(({ tone }) => tone.letGoMs > next.startMs);
@@ -69,6 +77,5 @@ function loudPassageGain(tones: Tone[]): number {
       (sum, { tone, gain }) => sum + (gain * heldLevelAt(tone, next.startMs)) ** 2,
       0,
     );
-  });
-  return Math.sqrt(percentile(powers, LOUD_PERCENTILE));
+  };
 }

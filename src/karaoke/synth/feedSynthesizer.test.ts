@@ -6,12 +6,12 @@ import { midiFile, note, program } from '../../../test/support/midiFile';
 import { readMidi } from '../midi/readMidi';
 
 const EVERY_SECOND = [0, 1000, 2000, 3000].map((tick) => note(tick, 100));
-const SCORE = arrange(readMidi(midiFile([[program(19), ...EVERY_SECOND]])), 0);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function start(fromMs = 0, score = SCORE) {
+async function start(fromMs = 0, notes = EVERY_SECOND) {
+  const score = await arrange(await readMidi(midiFile([[program(19), ...notes]])));
   const soundGraphs = createFakeSoundGraphs();
   const listeners = { onPosition: jest.fn(), onEnd: jest.fn() };
   const stop = feedSynthesizer(soundGraphs, score, fromMs, listeners);
@@ -42,10 +42,7 @@ test('a score of 160 notes a second is kept up with', async () => {
   const chords = Array.from({ length: 320 }, (_, i) =>
     note(250 * Math.floor(i / 40), 50, 40 + (i % 40)),
   );
-  const { soundGraphs, play } = await start(
-    0,
-    arrange(readMidi(midiFile([[program(19), ...chords]])), 0),
-  );
+  const { soundGraphs, play } = await start(0, chords);
   const createOscillator = jest.spyOn(soundGraphs.live, 'createOscillator');
 
   play(2000);

@@ -1,6 +1,7 @@
 import type { Arrangement } from './arrange';
 import { createLimiter } from './limiter';
 import { createSynthesizer } from './synthesizer';
+import { countStarted } from '../../lib/spans';
 import type { FeedListeners } from '../../playback/feedSpeaker';
 import type { LiveGraph, SoundGraphs } from '../../services/soundGraphs';
 
@@ -18,25 +19,24 @@ const TONES_PER_TICK = 8;
 /** Plays a score onward from one position. Once the returned function is called, all is quiet. */
 export function feedSynthesizer(
   soundGraphs: Pick<SoundGraphs, 'openLive'>,
-  { tones, gain, durationMs }: Arrangement,
+  { tones, gain, semitones, durationMs }: Arrangement,
   fromMs: number,
   listeners: Omit<FeedListeners, 'onError'>,
 ): () => void {
-  const toPlay = tones.filter(({ startMs }) => startMs >= fromMs);
   let timer: ReturnType<typeof setInterval> | undefined;
   let stopped = false;
 
   function play(graph: LiveGraph) {
     const songStartsAt = graph.currentTime + (COUNT_IN_MS - fromMs) / 1000;
     const output = createLimiter(graph);
-    const synthesizer = createSynthesizer(graph, { output, gain, songStartsAt });
-    let next = 0;
+    const synthesizer = createSynthesizer(graph, { output, gain, semitones, songStartsAt });
+    let next = countStarted(tones, fromMs - 1);
 
     timer = setInterval(() => {
       const positionMs = (graph.currentTime - songStartsAt) * 1000;
       // After a long stall the notes that were missed are dropped, not played in a heap.
-      while ((toPlay[next]?.startMs ?? Infinity) < positionMs) next++;
-      for (const tone of toPlay.slice(next, next + TONES_PER_TICK)) {
+      while ((tones[next]?.startMs ?? Infinity) < positionMs) next++;
+      for (const tone of tones.slice(next, next + TONES_PER_TICK)) {
         if (tone.startMs > positionMs + AHEAD_MS) break;
         synthesizer.play(tone);
         next++;

@@ -21,15 +21,15 @@ const PIANO = program(0);
 const ORGAN = program(19);
 const FLUTE = program(73);
 
-const arranged = (events, semitones = 0) => arrange(readMidi(midiFile([events])), semitones);
+const arranged = (events) => readMidi(midiFile([events])).then(arrange);
 const between = (samples, fromMs, toMs) => samples.subarray(fromMs * 32, toMs * 32);
 const cluster = (tick, length) => Array.from({ length: 40 }, (_, i) => note(tick, length, 40 + i));
 
-async function render(events, semitones) {
-  const { tones, gain, durationMs } = arranged(events, semitones);
+async function render(events, semitones = 0) {
+  const { tones, gain, durationMs } = await arranged(events);
   const graph = createFakeSoundGraphs().openOffline(Math.ceil(durationMs) * 32, RATE);
   const output = createLimiter(graph);
-  tones.forEach(createSynthesizer(graph, { output, gain, songStartsAt: 0 }).play);
+  tones.forEach(createSynthesizer(graph, { output, gain, semitones, songStartsAt: 0 }).play);
   const sound = await graph.startRendering();
   return { left: sound.getChannelData(0).slice(), right: sound.getChannelData(1).slice() };
 }
@@ -55,8 +55,8 @@ describe('pitch', () => {
     expect(await heardHz([note(0, 1000), bend(300, -8192)])).toBeCloseTo(392, 0);
   });
 
-  test('a key change leaves the drums alone', () => {
-    expect(arranged([drum(0, 36)], 5)).toEqual(arranged([drum(0, 36)]));
+  test('a key change leaves the drums alone', async () => {
+    expect(await render([drum(0, 37)], 5)).toEqual(await render([drum(0, 37)]));
   });
 });
 
@@ -123,18 +123,18 @@ describe('loudness', () => {
   });
 });
 
-test('each of the first twelve General MIDI families has a sound of its own', () => {
+test('each of the first twelve General MIDI families has a sound of its own', async () => {
   const families = Array.from({ length: 12 }, (_, family) => instrumentFor(family * 8));
 
   expect(new Set(families.map(({ harmonics }) => harmonics.join())).size).toBe(12);
 });
 
-test('when the voices run out, old notes make way for new ones', () => {
+test('when the voices run out, old notes make way for new ones', async () => {
   const second = cluster(100, 900)
     .flat()
     .map((event) => ({ ...event, channel: 1 }));
 
-  const { tones } = arranged([...cluster(0, 900), second]);
+  const { tones } = await arranged([...cluster(0, 900), second]);
 
   const sounding = tones.filter(({ endMs }) => endMs > 100);
   expect(sounding).toHaveLength(MAX_VOICES);

@@ -24,12 +24,16 @@ let noiseSamples: Float32Array | undefined;
 interface Options {
   output: SoundNode;
   gain: number;
+  semitones: number;
   /** The graph's time, in seconds, when the song is at 0. */
   songStartsAt: number;
 }
 
 /** Sounds tones on native nodes: at most four nodes and four connections each. */
-export function createSynthesizer(graph: SoundGraph, { output, gain, songStartsAt }: Options) {
+export function createSynthesizer(
+  graph: SoundGraph,
+  { output, gain, semitones, songStartsAt }: Options,
+) {
   const panners = new Map<number, SoundNode>();
   const waveforms = new Map<number[], Waveform>();
   // Every graph gets the same noise, so that a cymbal carries across the pieces of a mix.
@@ -80,7 +84,7 @@ export function createSynthesizer(graph: SoundGraph, { output, gain, songStartsA
     });
   }
 
-  function sourceFor({ wave, startMs }: Tone): SoundSource {
+  function sourceFor({ wave, startMs, isDrum }: Tone): SoundSource {
     if (!wave) {
       const source = graph.createBufferSource();
       source.buffer = noise;
@@ -90,7 +94,7 @@ export function createSynthesizer(graph: SoundGraph, { output, gain, songStartsA
     const oscillator = graph.createOscillator();
     oscillator.setPeriodicWave(waveformOf(wave.harmonics));
     sweep(oscillator.frequency, wave.pitch, startMs);
-    follow(oscillator.detune, wave.bend, (semitones) => semitones * 100);
+    follow(oscillator.detune, wave.bend, (bend) => (isDrum ? 0 : bend + semitones) * 100);
     return oscillator;
   }
 

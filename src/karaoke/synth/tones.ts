@@ -21,6 +21,8 @@ export interface Tone {
   peakGain: number;
   volume: Curve;
   pan: number;
+  /** Drums stay as they are when the key changes. */
+  isDrum: boolean;
 }
 
 const CONCERT_A = { key: 69, hz: 440 };
@@ -47,15 +49,14 @@ export function heldLevelAt({ startMs, envelope }: Tone, tMs: number): number {
   return sustain + (1 - sustain) * Math.exp(-Math.max(0, tMs - startMs - attackMs) / decayMs);
 }
 
-/** Drums stay as they are when the key changes. */
-export function tonesOf(note: Note, semitones: number): Tone[] {
+export function tonesOf(note: Note): Tone[] {
   if (note.isDrum) return drumFor(note.key).map((part) => drumTone(note, part));
 
   const instrument = instrumentFor(note.program);
   if (!instrument || note.endMs <= note.startMs) return [];
   const { harmonics, mellowMs } = instrument;
   const { attackMs, decayMs, sustain, releaseMs } = instrument.envelope;
-  const hz = CONCERT_A.hz * 2 ** ((note.key + semitones - CONCERT_A.key) / 12);
+  const hz = CONCERT_A.hz * 2 ** ((note.key - CONCERT_A.key) / 12);
   const ringsMs = sustain > 0 ? LONGEST_NOTE_MS : decayMs * FADE_LENGTHS;
   const heldMs = Math.min(note.endMs - note.startMs, ringsMs);
   return [
@@ -70,6 +71,7 @@ export function tonesOf(note: Note, semitones: number): Tone[] {
       peakGain: instrument.level * gainOf(note.velocity),
       volume: note.volume,
       pan: note.pan,
+      isDrum: false,
     },
   ];
 }
@@ -97,5 +99,6 @@ function drumTone(note: Note, { kind, hz, decayMs, level }: DrumPart): Tone {
     peakGain: level * gainOf(note.velocity),
     volume: note.volume,
     pan: note.pan,
+    isDrum: true,
   };
 }

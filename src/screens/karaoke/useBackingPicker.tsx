@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useApp } from '../../components/app/useApp';
 import { EncodingPrompt } from '../../components/lyrics/EncodingPrompt';
 import { type Backing, loadBacking, type MidiFile, readMidiBacking } from '../../karaoke/backing';
-import { MidiError } from '../../karaoke/midi/parseMidiFile';
+import { MidiError } from '../../karaoke/midi/MidiError';
 import { NotUnicodeError } from '../../lyrics/decodeText';
 import { describeImportError } from '../../songs/songErrors';
 import { Prompt } from '../../ui/Prompt';
@@ -24,9 +24,9 @@ export function useBackingPicker(onRead: (backing: Backing) => void) {
     };
   }, []);
 
-  function readMidi(file: MidiFile, encoding?: string) {
+  async function readMidi(file: MidiFile, encoding?: string) {
     try {
-      onRead(readMidiBacking(file, encoding));
+      onRead(await readMidiBacking(file, encoding));
       dismiss();
     } catch (error) {
       setFailure({ error, file });
@@ -37,7 +37,7 @@ export function useBackingPicker(onRead: (backing: Backing) => void) {
     const picked = await services.picker.pick('backing');
     if (!picked) return;
     const loaded = await loadBacking(services, picked);
-    if (loaded.kind === 'midiFile') readMidi(loaded);
+    if (loaded.kind === 'midiFile') await readMidi(loaded);
     else if (isMounted.current) onRead(loaded);
     else await services.files.remove(loaded.path);
   }
@@ -55,7 +55,7 @@ export function useBackingPicker(onRead: (backing: Backing) => void) {
     error instanceof NotUnicodeError && file ? (
       <EncodingPrompt
         error={error}
-        onChoose={(encoding) => readMidi(file, encoding)}
+        onChoose={(encoding) => void readMidi(file, encoding)}
         onDismiss={dismiss}
       />
     ) : (

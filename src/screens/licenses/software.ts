@@ -129,13 +129,6 @@ export const SOFTWARE: Software[] = [
     packages: /^number-to-words$/,
   },
   {
-    name: 'midi-file',
-    maker: 'Carter Thaxton',
-    license: 'MIT',
-    address: 'github.com/carter-thaxton/midi-file',
-    packages: /^midi-file$/,
-  },
-  {
     name: '@exodus/bytes',
     maker: 'Exodus Movement',
     license: 'MIT',
