@@ -12,7 +12,7 @@ import { encodeAnalysis } from '../src/analysis/trackFile';
 const SOUND_PATH = assetPath('jokes');
 
 void withTempFolder(async (folder) => {
-  const trackFiles = [];
+  const tracks = [];
   for (const { startMs, durationMs, lines } of table) {
     const path = join(folder, 'joke.wav');
     await ffmpeg(['-i', SOUND_PATH, '-ss', `${startMs}ms`, '-t', `${durationMs}ms`, path]);
@@ -24,10 +24,8 @@ void withTempFolder(async (folder) => {
     }));
     // Phones serve only to time lyrics, and are ten times the size of the rest.
     const bytes = encodeAnalysis({ ...analysis, phrases, phones: new Uint8Array(0) });
-    trackFiles.push(Buffer.from(bytes).toString('base64'));
+    const trackFile = Buffer.from(bytes).toString('base64');
+    tracks.push({ loudnessLufs: analysis.loudnessLufs, trackFile });
   }
-  await writeFile(
-    join(dirname(SOUND_PATH), 'tracks.json'),
-    `${JSON.stringify(trackFiles, null, 2)}\n`,
-  );
+  await writeFile(join(dirname(SOUND_PATH), 'tracks.json'), `${JSON.stringify(tracks, null, 2)}\n`);
 });

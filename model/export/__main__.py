@@ -8,6 +8,7 @@ from torch import Tensor, nn
 
 from export.backing import BACKING_EXAMPLES, BackingGraph
 from export.graphs import LiveGraph, MouthGraph, SeparatorGraph
+from export.music import LOUDNESS_EXAMPLES, LoudnessGraph
 from mixing.effects import RATE
 from nets.checkpoint import trained
 from nets.live import LiveMouth
@@ -65,6 +66,7 @@ def main() -> None:
         args.out / "live.onnx",
     )
     write(BackingGraph(), BACKING_EXAMPLES, ["backing"], args.out / "backing.onnx")
+    write(LoudnessGraph(), LOUDNESS_EXAMPLES, ["powers"], args.out / "loudness.onnx")
 
 
 if __name__ == "__main__":

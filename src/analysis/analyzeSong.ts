@@ -1,6 +1,7 @@
 import { findBeat } from './beat';
 import { steadyBeats } from './beatTimes';
 import { stopIfCanceled, type Watch } from './chunks';
+import { hearMusic } from './hearMusic';
 import { hearStems } from './hearStems';
 import { neutralIntensity } from './intensity';
 import { buildMouthTrack } from './mouthTrack';
@@ -28,6 +29,8 @@ export interface AnalysisProgress {
 export interface AnalysisJob {
   /** The song as 16-bit PCM WAV, at any rate and channel count. */
   wavPath: string;
+  /** The singer alone, where they were recorded apart. The mouth and the stems then follow this. */
+  voicePath?: string | null;
   vocalsPath: string;
   accompanimentPath: string;
   signal?: AbortSignal;
@@ -49,7 +52,18 @@ export async function analyzeSong(services: AnalysisServices, job: AnalysisJob):
 
 async function analyze({ files, models }: AnalysisServices, job: AnalysisJob) {
   const song = await openWav(files, job.wavPath);
-  const odds = await writeStems({ files, models }, song, job);
+  const separating = (pass: number) => watchStage(job, 'separating', pass, job.voicePath ? 2 : 1);
+  let odds = await writeStems({ files, models }, song, job, separating(0));
+  const accompaniment = await openWav(files, job.accompanimentPath);
+  const music = await hearMusic(models, { song, accompaniment }, job.signal);
+  if (job.voicePath) {
+    odds = await writeStems(
+      { files, models },
+      await openWav(files, job.voicePath),
+      job,
+      separating(1),
+    );
+  }
   const stems = {
     vocals: await openWav(files, job.vocalsPath),
     accompaniment: await openWav(files, job.accompanimentPath),
@@ -77,11 +91,16 @@ async function analyze({ files, models }: AnalysisServices, job: AnalysisJob) {
     })),
     beatsMs: steadyBeats(findBeat(rhythm), song.durationMs),
     intensity: neutralIntensity(song.durationMs),
-    loudnessLufs: null,
+    ...music,
   };
 }
 
-async function writeStems({ files, models }: AnalysisServices, song: Wav, job: AnalysisJob) {
+async function writeStems(
+  { files, models }: AnalysisServices,
+  song: Wav,
+  job: AnalysisJob,
+  watch: Watch,
+) {
   let odds: VoiceOdds = { singing: new Float32Array(0), several: new Float32Array(0) };
   let samplesLeft = Math.ceil((song.frameCount * MODEL_RATE) / song.sampleRate);
   await writeWav(files, job.vocalsPath, STEM_FORMAT, (appendVocals) =>
@@ -91,14 +110,22 @@ async function writeStems({ files, models }: AnalysisServices, song: Wav, job: A
         await appendAccompaniment(accompaniment.subarray(0, samplesLeft));
         samplesLeft -= vocals.length;
       };
-      odds = await separateVoice(models, song, appendStems, watchStage(job, 'separating'));
+      odds = await separateVoice(models, song, appendStems, watch);
     }),
   );
   return odds;
 }
 
-function watchStage({ signal, onProgress }: AnalysisJob, stage: AnalysisProgress['stage']): Watch {
-  return { signal, onProgress: (fraction) => onProgress?.({ stage, fraction }) };
+function watchStage(
+  { signal, onProgress }: AnalysisJob,
+  stage: AnalysisProgress['stage'],
+  pass = 0,
+  passes = 1,
+): Watch {
+  return {
+    signal,
+    onProgress: (done) => onProgress?.({ stage, fraction: (pass + done) / passes }),
+  };
 }
 
 /** The passes over a 15-minute track would together hold up several frames. */

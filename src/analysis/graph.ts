@@ -30,6 +30,10 @@ interface Signatures {
     inputs: 'blocks' | 'filter' | 'margin' | 'vocals' | 'accompaniment' | 'singerLevel';
     outputs: { backing: Int16Array };
   };
+  loudness: {
+    inputs: 'blocks' | 'filter';
+    outputs: { powers: Float32Array };
+  };
   live: {
     inputs: 'blocks' | 'filter';
     outputs: { shape: Uint8Array; voice: Float32Array };

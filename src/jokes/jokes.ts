@@ -1,7 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import table from '../../assets/jokes/jokes.json';
-import trackFiles from '../../assets/jokes/tracks.json';
+import tracks from '../../assets/jokes/tracks.json';
 import { decodeAnalysis } from '../analysis/trackFile';
 import type { Analysis } from '../analysis/types';
 import { oneAtATime } from '../lib/oneAtATime';
@@ -28,7 +28,10 @@ export interface Joke {
 }
 
 /** The bundled jokes, which follow each other in one sound file. */
-export const JOKES: readonly { startMs: number; durationMs: number; lines: JokeLine[] }[] = table;
+export const JOKES = table.map((joke, index) => ({
+  ...joke,
+  loudnessLufs: tracks[index]?.loudnessLufs ?? null,
+}));
 
 const SOURCE_PATH = workPath('jokes.m4a');
 const DECODED_PATH = workPath('jokes.wav');
@@ -55,7 +58,7 @@ export function createJokeReader({
   return {
     /** `index` is into `JOKES`. */
     async open(index: number): Promise<Joke> {
-      const [joke, trackFile] = [JOKES[index], trackFiles[index]];
+      const [joke, trackFile] = [JOKES[index], tracks[index]?.trackFile];
       if (!joke || !trackFile) throw new RangeError(`There is no joke ${index}`);
       return {
         sound: excerpt(await openDecoded(), joke.startMs, joke.durationMs),

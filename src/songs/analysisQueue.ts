@@ -50,7 +50,8 @@ export function createAnalysisQueue(
   async function writeAnalysis(song: Song, job: Job) {
     await reader.soundOf(song.id); // Decodes it again if the cache was cleared.
     const analysis = await analyzeSong(services, {
-      wavPath: song.voicePath ?? decodedPath(song.id),
+      wavPath: decodedPath(song.id),
+      voicePath: song.voicePath,
       vocalsPath: vocalsPath(song.id),
       accompanimentPath: accompanimentPath(song.id),
       signal: job.controller.signal,
