@@ -1,16 +1,29 @@
 import fc from 'fast-check';
 
-import { clicks } from './madeSounds';
+import { clicks, msSinceClick } from './madeSounds';
+import { MAX_OFFSET_MS, MIN_OFFSET_MS } from '../show/settings';
 
-test('clicks start on each whole second after the first', async () => {
+async function clicksHeardMs() {
   const sound = clicks();
-  const tenth = sound.sampleRate / 10;
-  const loudTenths = [];
-  for (let at = 0; at < 35; at++) {
-    if ((await sound.read(at * tenth, 10)).some(Boolean)) loudTenths.push(at);
+  const heardMs = [];
+  for (let tMs = 0; tMs < 10_000; tMs += 100) {
+    if ((await sound.read((tMs * sound.sampleRate) / 1000, 10)).some(Boolean)) heardMs.push(tMs);
+  }
+  return heardMs;
+}
+
+test('the mouth opens on every click', async () => {
+  expect((await clicksHeardMs()).map(msSinceClick)).toEqual(Array(8).fill(0));
+});
+
+test('with any wrong offset, the mouth opens on a quarter of the clicks at most', async () => {
+  const heardMs = await clicksHeardMs();
+  const fits = [];
+  for (let errorMs = 100; errorMs <= MAX_OFFSET_MS - MIN_OFFSET_MS; errorMs += 100) {
+    fits.push(heardMs.filter((tMs) => msSinceClick(tMs + errorMs) === 0).length);
   }
 
-  expect(loudTenths).toEqual([10, 20, 30]);
+  expect(Math.max(...fits)).toBe(heardMs.length / 4);
 });
 
 test('clicks sound the same wherever a range cuts them', async () => {

@@ -4,7 +4,10 @@ import type { Wav } from '../sound/wav';
 /** Most songs' rate, so the speaker needn't restart between a song and a silence. */
 const SAMPLE_RATE = 44_100;
 
-export const CLICK_INTERVAL_MS = 1000;
+/** No two pairs of clicks are equally far apart, so only the right offset makes them all fit. */
+const CLICKS_MS = [1000, 1400, 2600, 3400];
+const PATTERN_MS = 5200;
+
 const CLICKS_DURATION_MS = 10 * 60_000;
 const CLICK_MS = 30;
 const CLICK_PITCH_HZ = 1500;
@@ -29,9 +32,16 @@ export function silence(durationMs: number): Wav {
   return madeSound(durationMs);
 }
 
-/** A click at every multiple of the interval but zero, where a waking speaker would lose it. */
+/** Infinity in the rest before each pattern, where a waking speaker would lose a click. */
+export function msSinceClick(positionMs: number): number {
+  'worklet';
+  const inPatternMs = positionMs % PATTERN_MS;
+  return inPatternMs - Math.max(...CLICKS_MS.filter((clickMs) => clickMs <= inPatternMs));
+}
+
+/** An uneven pattern of clicks, over and over. */
 export function clicks(): Wav {
-  const interval = soundFramesIn(CLICK_INTERVAL_MS, SAMPLE_RATE);
+  const patternFrames = soundFramesIn(PATTERN_MS, SAMPLE_RATE);
   const length = soundFramesIn(CLICK_MS, SAMPLE_RATE);
   const click = Int16Array.from({ length }, (_, frame) => {
     const wave = Math.sin((2 * Math.PI * CLICK_PITCH_HZ * frame) / SAMPLE_RATE);
@@ -39,9 +49,12 @@ export function clicks(): Wav {
   });
 
   return madeSound(CLICKS_DURATION_MS, (samples, from) => {
-    const first = Math.max(1, Math.floor(from / interval)) * interval;
-    for (let at = first - from; at < samples.length; at += interval) {
-      samples.set(click.subarray(Math.max(0, -at), samples.length - at), Math.max(0, at));
+    for (let start = -(from % patternFrames); start < samples.length; start += patternFrames) {
+      for (const clickMs of CLICKS_MS) {
+        const at = start + soundFramesIn(clickMs, SAMPLE_RATE);
+        if (at >= samples.length) return;
+        samples.set(click.subarray(Math.max(0, -at), samples.length - at), Math.max(0, at));
+      }
     }
   });
 }

@@ -3,7 +3,7 @@ import { silence } from './madeSounds';
 import { createPlayer, type Player, type PlayerOptions, type PlayerServices } from './player';
 import { nextTimeOfDay } from './stopTime';
 import { createListeners } from '../lib/listeners';
-import type { Playlist } from '../show/porch';
+import type { Playlist } from '../show/playlist';
 import type { Show } from '../show/show';
 
 export type NightEnding = 'lastSong' | 'stopTime' | 'nothingPlays';

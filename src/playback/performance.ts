@@ -5,7 +5,7 @@ import { createNight, type Night } from './night';
 import { createPlayer, type Player, type PlayerOptions, type PlayerServices } from './player';
 import { createShowOnStage } from './showOnStage';
 import { createListeners } from '../lib/listeners';
-import { showsOf } from '../show/porch';
+import { showsOf } from '../show/playlist';
 import type { Show } from '../show/show';
 import type { Analyses } from '../songs/analyses';
 import type { SongReader } from '../songs/songReader';
@@ -90,7 +90,7 @@ export function createPerformance({ services, library, songs, analyses }: Contex
   }
 
   function startNight() {
-    const { playlist } = library.porch.get();
+    const playlist = library.playlist.get();
     const [first, ...rest] = showsOf(playlist, library.shows.all());
     if (!first) return;
     const player = createNight(services, {

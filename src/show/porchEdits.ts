@@ -1,9 +1,9 @@
 import type { Layout } from './layout';
-import type { Playlist } from './porch';
+import type { Playlist } from './playlist';
 import type { Show } from './show';
 import type { Library } from '../storage/library';
 
-export function createPorchEdits({ porch, shows, transaction }: Library) {
+export function createPorchEdits({ playlist, porch, shows, transaction }: Library) {
   function alignShow(show: Show, stageLayout: Layout | null) {
     shows.update(show.id, { stageLayout, updatedAt: Date.now() });
   }
@@ -22,7 +22,7 @@ export function createPorchEdits({ porch, shows, transaction }: Library) {
     forgetLayout: () => porch.update({ layout: null }),
 
     changePlaylist(changes: Partial<Playlist>) {
-      porch.update({ playlist: { ...porch.get().playlist, ...changes } });
+      playlist.update(changes);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { MAX_OFFSET_MS } from './settings';
+import { MAX_OFFSET_MS, MAX_RECORDING_DELAY_MS, MIN_OFFSET_MS } from './settings';
 import { clamp } from '../lib/curves';
 import type { Library } from '../storage/library';
 
@@ -9,7 +9,11 @@ export function createSettingsEdits({ settings }: Library) {
     },
 
     setOffset(ms: number) {
-      settings.update({ offsetMs: clamp(Math.round(ms), -MAX_OFFSET_MS, MAX_OFFSET_MS) });
+      settings.update({ offsetMs: clamp(Math.round(ms), MIN_OFFSET_MS, MAX_OFFSET_MS) });
+    },
+
+    setRecordingDelay(ms: number) {
+      settings.update({ recordingDelayMs: clamp(Math.round(ms), 0, MAX_RECORDING_DELAY_MS) });
     },
 
     acceptRightsReminder: () => settings.update({ rightsReminderSeen: true }),

@@ -60,15 +60,23 @@ describe('a library of format 1', () => {
     expect(library.renders.all().map(({ state }) => state)).toEqual(['done', 'failed']);
   });
 
-  test('keeps its porch layout and playlist', () => {
-    expect(library.porch.get()).toMatchObject({
-      layout: { brightness: 0.8 },
-      playlist: { showIds: [expect.any(String), show.id], stopMinute: 1320 },
+  test('keeps its porch layout', () => {
+    expect(library.porch.get()).toMatchObject({ layout: { brightness: 0.8 } });
+  });
+
+  test('keeps its playlist', () => {
+    expect(library.playlist.get()).toMatchObject({
+      showIds: [expect.any(String), show.id],
+      stopMinute: 1320,
     });
   });
 
   test('keeps its settings', () => {
     expect(library.settings.get()).toMatchObject({ offsetMs: 120, blink: false });
+  });
+
+  test('keeps the recording delay that its offset made', () => {
+    expect(library.settings.get().recordingDelayMs).toBe(160);
   });
 
   test('stays unlocked', () => {

@@ -6,6 +6,8 @@ import { readRecord, writeRecord } from './table';
 import { decodeAnalysis } from '../analysis/trackFile';
 import type { Span } from '../lib/spans';
 import type { Files } from '../services/files';
+import { SHORTEST_PAUSE_SECONDS } from '../show/playlist';
+import { DEFAULT_SETTINGS } from '../show/settings';
 
 /** In format 1, an edit this near to a phrase's start was that phrase's own. Any other split it. */
 const NEAR_START_MS = 100;
@@ -38,6 +40,11 @@ export async function migrateFromFormat1(store: Store, files: Files): Promise<vo
     }
   }
 
+  movePlaylistOutOfPorch(store);
+  await rewrite('settings', z.looseObject({ offsetMs: z.number() }), (settings) => ({
+    ...settings,
+    recordingDelayMs: DEFAULT_SETTINGS.recordingDelayMs + Math.max(0, settings.offsetMs),
+  }));
   const edited = z.looseObject({ id: z.string(), phraseEdits: z.array(editAtStart).nonempty() });
   await rewrite('directions', edited, async (direction) => ({
     ...direction,
@@ -52,6 +59,14 @@ export async function migrateFromFormat1(store: Store, files: Files): Promise<vo
     aspect: shape,
   }));
   await files.remove('cache/decoded').catch(console.warn);
+}
+
+function movePlaylistOutOfPorch(store: Store) {
+  const withPlaylist = z.object({ playlist: z.looseObject({ pauseSeconds: z.number() }) });
+  const playlist = readRecord(store, 'porch', 'porch', withPlaylist)?.playlist;
+  if (!playlist) return;
+  const pauseSeconds = Math.max(SHORTEST_PAUSE_SECONDS, playlist.pauseSeconds);
+  writeRecord(store, 'playlist', 'playlist', { ...playlist, pauseSeconds });
 }
 
 /** An edit lasted until the next one, or the end of its phrase. */

@@ -7,6 +7,7 @@ import { persistenceFor } from './persistence';
 import { openTables } from './table';
 import type { Services } from '../services';
 import { directionRecord } from '../show/direction';
+import { EMPTY_PLAYLIST, playlistRecord } from '../show/playlist';
 import { EMPTY_PORCH, porchRecord } from '../show/porch';
 import { renderRecord } from '../show/render';
 import { DEFAULT_SETTINGS, settingsRecord } from '../show/settings';
@@ -54,6 +55,7 @@ export async function openLibrary(services: StorageServices) {
     directions: collection('directions', directionRecord),
     renders: collection('renders', renderRecord),
     porch: single('porch', porchRecord, EMPTY_PORCH),
+    playlist: single('playlist', playlistRecord, EMPTY_PLAYLIST),
     settings: single('settings', settingsRecord, DEFAULT_SETTINGS),
     entitlement: single('entitlement', entitlementRecord, FREE_TIER),
     ...autosave,

@@ -1,8 +1,11 @@
-import { ClickStage } from './ClickStage';
 import { CALIBRATION_HELP } from './help';
 import { OffsetField } from './OffsetField';
 import { useApp } from '../../components/app/useApp';
+import { ClickStage } from '../../components/playback/ClickStage';
+import { useOffset } from '../../components/playback/useOffset';
 import { usePlayback } from '../../components/playback/usePlayback';
+import { DEFAULT_PUMPKINS } from '../../show/characters';
+import { lineUp } from '../../stage/layout';
 import { ActionButton } from '../../ui/ActionButton';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Field } from '../../ui/Field';
@@ -11,10 +14,13 @@ import { Screen } from '../../ui/Screen';
 /** About the least change that people can tell. */
 const NUDGE_MS = 20;
 
+const FACES = DEFAULT_PUMPKINS.slice(0, 1).map(({ face }) => face);
+const LAYOUT = lineUp(DEFAULT_PUMPKINS, 1);
+
 export function CalibrationScreen() {
-  const { library, performance, settings } = useApp();
-  const { clock, playing, play, pause } = usePlayback(performance.clickPlayer);
-  const nudge = (ms: number) => settings.setOffset(library.settings.get().offsetMs + ms);
+  const { offsetMs, setOffset } = useOffset();
+  const { clock, playing, play, pause } = usePlayback(useApp().performance.clickPlayer);
+  const nudge = (ms: number) => setOffset(offsetMs + ms);
 
   const playButton = (
     <ActionButton
@@ -27,7 +33,11 @@ export function CalibrationScreen() {
   );
 
   return (
-    <Screen title="Sync the sound" stage={<ClickStage clock={clock} />} footer={playButton}>
+    <Screen
+      title="Sync the sound"
+      stage={<ClickStage clock={clock} faces={FACES} layout={LAYOUT} />}
+      footer={playButton}
+    >
       <Field help={CALIBRATION_HELP.verdict}>
         <ButtonRow>
           <ActionButton repeats label="Too early" onPress={() => nudge(NUDGE_MS)} />

@@ -1,7 +1,6 @@
 import { CALIBRATION_HELP } from './help';
-import { useApp } from '../../components/app/useApp';
-import { useSingle } from '../../components/app/useStored';
-import { MAX_OFFSET_MS } from '../../show/settings';
+import { useOffset } from '../../components/playback/useOffset';
+import { MAX_OFFSET_MS, MIN_OFFSET_MS } from '../../show/settings';
 import { SliderField } from '../../ui/SliderField';
 
 const STEP_MS = 10;
@@ -9,17 +8,16 @@ const STEP_MS = 10;
 const formatOffset = (ms: number) => (ms > 0 ? `+${ms} ms` : `${ms} ms`);
 
 export function OffsetField() {
-  const { library, settings } = useApp();
-  const { offsetMs } = useSingle(library.settings);
+  const { offsetMs, setOffset } = useOffset();
   return (
     <SliderField
       help={CALIBRATION_HELP.offset}
       value={offsetMs}
-      min={-MAX_OFFSET_MS}
+      min={MIN_OFFSET_MS}
       max={MAX_OFFSET_MS}
       step={STEP_MS}
       format={formatOffset}
-      onChange={settings.setOffset}
+      onChange={setOffset}
     />
   );
 }

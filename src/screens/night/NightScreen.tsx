@@ -18,7 +18,7 @@ export function NightScreen({ navigation }: ScreenProps<'Night'>) {
 
 function NightShow({ night, onExit }: { night: Night; onExit: () => void }) {
   const { library, performance } = useApp();
-  const { playlist } = useSingle(library.porch);
+  const playlist = useSingle(library.playlist);
   const playback = usePlayback(performance);
 
   const state = useSyncExternalStore(night.subscribe, night.state);

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { PLAYLIST_HELP } from './help';
 import { formatTime } from '../../lib/formatTime';
 import { nextTimeOfDay } from '../../playback/stopTime';
-import type { Playlist } from '../../show/porch';
+import type { Playlist } from '../../show/playlist';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
 import { Note } from '../../ui/Note';
 import { StepperField } from '../../ui/StepperField';
 import { SwitchField } from '../../ui/SwitchField';
 
-const PAUSES_SECONDS = [0, 5, 10, 20, 30, 60, 120, 300];
+const PAUSES_SECONDS = [2, 5, 10, 20, 30, 60, 120, 300];
 
 const BETWEEN_SONGS: Choice<Playlist['betweenSongs']>[] = [
   { value: 'idle', label: 'Look around', icon: 'eye-outline' },
