@@ -13,7 +13,7 @@ import { createCache } from './storage/cache';
 import { openLibrary } from './storage/library';
 import { recover } from './storage/recover';
 import { removeShow } from './storage/removeShow';
-import { createCheckout } from './unlock/checkout';
+import { startCheckout } from './unlock/checkout';
 import { openRenders } from './video/renders';
 
 /** What lives as long as the app does. Screens reach it with `useApp`. */
@@ -32,7 +32,10 @@ export async function openApp(services: Services) {
     replace: (replacement: Replacement) => replaceSong(files, library, analyses, replacement),
   };
   const jokes = createJokeReader(services);
-  const renders = await openRenders({ services, library, songs });
+  const unlock = startCheckout(services, library);
+  const renders = await openRenders({ services, library, songs }, unlock);
+  const performance = createPerformance({ services, library, songs, analyses });
+  performance.freeMinutes.onNearlyUsedUp(unlock.check);
 
   return {
     services,
@@ -47,8 +50,8 @@ export async function openApp(services: Services) {
     },
     porch: createPorchEdits(library),
     settings: createSettingsEdits(library),
-    performance: createPerformance({ services, library, songs, analyses }),
-    unlock: createCheckout(services, library),
+    performance,
+    unlock,
     cache: createCache(files, analyses.betweenJobs),
   };
 }

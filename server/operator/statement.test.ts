@@ -54,7 +54,8 @@ test('a whole price is shown by an amount with cents', async () => {
 
 test.each([
   ['a short payment', 'M4WD-9KQX-20HB 0.99'],
-  ['the end of a larger amount', 'M4WD-9KQX-20HB 0.99 14.99 1,004.99'],
+  ['the end of a larger amount', 'M4WD-9KQX-20HB 14.99 1,004.99'],
+  ["the price in a short payment's message", '"4.99 for M4WD-9KQX-20HB",0.01'],
   ['a debit', 'M4WD-9KQX-20HB -$4.99'],
   ['a payment and its refund', 'M4WD-9KQX-20HB 4.99\nM4WD-9KQX-20HB -4.99'],
   ["the next payment's amount", 'M4WD-9KQX-20HB\n0.99\nSomeone else\n4.99'],

@@ -1,5 +1,5 @@
 import type { OrderSummary, StatementMatch, StatementReport } from './answers';
-import { findReferences, isReference, REFERENCE_LENGTH, tidyCode } from '../../src/unlock/codes';
+import { findReferences, REFERENCE_LENGTH, tidyCode, withDashes } from '../../src/unlock/codes';
 
 /** Few enough that a long statement doesn't hold up buyers' requests. */
 const PLACES_PER_QUERY = 10_000;
@@ -9,7 +9,7 @@ const ROW_CHARACTERS = 200;
 const ROW_LINES = 3;
 
 /** `4.99`, `4,99`, `-$4.99` or `4,99-`, but no part of a date. */
-const AMOUNT = /(?<![\d.])([-\u2212]\p{Sc}?)?(0|[1-9]\d*)[.,]\d\d(?!\.?\d)-?/gu;
+const AMOUNT = /(?<![\d.]|\d[-/])([-\u2212]\p{Sc}?)?((?:0|[1-9]\d*)[.,]\d\d)(?!\.?\d)(-)?/gu;
 
 type FindOrders = (references: string[]) => Promise<OrderSummary[]>;
 
@@ -55,15 +55,15 @@ function isUnknownReference(word: string, known: Map<string, unknown>): boolean 
  */
 async function findMentions(text: string, findOrders: FindOrders): Promise<Mention[]> {
   const offsets = Array.from(text.matchAll(/[a-z\d]/gi), ({ index }) => index);
-  const characters = offsets.map((offset) => text[offset]).join('');
+  const characters = tidyCode(offsets.map((offset) => text[offset]).join('')).replaceAll('-', '');
 
   const mentions: Mention[] = [];
   for (let first = 0; first < offsets.length; first += PLACES_PER_QUERY) {
     const runs = offsets.slice(first, first + PLACES_PER_QUERY).flatMap((start, index) => {
       const place = first + index;
-      const reference = tidyCode(characters.slice(place, place + REFERENCE_LENGTH));
+      const reference = withDashes(characters.slice(place, place + REFERENCE_LENGTH));
       const last = offsets[place + REFERENCE_LENGTH - 1];
-      return last && isReference(reference) ? [{ reference, start, end: last + 1 }] : [];
+      return last ? [{ reference, start, end: last + 1 }] : [];
     });
 
     const found = await findOrders(runs.map(({ reference }) => reference));
@@ -78,12 +78,14 @@ async function findMentions(text: string, findOrders: FindOrders): Promise<Menti
 
 function readRow(text: string, mention: Mention): { row: string; showsPrice: boolean } {
   const price = toNumber(mention.order.price?.match(/\d+([.,]\d+)?/)?.[0]);
-  // A debit is negative or no number at all, and so never the price.
-  const isPrice = (amount: string) => toNumber(amount) === price;
+  const isPrice = (amount: number) => amount === price;
+  // A payer can write the price in their message and send less. Zero is only an empty column.
+  const isShort = (amount: number) => amount !== 0 && amount < price;
 
   const line = excerpt(text, mention, 0);
   const onLine = amountsIn(line);
-  if (onLine.length > 0) return { row: line, showsPrice: onLine.some(isPrice) };
+  if (onLine.length > 0)
+    return { row: line, showsPrice: onLine.some(isPrice) && !onLine.some(isShort) };
 
   // The payment is spread over several lines. Any amount nearby may be its own, so all must agree.
   const row = excerpt(text, mention, ROW_LINES);
@@ -101,4 +103,7 @@ function excerpt(text: string, { start, end }: Mention, moreLines: number): stri
 }
 
 const toNumber = (amount?: string) => Number(amount?.replace(',', '.'));
-const amountsIn = (text: string): string[] => text.match(AMOUNT) ?? [];
+const amountsIn = (text: string) =>
+  Array.from(text.matchAll(AMOUNT), ([, minus, digits, minusAfter]) =>
+    minus || minusAfter ? -toNumber(digits) : toNumber(digits),
+  );

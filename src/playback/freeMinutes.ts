@@ -7,9 +7,13 @@ import { FREE_PLAYBACK_MS } from '../unlock/limits';
 export const PLAYLIST_MINUTE = 'playlist';
 export const KARAOKE_MINUTE = 'karaoke';
 
+/** Time enough to ask a slow server whether the user has paid. */
+const NEARLY_USED_UP_MS = FREE_PLAYBACK_MS - 10_000;
+
 /** Counts the sound played in the free version. Each show has a minute of its own, under its id. */
 export function createFreeMinutes(entitlement: Single<Entitlement>, onUsedUp: () => void) {
   const { notify, subscribe } = createListeners();
+  const nearlyUsedUp = createListeners();
   const usedMs = new Map<string, number>();
   entitlement.subscribe(notify);
 
@@ -21,14 +25,17 @@ export function createFreeMinutes(entitlement: Single<Entitlement>, onUsedUp: ()
     /** True if that used the minute up, and then a new one begins. */
     charge(minuteId: string, playedMs: number): boolean {
       if (entitlement.get().fullUnlocked) return false;
-      const totalMs = (usedMs.get(minuteId) ?? 0) + playedMs;
+      const beforeMs = usedMs.get(minuteId) ?? 0;
+      const totalMs = beforeMs + playedMs;
       const usedUp = totalMs >= FREE_PLAYBACK_MS;
       usedMs.set(minuteId, usedUp ? 0 : totalMs);
       notify();
+      if (beforeMs < NEARLY_USED_UP_MS && totalMs >= NEARLY_USED_UP_MS) nearlyUsedUp.notify();
       if (usedUp) onUsedUp();
       return usedUp;
     },
 
     subscribe,
+    onNearlyUsedUp: nearlyUsedUp.subscribe,
   };
 }

@@ -22,6 +22,7 @@ import type { Routes } from './routes';
 import { ORDINARY, PROJECTED, SHEET } from './screenOptions';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { ShowEditorScreen } from './showEditor/ShowEditorScreen';
+import { UnlockNotice } from './unlock/UnlockNotice';
 import { UnlockScreen } from './unlock/UnlockScreen';
 import { VideoScreen } from './video/VideoScreen';
 import { PerformanceNotices } from '../components/playback/PerformanceNotices';
@@ -63,6 +64,7 @@ export function Navigator() {
         </Stack.Navigator>
       </Portal.Host>
       <PerformanceNotices />
+      <UnlockNotice />
     </NavigationContainer>
   );
 }

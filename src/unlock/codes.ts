@@ -11,14 +11,16 @@ export const REFERENCE_LENGTH = 12;
 const withPlainSeparators = (text: string) =>
   text.replace(/[\u2010-\u2015\u2212]/g, '-').replaceAll('\u200b', '');
 
+export const withDashes = (characters: string) => characters.replace(/.{4}(?=.)/g, '$&-');
+
 /** The one spelling of a purchase id or payment reference, however it was typed: `7Q2M-K01D`. */
 export function tidyCode(typed: string): string {
-  return withPlainSeparators(typed)
+  const characters = withPlainSeparators(typed)
     .toUpperCase()
     .replace(/[\s-]/g, '')
     .replace(/O/g, '0')
-    .replace(/[IL]/g, '1')
-    .replace(/.{4}(?=.)/g, '$&-');
+    .replace(/[IL]/g, '1');
+  return withDashes(characters);
 }
 
 const CODE_CHARACTERS = new RegExp(`^[${CODE_ALPHABET}-]+$`);

@@ -2,18 +2,35 @@ import { z } from 'zod';
 
 const orderRecord = z.object({
   requestId: z.string(),
-  /** Null until the server has answered. */
+  /** Set while the order waits for its payment. */
   payment: z
-    .object({ reference: z.string(), instructions: z.string(), price: z.string().optional() })
+    .object({
+      reference: z.string(),
+      instructions: z.string(),
+      price: z.string().optional(),
+      email: z.string().optional(),
+    })
     .nullable(),
+  /** Set until the buyer dismisses it. */
+  decline: z.object({ reference: z.string(), message: z.string() }).nullable().default(null),
+});
+export type Order = z.infer<typeof orderRecord>;
+
+const offerRecord = z.object({
+  price: z.string(),
+  instructions: z.string(),
+  usualWait: z.string(),
+  contact: z.string(),
+  fetchedAt: z.number(),
 });
 
 export const entitlementRecord = z.object({
   fullUnlocked: z.boolean(),
   purchaseId: z.string().nullable(),
   unlockedAt: z.number().nullable(),
-  /** The latest order, unless it was declined. */
+  /** The latest order. It is open while it has a payment or a decline to show. */
   order: orderRecord.nullable().default(null),
+  offer: offerRecord.nullable().default(null),
 });
 export type Entitlement = z.infer<typeof entitlementRecord>;
 
@@ -22,4 +39,9 @@ export const FREE_TIER: Entitlement = {
   purchaseId: null,
   unlockedAt: null,
   order: null,
+  offer: null,
 };
+
+export function openOrderOf({ fullUnlocked, order }: Entitlement): Order | null {
+  return !fullUnlocked && (order?.payment || order?.decline) ? order : null;
+}

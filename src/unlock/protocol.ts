@@ -6,7 +6,7 @@ import { isPurchaseId } from './codes';
 // Released apps ignore fields that they don't know, so an answer may gain one and never lose one.
 
 /** The longest address that SMTP can carry. */
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 
 // Zod's own pattern refuses most of the signs that RFC 5322 allows before the @, such as &.
 const WORD = "[\\w!#$%&'*+/=?^`{|}~-]+";

@@ -8,12 +8,13 @@ import { bytesNeeded, type Refusal, refusalOf, type RenderRequest, withinLimits 
 import { oneAtATime } from '../lib/oneAtATime';
 import type { RenderFailure, RenderJob } from '../show/render';
 import { SongMissingError } from '../songs/songErrors';
+import type { Checkout } from '../unlock/checkout';
 import { videoLimits } from '../unlock/limits';
 
 type Started = { id: string } | { refusal: Refusal };
 
 /** The queue of videos to make. Each job's state is in its record, in `library.renders`. */
-export async function openRenders(context: RenderContext) {
+export async function openRenders(context: RenderContext, unlock: Pick<Checkout, 'checkBriefly'>) {
   const { library } = context;
   const { files, system } = context.services;
   const inTurn = oneAtATime();
@@ -55,6 +56,7 @@ export async function openRenders(context: RenderContext) {
   }
 
   async function enqueue(request: RenderRequest, id: string): Promise<Started> {
+    await unlock.checkBriefly();
     const freeBytes = await files.freeBytes();
     if (unfinished.has(id)) return { id };
 

@@ -44,9 +44,9 @@ test('once unlocked, the app never asks the server again', async () => {
   await press('Done');
   screen.unmount();
 
-  const purchases = { buy: jest.fn(), restore: jest.fn() };
+  const purchases = { offer: jest.fn(), buy: jest.fn(), restore: jest.fn() };
   await openUnlock({ ...services, purchases });
 
   expect(await screen.findByText('Full version unlocked')).toBeOnTheScreen();
-  expect([...purchases.buy.mock.calls, ...purchases.restore.mock.calls]).toEqual([]);
+  expect(Object.values(purchases).flatMap(({ mock }) => mock.calls)).toEqual([]);
 });

@@ -7,6 +7,7 @@ import { press } from '../support/press';
 import { enterPurchaseId, openUnlock } from '../support/unlocking';
 
 const UNLOCKED = 'Full version unlocked';
+const ADDRESS = "Receipt's email address";
 const PAYMENT = { reference: 'M4WD-9KQX-20HB', instructions: 'Pay by transfer.', price: '$4.99' };
 
 test('after buying, a song plays on past the free minute', async () => {
@@ -36,13 +37,46 @@ test('after a reinstall, the copied purchase id unlocks again', async () => {
   expect(await screen.findByText(UNLOCKED)).toBeOnTheScreen();
 });
 
-test('the purchase id can be shared', async () => {
+test('the price, how to pay, the wait and the contact are shown before Buy', async () => {
+  await openUnlock();
+
+  for (const text of ['$4.99', /nothing to pay/, /within a second/, 'help@example.com']) {
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('after a reinstall, the shared text unlocks again', async () => {
   const { sharing } = await openUnlock();
   await press('Buy');
-
   await press('Share');
+  screen.unmount();
 
-  expect(sharing.shareText).toHaveBeenCalledWith(expect.stringContaining(TEST_PURCHASE_ID));
+  await openUnlock();
+  await press('Restore');
+  await enterPurchaseId(sharing.shareText.mock.lastCall[0]);
+
+  expect(await screen.findByText(UNLOCKED)).toBeOnTheScreen();
+});
+
+test('a payment reference is named as the wrong kind of code', async () => {
+  await openUnlock();
+
+  await press('Restore');
+  await enterPurchaseId(PAYMENT.reference);
+
+  expect(await screen.findByText(/That is a payment reference/)).toBeOnTheScreen();
+});
+
+test('a lost id is asked for by its address', async () => {
+  const resendReceipt = jest.spyOn((await openUnlock()).purchases, 'resendReceipt');
+  await press('Restore');
+  await press('I lost my ID');
+
+  await userEvent.paste(await screen.findByLabelText(ADDRESS), 'r&b@example.com');
+  await press('Send');
+  await screen.findByText(/its ID is on its way/);
+
+  expect(resendReceipt).toHaveBeenCalledWith('r&b@example.com');
 });
 
 test('an unknown id is refused', async () => {
@@ -93,13 +127,19 @@ test('an unreachable server says to try again', async () => {
   expect(await screen.findByText("Couldn't reach the server, try again")).toBeOnTheScreen();
 });
 
-test("a declined order shows the server's message", async () => {
-  const { purchases } = await openUnlock();
-  jest.spyOn(purchases, 'buy').mockResolvedValue({ status: 'declined', message: 'Sold out.' });
-
+test("a decline's message and reference are still shown after a restart", async () => {
+  const services = await openUnlock();
+  const decline = { status: 'declined', reference: PAYMENT.reference, message: 'Sold out.' };
+  jest.spyOn(services.purchases, 'buy').mockResolvedValue(decline);
   await press('Buy');
+  await screen.findByText('Sold out.');
+  screen.unmount();
+  services.system.online = false;
+
+  await openUnlock(services);
 
   expect(await screen.findByText('Sold out.')).toBeOnTheScreen();
+  expect(screen.getByText(PAYMENT.reference)).toBeOnTheScreen();
 });
 
 test('an unlock that cannot be saved says so', async () => {
@@ -130,13 +170,27 @@ describe('a pending order', () => {
     expect(await screen.findByText(UNLOCKED)).toBeOnTheScreen();
   });
 
-  test('is checked again when Unlock is opened after a restart', async () => {
-    screen.unmount();
+  test('unlocks by itself while Unlock is open', async () => {
+    expect(await screen.findByText(UNLOCKED, {}, { timeout: 30_000 })).toBeOnTheScreen();
+  });
 
-    await openUnlock(services);
+  test('shows an address that is added to it', async () => {
+    buy.mockImplementation(async ({ email }) => ({
+      status: 'pending',
+      payment: { ...PAYMENT, email },
+    }));
 
-    expect(await screen.findByText(UNLOCKED)).toBeOnTheScreen();
-    expect(buy.mock.calls[1]).toEqual(buy.mock.calls[0]);
+    await press('Add');
+    await userEvent.paste(await screen.findByLabelText(ADDRESS), 'r&b@example.com');
+    await press('Save');
+
+    expect(await screen.findByText('r&b@example.com')).toBeOnTheScreen();
+  });
+
+  test('can be left', async () => {
+    await press('Leave this order');
+
+    expect(await screen.findByRole('button', { name: 'Buy' })).toBeOnTheScreen();
   });
 
   test('still shows how to pay after a restart with no network', async () => {

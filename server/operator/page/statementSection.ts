@@ -22,7 +22,11 @@ export function statementSection(api: Api, onConfirmed: () => Promise<void>): HT
     });
   }
 
-  const find = button('Find payments', () => attempt(findPayments));
+  const find = button('Find payments', async () => {
+    find.disabled = true;
+    await attempt(findPayments);
+    find.disabled = false;
+  });
   const section = element(
     'details',
     {},

@@ -23,7 +23,8 @@ export const PRIVACY_STATEMENT = [
     icon: 'web',
     title: 'Buying and restoring',
     body: [
-      'The app goes online only to open or check an order, or to restore a purchase. It sends a random order number or your purchase ID, and your email address if you ask for a receipt.',
+      'When Unlock opens in the free version, the app asks our server for the price and how to pay. That request carries nothing about you, and the answer is remembered for a day.',
+      'Buying sends a random order number, and your email address if you ask for a receipt. Until the order is paid or you leave it, the app checks on it by itself with that number. Restoring sends your purchase ID, or your address if you have lost the ID. Otherwise the app sends nothing.',
       "Our server keeps those with the order's price, dates and payment reference. It holds your IP address for about a minute, to limit abuse, and doesn't log it. You pay outside the app, which never sees your card or bank details.",
     ].join('\n\n'),
   },

@@ -30,11 +30,13 @@ export function MakeVideoButton({ request, limits }: Props) {
   const { navigate } = useNavigation<Navigation>();
   const focused = useIsFocused();
   const [refusal, setRefusal] = useState<Refusal>();
+  const [starting, setStarting] = useState(false);
   const lengthMs = request.endMs - request.startMs;
   const isTooLong = lengthMs > limits.maxDurationMs;
 
   async function start() {
-    const result = await renders.start(request);
+    setStarting(true);
+    const result = await renders.start(request).finally(() => setStarting(false));
     if ('refusal' in result) setRefusal(result.refusal);
     else navigate('Video', { renderId: result.id });
   }
@@ -62,7 +64,8 @@ export function MakeVideoButton({ request, limits }: Props) {
           label="Make video"
           help={RENDER_HELP.make}
           // A second tap, as the next screen slides in, would make the video twice.
-          disabled={!focused}
+          disabled={starting || !focused}
+          loading={starting}
           onPress={() => void start()}
         />
       </View>

@@ -10,13 +10,19 @@ import { useSideways } from '../../ui/useSideways';
 const FACE_SHARE = 0.12;
 const SIDE_FACE_SCALE = 0.8;
 
+interface Props {
+  title: string;
+  message: string;
+  showsFaces?: boolean;
+}
+
 /** Three faces over a heading. They scroll away, unlike a stage, to make room for the keyboard. */
-export function Headline({ title, message }: { title: string; message: string }) {
+export function Headline({ title, message, showsFaces = true }: Props) {
   const sideways = useSideways();
   const size = useWindowDimensions().height * FACE_SHARE;
   return (
     <View style={styles.headline}>
-      {!sideways && (
+      {showsFaces && !sideways && (
         <View aria-hidden style={styles.faces}>
           <FacePicture face={CHARACTERS.Hazel} size={size * SIDE_FACE_SCALE} />
           <FacePicture face={CHARACTERS.Jack} size={size} />

@@ -5,11 +5,11 @@ export const UNLOCK_HELP = {
   },
   buy: {
     title: 'Buy',
-    body: 'Opens an order, then shows the price and how to pay. The app itself takes no card. The full version unlocks once your payment has been confirmed.',
+    body: 'Opens an order, and gives you a reference to quote with your payment. It charges nothing: the app takes no card. The full version unlocks once your payment has been confirmed.',
   },
   email: {
     title: 'Email for a receipt',
-    body: 'You can leave this empty. If you give an address, the receipt with your purchase ID is sent there, and nothing else is.',
+    body: 'You can leave this empty. If you give an address, the receipt with your purchase ID is sent there, and can be sent again if you lose it. You can change the address until your payment is confirmed.',
   },
   reference: {
     title: 'Payment reference',
@@ -17,7 +17,11 @@ export const UNLOCK_HELP = {
   },
   checkPayment: {
     title: 'Check payment',
-    body: 'Asks whether your payment has been confirmed. The app also asks each time you open Unlock.',
+    body: 'Asks whether your payment has been confirmed. The app also asks by itself, so you need not wait here.',
+  },
+  leave: {
+    title: 'Leave this order',
+    body: 'You owe nothing, and the app stops asking about the order. If you change your mind, or have paid already, Buy finds the same order again.',
   },
   purchaseId: {
     title: 'Purchase ID',
@@ -25,6 +29,6 @@ export const UNLOCK_HELP = {
   },
   restore: {
     title: 'Restore purchase',
-    body: "Unlocks the full version again after a reinstall or on a new phone. Enter the purchase ID that you kept, or the one in your receipt. Letter case, spaces and dashes don't matter.",
+    body: 'Unlocks the full version again after a reinstall or on a new phone. Type your purchase ID, or paste any text that holds it. If you had a receipt, I lost my ID mails it again.',
   },
 };
