@@ -7,17 +7,22 @@ import { easeInOut, mix } from '../lib/curves';
 const SWAY_DEG = 4;
 
 /** How big a dance is in the softest music, and in the fullest. */
-const SOFTEST = 0.3;
-const FULLEST = 1.1;
+const SOFTEST = 0.35;
+const FULLEST = 1.15;
 
 /** How much higher a candle burns in the fullest music than in the softest. */
 const CANDLE_SWELL = 1.6;
+
+export function danceSizeAt(swell: number): number {
+  'worklet';
+  return mix(SOFTEST, FULLEST, swell * swell);
+}
 
 /** Adds what the music does to everyone. It comes after the gestures, which may hold a dancer still. */
 export function dance(cast: Acting[], dances: ActTrack, now: MusicNow): void {
   'worklet';
   const { beats, steps, swell, playing } = now;
-  const size = playing * mix(SOFTEST, FULLEST, swell * swell);
+  const size = playing * danceSizeAt(swell);
   const sizes = cast.map(({ expression }) => size * (1 - easeInOut(expression.still)));
   playActs(cast, dances, steps * BEAT, sizes);
 

@@ -3,6 +3,7 @@ import { dance } from './dance';
 import { NEUTRAL } from './expression';
 import type { EyeSettings } from './eyes';
 import { type Mouth, RESTING_MOUTH } from './mouth';
+import { unknownMusicAt } from './music';
 import { startActing } from './playActs';
 import { type Pose, SILENT, strikePose } from './pose';
 import type { ShareMode } from '../show/show';
@@ -16,9 +17,6 @@ interface LiveScene {
   /** The singers' mouth now. */
   mouth: Mouth;
 }
-
-/** A live voice has no known tempo, so pumpkins sway at a ballad's. */
-const EASY_BEAT_MS = 830;
 
 const NO_ACTS = trackOf([]);
 
@@ -34,7 +32,7 @@ export function livePoseAt(scene: LiveScene, tMs: number): Pose[] {
     sways: scene.shareMode === 'solo' && index > 0,
   }));
   const cast = startActing(actors);
-  dance(cast, NO_ACTS, { beats: tMs / EASY_BEAT_MS, steps: 0, swell: 0.5, playing: 1 });
+  dance(cast, NO_ACTS, unknownMusicAt(tMs));
   const spotlight = actors.map((_, index) => Number(singers.includes(index + 1)));
 
   return cast.map((acting, index) => {

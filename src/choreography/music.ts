@@ -26,6 +26,9 @@ export const STEP_MS = 1000 / INTENSITY_RATE_HZ;
 /** A head that bobs faster than this seems to shake. */
 const FASTEST_DANCE_BPM = 148;
 
+/** With no known tempo, pumpkins sway at a ballad's. */
+const EASY_BEAT_MS = 830;
+
 // How far before and after a moment each is judged.
 const SWELL_REACH_MS = 900;
 const PASSAGE_REACH_MS = 3000;
@@ -80,4 +83,10 @@ export function musicAt(music: Music, tMs: number): MusicNow {
     swell: levelAt(music.swell, tMs),
     playing: levelAt(music.playing, tMs),
   };
+}
+
+/** Music that can't be heard in advance is swayed to, and no dance is ever due in it. */
+export function unknownMusicAt(tMs: number): MusicNow {
+  'worklet';
+  return { beats: tMs / EASY_BEAT_MS, steps: -Infinity, swell: 0.5, playing: 1 };
 }

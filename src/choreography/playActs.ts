@@ -55,7 +55,13 @@ function turnToward(shares: number[], toward: number, share: number) {
   }
 }
 
-function addLook({ watching, facing }: Acting, toward: number, sinceMs: number, untilMs: number) {
+/** Turns a pumpkin to those whose bits are in `toward`. */
+export function addLook(
+  { watching, facing }: Acting,
+  toward: number,
+  sinceMs: number,
+  untilMs: number,
+): void {
   'worklet';
   const eyesUntilMs = untilMs - (HEAD_TURN_MS - EYES_TURN_MS);
   const eyes = easeInOut(sinceMs / EYES_TURN_MS) * easeInOut(eyesUntilMs / EYES_TURN_MS);

@@ -1,11 +1,8 @@
 import { bitsOf, trackOf } from './acts';
 import { castSong, type Cue } from './casting';
-import { ENERGY_LEVELS } from './energy';
-import { NEUTRAL } from './expression';
 import type { EyeSettings } from './eyes';
-import { closeLipsEarly, FRAME_MS, frameAt, holdShapes } from './mouthTiming';
+import { closeLipsEarly, frameAt, holdShapes } from './mouthTiming';
 import { musicOf } from './music';
-import { personalityOf } from './personalities';
 import { cuesWithin, linesOf } from './plan/lines';
 import { planDances } from './plan/planDances';
 import { planGestures } from './plan/planGestures';
@@ -13,6 +10,7 @@ import { planRest } from './plan/planRest';
 import { planEnd, planStart } from './plan/planStartAndEnd';
 import type { Script } from './plan/script';
 import type { Score } from './score';
+import { gather } from './troupe';
 import type { Analysis } from '../analysis/types';
 import type { Span } from '../lib/spans';
 import type { Direction } from '../show/direction';
@@ -37,27 +35,17 @@ export function scoreFor(production: Production): { cues: Cue[]; score: Score } 
   const { mouth, phrases, durationMs } = analysis;
   const faces = production.faces ?? pumpkins.slice(0, pumpkinCount).map(({ face }) => face);
   const range = production.range ?? { startMs: 0, endMs: durationMs };
-  const { size, playfulness } = ENERGY_LEVELS[energy];
-  // Any whole number will do that differs between songs and never changes for one.
-  const seed = Math.round(durationMs);
+  const company = { pumpkinCount, shareMode, energy, faces, eyes };
+  const { troupe, players, playfulness } = gather(company, durationMs);
 
   const cues = castSong({ phrases, shareMode, pumpkinCount, direction });
   const sung = cuesWithin(cues, range);
   const sound = { visemes: holdShapes(closeLipsEarly(mouth.visemes)), openness: mouth.openness };
   const music = musicOf(analysis);
-  const players = faces.map((face, index) => ({ ...personalityOf(face), pumpkin: index + 1 }));
-  const script: Script = { players, lines: linesOf(sung), music, range, eyes, playfulness, seed };
+  const script: Script = { ...troupe, players, playfulness, lines: linesOf(sung), music, range };
 
   const score = {
-    actors: players.map((player, index) => ({
-      stance: { ...NEUTRAL, ...player.stance },
-      size: size * player.size,
-      lagMs: player.lagFrames * FRAME_MS,
-      voice: player.voice,
-      sways: shareMode === 'solo' && index > 0,
-    })),
-    eyes,
-    seed,
+    ...troupe,
     ...sound,
     singers: castTrack(sung, mouth.visemes.length),
     music,

@@ -9,14 +9,14 @@ const SWING_MS = 120;
  */
 const SPRING = [-1, 1.5, -0.5];
 
-const MOST_BEND_DEG = 24;
+const MOST_BEND_DEG = 22;
 
 /** Where the top of a pumpkin is, as the bend of a stem that hadn't followed it at all. */
 function pushDeg({ actor, expression, swayDeg }: Acting): number {
   'worklet';
   const { tiltDeg, slide, turn, bob, stretch } = expression;
-  const leanDeg = actor.sways ? swayDeg : actor.size * tiltDeg;
-  return 1.8 * leanDeg + actor.size * (12 * slide + 8 * turn - 7 * bob - 6 * stretch);
+  const leanDeg = actor.sways ? swayDeg : tiltDeg;
+  return Math.sqrt(actor.size) * (1.5 * leanDeg + 10 * slide + 7 * turn - 4 * bob - 3 * stretch);
 }
 
 /** The acting at `tMs`, with stems that wobble. Looking back saves keeping a spring's state. */

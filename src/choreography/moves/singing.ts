@@ -80,7 +80,7 @@ export const SINGING = {
     flare: 0.4,
     still: 0.3,
   },
-  longNote: { fadeMs: 280, lids: 1.7, worry: 0.7, tiltDeg: { 0: 0, 100: 6 }, still: 0.2 },
+  longNote: { fadeMs: 280, lids: 2, worry: 0.7, tiltDeg: { 0: 0, 100: 6 }, still: 0.2 },
   /** At the rate of a singer's vibrato. */
   vibrato: { fadeMs: 350, loopMs: 180, tremble: { 0: 1, 50: -1 } },
 } satisfies Record<string, MoveSheet>;

@@ -2,6 +2,7 @@ import { type Passage, passagesOf } from './passages';
 import { inTurn, type Script, sideBy } from './script';
 import { clamp, mix } from '../../lib/curves';
 import type { Act } from '../acts';
+import { danceSizeAt } from '../dance';
 import { BEAT, type DANCES } from '../moves/dances';
 
 /** A dance for everyone at once. */
@@ -28,24 +29,32 @@ const FULL_MUSIC = 0.68;
 
 /** Of the passages with big dances, one in this many is danced in unison. */
 const UNISON_EVERY = 3;
-/** From this far through, they all are. */
-const FINALE_FROM = 0.85;
+/** So is every passage that ends this far through the song. */
+const FINALE_FROM = 0.9;
 
-const INSTRUMENTAL_SIZE = 1.35;
+/** With no singer to watch, the dance is the show, and is as big as if the music were this much fuller. */
+const INSTRUMENTAL_SWELL = 0.35;
+
 /** Dances grow through a song, so that there is something left for its end. */
 const SIZE = { atStart: 0.9, atEnd: 1.15 };
 
+const isFinale = ({ progress }: Passage) => progress >= FINALE_FROM;
 const isBig = ({ swell, instrumental }: Passage) => instrumental || swell >= FULL_MUSIC;
 
+function sizeOf({ swell, instrumental, progress }: Passage): number {
+  const felt = instrumental ? Math.min(1, swell + INSTRUMENTAL_SWELL) : swell;
+  const growth = mix(SIZE.atStart, SIZE.atEnd, clamp(progress, 0, 1));
+  return (growth * danceSizeAt(felt)) / danceSizeAt(swell);
+}
+
 function danceAct(passage: Passage, move: Unison['move'], pumpkin: number, late = 0): Act {
-  const growth = mix(SIZE.atStart, SIZE.atEnd, clamp(passage.progress, 0, 1));
   return {
     move,
     who: [pumpkin],
     // It fades in over the beat before its passage, as the dance before fades out.
     startMs: (passage.firstStep - 1 + late) * BEAT,
     endMs: passage.endStep * BEAT,
-    size: growth * (passage.instrumental ? INSTRUMENTAL_SIZE : 1),
+    size: sizeOf(passage),
   };
 }
 
@@ -74,11 +83,13 @@ export function planDances(script: Script): Act[] {
   let unisons = 0;
   return passagesOf(script).flatMap((passage, turn) => {
     if (isBig(passage)) bigPassages++;
-    const due = bigPassages % UNISON_EVERY === 2 || passage.progress >= FINALE_FROM;
-    acts =
-      isBig(passage) && due && script.players.length > 1
-        ? inUnison(script, passage, inTurn(UNISONS, script.seed + unisons++))
-        : eachItsOwn(script, passage, acts, turn);
+    const isDue = isFinale(passage) || (isBig(passage) && bigPassages % UNISON_EVERY === 2);
+    if (isDue && script.players.length > 1) {
+      const fresh = UNISONS.filter(({ move }) => acts.every((before) => before.move !== move));
+      acts = inUnison(script, passage, inTurn(fresh, script.seed + unisons++));
+    } else {
+      acts = eachItsOwn(script, passage, acts, turn);
+    }
     return acts;
   });
 }

@@ -25,7 +25,8 @@ const EDGE_MS = 3500;
 /** These are meant for the audience, or need the eyes for themselves. */
 const TO_THE_AUDIENCE: readonly string[] = ['wink', 'eyeRoll', 'waggleBrows'];
 
-export function planWatching({ lines, players, seed }: Script): Act[] {
+export function planWatching({ lines, players, eyes, seed }: Script): Act[] {
+  if (!eyes.followSinger) return [];
   return lines.flatMap((line, index) => {
     const isNewSinger = line.singers[0] !== lines[index - 1]?.singers[0];
     return listenersOf(players, line)
@@ -82,9 +83,11 @@ export function planReactions({ players, playfulness, seed }: Script, moments: C
 }
 
 /** Now and then two listeners, or two who sing together, catch each other's eye. */
-export function planSharedLooks({ players, playfulness, seed }: Script, moments: Cue[]): Act[] {
+export function planSharedLooks(script: Script, moments: Cue[]): Act[] {
+  const { players, playfulness, eyes, seed } = script;
+  if (!eyes.glance || players.length < 2) return [];
   return moments.flatMap((moment, index): Act[] => {
-    if (players.length < 2 || chance(seed + 5, index) > 0.6 * playfulness) return [];
+    if (chance(seed + 5, index) > 0.6 * playfulness) return [];
     const one = 1 + Math.floor((players.length - 1) * chance(seed + 6, index));
     const other = one + 1;
     const startMs = mix(moment.startMs, moment.endMs, 0.4);

@@ -19,6 +19,9 @@ const ENDINGS_APART_MS = 70;
 /** What the hold and the longest laugh need. */
 const ENDING_MS = 2800;
 
+/** Unless the band plays on for this long, the last note is the singer's. */
+const SHORTEST_OUTRO_MS = 2500;
+
 /** A joke takes this long to sink in. */
 const GETTING_IT_MS = 120;
 
@@ -80,7 +83,8 @@ export function planEnd(script: Script): Act[] {
   const bandEndMs = musicEndMs(script);
   if (bandEndMs === null) return planPunchLine(script);
   const sungMs = lines.at(-1)?.endMs ?? range.startMs + LAST_NOTE_MS;
-  const finishMs = Math.max(sungMs, Math.min(bandEndMs, range.endMs - ENDING_MS));
+  const lastChordMs = Math.min(bandEndMs, range.endMs - ENDING_MS);
+  const finishMs = lastChordMs - sungMs < SHORTEST_OUTRO_MS ? sungMs : lastChordMs;
 
   return players.flatMap(({ pumpkin, ending }, index) => {
     // They fan out from the middle of the row.

@@ -34,6 +34,7 @@ export const pumpkinsOf = (players: readonly Player[]) => players.map(({ pumpkin
 
 /** Goes round and round a list. */
 export function inTurn<Item>(items: readonly Item[], turn: number): Item {
+  'worklet';
   const item = items[turn % items.length];
   if (item === undefined) throw new Error('There is nothing to choose from');
   return item;
@@ -46,4 +47,7 @@ export function createTurns(seed: number): (pumpkin: number) => number {
 }
 
 /** Left or right, by chance. */
-export const sideBy = (seed: number, step: number) => (chance(seed, step) < 0.5 ? -1 : 1);
+export function sideBy(seed: number, step: number): number {
+  'worklet';
+  return chance(seed, step) < 0.5 ? -1 : 1;
+}
