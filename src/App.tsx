@@ -5,6 +5,7 @@ import { Launch } from './screens/launch/Launch';
 import { Navigator } from './screens/Navigator';
 import type { Services } from './services';
 import { Notices } from './ui/Notices';
+import { Projecting } from './ui/Projecting';
 import { Themed } from './ui/Themed';
 
 export function App({ services }: { services: Services }) {
@@ -12,11 +13,13 @@ export function App({ services }: { services: Services }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <Themed>
-          <Notices>
-            <Launch services={services}>
-              <Navigator />
-            </Launch>
-          </Notices>
+          <Projecting>
+            <Notices>
+              <Launch services={services}>
+                <Navigator />
+              </Launch>
+            </Notices>
+          </Projecting>
         </Themed>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -52,14 +52,14 @@ async function render(options: RenderOptions, root: string) {
     throw new Error(`The song ends at ${song.durationMs / 1000} s, before --from`);
 
   const analysis = await analyzeSong({ files, models: nodeModels }, { wavPath: WAV, ...STEMS });
-  const show = { ...options.cast, pumpkins: DEFAULT_PUMPKINS, stageLayout: null };
+  const show = { ...options.cast, pumpkins: DEFAULT_PUMPKINS };
   const { score } = scoreFor({ show, analysis, eyes: DEFAULT_SETTINGS });
   const { look, resolution } = options;
   const aspect = 'landscape';
   const format = pictureFormat({ aspect, resolution });
   const timesMs = Array.from({ length: framesIn(range) }, (_, frame) => timeOfFrame(range, frame));
 
-  const subject: Subject = { show, score, look, aspect, porchLayout: null, watermarkFont: null };
+  const subject: Subject = { show, score, look, aspect, porchPumpkins: null, watermarkFont: null };
   const drawer = openParallelFrameDrawer(subject, format, timesMs);
   try {
     const order = { drawer, song, range, format, path: VIDEO, pacer: unpaced, onProgress };

@@ -11,11 +11,13 @@ import type { Settings } from '../show/settings';
 import type { Energy, ShareMode, Show } from '../show/show';
 import type { Song } from '../show/song';
 import type { SongReader } from '../songs/songReader';
+import { type Staging, stagingOf } from '../stage/staging';
 import type { Library } from '../storage/library';
 
 /** A show with all that is needed to draw it. */
 export interface ScoredShow {
   show: Show;
+  staging: Staging;
   analysis: Analysis;
   cues: Cue[];
   score: Score;
@@ -55,7 +57,13 @@ export function createShowOnStage(library: Library, songs: Pick<SongReader, 'ana
     notify();
   }
 
-  for (const records of [library.shows, library.songs, library.directions, library.settings]) {
+  for (const records of [
+    library.shows,
+    library.songs,
+    library.directions,
+    library.settings,
+    library.porch,
+  ]) {
     records.subscribe(() => show && open(show.id));
   }
 
@@ -74,10 +82,14 @@ export function createShowOnStage(library: Library, songs: Pick<SongReader, 'ana
       ...scoreFor({ show: { pumpkinCount, shareMode, energy }, analysis, direction, eyes, faces }),
     }),
   );
-  const withShow = memoizeOne((latest: Show, scored: Omit<ScoredShow, 'show'>) => ({
-    ...scored,
-    show: latest,
-  }));
+  const stage = memoizeOne(stagingOf);
+  const withShow = memoizeOne(
+    (latest: Show, staging: Staging, scored: ReturnType<typeof cast>) => ({
+      ...scored,
+      staging,
+      show: latest,
+    }),
+  );
 
   return {
     open,
@@ -88,19 +100,20 @@ export function createShowOnStage(library: Library, songs: Pick<SongReader, 'ana
     get(): ScoredShow | 'loading' | 'failed' {
       if (!show || !reading) return 'loading';
       if (typeof reading.result === 'string') return reading.result;
-      const { id, pumpkins, pumpkinCount, shareMode, energy } = show;
-      const faces = pumpkins.slice(0, pumpkinCount).map(({ face }) => face);
-      const { directions, settings } = library;
+      const { id, shareMode, energy } = show;
+      const { directions, settings, porch } = library;
+      const staging = stage(show, porch.get().pumpkins);
       return withShow(
         show,
+        staging,
         cast(
           reading.result,
-          pumpkinCount,
+          staging.partCount,
           shareMode,
           energy,
           settings.get(),
           directions.get(id),
-          ...faces,
+          ...staging.faces,
         ),
       );
     },

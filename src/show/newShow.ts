@@ -1,5 +1,6 @@
 import { DEFAULT_PUMPKINS } from './characters';
 import { showName } from './names';
+import type { PorchPumpkins } from './porch';
 import type { Show } from './show';
 import type { Song } from './song';
 
@@ -12,6 +13,15 @@ export const DEFAULT_CAST: Cast = {
   energy: 'lively',
 };
 
+/** A part for each of the porch's pumpkins. The carvings are copied, to outlast the porch. */
+export function castOf({ faces }: PorchPumpkins): Pick<Cast, 'pumpkins' | 'pumpkinCount'> {
+  const pumpkins = DEFAULT_PUMPKINS.map((each, index) => ({
+    ...each,
+    face: faces[index] ?? each.face,
+  }));
+  return { pumpkins, pumpkinCount: faces.length };
+}
+
 export function newShow(id: string, song: Song, cast?: Partial<Cast>): Show {
   const now = Date.now();
   return {
@@ -20,7 +30,6 @@ export function newShow(id: string, song: Song, cast?: Partial<Cast>): Show {
     songId: song.id,
     ...DEFAULT_CAST,
     ...cast,
-    stageLayout: null,
     createdAt: now,
     updatedAt: now,
   };

@@ -1,25 +1,34 @@
-import type { Layout } from './layout';
+import type { Placement } from './layout';
 import type { Playlist } from './playlist';
-import type { Show } from './show';
+import type { PorchPumpkins } from './porch';
+import type { Face } from './pumpkin';
 import type { Library } from '../storage/library';
 
-export function createPorchEdits({ playlist, porch, shows, transaction }: Library) {
-  function alignShow(show: Show, stageLayout: Layout | null) {
-    shows.update(show.id, { stageLayout, updatedAt: Date.now() });
+/** Pumpkins are numbered from 1. */
+function replacing<Item>(items: Item[], number: number, item: Item): Item[] {
+  return items.map((old, index) => (index === number - 1 ? item : old));
+}
+
+export function createPorchEdits({ playlist, porch }: Library) {
+  function change(step: (pumpkins: PorchPumpkins) => PorchPumpkins) {
+    const { pumpkins } = porch.get();
+    if (pumpkins) porch.update({ pumpkins: step(pumpkins) });
   }
 
   return {
-    alignShow,
+    /** Null forgets the porch. */
+    setPumpkins: (pumpkins: PorchPumpkins | null) => porch.update({ pumpkins }),
 
-    /** The show in which it was aligned gives up its own alignment. */
-    align(layout: Layout, alignedIn?: Show) {
-      transaction(() => {
-        porch.update({ layout });
-        if (alignedIn?.stageLayout) alignShow(alignedIn, null);
-      });
+    carve(number: number, face: Face) {
+      change(({ faces, layout }) => ({ faces: replacing(faces, number, face), layout }));
     },
 
-    forgetLayout: () => porch.update({ layout: null }),
+    place(number: number, placement: Placement) {
+      change(({ faces, layout }) => ({
+        faces,
+        layout: { ...layout, placements: replacing(layout.placements, number, placement) },
+      }));
+    },
 
     changePlaylist(changes: Partial<Playlist>) {
       playlist.update(changes);

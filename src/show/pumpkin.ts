@@ -21,6 +21,12 @@ export const faceRecord = z.object({
 });
 export type Face = z.infer<typeof faceRecord>;
 
+const PARTS = faceRecord.keyof().options;
+
+export function isSameFace(a: Face, b: Face): boolean {
+  return PARTS.every((part) => a[part] === b[part]);
+}
+
 /** A face, and how far it is moved and scaled from its own spot in the line-up. */
 export const pumpkinRecord = z.object({
   face: faceRecord,
@@ -31,4 +37,5 @@ export const pumpkinRecord = z.object({
 });
 export type Pumpkin = z.infer<typeof pumpkinRecord>;
 
-export const IN_ITS_SPOT = { offsetX: 0, offsetY: 0, scale: 1 };
+export type Placing = Omit<Pumpkin, 'face'>;
+export const IN_ITS_SPOT: Placing = { offsetX: 0, offsetY: 0, scale: 1 };

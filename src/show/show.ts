@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { layoutRecord } from './layout';
+import { porchPumpkinsRecord } from './porch';
 import { pumpkinRecord } from './pumpkin';
 
 export const MAX_PUMPKINS = 6;
@@ -19,10 +19,10 @@ export const showRecord = z.object({
   pumpkinCount: z.int().min(1).max(MAX_PUMPKINS),
   shareMode: z.enum(SHARE_MODES),
   energy: z.enum(ENERGIES).default('lively'),
-  /** All six are kept, so lowering the count loses no carving. */
+  /** On stage while there is no porch. All six are kept, so lowering the count loses no carving. */
   pumpkins: z.array(pumpkinRecord).length(MAX_PUMPKINS),
-  /** This show's own alignment on real pumpkins. Null follows the porch layout, if one is saved. */
-  stageLayout: layoutRecord.nullable(),
+  /** In format 1 a show could be aligned apart from the porch. Align offers to bring that back. */
+  oldAlignment: porchPumpkinsRecord.optional(),
   createdAt: z.number(),
   updatedAt: z.number(),
 });

@@ -6,7 +6,7 @@ import { requireSpaceFor } from './space';
 import { MODEL_VERSION } from '../analysis/types';
 import type { PickedFile } from '../services/picker';
 import { extensionOf, titleOf } from '../show/names';
-import { type Cast, newShow } from '../show/newShow';
+import { type Cast, castOf, newShow } from '../show/newShow';
 import type { Show } from '../show/show';
 import type { Song } from '../show/song';
 import type { Library } from '../storage/library';
@@ -81,8 +81,13 @@ export function createSongImporter(
     }
   }
 
+  function porchCast() {
+    const { pumpkins } = library.porch.get();
+    return pumpkins ? castOf(pumpkins) : undefined;
+  }
+
   function addWithShow(song: Song, cast?: Partial<Cast>): Promise<Show> {
-    const show = newShow(system.newId(), song, cast);
+    const show = newShow(system.newId(), song, cast ?? porchCast());
     return orLeaveNothing(song.id, async () => {
       library.transaction(() => {
         library.songs.put(song);
@@ -118,7 +123,7 @@ export function createSongImporter(
       const bytes = await assets.read('demoSong');
       const writeSound: WriteTo = (to) => writeWhole(files, to, (writer) => writer.append(bytes));
       const song = await storeFiles({ title: DEMO_TITLE, extension: 'm4a', writeSound });
-      return addWithShow(song, DEMO_CAST);
+      return addWithShow(song, porchCast() ?? DEMO_CAST);
     },
   };
 }

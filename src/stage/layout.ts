@@ -1,7 +1,6 @@
 import { clamp } from '../lib/curves';
 import type { Layout, Placement } from '../show/layout';
-import type { Pumpkin } from '../show/pumpkin';
-import type { Show } from '../show/show';
+import type { Placing, Pumpkin } from '../show/pumpkin';
 
 export interface Size {
   width: number;
@@ -30,6 +29,16 @@ function rowsFor(count: number, stage: Size): number {
   return best;
 }
 
+export function movedFrom(spot: Placement, placing: Placing, { width, height } = STAGE): Placement {
+  return {
+    ...spot,
+    // Its center stays on the stage, where it can still be tapped.
+    x: clamp(spot.x + width * placing.offsetX, 0, width),
+    y: clamp(spot.y + height * placing.offsetY, 0, height),
+    size: spot.size * placing.scale,
+  };
+}
+
 /** The first `count` pumpkins in centered rows, each then moved and scaled as its owner asked. */
 export function lineUp(pumpkins: readonly Pumpkin[], count: number, stage = STAGE): Layout {
   const rows = rowsFor(count, stage);
@@ -41,30 +50,16 @@ export function lineUp(pumpkins: readonly Pumpkin[], count: number, stage = STAG
     const inRow = Math.min(columns, count - row * columns);
     const across = 0.5 + ((index % columns) - (inRow - 1) / 2) / columns;
     const down = (row + 0.5) / rows;
-    return {
-      // Its center stays on the stage, where it can still be tapped.
-      x: stage.width * clamp(across + pumpkin.offsetX, 0, 1),
-      y: stage.height * clamp(down + pumpkin.offsetY, 0, 1),
-      size: size * pumpkin.scale,
+    const spot = {
+      x: stage.width * across,
+      y: stage.height * down,
+      size,
       stretch: 1,
       rotationDeg: 0,
     };
+    return movedFrom(spot, pumpkin, stage);
   });
   return { placements, brightness: 1, glow: 1, mirrored: false };
-}
-
-/**
- * The show's own alignment, else the porch's, else the line-up. A pumpkin that an alignment
- * doesn't cover takes its place in the line-up.
- */
-export function projectorLayout(
-  show: Pick<Show, 'pumpkins' | 'pumpkinCount' | 'stageLayout'>,
-  porchLayout: Layout | null,
-): Layout {
-  const linedUp = lineUp(show.pumpkins, show.pumpkinCount);
-  const aligned = show.stageLayout ?? porchLayout ?? linedUp;
-  const placements = linedUp.placements.map((spot, index) => aligned.placements[index] ?? spot);
-  return { ...aligned, placements };
 }
 
 /** The box that a face fills, before it is rotated. */

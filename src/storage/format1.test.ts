@@ -35,7 +35,10 @@ describe('a library of format 1', () => {
   });
 
   test('keeps its carvings and alignment', () => {
-    expect(show).toMatchObject({ shareMode: 'turns', stageLayout: { mirrored: true } });
+    expect(show).toMatchObject({
+      shareMode: 'turns',
+      oldAlignment: { layout: { mirrored: true } },
+    });
     expect(show.pumpkins[0]).toMatchObject({ face: { eyeStyle: 'cat' }, scale: 1.5 });
   });
 
@@ -61,7 +64,7 @@ describe('a library of format 1', () => {
   });
 
   test('keeps its porch layout', () => {
-    expect(library.porch.get()).toMatchObject({ layout: { brightness: 0.8 } });
+    expect(library.porch.get().pumpkins).toMatchObject({ layout: { brightness: 0.8 } });
   });
 
   test('keeps its playlist', () => {

@@ -2,6 +2,7 @@ import type { Store } from 'tinybase';
 import { z } from 'zod';
 
 import { trackPath } from './paths';
+import { migratePorch } from './porchFromFormat1';
 import { readRecord, writeRecord } from './table';
 import { decodeAnalysis } from '../analysis/trackFile';
 import type { Span } from '../lib/spans';
@@ -41,6 +42,7 @@ export async function migrateFromFormat1(store: Store, files: Files): Promise<vo
   }
 
   movePlaylistOutOfPorch(store);
+  migratePorch(store);
   await rewrite('settings', z.looseObject({ offsetMs: z.number() }), (settings) => ({
     ...settings,
     recordingDelayMs: DEFAULT_SETTINGS.recordingDelayMs + Math.max(0, settings.offsetMs),

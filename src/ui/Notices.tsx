@@ -2,24 +2,28 @@ import { createContext, type ReactNode, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar, Text } from 'react-native-paper';
 
+import { useProjecting } from './Projecting';
 import { RoundButton } from './RoundButton';
 import { radius, space, TOUCH_SIZE } from './theme';
 
 type Notify = (message: string) => void;
 
 const NotifyContext = createContext<Notify | null>(null);
+const NoticeContext = createContext('');
 
-/** Shows one passing message at a time, over every screen. */
+/** Shows one passing message at a time, over every screen but the projector, which has its own way. */
 export function Notices({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState('');
+  const projecting = useProjecting();
   const dismiss = () => setMessage('');
   return (
     <NotifyContext value={setMessage}>
-      {children}
+      <NoticeContext value={message}>{children}</NoticeContext>
       <Snackbar
         key={message}
         visible={message !== ''}
         onDismiss={dismiss}
+        wrapperStyle={projecting && styles.hidden}
         style={styles.notice}
         contentStyle={styles.content}
       >
@@ -41,7 +45,14 @@ export function useNotify(): Notify {
   return notify;
 }
 
+/** The message that is up now, or an empty one. */
+export function useNotice(): string {
+  return use(NoticeContext);
+}
+
 const styles = StyleSheet.create({
+  // It stays mounted, since it times the message.
+  hidden: { display: 'none' },
   // High enough to leave a screen's main action free.
   notice: {
     marginBottom: TOUCH_SIZE + space.xxl,

@@ -15,6 +15,9 @@ export const colors = {
   danger: '#FF9D90',
   onDanger: '#3B0B05',
   stage: '#000000',
+  // The projector's controls: as dark as text on black may be.
+  dim: '#757575',
+  dimLantern: '#A8701C',
   scrim: 'rgba(3, 5, 12, 0.72)',
 } as const;
 
@@ -76,7 +79,7 @@ export const paperTheme: MD3Theme = {
     outlineVariant: colors.line,
     error: colors.danger,
     onError: colors.onDanger,
-    // Passing messages are dark too, since they can land on the porch.
+    // Passing messages are dark too.
     inverseSurface: colors.line,
     inverseOnSurface: colors.moon,
     inversePrimary: colors.lantern,

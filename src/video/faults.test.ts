@@ -2,7 +2,7 @@ import { FAULTS, flawsIn, relaunchesAfter } from '../../test/support/faults';
 import { SMALL_FACE, THREE_FRAMES } from '../../test/support/rendering';
 import { seedShow } from '../../test/support/seedShow';
 
-const prepare = (services) => seedShow(services, { durationMs: 2000, stageLayout: SMALL_FACE });
+const prepare = (services) => seedShow(services, { durationMs: 2000, porch: SMALL_FACE });
 
 async function render({ library, renders }, { showId }) {
   const { id } = await renders.start({ ...THREE_FRAMES, showId });

@@ -5,6 +5,7 @@ import { openFrameDrawer, type Subject } from './frameDrawer';
 import { makeVideo, type VideoOrder } from './makeVideo';
 import type { RenderJob } from '../show/render';
 import type { SongReader } from '../songs/songReader';
+import { stagingOf } from '../stage/staging';
 import type { Library } from '../storage/library';
 
 export interface RenderContext {
@@ -23,13 +24,16 @@ export async function renderJob(
   if (!show) throw new Error(`There is no show ${job.showId}`);
 
   const song = await songs.soundOf(show.songId);
+  const porchPumpkins = library.porch.get().pumpkins;
+  const { faces, partCount } = stagingOf(show, porchPumpkins);
   const subject: Subject = {
     show,
     look: job.look,
     aspect: job.aspect,
-    porchLayout: library.porch.get().layout,
+    porchPumpkins,
     score: scoreFor({
-      show,
+      show: { ...show, pumpkinCount: partCount },
+      faces,
       analysis: await songs.analysisOf(show.songId),
       direction: library.directions.get(show.id),
       eyes: library.settings.get(),

@@ -1,6 +1,6 @@
 import { flawsIn } from '../../test/support/faults';
 import { brightestIn, hasWatermark, probeVideo } from '../../test/support/probeVideo';
-import { holdNextClip, openRenderer, SMALL_FACE } from '../../test/support/rendering';
+import { holdNextClip, openRenderer } from '../../test/support/rendering';
 import { until } from '../../test/support/until';
 import { openApp } from '../openApp';
 import { videoPath } from './format';
@@ -40,8 +40,7 @@ describe('a video', () => {
   });
 
   test('for a projector lights only where the porch layout puts the faces', async () => {
-    const { app, render } = await openRenderer({ stageLayout: null });
-    app.library.porch.update({ layout: SMALL_FACE });
+    const { render } = await openRenderer();
 
     const { file } = await render();
 

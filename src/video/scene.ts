@@ -3,20 +3,22 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { poseAt } from '../choreography/poseAt';
 import type { Score } from '../choreography/score';
 import type { Layout } from '../show/layout';
+import { castOf } from '../show/newShow';
+import type { PorchPumpkins } from '../show/porch';
 import type { Look, Aspect } from '../show/render';
 import type { Show } from '../show/show';
 import { drawBodies } from '../stage/body/drawBodies';
 import { drawStage } from '../stage/drawStage';
 import { type FacePaint, createFacePaints, disposeFacePaints } from '../stage/facePaints';
-import { lineUp, projectorLayout, type Size } from '../stage/layout';
+import { lineUp, type Size } from '../stage/layout';
 import { drawPorch } from '../stage/scenery/drawPorch';
 import { buildPorch, disposePorch, type PorchSet } from '../stage/scenery/porch';
 import { SCENE_SIZES } from '../stage/scenery/seating';
 import type { SkiaApi } from '../stage/skia';
 
 export interface SceneOptions {
-  show: Pick<Show, 'pumpkins' | 'pumpkinCount' | 'stageLayout'>;
-  porchLayout: Layout | null;
+  show: Pick<Show, 'pumpkins' | 'pumpkinCount'>;
+  porchPumpkins: PorchPumpkins | null;
   look: Look;
   aspect: Aspect;
 }
@@ -29,25 +31,21 @@ export interface VideoScene {
   porch: PorchSet | null;
 }
 
-/** An alignment is made on a projector's wide picture, so other aspects line the faces up afresh. */
-function layoutOnBlack({ show, porchLayout, aspect }: SceneOptions): Layout {
-  return aspect === 'landscape'
-    ? projectorLayout(show, porchLayout)
-    : lineUp(show.pumpkins, show.pumpkinCount, SCENE_SIZES[aspect]);
-}
-
 /** Builds a scene that is sharp at `pixelWidth`. Hand it to `disposeScene` when done. */
 export function buildScene(skia: SkiaApi, options: SceneOptions, pixelWidth: number): VideoScene {
-  const { show, look, aspect } = options;
+  const { show, porchPumpkins, look, aspect } = options;
   const size = SCENE_SIZES[aspect];
-  const pumpkins = show.pumpkins.slice(0, show.pumpkinCount);
+  const cast = porchPumpkins ? castOf(porchPumpkins) : show;
+  const pumpkins = cast.pumpkins.slice(0, cast.pumpkinCount);
+  // The porch is aligned on a projector's wide picture, so other aspects line the faces up afresh.
+  const aligned = aspect === 'landscape' ? porchPumpkins?.layout : undefined;
   const faces = pumpkins.map(({ face }) => face);
   const porch =
     look === 'porch' ? buildPorch(skia, aspect, pumpkins, pixelWidth / size.width) : null;
   return {
     size,
     facePaints: createFacePaints(skia, faces),
-    layout: layoutOnBlack(options),
+    layout: aligned ?? lineUp(pumpkins, pumpkins.length, size),
     porch,
   };
 }

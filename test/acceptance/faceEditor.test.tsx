@@ -2,11 +2,12 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { CHARACTERS, GLOW_COLORS } from '../../src/show/characters';
 import { openShow } from '../support/openShow';
+import { porchOf } from '../support/porch';
 import { press } from '../support/press';
 import { stagePoses, stageScene } from '../support/stagePoses';
 
-async function editSecondPumpkin() {
-  await openShow({ pumpkinCount: 2 });
+async function editSecondPumpkin(porch) {
+  await openShow({ pumpkinCount: 2, porch });
   await press('Edit pumpkin 2');
   await screen.findByText('Carve pumpkin 2');
 }
@@ -84,4 +85,40 @@ test('tapping another face moves on to carving that one', async () => {
   await press('Edit pumpkin 1');
 
   expect(screen.getByText('Carve pumpkin 1')).toBeOnTheScreen();
+});
+
+describe('with a porch', () => {
+  async function project() {
+    await press('Back');
+    await press('Projector');
+    await screen.findByLabelText('Exit');
+  }
+
+  test('size and position reach the projector', async () => {
+    await editSecondPumpkin(porchOf(3));
+
+    slide('Size', 0);
+    slide('Up and down', 0.75);
+    await project();
+
+    expect(secondPlacement()).toMatchObject({ size: 120, x: 500, y: 810 });
+  });
+
+  test('a new carving reaches the projector', async () => {
+    await editSecondPumpkin(porchOf(3));
+
+    await press('Character: Pip', 'radio');
+    await project();
+
+    expect(stageScene().faces[1]).toEqual(CHARACTERS.Pip);
+  });
+
+  test('reset goes back to where the pumpkin was aligned', async () => {
+    await editSecondPumpkin(porchOf(3));
+    slide('Left and right', 0);
+
+    await press('Reset size and position');
+
+    expect(stageScene().layout).toEqual(porchOf(3).layout);
+  });
 });

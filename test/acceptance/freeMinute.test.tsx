@@ -8,7 +8,7 @@ import { posesAfter } from '../support/stagePoses';
 
 const LONG_SONG = { durationMs: 90_000, phrases: [{ startMs: 500, endMs: 30_000 }] };
 
-const buyButton = () => screen.queryByRole('button', { name: 'Buy' });
+const unlockPrompt = () => screen.queryByText('That was the free minute.');
 
 async function projectFor(ms) {
   const { services } = await openProjector(LONG_SONG);
@@ -21,20 +21,28 @@ test('the free projector is still playing just short of a minute', async () => {
   const { audio } = await projectFor(59_750);
 
   expect(audio.streams.size).toBe(1);
-  expect(buyButton()).toBeNull();
+  expect(unlockPrompt()).toBeNull();
 });
 
 test('the free projector stops at 60 s and shows Unlock', async () => {
   const { audio } = await projectFor(60_000);
 
   expect(audio.streams.size).toBe(0);
-  expect(buyButton()).toBeOnTheScreen();
+  expect(unlockPrompt()).toBeOnTheScreen();
+});
+
+test("the projector's prompt leads to Buy", async () => {
+  await projectFor(60_000);
+
+  await press('Unlock');
+
+  expect(await screen.findByRole('button', { name: /^Buy/ })).toBeOnTheScreen();
 });
 
 test('after the limit a new minute begins', async () => {
   await projectFor(60_000);
 
-  await press('Back');
+  await press('Not now');
 
   expect(await screen.findByText('1:00 of free play left')).toBeOnTheScreen();
 });
@@ -42,7 +50,7 @@ test('after the limit a new minute begins', async () => {
 test('after the limit the song starts from the top', async () => {
   const services = await projectFor(60_000);
 
-  await press('Back');
+  await press('Not now');
   await pressControl('Play');
 
   const [pose] = await posesAfter(services, 1000);
@@ -56,7 +64,7 @@ test('pausing and restarting do not reset the minute', async () => {
   await pressControl('Restart');
   await listenFor(services, 20_000);
 
-  expect(buyButton()).toBeOnTheScreen();
+  expect(unlockPrompt()).toBeOnTheScreen();
 });
 
 test('previewing in the editor counts toward the projector’s minute', async () => {
@@ -68,7 +76,7 @@ test('previewing in the editor counts toward the projector’s minute', async ()
   await pressControl('Play');
   await listenFor(services, 15_000);
 
-  expect(buyButton()).toBeOnTheScreen();
+  expect(unlockPrompt()).toBeOnTheScreen();
 });
 
 test('the time left goes away with the projector’s controls', async () => {

@@ -9,7 +9,7 @@ import { holdNextClip, SMALL_FACE } from '../support/rendering';
 
 /** The song is three frames long, unless a test needs more. */
 async function openRender(options) {
-  const { services } = await openShow({ durationMs: 100, stageLayout: SMALL_FACE, ...options });
+  const { services } = await openShow({ durationMs: 100, porch: SMALL_FACE, ...options });
   await press('Render');
   await press('Projector', 'radio');
   return services;

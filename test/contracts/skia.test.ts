@@ -14,8 +14,8 @@ import { loadSkia } from '../../tools/node/skia';
 import { onUiThread } from '../support/onUiThread';
 import { phoneSkia } from '../support/phoneSkia';
 
-const show = { pumpkins: DEFAULT_PUMPKINS, pumpkinCount: 2, shareMode: 'auto', stageLayout: null };
-const ON_THE_PORCH = { show, porchLayout: null, look: 'porch', aspect: 'landscape' };
+const show = { pumpkins: DEFAULT_PUMPKINS, pumpkinCount: 2, shareMode: 'auto' };
+const ON_THE_PORCH = { show, porchPumpkins: null, look: 'porch', aspect: 'landscape' };
 const { score } = scoreFor({ show, analysis: madeUpAnalysis(5000), eyes: DEFAULT_SETTINGS });
 
 describe("with only the methods that a phone's Skia has", () => {

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 
+import { porchAt } from './porch';
 import { seedShow } from './seedShow';
 import { createTestServices } from './services';
 import { tempFolder } from './tempFolder';
@@ -7,13 +8,8 @@ import { until } from './until';
 import { openApp } from '../../src/openApp';
 import { videoPath } from '../../src/video/format';
 
-/** One small face in the top left quarter, which is quick to draw without a GPU. */
-export const SMALL_FACE = {
-  placements: [{ x: 480, y: 270, size: 120, stretch: 1, rotationDeg: 0 }],
-  brightness: 1,
-  glow: 0,
-  mirrored: false,
-};
+/** A porch of one small face in the top left quarter, which is quick to draw without a GPU. */
+export const SMALL_FACE = porchAt([{ x: 480, y: 270, size: 120 }], { glow: 0 });
 
 export const THREE_FRAMES = {
   look: 'projector',
@@ -27,7 +23,7 @@ export const THREE_FRAMES = {
 export async function openRenderer(showOptions = {}) {
   const root = tempFolder();
   const services = createTestServices(root);
-  const seeded = await seedShow(services, { stageLayout: SMALL_FACE, ...showOptions });
+  const seeded = await seedShow(services, { porch: SMALL_FACE, ...showOptions });
   const app = await openApp(services);
   const start = (changes) =>
     app.renders.start({ ...THREE_FRAMES, showId: seeded.showId, ...changes });

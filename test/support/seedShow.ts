@@ -20,6 +20,7 @@ export async function seedShow(
     durationMs = 10_000,
     phrases = evenPhrases(durationMs),
     modelVersion = MODEL_VERSION,
+    porch,
     ...showFields
   } = {},
 ) {
@@ -48,6 +49,7 @@ export async function seedShow(
 
   library.songs.put(song);
   library.shows.put(show);
+  if (porch) library.porch.update({ pumpkins: porch });
   await library.saved();
   return { showId: show.id, songId, show, song, analysis };
 }

@@ -2,6 +2,7 @@ import { CAST_HELP } from './help';
 import { type Energy, MAX_PUMPKINS, type ShareMode, type Show } from '../../show/show';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
 import { StepperField } from '../../ui/StepperField';
+import { usePorchPumpkins } from '../stage/useStaging';
 
 type Cast = Pick<Show, 'pumpkinCount' | 'shareMode' | 'energy'>;
 
@@ -23,15 +24,18 @@ interface Props {
   onChange: (changes: Partial<Cast>) => void;
 }
 
-/** How many pumpkins there are, how they share the song, and how much they move. */
+/** How many pumpkins sing, how they share the song, and how much they move. */
 export function CastFields({ cast, onChange }: Props) {
+  const onPorch = usePorchPumpkins()?.faces.length;
+  const most = onPorch ?? MAX_PUMPKINS;
   return (
     <>
       <StepperField
-        help={CAST_HELP.pumpkins}
-        value={cast.pumpkinCount}
+        help={onPorch ? CAST_HELP.singers : CAST_HELP.pumpkins}
+        value={Math.min(cast.pumpkinCount, most)}
+        format={(count) => (onPorch ? `${count} of ${onPorch}` : `${count}`)}
         min={1}
-        max={MAX_PUMPKINS}
+        max={most}
         onChange={(pumpkinCount) => onChange({ pumpkinCount })}
       />
       <ChoiceField

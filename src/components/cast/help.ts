@@ -3,6 +3,10 @@ export const CAST_HELP = {
     title: 'Pumpkins',
     body: 'How many faces are on stage, from one to six. A face that you take off the stage keeps its carving.',
   },
+  singers: {
+    title: 'Singers',
+    body: "How many of your porch's pumpkins have a part. The others are lit too, and listen. To change the porch itself, open the projector and tap Align.",
+  },
   shareMode: {
     title: 'Who sings',
     body: [

@@ -1,13 +1,15 @@
 import { useState } from 'react';
 
 import { DEFAULT_PUMPKINS } from '../../show/characters';
-import { type Cast, DEFAULT_CAST } from '../../show/newShow';
+import { type Cast, castOf, DEFAULT_CAST } from '../../show/newShow';
 import { useApp } from '../app/useApp';
 
-/** The pumpkins at the microphone. They wear the faces of the show that was last worked on. */
+/** The pumpkins at the microphone: the porch's, or else in the faces of the show that was last worked on. */
 export function useLiveCast(pumpkinCount: number) {
   const { library } = useApp();
   const [cast, setCast] = useState((): Cast => {
+    const porch = library.porch.get().pumpkins;
+    if (porch) return { ...DEFAULT_CAST, ...castOf(porch) };
     const [latest] = [...library.shows.all()].sort((a, b) => b.updatedAt - a.updatedAt);
     const pumpkins = DEFAULT_PUMPKINS.map((pumpkin, index) => ({
       ...pumpkin,

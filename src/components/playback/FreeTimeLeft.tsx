@@ -14,6 +14,12 @@ function formatTimeLeft(leftMs: number | null): string | null {
   return leftMs === null ? null : formatTime(Math.ceil(leftMs / 1000) * 1000);
 }
 
+/** Null in the full version. */
+export function useFreeTimeLeft(minuteId: string): string | null {
+  const { leftMs, subscribe } = useApp().performance.freeMinutes;
+  return useSyncExternalStore(subscribe, () => formatTimeLeft(leftMs(minuteId)));
+}
+
 interface Props {
   minuteId: string;
   /** Two short lines, for a top bar. */
@@ -23,8 +29,7 @@ interface Props {
 /** What is left of the free minute. It opens Unlock, and is gone in the full version. */
 export function FreeTimeLeft({ minuteId, compact = false }: Props) {
   const navigation = useNavigation<Navigation>();
-  const { leftMs, subscribe } = useApp().performance.freeMinutes;
-  const timeLeft = useSyncExternalStore(subscribe, () => formatTimeLeft(leftMs(minuteId)));
+  const timeLeft = useFreeTimeLeft(minuteId);
   if (timeLeft === null) return null;
 
   const message = `${timeLeft} of free play left`;

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import type { Navigation } from '../../screens/routes';
 import { useNotify } from '../../ui/Notices';
+import { useProjecting } from '../../ui/Projecting';
 import { useApp } from '../app/useApp';
 
 const MESSAGES = {
@@ -15,14 +16,16 @@ export function PerformanceNotices() {
   const { performance } = useApp();
   const navigation = useNavigation<Navigation>();
   const notify = useNotify();
+  const projecting = useProjecting();
 
   useEffect(
     () =>
       performance.onEvent((event) => {
-        if (event === 'freeMinuteOver') navigation.navigate('Unlock', { limit: 'playback' });
-        else notify(MESSAGES[event]);
+        if (event !== 'freeMinuteOver') notify(MESSAGES[event]);
+        // The projector asks first.
+        else if (!projecting) navigation.navigate('Unlock', { limit: 'playback' });
       }),
-    [navigation, notify, performance],
+    [navigation, notify, performance, projecting],
   );
   return null;
 }

@@ -1,111 +1,85 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AlignBar } from './AlignBar';
-import { type Align, type Alignment, change, savedOver } from './alignment';
+import { type Align, type Alignment, change } from './alignment';
 import { AlignPad } from './AlignPad';
-import { AlignTools } from './AlignTools';
-import { Overlay } from './Panel';
-import { PorchPrompt } from './PorchPrompt';
-import { SavePrompt, type SaveTarget } from './SavePrompt';
-import type { Layout } from '../../show/layout';
-import type { Show } from '../../show/show';
-import { Prompt } from '../../ui/Prompt';
+import { AlignToolbar } from './AlignToolbar';
+import { QuestionBar } from './QuestionBar';
+import type { ProjectorAction } from './ToolButton';
+import type { PorchPumpkins } from '../../show/porch';
 import { useApp } from '../app/useApp';
+import { usePorchPumpkins } from '../stage/useStaging';
 
 interface Props {
-  /** Without a show, only the porch layout can be saved. */
-  show?: Show;
-  linedUp: Layout;
-  /** The porch layout, fitted to these pumpkins. */
-  porchLayout: Layout | null;
   alignment: Alignment;
   align: Align;
+  oldAlignment?: PorchPumpkins;
   onClose: () => void;
 }
 
-export function AlignMode({ show, linedUp, porchLayout, alignment, align, onClose }: Props) {
-  const { library, porch } = useApp();
-  const [question, setQuestion] = useState<'save' | 'discard' | 'porch'>();
-  const dismiss = () => setQuestion(undefined);
-  const changed = alignment.past.length > 0;
-  const cancel = () => (changed ? setQuestion('discard') : onClose());
+/** Sets up the porch. Nothing is stored until Done. */
+export function AlignMode({ alignment, align, oldAlignment, onClose }: Props) {
+  const { faces, layout, past } = alignment;
+  const { porch } = useApp();
+  const hasPorch = usePorchPumpkins() !== null;
+  const [asked, ask] = useState<keyof typeof questions>();
+  const cancel = () => (past.length > 0 ? ask('discard') : onClose());
 
   // Android's Back leaves Align, and not the projector.
   usePreventRemove(true, cancel);
 
-  function resetTo(layout: Layout) {
-    align((now) => change(now, layout));
-    dismiss();
-  }
-
-  function forgetPorch() {
-    porch.forgetLayout();
+  function save(pumpkins: PorchPumpkins | null) {
+    porch.setPumpkins(pumpkins);
     onClose();
   }
 
-  function save(target: SaveTarget) {
-    const wholePorch = library.porch.get().layout;
-    if (show && target === 'show') {
-      porch.alignShow(show, savedOver(alignment.layout, show.stageLayout ?? wholePorch));
-    } else {
-      porch.align(savedOver(alignment.layout, wholePorch), show);
-    }
-    onClose();
+  const these = faces.length === 1 ? 'this one face' : `these ${faces.length} faces`;
+  const questions = {
+    firstSave: {
+      title: 'Is this your whole porch?',
+      message: `Every show will have ${these}.`,
+      confirm: { label: 'Save', onPress: () => save({ faces, layout }) },
+    },
+    discard: {
+      title: 'Discard these changes?',
+      confirm: { label: 'Discard', onPress: onClose },
+    },
+    forget: {
+      title: 'Forget the porch?',
+      message: 'Each show goes back to its own faces.',
+      confirm: { label: 'Forget', onPress: () => save(null) },
+    },
+  };
+
+  const porchActions: ProjectorAction[] = [];
+  if (oldAlignment) {
+    const onPress = () => align((now) => ({ ...change(now, {}), ...oldAlignment, pumpkin: 1 }));
+    porchActions.push({
+      icon: 'history',
+      label: 'Old',
+      spoken: "This show's old alignment",
+      onPress,
+    });
+  }
+  if (hasPorch) {
+    porchActions.push({ icon: 'trash-can-outline', label: 'Forget', onPress: () => ask('forget') });
   }
 
-  return (
+  return asked ? (
+    <QuestionBar
+      layout={layout}
+      question={{ ...questions[asked], dismissLabel: 'Go back', onDismiss: () => ask(undefined) }}
+    />
+  ) : (
     <>
       <AlignPad alignment={alignment} align={align} />
-      <View
-        style={[
-          StyleSheet.absoluteFill,
-          styles.tools,
-          alignment.run === 'gesture' && styles.hidden,
-        ]}
-      >
-        <Overlay>
-          <AlignBar
-            alignment={alignment}
-            align={align}
-            onCancel={cancel}
-            onReset={() => resetTo(linedUp)}
-            onPorch={porchLayout ? () => setQuestion('porch') : undefined}
-            onDone={() => (show ? setQuestion('save') : save('porch'))}
-          />
-          <AlignTools alignment={alignment} align={align} />
-        </Overlay>
-      </View>
-      {question === 'save' && (
-        <SavePrompt
-          suggested={show?.stageLayout ? 'show' : 'porch'}
-          onSave={save}
-          onDismiss={dismiss}
-        />
-      )}
-      {question === 'porch' && porchLayout && (
-        <PorchPrompt
-          onUse={() => resetTo(porchLayout)}
-          onForget={forgetPorch}
-          onDismiss={dismiss}
-        />
-      )}
-      {question === 'discard' && (
-        <Prompt
-          title="Discard this alignment?"
-          message="The faces go back to where they were."
-          confirm={{ label: 'Discard', destructive: true, onPress: onClose }}
-          dismissLabel="Keep aligning"
-          onDismiss={dismiss}
-        />
-      )}
+      <AlignToolbar
+        alignment={alignment}
+        align={align}
+        porchActions={porchActions}
+        onCancel={cancel}
+        onDone={() => (hasPorch ? save({ faces, layout }) : ask('firstSave'))}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tools: { pointerEvents: 'box-none' },
-  // The tools are projected too, and would light up the pumpkin that is being aimed at.
-  hidden: { opacity: 0 },
-});

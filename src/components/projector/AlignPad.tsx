@@ -2,10 +2,10 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { alignGestures, scaleOn } from './alignGestures';
+import { alignGestures } from './alignGestures';
 import type { Align, Alignment } from './alignment';
+import { framesOf, scaleOn } from './faceFrames';
 import { FaceOutline } from './FaceOutline';
-import { framesOf } from './grip';
 import { type Size, STAGE } from '../../stage/layout';
 
 /** Covers a full-screen stage with the faces' outlines, and takes the fingers that move them. */

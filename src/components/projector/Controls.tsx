@@ -1,74 +1,87 @@
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, StyleSheet } from 'react-native';
 
+import { Caption } from './Caption';
 import { PROJECTOR_HELP } from './help';
-import { Overlay, Panel, PanelRow } from './Panel';
-import { ToolButton } from './ToolButton';
-import { RoundButton } from '../../ui/RoundButton';
-import { space } from '../../ui/theme';
-import { FreeTimeLeft } from '../playback/FreeTimeLeft';
-
-export interface ProjectorAction {
-  icon: string;
-  label: string;
-  main?: boolean;
-  onPress: () => void;
-}
+import { Toolbar } from './Toolbar';
+import type { ProjectorAction } from './ToolButton';
+import { useFaceBoxes } from './useClearSpot';
+import { useControls } from './useControls';
+import { useHelp } from './useHelp';
+import type { Navigation } from '../../screens/routes';
+import type { Layout } from '../../show/layout';
+import { ignoringDoubleTaps } from '../../ui/doubleTaps';
+import { useNotice } from '../../ui/Notices';
+import { useApp } from '../app/useApp';
+import { useSingle } from '../app/useStored';
+import { useFreeTimeLeft } from '../playback/FreeTimeLeft';
 
 interface Props {
+  layout: Layout;
   minuteId: string;
+  playing: boolean;
   caption?: string;
   actions: ProjectorAction[];
-  onAnyAction: () => void;
-  onHelp: () => void;
-  onExit: () => void;
+  onTap?: () => void;
 }
 
-export function Controls({ minuteId, caption, actions, onAnyAction, onHelp, onExit }: Props) {
-  const buttons = actions.map(({ icon, label, main, onPress }, index) => {
-    const press = () => {
-      onAnyAction();
-      onPress();
-    };
-    return main ? (
-      <RoundButton key={index} icon={icon} label={label} emphasis="main" onPress={press} />
-    ) : (
-      <ToolButton key={index} icon={icon} label={label} onPress={press} />
-    );
-  });
+/** Comes and goes with a tap anywhere, the free time and a failed save's warning too. */
+export function Controls({ layout, minuteId, playing, caption, actions, onTap }: Props) {
+  const navigation = useNavigation<Navigation>();
+  const help = useHelp(
+    PROJECTOR_HELP.controls,
+    PROJECTOR_HELP.mirroring,
+    PROJECTOR_HELP.doNotDisturb,
+  );
+  const { visible, toggle, prolong } = useControls(playing, help.text !== undefined);
+  const timeLeft = useFreeTimeLeft(minuteId);
+  const saveFailed = useSingle(useApp().library.saveFailed);
+  const notice = useNotice();
+  const faces = useFaceBoxes(layout);
+
+  const buttons = actions.map((action) => ({
+    ...action,
+    onPress() {
+      help.close();
+      prolong();
+      action.onPress();
+    },
+  }));
+  if (timeLeft) {
+    const onPress = () => navigation.navigate('Unlock');
+    buttons.push({ icon: 'lock-open-variant-outline', label: 'Unlock', onPress });
+  }
+  const status = [
+    notice,
+    caption,
+    timeLeft && `${timeLeft} of free play left`,
+    saveFailed && "Your changes aren't saved yet. Free up some space.",
+  ];
+
+  function tap() {
+    help.close();
+    if (onTap && !visible) onTap();
+    else toggle('tap');
+  }
 
   return (
-    <Overlay>
-      <PanelRow>
-        <Panel>
-          <RoundButton icon="close" label="Exit" onPress={onExit} />
-        </Panel>
-        <Panel style={styles.timeLeft}>
-          <FreeTimeLeft minuteId={minuteId} />
-        </Panel>
-        <Panel>
-          <RoundButton
-            icon="information-outline"
-            label={`Help: ${PROJECTOR_HELP.controls.title}`}
-            onPress={onHelp}
-          />
-        </Panel>
-      </PanelRow>
-      <Panel style={styles.transport}>
-        {caption && (
-          <Text variant="bodyMedium" numberOfLines={3} style={styles.caption}>
-            {caption}
-          </Text>
-        )}
-        <View style={styles.buttons}>{buttons}</View>
-      </Panel>
-    </Overlay>
+    <>
+      <Pressable
+        role="button"
+        aria-label={visible ? 'Hide controls' : 'Show controls'}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={() => toggle('screenReader')}
+        onPress={ignoringDoubleTaps(tap)}
+        style={StyleSheet.absoluteFill}
+      />
+      {visible && (
+        <Toolbar
+          layout={layout}
+          actions={[...buttons, help.action]}
+          lines={help.text ? [help.text] : status}
+        />
+      )}
+      {!visible && notice !== '' && <Caption lines={[notice]} obstacles={faces} />}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  timeLeft: { flexShrink: 1 },
-  transport: { padding: space.s },
-  caption: { flexShrink: 1, paddingHorizontal: space.m },
-  buttons: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-});

@@ -1,17 +1,12 @@
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 
-import type { FaceFrame } from './grip';
-import { BADGE_SIZE, PumpkinBadge } from './PumpkinBadge';
-import { radius, singerColor } from '../../ui/theme';
+import type { FaceFrame } from './faceFrames';
+import { HANDLE_REACH } from './grip';
+import { colors, radius } from '../../ui/theme';
 
-const HANDLE_SIZE = 14;
-
-const HANDLES: ViewStyle[] = [
-  { left: '50%', top: 0 },
-  { left: '100%', top: '50%' },
-  { left: '50%', top: '100%' },
-  { left: 0, top: '50%' },
-];
+const HANDLE_SIZE = 8;
+const BADGE_SIZE = 20;
 
 interface Props {
   pumpkin: number;
@@ -22,7 +17,7 @@ interface Props {
 }
 
 export function FaceOutline({ pumpkin, frame, scale, chosen }: Props) {
-  const color = singerColor(pumpkin);
+  const color = chosen ? colors.dimLantern : colors.dim;
   const width = frame.width * scale;
   const height = frame.height * scale;
   const box = {
@@ -35,36 +30,52 @@ export function FaceOutline({ pumpkin, frame, scale, chosen }: Props) {
   const borderRadius = Math.min(width, height) / 3;
   // The middle of the rounded corner.
   const corner = borderRadius * (1 - Math.SQRT1_2) - BADGE_SIZE / 2;
+  const handles = [
+    { left: width / 2, top: -HANDLE_REACH },
+    { left: width + HANDLE_REACH, top: height / 2 },
+    { left: width / 2, top: height + HANDLE_REACH },
+    { left: -HANDLE_REACH, top: height / 2 },
+  ];
 
   return (
-    <View style={[styles.placed, box]}>
+    <View style={[styles.frame, box]}>
       <View
         style={[
           StyleSheet.absoluteFill,
-          chosen ? styles.chosenLine : styles.line,
+          styles.line,
+          !chosen && styles.dashed,
           { borderColor: color, borderRadius },
         ]}
       />
-      <View style={[styles.placed, { left: corner, top: corner }]}>
-        <PumpkinBadge pumpkin={pumpkin} />
+      <View style={[styles.badge, styles.line, { left: corner, top: corner, borderColor: color }]}>
+        <Text variant="labelMedium" allowFontScaling={false} style={{ color }}>
+          {pumpkin}
+        </Text>
       </View>
-      {chosen &&
-        HANDLES.map((place, index) => (
-          <View key={index} style={[styles.handle, place, { backgroundColor: color }]} />
-        ))}
+      {chosen && handles.map((place, index) => <View key={index} style={[styles.handle, place]} />)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  placed: { position: 'absolute', pointerEvents: 'none' },
-  line: { borderWidth: 1.5, borderStyle: 'dashed' },
-  chosenLine: { borderWidth: 2 },
+  frame: { position: 'absolute', pointerEvents: 'none' },
+  line: { borderWidth: 1 },
+  dashed: { borderStyle: 'dashed' },
+  badge: {
+    position: 'absolute',
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.stage,
+  },
   handle: {
     position: 'absolute',
     width: HANDLE_SIZE,
     height: HANDLE_SIZE,
     margin: -HANDLE_SIZE / 2,
     borderRadius: radius.round,
+    backgroundColor: colors.dimLantern,
   },
 });

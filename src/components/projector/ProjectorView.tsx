@@ -1,107 +1,104 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { type Align, type Alignment, startAligning } from './alignment';
 import { AlignMode } from './AlignMode';
-import { Controls, type ProjectorAction } from './Controls';
-import { ProjectorHelp } from './ProjectorHelp';
-import { useControls } from './useControls';
-import type { Navigation } from '../../screens/routes';
-import type { Layout } from '../../show/layout';
+import { Controls } from './Controls';
+import { IdleStage } from './IdleStage';
+import { type Question, QuestionBar } from './QuestionBar';
+import { SyncMode } from './SyncMode';
+import type { ProjectorAction } from './ToolButton';
+import { useUnlockQuestion } from './useUnlockQuestion';
 import type { Show } from '../../show/show';
-import { lineUp, projectorLayout } from '../../stage/layout';
-import { ignoringDoubleTaps } from '../../ui/doubleTaps';
+import type { Staging } from '../../stage/staging';
+import { useMarkProjecting } from '../../ui/Projecting';
 import { colors } from '../../ui/theme';
 import { useApp } from '../app/useApp';
-import { useSingle } from '../app/useStored';
+import { useStaging } from '../stage/useStaging';
 
 interface Props {
   /** A show, or just the pumpkins of a live performance. */
-  cast: Show | Pick<Show, 'pumpkins' | 'pumpkinCount'>;
+  cast: Pick<Show, 'pumpkins' | 'pumpkinCount' | 'oldAlignment'>;
   minuteId: string;
   playing?: boolean;
   /** Turn off to let the phone sleep. */
   awake?: boolean;
+  /** Offers Sync. A live voice has no recorded sound to be matched to. */
+  sync?: boolean;
   caption?: string;
+  /** Takes the controls' place until it is answered. A `<Prompt>` would light the porch. */
+  question?: Question;
   actions: ProjectorAction[];
-  onAlign?: () => void;
+  /** What a tap on the bare stage does, if not bring up the controls. */
+  onTap?: () => void;
   onExit: () => void;
   /** Draws the full-screen stage. */
-  children: (layout: Layout, aligning: boolean) => ReactNode;
+  children: (staging: Staging, aligning: boolean) => ReactNode;
 }
 
-/** Black but for the faces. Everything else, the free time too, comes and goes with a tap. */
+/** Black but for the faces. Whatever else it shows lands on the porch, so that is dim and brief. */
 export function ProjectorView(props: Props) {
-  const { cast, playing = true, awake = true, onAlign, children } = props;
-  const { library, services } = useApp();
-  const navigation = useNavigation<Navigation>();
-  const controls = useControls(playing);
-  const [helpOpen, setHelpOpen] = useState(false);
+  const { cast, playing = true, awake = true, children } = props;
+  const { system } = useApp().services;
+  const staging = useStaging(cast);
+  const unlockQuestion = useUnlockQuestion();
+  const [syncing, setSyncing] = useState(false);
   const [alignment, setAlignment] = useState<Alignment>();
   const align = useCallback<Align>((step) => setAlignment((now) => now && step(now)), []);
 
-  const { pumpkins, pumpkinCount } = cast;
-  const show = 'id' in cast ? cast : undefined;
-  const stageLayout = show?.stageLayout ?? null;
-  const porchLayout = useSingle(library.porch).layout;
-  const layout = useMemo(
-    () => projectorLayout({ pumpkins, pumpkinCount, stageLayout }, porchLayout),
-    [porchLayout, pumpkinCount, pumpkins, stageLayout],
-  );
+  const inFront = useIsFocused();
+  useMarkProjecting(inFront);
+  useEffect(() => (awake && inFront ? system.keepAwake() : undefined), [awake, inFront, system]);
 
-  useEffect(() => (awake ? services.system.keepAwake() : undefined), [awake, services]);
-
-  function openAlign() {
-    onAlign?.();
-    setAlignment(startAligning(layout));
+  function stage() {
+    if (syncing) return null;
+    if (!alignment) return children(staging, false);
+    const { faces, layout } = alignment;
+    // What is playing has no poses for a pumpkin that hasn't been saved yet.
+    if (faces.length !== staging.faces.length) return <IdleStage faces={faces} layout={layout} />;
+    return children({ ...staging, faces, layout }, true);
   }
 
-  function closeAlign() {
-    setAlignment(undefined);
-    controls.welcomeBack();
-  }
+  function controls() {
+    if (syncing) return <SyncMode staging={staging} onClose={() => setSyncing(false)} />;
+    if (alignment) {
+      return (
+        <AlignMode
+          alignment={alignment}
+          align={align}
+          oldAlignment={cast.oldAlignment}
+          onClose={() => setAlignment(undefined)}
+        />
+      );
+    }
+    const question = props.question ?? unlockQuestion;
+    if (question) return <QuestionBar layout={staging.layout} question={question} />;
 
-  const actions = [...props.actions, { icon: 'crop-free', label: 'Align', onPress: openAlign }];
-  // A live voice has no recorded sound to be matched to.
-  if (show) {
-    const onPress = () => navigation.navigate('Calibration');
-    actions.push({ icon: 'metronome', label: 'Sync', onPress });
+    const actions = [
+      { icon: 'close', label: 'Exit', onPress: props.onExit },
+      ...props.actions,
+      { icon: 'crop-free', label: 'Align', onPress: () => setAlignment(startAligning(staging)) },
+      ...(props.sync
+        ? [{ icon: 'metronome', label: 'Sync', onPress: () => setSyncing(true) }]
+        : []),
+    ];
+    return (
+      <Controls
+        layout={staging.layout}
+        minuteId={props.minuteId}
+        playing={playing}
+        caption={props.caption}
+        actions={actions}
+        onTap={props.onTap}
+      />
+    );
   }
 
   return (
     <View style={styles.screen}>
-      {children(alignment?.layout ?? layout, alignment !== undefined)}
-      {alignment ? (
-        <AlignMode
-          show={show}
-          linedUp={lineUp(pumpkins, pumpkinCount)}
-          porchLayout={porchLayout && projectorLayout({ ...cast, stageLayout: null }, porchLayout)}
-          alignment={alignment}
-          align={align}
-          onClose={closeAlign}
-        />
-      ) : (
-        <Pressable
-          role="button"
-          aria-label={controls.visible ? 'Hide controls' : 'Show controls'}
-          accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={() => controls.toggle('screenReader')}
-          onPress={ignoringDoubleTaps(() => controls.toggle('tap'))}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      {controls.visible && !alignment && (
-        <Controls
-          minuteId={props.minuteId}
-          caption={props.caption}
-          actions={actions}
-          onAnyAction={controls.prolong}
-          onHelp={() => setHelpOpen(true)}
-          onExit={props.onExit}
-        />
-      )}
-      {helpOpen && <ProjectorHelp onDismiss={() => setHelpOpen(false)} />}
+      {stage()}
+      {controls()}
     </View>
   );
 }

@@ -2,33 +2,43 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
 import { Tappable } from '../../ui/Tappable';
-import { colors, MAX_LABEL_SCALE, radius, space, TOUCH_SIZE } from '../../ui/theme';
+import { colors, MAX_LABEL_SCALE, radius, TOUCH_SIZE } from '../../ui/theme';
 
-interface Props {
+export const BUTTON = { width: 54, height: TOUCH_SIZE };
+
+export interface ProjectorAction {
   icon: string;
+  /** Ten letters at most. */
   label: string;
-  /** Given only when the button is one of a set of choices. */
-  chosen?: boolean;
+  /** What a screen reader says, if not the label. */
+  spoken?: string;
+  main?: boolean;
   disabled?: boolean;
+  /** Takes quick taps one after another. */
   repeats?: boolean;
   onPress: () => void;
 }
 
-export function ToolButton({ icon, label, chosen, disabled, ...press }: Props) {
-  const color = chosen ? colors.lantern : colors.moon;
+export function ToolButton({ icon, label, spoken, main, disabled, ...press }: ProjectorAction) {
+  const color = main ? colors.dimLantern : colors.dim;
   return (
     <Tappable
       borderless
-      role={chosen === undefined ? 'button' : 'radio'}
-      aria-label={label}
-      aria-checked={chosen}
+      role="button"
+      aria-label={spoken ?? label}
       disabled={disabled}
       {...press}
-      style={[styles.button, chosen && styles.chosen, disabled && styles.disabled]}
+      style={styles.button}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, disabled && styles.disabled]}>
         <Icon source={icon} size={22} color={color} />
-        <Text variant="labelSmall" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={{ color }}>
+        <Text
+          variant="labelSmall"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          style={[styles.label, { color }]}
+        >
           {label}
         </Text>
       </View>
@@ -37,14 +47,8 @@ export function ToolButton({ icon, label, chosen, disabled, ...press }: Props) {
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.large },
-  chosen: { backgroundColor: colors.lanternShade },
+  button: { borderRadius: radius.small, backgroundColor: colors.stage },
+  content: { ...BUTTON, alignItems: 'center', justifyContent: 'center' },
   disabled: { opacity: 0.4 },
-  content: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: TOUCH_SIZE + space.s,
-    minHeight: TOUCH_SIZE,
-    paddingHorizontal: space.s,
-  },
+  label: { letterSpacing: 0 },
 });

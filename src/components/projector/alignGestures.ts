@@ -1,20 +1,16 @@
 import { Gesture } from 'react-native-gesture-handler';
 
-import { adjust, type Align } from './alignment';
-import { drag, grab, release } from './grip';
+import { adjustByGesture, type Align } from './alignment';
+import { scaleOn } from './faceFrames';
+import { drag, grab, HANDLE_REACH, release } from './grip';
 import { type Size, STAGE } from '../../stage/layout';
-import { TOUCH_SIZE } from '../../ui/theme';
 
 /** Small, so that a face can be moved by a hair. */
 const DRAG_SLOP = 4;
 
-/** Screen points to a stage unit. */
-export const scaleOn = ({ width, height }: Size) =>
-  Math.min(width / STAGE.width, height / STAGE.height);
-
 export function alignGestures(screen: Size, align: Align) {
   const scale = scaleOn(screen);
-  const reach = TOUCH_SIZE / 2 / scale;
+  const reach = HANDLE_REACH / scale;
   const onStage = (x: number, y: number) => ({
     x: STAGE.width / 2 + (x - screen.width / 2) / scale,
     y: STAGE.height / 2 + (y - screen.height / 2) / scale,
@@ -43,7 +39,7 @@ export function alignGestures(screen: Size, align: Align) {
     .withTestId('align-pinch')
     .runOnJS(true)
     .onChange(({ scaleChange }) =>
-      align((now) => adjust(now, { wider: scaleChange, taller: scaleChange }, 'gesture')),
+      align((now) => adjustByGesture(now, { wider: scaleChange, taller: scaleChange })),
     )
     .onEnd(() => align(release));
 
@@ -51,7 +47,7 @@ export function alignGestures(screen: Size, align: Align) {
     .withTestId('align-twist')
     .runOnJS(true)
     .onChange(({ rotationChange }) =>
-      align((now) => adjust(now, { clockwiseDeg: (rotationChange * 180) / Math.PI }, 'gesture')),
+      align((now) => adjustByGesture(now, { clockwiseDeg: (rotationChange * 180) / Math.PI })),
     )
     .onEnd(() => align(release));
 

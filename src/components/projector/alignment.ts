@@ -1,18 +1,16 @@
 import { clamp } from '../../lib/curves';
 import type { Layout, Placement } from '../../show/layout';
+import type { PorchPumpkins } from '../../show/porch';
 import { STAGE } from '../../stage/layout';
 
-export type Light = 'brightness' | 'glow';
-
-/** A layout while it is being lined up. */
-export interface Alignment {
-  layout: Layout;
+/** The porch while it is being set up. */
+export interface Alignment extends PorchPumpkins {
   /** What Undo goes back to, oldest first. */
-  past: Layout[];
+  past: PorchPumpkins[];
   /** The chosen pumpkin. */
   pumpkin: number;
-  /** The changes of one run, such as a drag, are undone together. */
-  run?: 'gesture' | Light;
+  /** The changes of one drag, pinch or twist are undone together. */
+  inGesture: boolean;
   /** What a drag takes hold of. */
   grip: 'face' | 'width' | 'height';
 }
@@ -33,41 +31,37 @@ export const MIN_SIZE = 60;
 const MAX_SIZE = 2 * STAGE.height;
 const MAX_STRETCH = 3;
 
-export function startAligning(layout: Layout): Alignment {
-  return { layout, past: [], pumpkin: 1, grip: 'face' };
+export function startAligning({ faces, layout }: PorchPumpkins): Alignment {
+  return { faces, layout, past: [], pumpkin: 1, inGesture: false, grip: 'face' };
 }
 
-export function change(
-  alignment: Alignment,
-  changes: Partial<Layout>,
-  run?: Alignment['run'],
-): Alignment {
-  const { layout, past } = alignment;
-  const continues = run !== undefined && run === alignment.run;
+export function change(alignment: Alignment, changes: Partial<Layout>): Alignment {
+  const { faces, layout, past, inGesture } = alignment;
   return {
     ...alignment,
     layout: { ...layout, ...changes },
-    past: continues ? past : [...past, layout],
-    run,
+    past: inGesture ? past : [...past, { faces, layout }],
   };
 }
 
 export function undo(alignment: Alignment): Alignment {
-  const { layout, past } = alignment;
-  return { ...alignment, layout: past.at(-1) ?? layout, past: past.slice(0, -1), run: undefined };
+  const { past } = alignment;
+  const { faces, layout } = past.at(-1) ?? alignment;
+  const pumpkin = Math.min(alignment.pumpkin, faces.length);
+  return { ...alignment, faces, layout, pumpkin, past: past.slice(0, -1) };
 }
 
 /** Adjusts the chosen pumpkin. */
-export function adjust(
-  alignment: Alignment,
-  adjustment: Adjustment,
-  run?: Alignment['run'],
-): Alignment {
+export function adjust(alignment: Alignment, adjustment: Adjustment): Alignment {
   const { layout, pumpkin } = alignment;
   const placements = layout.placements.map((placement, index) =>
     index + 1 === pumpkin ? adjusted(placement, adjustment, layout.mirrored) : placement,
   );
-  return change(alignment, { placements }, run);
+  return change(alignment, { placements });
+}
+
+export function adjustByGesture(alignment: Alignment, adjustment: Adjustment): Alignment {
+  return { ...adjust(alignment, adjustment), inGesture: true };
 }
 
 function adjusted(placement: Placement, adjustment: Adjustment, mirrored: boolean): Placement {
@@ -88,10 +82,4 @@ export function shiftStage(alignment: Alignment, adjustment: Adjustment): Alignm
   return change(alignment, {
     placements: placements.map((placement) => adjusted(placement, adjustment, mirrored)),
   });
-}
-
-/** Keeps the saved places of pumpkins that this show doesn't use. */
-export function savedOver(layout: Layout, saved: Layout | null): Layout {
-  const unused = saved?.placements.slice(layout.placements.length) ?? [];
-  return { ...layout, placements: [...layout.placements, ...unused] };
 }

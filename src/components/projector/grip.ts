@@ -1,27 +1,13 @@
-import { adjust, type Alignment, MIN_SIZE } from './alignment';
-import type { Layout } from '../../show/layout';
-import { sizeOf, STAGE } from '../../stage/layout';
+import { adjustByGesture, type Alignment, MIN_SIZE } from './alignment';
+import { type FaceFrame, framesOf } from './faceFrames';
+
+/** In screen points. A handle stands this far outside its outline, so no touch on a face takes it. */
+export const HANDLE_REACH = 22;
 
 /** In stage units, as seen on the screen. */
 interface Point {
   x: number;
   y: number;
-}
-
-export interface FaceFrame extends Point {
-  width: number;
-  height: number;
-  rotationDeg: number;
-}
-
-/** The box around each face, as seen on the screen. */
-export function framesOf({ placements, mirrored }: Layout): FaceFrame[] {
-  return placements.map((placement) => ({
-    ...sizeOf(placement),
-    x: mirrored ? STAGE.width - placement.x : placement.x,
-    y: placement.y,
-    rotationDeg: mirrored ? -placement.rotationDeg : placement.rotationDeg,
-  }));
 }
 
 /** Where a point lies along a turned face's own axes. */
@@ -37,12 +23,11 @@ function isInside(frame: FaceFrame, point: Point): boolean {
   return Math.abs(x) <= frame.width / 2 && Math.abs(y) <= frame.height / 2;
 }
 
-/** The middle of a face moves it, even if the face is so small that its handles are in reach. */
 function handleAt(frame: FaceFrame, point: Point, reach: number) {
   const { x, y } = fromCenter(frame, point);
-  const toWidth = Math.hypot(Math.abs(x) - frame.width / 2, y);
-  const toHeight = Math.hypot(x, Math.abs(y) - frame.height / 2);
-  if (Math.min(toWidth, toHeight) > Math.min(reach, Math.hypot(x, y))) return undefined;
+  const toWidth = Math.hypot(Math.abs(x) - frame.width / 2 - reach, y);
+  const toHeight = Math.hypot(x, Math.abs(y) - frame.height / 2 - reach);
+  if (Math.min(toWidth, toHeight) >= reach) return undefined;
   return toWidth < toHeight ? 'width' : 'height';
 }
 
@@ -50,12 +35,11 @@ function handleAt(frame: FaceFrame, point: Point, reach: number) {
 export function grab(alignment: Alignment, point: Point, reach: number): Alignment {
   const frames = framesOf(alignment.layout);
   const chosen = frames[alignment.pumpkin - 1];
-  const handle = chosen && handleAt(chosen, point, reach);
-  if (handle) return { ...alignment, grip: handle };
+  if (!chosen || isInside(chosen, point)) return { ...alignment, grip: 'face' };
 
   const touched = frames.findLastIndex((frame) => isInside(frame, point));
-  const keepsChosen = touched < 0 || (chosen && isInside(chosen, point));
-  return { ...alignment, grip: 'face', pumpkin: keepsChosen ? alignment.pumpkin : touched + 1 };
+  if (touched >= 0) return { ...alignment, grip: 'face', pumpkin: touched + 1 };
+  return { ...alignment, grip: handleAt(chosen, point, reach) ?? 'face' };
 }
 
 /** A face stretches about its center, so both edges move. */
@@ -68,7 +52,7 @@ export function drag(alignment: Alignment, point: Point, move: Point): Alignment
   const { grip, layout, pumpkin } = alignment;
   const frame = framesOf(layout)[pumpkin - 1];
   if (!frame || grip === 'face') {
-    return adjust(alignment, { right: move.x, down: move.y }, 'gesture');
+    return adjustByGesture(alignment, { right: move.x, down: move.y });
   }
   const to = fromCenter(frame, point);
   const from = fromCenter(frame, { x: point.x - move.x, y: point.y - move.y });
@@ -76,9 +60,9 @@ export function drag(alignment: Alignment, point: Point, move: Point): Alignment
     grip === 'width'
       ? { wider: growth(frame.width, from.x, to.x) }
       : { taller: growth(frame.height, from.y, to.y) };
-  return adjust(alignment, stretch, 'gesture');
+  return adjustByGesture(alignment, stretch);
 }
 
 export function release(alignment: Alignment): Alignment {
-  return { ...alignment, grip: 'face', run: undefined };
+  return { ...alignment, grip: 'face', inGesture: false };
 }

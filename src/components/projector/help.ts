@@ -17,25 +17,39 @@ export const PROJECTOR_HELP = {
   align: {
     title: 'Align',
     body: [
-      'Watch your pumpkins, and drag each face onto its own. Pinch to resize, twist to turn, and pull a dot on its outline to stretch it. A drag on the empty stage moves the chosen face too.',
-      'The arrows nudge the chosen face a little at a time. Stage nudges all the faces together, for when the projector gets bumped. The numbered button chooses the next face.',
-      'Undo takes back one change. Reset starts again from the plain line-up, and Porch goes back to your porch layout, or forgets it.',
+      'Align sets up your porch, once for every show, the night and karaoke. Watch your pumpkins, and drag each face onto its own.',
+      'Pinch to resize, twist to turn, and pull a dot beside a face to stretch it. A drag on the empty stage moves the chosen face too.',
     ].join('\n\n'),
   },
-  porchLayout: {
-    title: 'Use it for',
-    body: 'Every show: this becomes your porch layout, which all shows, the playlist and karaoke follow.\n\nThis show: it keeps an alignment of its own, and the porch layout stays as it is.',
+  porch: {
+    title: 'Porch',
+    body: [
+      'Add or remove faces until each real pumpkin has one. All of them are lit in every show, and those without a part listen.',
+      'Lead makes the chosen pumpkin number 1, which sings first and takes the solos.',
+      'Forget takes the porch down, and each show goes back to its own faces.',
+    ].join('\n\n'),
   },
-  brightness: {
-    title: 'Brightness',
-    body: 'Dims the faces. Lower it if the projector is so bright that their colors wash out on the pumpkins.',
+  move: {
+    title: 'Move',
+    body: 'Nudges the chosen face a little at a time. Tap another face, or Next, to choose it.',
   },
-  glow: {
-    title: 'Glow',
-    body: 'How far the light spreads beyond the cut-outs. Tighten it if it spills past your pumpkins onto the wall.',
+  fit: {
+    title: 'Fit',
+    body: 'Resizes, stretches and turns the chosen face a little at a time, until its outline sits inside its pumpkin.',
   },
-  mirror: {
-    title: 'Mirror',
-    body: 'Flips the picture left to right, for projecting from behind onto a sheet or a window.',
+  stage: {
+    title: 'Stage',
+    body: [
+      'The arrows nudge all the faces together, for when the projector gets bumped. Reset puts them back in a plain row.',
+      'Mirror flips the picture left to right, for projecting from behind onto a sheet or a window.',
+    ].join('\n\n'),
+  },
+  light: {
+    title: 'Light',
+    body: 'Dim the faces if their colors wash out on the pumpkins. Use less glow if light spills past them onto the wall.',
+  },
+  sync: {
+    title: 'Sync',
+    body: 'Stand where your visitors will. Say whether the mouths open early or late, as often as it takes, until they open right on the click.',
   },
 };

@@ -1,4 +1,4 @@
-import type { ProjectorAction } from './Controls';
+import type { ProjectorAction } from './ToolButton';
 import type { Playback } from '../playback/usePlayback';
 
 export function transportActions({ playing, play, pause, seek }: Playback): ProjectorAction[] {

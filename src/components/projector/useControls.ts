@@ -7,13 +7,14 @@ type Cause = 'arrival' | 'tap' | 'screenReader';
 
 /**
  * Controls hide three seconds after the last tap. Someone who has just arrived at a silent stage,
- * or uses a screen reader, gets as long as they need.
+ * is reading the help or uses a screen reader gets as long as they need.
  */
-export function useControls(playing: boolean) {
+export function useControls(playing: boolean, reading: boolean) {
   // An object, so that each tap is new and restarts the wait.
   const [shown, setShown] = useState<{ cause: Cause }>();
   const show = useCallback((cause: Cause) => setShown({ cause }), []);
-  const stays = shown?.cause === 'screenReader' || (shown?.cause === 'arrival' && !playing);
+  const stays =
+    reading || shown?.cause === 'screenReader' || (shown?.cause === 'arrival' && !playing);
 
   useFocusEffect(useCallback(() => show('arrival'), [show]));
 
@@ -23,13 +24,9 @@ export function useControls(playing: boolean) {
     return () => clearTimeout(timer);
   }, [shown, stays]);
 
-  const showAgain = (cause: Cause) =>
-    show(shown?.cause === 'screenReader' ? 'screenReader' : cause);
-
   return {
     visible: shown !== undefined,
     toggle: (cause: Cause) => (shown ? setShown(undefined) : show(cause)),
-    prolong: () => showAgain('tap'),
-    welcomeBack: () => showAgain('arrival'),
+    prolong: () => show(shown?.cause === 'screenReader' ? 'screenReader' : 'tap'),
   };
 }

@@ -2,11 +2,11 @@ import { useCallback } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { Stage, type StageProps } from './Stage';
+import { useStaging } from './useStaging';
 import { poseAt } from '../../choreography/poseAt';
 import type { Score } from '../../choreography/score';
 import { type ClockReading, positionAt } from '../../playback/clock';
 import type { Show } from '../../show/show';
-import { lineUp } from '../../stage/layout';
 
 interface Props extends Pick<StageProps, 'onPressFace'> {
   show: Show;
@@ -16,6 +16,7 @@ interface Props extends Pick<StageProps, 'onPressFace'> {
 
 /** A show's pumpkins, singing in time with its sound. */
 export function ShowStage({ show, score, clock, onPressFace }: Props) {
+  const { faces, layout } = useStaging(show);
   const posesAt = useCallback(
     (nowMs: number) => {
       'worklet';
@@ -25,12 +26,5 @@ export function ShowStage({ show, score, clock, onPressFace }: Props) {
     },
     [score, clock],
   );
-  return (
-    <Stage
-      faces={show.pumpkins.map(({ face }) => face)}
-      layout={lineUp(show.pumpkins, show.pumpkinCount)}
-      posesAt={posesAt}
-      onPressFace={onPressFace}
-    />
-  );
+  return <Stage faces={faces} layout={layout} posesAt={posesAt} onPressFace={onPressFace} />;
 }

@@ -9,8 +9,7 @@ import type { Look, Aspect } from '../../show/render';
 import type { Show } from '../../show/show';
 import { recordPicture } from '../../stage/recordPicture';
 import { buildScene, disposeScene, drawScene, type VideoScene } from '../../video/scene';
-import { useApp } from '../app/useApp';
-import { useSingle } from '../app/useStored';
+import { usePorchPumpkins } from '../stage/useStaging';
 
 interface Props {
   show: Show;
@@ -23,11 +22,11 @@ interface Props {
 }
 
 function useScene({ show, look, aspect, width }: Props) {
-  const porchLayout = useSingle(useApp().library.porch).layout;
+  const porchPumpkins = usePorchPumpkins();
   const scene = useSharedValue<VideoScene | null>(null);
   useEffect(() => {
     const pixelWidth = PixelRatio.getPixelSizeForLayoutSize(width);
-    const built = buildScene(Skia, { show, porchLayout, look, aspect }, pixelWidth);
+    const built = buildScene(Skia, { show, porchPumpkins, look, aspect }, pixelWidth);
     // Both steps queue on the UI thread, so neither falls in the middle of a frame.
     scheduleOnUI(() => scene.set(built));
     return () =>
@@ -35,7 +34,7 @@ function useScene({ show, look, aspect, width }: Props) {
         scene.set(null);
         disposeScene(built);
       });
-  }, [look, porchLayout, scene, aspect, show, width]);
+  }, [look, porchPumpkins, scene, aspect, show, width]);
   return scene;
 }
 

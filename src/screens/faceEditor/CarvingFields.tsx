@@ -4,7 +4,7 @@ import { FACE_HELP } from './help';
 import { PictureChoices } from './PictureChoices';
 import { FacePicture } from '../../components/stage/FacePicture';
 import { CHARACTERS, GLOW_COLORS } from '../../show/characters';
-import { type Face, faceRecord } from '../../show/pumpkin';
+import { type Face, faceRecord, isSameFace } from '../../show/pumpkin';
 import { EYE_STYLES } from '../../stage/styles/eyes';
 import { MOUTH_STYLES } from '../../stage/styles/mouths';
 import { NOSE_STYLES } from '../../stage/styles/noses';
@@ -31,14 +31,12 @@ const MOUTH: Crop = { centerY: 53, width: 164, height: 123, glow: 0.4 };
 const PICTURE_WIDTH = 72;
 
 const { eyeStyle, noseStyle, mouthStyle } = faceRecord.shape;
-const PARTS = faceRecord.keyof().options;
 
 /** The character, eyes, nose, mouth and glow of one face. */
 export function CarvingFields({ face, onChange }: Props) {
   function choice(name: string, parts: Partial<Face>) {
     const carved = { ...face, ...parts };
-    const chosen = PARTS.every((part) => carved[part] === face[part]);
-    return { name, chosen, onPress: () => onChange(carved) };
+    return { name, chosen: isSameFace(carved, face), onPress: () => onChange(carved) };
   }
 
   const closeUp = (name: string, part: Partial<Face>, crop: Crop) => ({

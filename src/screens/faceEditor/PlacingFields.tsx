@@ -1,11 +1,11 @@
 import { FACE_HELP } from './help';
-import { IN_ITS_SPOT, MAX_SCALE, MIN_SCALE, type Pumpkin } from '../../show/pumpkin';
+import { IN_ITS_SPOT, MAX_SCALE, MIN_SCALE, type Placing } from '../../show/pumpkin';
 import { ActionButton } from '../../ui/ActionButton';
 import { SliderField } from '../../ui/SliderField';
 
 interface Props {
-  pumpkin: Pumpkin;
-  onChange: (changes: Partial<Pumpkin>) => void;
+  placing: Placing;
+  onChange: (changes: Partial<Placing>) => void;
 }
 
 /** Far enough to take a face from the middle of the stage to its edge. */
@@ -19,8 +19,8 @@ function describeOffset(offset: number, less: string, more: string): string {
 }
 
 /** One face's size and position on the stage. */
-export function PlacingFields({ pumpkin, onChange }: Props) {
-  const moved = [pumpkin.scale - 1, pumpkin.offsetX, pumpkin.offsetY].some(
+export function PlacingFields({ placing, onChange }: Props) {
+  const moved = [placing.scale - 1, placing.offsetX, placing.offsetY].some(
     (change) => percentOf(change) !== 0,
   );
   return (
@@ -30,21 +30,21 @@ export function PlacingFields({ pumpkin, onChange }: Props) {
         min={MIN_SCALE}
         max={MAX_SCALE}
         step={0.05}
-        value={pumpkin.scale}
+        value={placing.scale}
         format={(scale) => `${percentOf(scale)}%`}
         onChange={(scale) => onChange({ scale })}
       />
       <SliderField
         help={FACE_HELP.across}
         {...OFFSET_RANGE}
-        value={pumpkin.offsetX}
+        value={placing.offsetX}
         format={(offset) => describeOffset(offset, 'left', 'right')}
         onChange={(offsetX) => onChange({ offsetX })}
       />
       <SliderField
         help={FACE_HELP.down}
         {...OFFSET_RANGE}
-        value={pumpkin.offsetY}
+        value={placing.offsetY}
         format={(offset) => describeOffset(offset, 'up', 'down')}
         onChange={(offsetY) => onChange({ offsetY })}
       />

@@ -4,18 +4,18 @@ import { livePoseAt } from '../../choreography/livePoseAt';
 import { vowelLoopAt } from '../../choreography/vowelLoop';
 import { Stage } from '../../components/stage/Stage';
 import { useEyes } from '../../components/stage/useEyes';
-import type { Show } from '../../show/show';
-import { lineUp } from '../../stage/layout';
+import type { Staging } from '../../stage/staging';
 
 interface Props {
-  show: Show;
+  staging: Staging;
   singer: number;
   onPressFace: (pumpkin: number) => void;
 }
 
-/** The whole line-up, with one pumpkin running through its mouth shapes. */
-export function RehearsalStage({ show: { pumpkins, pumpkinCount }, singer, onPressFace }: Props) {
+/** The whole stage, with one pumpkin running through its mouth shapes. */
+export function RehearsalStage({ staging: { faces, layout }, singer, onPressFace }: Props) {
   const eyes = useEyes();
+  const pumpkinCount = faces.length;
   const posesAt = useCallback(
     (nowMs: number) => {
       'worklet';
@@ -29,8 +29,8 @@ export function RehearsalStage({ show: { pumpkins, pumpkinCount }, singer, onPre
   );
   return (
     <Stage
-      faces={pumpkins.map(({ face }) => face)}
-      layout={lineUp(pumpkins, pumpkinCount)}
+      faces={faces}
+      layout={layout}
       posesAt={posesAt}
       onPressFace={pumpkinCount > 1 ? onPressFace : undefined}
     />

@@ -1,5 +1,5 @@
 const PLACING =
-  'Once you align the faces on real pumpkins, the projector follows that alignment instead. Porch videos seat the pumpkins on their own steps.';
+  'The projector follows it, on your porch too. Videos with scenery seat the pumpkins on their own steps.';
 
 export const FACE_HELP = {
   character: {

@@ -43,9 +43,9 @@ export function KaraokeProjector({ cast, face, controls, onExit }: Props) {
       actions={actions[controls.status]}
       onExit={onExit}
     >
-      {(layout, aligning) => (
+      {(staging, aligning) => (
         <>
-          <LiveStage fill cast={cast} face={face} layout={layout} />
+          <LiveStage fill cast={cast} face={face} staging={staging} />
           {!aligning && <OnSystemBack onBack={onExit} />}
         </>
       )}

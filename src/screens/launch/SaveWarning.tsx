@@ -6,6 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useApp } from '../../components/app/useApp';
 import { useSingle } from '../../components/app/useStored';
 import { ActionButton } from '../../ui/ActionButton';
+import { useProjecting } from '../../ui/Projecting';
 import { colors, space } from '../../ui/theme';
 
 const RETRY_EVERY_MS = 5000;
@@ -14,6 +15,7 @@ const RETRY_EVERY_MS = 5000;
 export function SaveWarning() {
   const { library } = useApp();
   const failed = useSingle(library.saveFailed);
+  const projecting = useProjecting();
   // Another failure needs no handling: the warning stays.
   const retry = useCallback(() => void library.saved().catch(() => {}), [library]);
 
@@ -23,7 +25,8 @@ export function SaveWarning() {
     return () => clearInterval(timer);
   }, [failed, retry]);
 
-  if (!failed) return null;
+  // The projector says it beside its controls: a bar would light the porch and shrink the stage.
+  if (!failed || projecting) return null;
   return (
     <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.warning}>
       <Icon source="content-save-alert-outline" size={24} color={colors.danger} />

@@ -5,6 +5,7 @@ import { Text } from 'react-native-paper';
 
 import { describeAnalysis } from '../../components/show/describeAnalysis';
 import { useSongStatus } from '../../components/show/useSongStatus';
+import { useStaging } from '../../components/stage/useStaging';
 import { formatTime } from '../../lib/formatTime';
 import type { Show } from '../../show/show';
 import { ActionButton } from '../../ui/ActionButton';
@@ -39,7 +40,8 @@ export const ShowCard = memo(function ShowCard({ show, onAction }: Props) {
   const { analyses } = useApp();
   const analysis = useAnalysisStatus(show.songId);
   const [swiped, setSwiped] = useState(false);
-  const pumpkins = show.pumpkinCount === 1 ? '1 pumpkin' : `${show.pumpkinCount} pumpkins`;
+  const { partCount } = useStaging(show);
+  const pumpkins = partCount === 1 ? '1 pumpkin' : `${partCount} pumpkins`;
   const facts = song ? ` · ${formatTime(song.durationMs)} · ${pumpkins}` : pumpkins;
 
   function analyze() {

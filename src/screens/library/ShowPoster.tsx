@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { FacePicture } from '../../components/stage/FacePicture';
+import { useStaging } from '../../components/stage/useStaging';
 import type { Show } from '../../show/show';
 import { colors, space } from '../../ui/theme';
 
@@ -9,10 +10,11 @@ const FACE_SIZE = 104;
 
 /** A show's pumpkins in a row, unlit if the show can't play yet. */
 export function ShowPoster({ show, lit }: { show: Show; lit: boolean }) {
+  const { faces, partCount } = useStaging(show);
   return (
     <View style={styles.poster}>
       <View style={[styles.faces, !lit && styles.unlit]}>
-        {show.pumpkins.slice(0, show.pumpkinCount).map(({ face }, index) => (
+        {faces.slice(0, partCount).map((face, index) => (
           <FacePicture key={index} face={face} size={FACE_SIZE} />
         ))}
       </View>

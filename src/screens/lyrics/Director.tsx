@@ -32,7 +32,7 @@ const TABS: Choice<Tab>[] = [
   { value: 'phrases', label: 'Phrases' },
 ];
 
-export function Director({ show, analysis, cues, score }: ScoredShow) {
+export function Director({ show, staging, analysis, cues, score }: ScoredShow) {
   const { width, height } = useWindowDimensions();
   const notify = useNotify();
   const playback = usePlayback(useApp().performance);
@@ -100,7 +100,7 @@ export function Director({ show, analysis, cues, score }: ScoredShow) {
     </>
   );
 
-  const rehearsal = { playback, cues, pumpkinCount: show.pumpkinCount, direct };
+  const rehearsal = { playback, cues, pumpkinCount: staging.partCount, direct };
   return (
     <Screen title="Lyrics" actions={actions} stage={stage} scrolls={false}>
       {listsLines ? (

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { describeNight } from './describeNight';
 import { useApp } from '../../components/app/useApp';
-import { useRecord, useSingle } from '../../components/app/useStored';
+import { useSingle } from '../../components/app/useStored';
 import { usePlayback } from '../../components/playback/usePlayback';
 import { ProjectedStage } from '../../components/projector/ProjectedStage';
 import { ProjectorView } from '../../components/projector/ProjectorView';
@@ -22,28 +22,28 @@ function NightShow({ night, onExit }: { night: Night; onExit: () => void }) {
   const playback = usePlayback(performance);
 
   const state = useSyncExternalStore(night.subscribe, night.state);
-  // The stored show has any alignment that was made since the night began.
-  const show = useRecord(library.shows, state.show.id) ?? state.show;
   const over = state.phase === 'over';
   const dark = over || (state.phase === 'pause' && playlist.betweenSongs === 'dark');
   const next = { icon: 'skip-next', label: 'Next', onPress: night.skip };
 
   return (
     <ProjectorView
-      cast={show}
+      sync
+      cast={state.show}
       minuteId={PLAYLIST_MINUTE}
       playing={playback.playing}
       awake={!over}
       caption={describeNight(state)}
       actions={over ? transportActions(playback) : [...transportActions(playback), next]}
-      // The next show must not come on while this one is being aligned.
-      onAlign={night.pause}
       onExit={onExit}
     >
-      {(layout, aligning) => (
+      {(staging, aligning) => (
         <ProjectedStage
-          show={show}
-          layout={dark && !aligning ? { ...layout, placements: [] } : layout}
+          staging={
+            dark && !aligning
+              ? { ...staging, layout: { ...staging.layout, placements: [] } }
+              : staging
+          }
           clock={playback.clock}
           singing={playback.playing && state.phase === 'song'}
         />

@@ -17,13 +17,14 @@ function Projector({ show, onExit }: { show: Show; onExit: () => void }) {
   const { clock, playing } = playback;
   return (
     <ProjectorView
+      sync
       cast={show}
       minuteId={show.id}
       playing={playing}
       actions={transportActions(playback)}
       onExit={onExit}
     >
-      {(layout) => <ProjectedStage show={show} layout={layout} clock={clock} singing={playing} />}
+      {(staging) => <ProjectedStage staging={staging} clock={clock} singing={playing} />}
     </ProjectorView>
   );
 }

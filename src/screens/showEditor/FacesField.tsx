@@ -3,6 +3,7 @@ import { Text } from 'react-native-paper';
 
 import { EDITOR_HELP } from './help';
 import { FacePicture } from '../../components/stage/FacePicture';
+import { useStaging } from '../../components/stage/useStaging';
 import type { Show } from '../../show/show';
 import { Field } from '../../ui/Field';
 import { Tappable } from '../../ui/Tappable';
@@ -15,10 +16,11 @@ interface Props {
 
 /** Each face over its number, in the color that marks its lines on the timeline. */
 export function FacesField({ show, onPressFace }: Props) {
+  const { faces } = useStaging(show);
   return (
     <Field help={EDITOR_HELP.faces}>
       <View style={styles.row}>
-        {show.pumpkins.slice(0, show.pumpkinCount).map(({ face }, index) => {
+        {faces.map((face, index) => {
           const pumpkin = index + 1;
           return (
             <Tappable

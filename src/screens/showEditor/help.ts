@@ -15,7 +15,7 @@ export const EDITOR_HELP = {
   },
   projector: {
     title: 'Projector',
-    body: 'Plays the show full screen with only the faces lit. Mirror your phone to a projector, aim it at real pumpkins and line the faces up with Align.',
+    body: 'Plays the show full screen with only the faces lit. Mirror your phone to a projector, aim it at real pumpkins and set up your porch with Align.',
   },
   render: {
     title: 'Render',

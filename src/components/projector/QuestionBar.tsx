@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Toolbar } from './Toolbar';
+import type { Layout } from '../../show/layout';
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirm: { label: string; onPress: () => void };
+  dismissLabel?: string;
+  onDismiss: () => void;
+}
+
+/** Asks what a `<Prompt>` would, without lighting the porch. */
+export function QuestionBar({ layout, question }: { layout: Layout; question: Question }) {
+  const { title, message, confirm, dismissLabel = 'Cancel', onDismiss } = question;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  return (
+    <Toolbar
+      layout={layout}
+      lines={[title, message]}
+      actions={[
+        { icon: 'close', label: dismissLabel, onPress: onDismiss },
+        { icon: 'check', label: confirm.label, main: true, onPress: confirm.onPress },
+      ]}
+    />
+  );
+}
