@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { TEST_PURCHASE_ID } from '../../dev/fakePurchases';
+import { launchApp } from '../support/launchApp';
 import { listenFor } from '../support/listenFor';
 import { openShow } from '../support/openShow';
 import { press } from '../support/press';
@@ -172,6 +173,17 @@ describe('a pending order', () => {
 
   test('unlocks by itself while Unlock is open', async () => {
     expect(await screen.findByText(UNLOCKED, {}, { timeout: 30_000 })).toBeOnTheScreen();
+  });
+
+  test('that is found paid at launch is announced in the Library', async () => {
+    let answer;
+    buy.mockReturnValue(new Promise((resolve) => (answer = resolve)));
+    screen.unmount();
+    await launchApp(services);
+
+    await act(async () => answer({ status: 'paid', id: TEST_PURCHASE_ID }));
+
+    expect(await screen.findByText(/The full version is yours/)).toBeOnTheScreen();
   });
 
   test('shows an address that is added to it', async () => {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { EMAIL_KEYBOARD } from './EmailField';
 import { Problem } from './Problem';
 import { useAttempt } from './useAttempt';
 import { Prompt } from '../../ui/Prompt';
@@ -52,10 +53,7 @@ export function AddressPrompt({
         error={isWrong}
         onChangeText={setTyped}
         onSubmitEditing={submit}
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
+        {...EMAIL_KEYBOARD}
       />
       <Problem message={isWrong ? 'Check this address.' : problem} />
     </Prompt>

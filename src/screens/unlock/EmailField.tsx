@@ -6,6 +6,13 @@ import { UNLOCK_HELP } from './help';
 import { Field } from '../../ui/Field';
 import { colors, TOUCH_SIZE } from '../../ui/theme';
 
+export const EMAIL_KEYBOARD = {
+  keyboardType: 'email-address',
+  autoCapitalize: 'none',
+  autoComplete: 'email',
+  autoCorrect: false,
+} as const;
+
 interface Props {
   ref: Ref<NativeTextInput>;
   value: string;
@@ -30,10 +37,7 @@ export function EmailField({ ref, value, isWrong, onChange }: Props) {
         value={value}
         error={isWrong}
         onChangeText={onChange}
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
+        {...EMAIL_KEYBOARD}
         returnKeyType="done"
         style={styles.input}
         outlineStyle={styles.outline}

@@ -43,7 +43,7 @@ export function PaymentDue({ instructions, price, reference, email }: Payment) {
     <LockedFrame problem={problem} mainAction={checkButton}>
       <Headline
         title="Waiting for your payment"
-        message="Your order is saved. Come back any time."
+        message="You can close the app meanwhile."
         showsFaces={false}
       />
       <Passage icon="cash" title={title} body={instructions} />
