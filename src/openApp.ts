@@ -1,4 +1,5 @@
 import { createJokeReader } from './jokes/jokes';
+import { createParty } from './karaoke/party/party';
 import { createPerformance } from './playback/performance';
 import type { Services } from './services';
 import { createPorchEdits } from './show/porchEdits';
@@ -35,7 +36,9 @@ export async function openApp(services: Services) {
   const unlock = startCheckout(services, library);
   const renders = await openRenders({ services, library, songs }, unlock);
   const performance = createPerformance({ services, library, songs, analyses });
-  performance.freeMinutes.onNearlyUsedUp(unlock.check);
+  const { freeMinutes } = performance;
+  freeMinutes.onNearlyUsedUp(unlock.check);
+  const shows = createShowEdits(library, system.newId);
 
   return {
     services,
@@ -45,12 +48,13 @@ export async function openApp(services: Services) {
     jokes,
     renders,
     shows: {
-      ...createShowEdits(library, system.newId),
+      ...shows,
       remove: (show: Show) => removeShow(files, library, { renders, analyses }, show),
     },
     porch: createPorchEdits(library),
     settings: createSettingsEdits(library),
     performance,
+    party: createParty({ services, library, songs, shows, analyses, freeMinutes }),
     unlock,
     cache: createCache(files, analyses.betweenJobs),
   };

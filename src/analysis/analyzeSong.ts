@@ -95,10 +95,10 @@ async function analyze({ files, models }: AnalysisServices, job: AnalysisJob) {
   };
 }
 
-async function writeStems(
+export async function writeStems(
   { files, models }: AnalysisServices,
   song: Wav,
-  job: AnalysisJob,
+  job: Pick<AnalysisJob, 'vocalsPath' | 'accompanimentPath'>,
   watch: Watch,
 ) {
   let odds: VoiceOdds = { singing: new Float32Array(0), several: new Float32Array(0) };

@@ -7,7 +7,7 @@ import { sine } from '../../test/support/measureSound';
 import { midiFile, note } from '../../test/support/midiFile';
 
 const SECOND = sine({ ms: 1000 });
-const midi = () => readMidiBacking({ title: 'Song', bytes: midiFile([[note(0, 2000)]]) });
+const midi = () => readMidiBacking(midiFile([[note(0, 2000)]]));
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -69,6 +69,19 @@ test('a take that has met its limit cannot be carried on', async () => {
   await singFor(1000);
 
   expect(singAlong.take.recordedMs()).toBe(500);
+});
+
+test('once its limit is lifted, a take carries on from where it stopped', async () => {
+  let limitMs = 500;
+  const reachesLimit = (_, positionMs) => positionMs >= limitMs;
+  const { singAlong, singFor } = setUp({ backing: await midi(), reachesLimit });
+  await singFor(1000);
+
+  limitMs = Infinity;
+  singAlong.liftLimit();
+  await singFor(700);
+
+  expect(singAlong.positionMs()).toBeCloseTo(1000, -2);
 });
 
 test.each([

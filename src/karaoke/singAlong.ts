@@ -1,20 +1,30 @@
+import type { Backing } from './backing';
 import { createListeners } from '../lib/listeners';
 import { clockNow } from '../playback/clock';
 import { feedSpeaker } from '../playback/feedSpeaker';
 import type { Services } from '../services';
-import type { Backing } from './backing';
+import type { Show } from '../show/show';
 import { feedSynthesizer } from './synth/feedSynthesizer';
 import { createTake, MAX_TAKE_MS, type Take } from './take';
 
 /** A paused take can be carried on. A finished one has met the song's end or a limit. */
 export type SingAlongStatus = 'ready' | 'singing' | 'paused' | 'finished';
 
+type Status = SingAlongStatus | 'atLimit';
+
 /** One go at a song: its backing, and the voice recorded in step with it. */
 export interface SingAlong {
-  backing: Backing | null;
+  backing(): Backing | null;
+  /** To the same music in another mix. It is heard from the next `sing`. */
+  changeBacking(backing: Backing): void;
   take: Take;
   sing(): void;
   pause(): void;
+  /** Lets a take that has met its limit be carried on. */
+  liftLimit(): void;
+  /** The show that was made of the take and its backing as they are now. */
+  savedShow(): Show | undefined;
+  markSaved(show: Show): void;
   /** Takes every buffer from the microphone, and keeps those heard while singing. */
   hear(samples: Float32Array): void;
   status(): SingAlongStatus;
@@ -28,7 +38,7 @@ export interface SingAlongOptions {
   /** Told of each stretch of time sung. It returns true to finish the take there. */
   reachesLimit(sungMs: number, positionMs: number): boolean;
   /** The backing fell silent, and the take has paused. */
-  onBackingLost(): void;
+  onBackingLost?(): void;
 }
 
 /** The system moves the sound to or from headphones well within this. */
@@ -36,11 +46,13 @@ const LOST_AFTER_MS = 3000;
 
 export function createSingAlong(
   { audio, soundGraphs, system }: Pick<Services, 'audio' | 'soundGraphs' | 'system'>,
-  { backing, reachesLimit, onBackingLost }: SingAlongOptions,
+  { backing: firstBacking, reachesLimit, onBackingLost }: SingAlongOptions,
 ): SingAlong {
   const take = createTake();
   const { notify, subscribe } = createListeners();
-  let status: SingAlongStatus = 'ready';
+  let backing = firstBacking;
+  let savedShow: Show | undefined;
+  let status: Status = 'ready';
   let positionMs = 0;
   let movedAtMs = 0;
   /** Recording waits for the backing, which takes a moment to start. */
@@ -48,8 +60,9 @@ export function createSingAlong(
   let stops: (() => void)[] = [];
 
   function sing() {
-    if (status === 'singing' || status === 'finished') return;
+    if (status !== 'ready' && status !== 'paused') return;
     status = 'singing';
+    savedShow = undefined;
     recording = !backing;
     movedAtMs = clockNow();
     stops = [
@@ -82,21 +95,22 @@ export function createSingAlong(
   function moveTo(nextMs: number) {
     const sungMs = nextMs - positionMs;
     positionMs = nextMs;
-    if (reachesLimit(sungMs, positionMs) || positionMs >= MAX_TAKE_MS) finish();
+    if (reachesLimit(sungMs, positionMs)) halt('atLimit');
+    else if (positionMs >= MAX_TAKE_MS) finish();
     else notify();
   }
 
   function onLost() {
     pause();
-    onBackingLost();
+    onBackingLost?.();
   }
 
-  function halt(next: SingAlongStatus) {
+  function halt(next: Status) {
     stops.splice(0).forEach((stop) => stop());
     recording = false;
     take.cut();
     status = take.recordedMs() > 0 ? next : 'ready';
-    if (status !== 'paused') positionMs = 0;
+    if (status === 'ready') positionMs = 0;
     notify();
   }
 
@@ -109,16 +123,29 @@ export function createSingAlong(
   }
 
   return {
-    backing,
+    backing: () => backing,
+    changeBacking(next) {
+      backing = next;
+      savedShow = undefined;
+      notify();
+    },
     take,
     sing,
     pause,
+    liftLimit() {
+      if (status === 'atLimit') halt('paused');
+    },
+    savedShow: () => savedShow,
+    markSaved(show) {
+      savedShow = show;
+      notify();
+    },
     hear(samples) {
       if (!recording) return;
       take.append(samples);
       if (!backing) moveTo(take.recordedMs());
     },
-    status: () => status,
+    status: () => (status === 'atLimit' ? 'finished' : status),
     positionMs: () => positionMs,
     subscribe,
   };

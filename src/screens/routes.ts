@@ -18,7 +18,7 @@ export type Routes = {
   Playlist: undefined;
   Night: undefined;
   Calibration: undefined;
-  Karaoke: undefined;
+  Karaoke: { showId?: string } | undefined;
   /** `limit` names the free limit that the user has just met, if any. */
   Unlock: { limit?: 'playback' | 'video' } | undefined;
   Settings: undefined;

@@ -1,3 +1,4 @@
+import type { MicrophoneStatus } from '../../karaoke/voice/listen';
 import { ActionButton } from '../../ui/ActionButton';
 import { Explanation } from '../../ui/Explanation';
 import { Note } from '../../ui/Note';
@@ -23,10 +24,19 @@ export function MicrophoneDenied({ title }: { title: string }) {
   );
 }
 
-export function MicrophoneBusy() {
+export function describeMicrophone(status: MicrophoneStatus | undefined): string | undefined {
+  if (status === 'denied') return "The microphone is off. Allow it in your phone's settings.";
+  if (status === 'busy')
+    return 'A call or another app is using the microphone. It will come back by itself.';
+  return undefined;
+}
+
+export function MicrophoneNote({ status }: { status: MicrophoneStatus | undefined }) {
+  const problem = describeMicrophone(status);
+  if (!problem) return null;
   return (
     <Note icon="microphone-off" tone="problem">
-      A call or another app is using the microphone. It will come back by itself.
+      {problem}
     </Note>
   );
 }

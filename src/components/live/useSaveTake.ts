@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { recordingOf } from '../../karaoke/mix/recordingOf';
 import type { SingAlong } from '../../karaoke/singAlong';
-import type { Take } from '../../karaoke/take';
 import type { Navigation } from '../../screens/routes';
+import { emptyDirection, type Lyrics } from '../../show/direction';
 import type { Cast } from '../../show/newShow';
 import type { Show } from '../../show/show';
 import { describeImportError } from '../../songs/songErrors';
@@ -12,47 +12,49 @@ import { useNotify } from '../../ui/Notices';
 import { useApp } from '../app/useApp';
 import { useRecords } from '../app/useStored';
 
-/** A phone's usual delay out to wired headphones and back in. The audio library reports none. */
-const ROUND_TRIP_MS = 40;
-
 interface NewShow {
   title: string;
   cast: Cast;
+  lyrics?: Lyrics | null;
   then?: 'Render';
 }
 
 /** Makes a show of the recording, which is the only way that it reaches the disk. */
-export function useSaveTake({ take, backing }: SingAlong) {
-  const { services, library, songs, analyses } = useApp();
+export function useSaveTake(singAlong: SingAlong) {
+  const { services, library, songs, shows, analyses } = useApp();
   const navigation = useNavigation<Navigation>();
   const notify = useNotify();
   const [job, setJob] = useState<AbortController>();
   const [progress, onProgress] = useState(0);
-  const [saved, setSaved] = useState<{ take: Take; recordedMs: number; show: Show }>();
   useEffect(() => () => job?.abort(), [job]);
 
   // The song made from the take as it now is. Canceling its analysis deletes it, but not the take.
-  const isCurrent = saved?.take === take && saved.recordedMs === take.recordedMs();
-  const song = useRecords(library.songs).find(({ id }) => isCurrent && id === saved.show.songId);
+  const saved = useSyncExternalStore(singAlong.subscribe, singAlong.savedShow);
+  const song = useRecords(library.songs).find(({ id }) => id === saved?.songId);
 
-  function open(show: Show, params: { isNew?: boolean; then?: 'Render' }) {
+  /** The cast and the words may have changed since the take was saved. */
+  function open(show: Show, { cast, lyrics, then }: NewShow, isNew: boolean) {
+    shows.changeCast(show, cast);
+    if (lyrics) shows.direct({ ...emptyDirection(show.id), lyrics });
     if (song?.analysisState !== 'ready') void analyses.analyze(show.songId);
-    navigation.navigate('Analysis', { showId: show.id, ...params });
+    navigation.navigate('Analysis', { showId: show.id, isNew, then });
   }
 
-  async function save({ title, cast, then }: NewShow) {
-    if (saved && song) return open(saved.show, { then });
+  async function save(details: NewShow) {
+    if (saved && song) return open(saved, details, false);
+    const { title, cast } = details;
+    const backing = singAlong.backing();
     const controller = new AbortController();
     const { signal } = controller;
     const letSleep = services.system.keepAwake();
     onProgress(0);
     setJob(controller);
     try {
-      const delayMs = backing ? ROUND_TRIP_MS + Math.max(0, library.settings.get().offsetMs) : 0;
-      const mix = { voice: take.toSound(delayMs), backing, signal, onProgress };
+      const delayMs = backing ? library.settings.get().recordingDelayMs : 0;
+      const mix = { voice: singAlong.take.toSound(delayMs), backing, signal, onProgress };
       const show = await songs.importRecording({ title, cast, ...recordingOf(services, mix) });
-      setSaved({ take, recordedMs: take.recordedMs(), show });
-      open(show, { isNew: true, then });
+      singAlong.markSaved(show);
+      open(show, details, true);
     } catch (error) {
       if (!signal.aborted) notify(describeImportError(error));
     } finally {

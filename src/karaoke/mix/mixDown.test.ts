@@ -19,7 +19,7 @@ function beepAt(atMs, { level = 0.3, sampleRate = 48_000 } = {}) {
   return { sampleRate, channels: 1, frameCount: samples.length, durationMs: DURATION_MS, read };
 }
 
-const midi = (...events) => readMidiBacking({ title: 'Song', bytes: midiFile([events]) });
+const midi = (...events) => readMidiBacking(midiFile([events]));
 const newServices = () => ({
   files: createNodeFiles(tempFolder()),
   soundGraphs: createFakeSoundGraphs(),

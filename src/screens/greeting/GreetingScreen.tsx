@@ -6,14 +6,15 @@ import { Text } from 'react-native-paper';
 import { GREETING_HELP } from './help';
 import { LevelMeter } from '../../components/live/LevelMeter';
 import { LiveStage } from '../../components/live/LiveStage';
-import { MicrophoneBusy, MicrophoneDenied } from '../../components/live/MicrophoneProblems';
+import { MicrophoneDenied, MicrophoneNote } from '../../components/live/MicrophoneProblems';
 import { SavingPrompt } from '../../components/live/SavingPrompt';
-import { useDiscardPrompt } from '../../components/live/useDiscardPrompt';
+import { useDiscardQuestion } from '../../components/live/useDiscardQuestion';
 import { useLiveCast } from '../../components/live/useLiveCast';
 import { useLiveFace } from '../../components/live/useLiveFace';
 import { useSaveTake } from '../../components/live/useSaveTake';
 import { useSingAlong } from '../../components/live/useSingAlong';
 import { ActionButton } from '../../ui/ActionButton';
+import { Prompt } from '../../ui/Prompt';
 import { RoundButton } from '../../ui/RoundButton';
 import { Screen } from '../../ui/Screen';
 import { colors, space } from '../../ui/theme';
@@ -34,10 +35,10 @@ const RECORDED = {
 export function GreetingScreen({ navigation, route }: ScreenProps<'Greeting'>) {
   const { cast } = useLiveCast(1);
   const { singAlong, status, startOver } = useSingAlong((_, atMs) => atMs >= MAX_GREETING_MS);
-  const { face, microphone } = useLiveFace(singAlong.hear);
+  const { face, microphone } = useLiveFace(singAlong);
   const saving = useSaveTake(singAlong);
   const unsaved = status !== 'ready' && !saving.song;
-  const discard = useDiscardPrompt(singAlong, unsaved);
+  const discard = useDiscardQuestion(singAlong, unsaved, startOver);
   usePreventRemove(unsaved, ({ data }) => discard.ask(() => navigation.dispatch(data.action)));
 
   // Once the show is made this screen steps out from under it, so that Back leads to the Library.
@@ -68,7 +69,7 @@ export function GreetingScreen({ navigation, route }: ScreenProps<'Greeting'>) {
         emphasis="filled"
         icon="replay"
         label="Start over"
-        onPress={() => discard.ask(() => startOver(null))}
+        onPress={() => discard.ask(startOver)}
       />
       <View style={styles.fill}>
         <ActionButton
@@ -91,7 +92,7 @@ export function GreetingScreen({ navigation, route }: ScreenProps<'Greeting'>) {
       ) : (
         <Screen title={TITLE} stage={<LiveStage cast={cast} face={face} />} footer={footer}>
           <LevelMeter face={face} singAlong={singAlong} />
-          {microphone === 'busy' && <MicrophoneBusy />}
+          <MicrophoneNote status={microphone} />
           <View style={styles.words}>
             <Text variant="titleLarge" role="heading" style={styles.heading}>
               {status === 'singing' ? 'Recording…' : heading}
@@ -102,7 +103,7 @@ export function GreetingScreen({ navigation, route }: ScreenProps<'Greeting'>) {
           </View>
         </Screen>
       )}
-      {discard.prompt}
+      {discard.question && <Prompt {...discard.question} />}
       {saving.underWay && <SavingPrompt {...saving.underWay} />}
     </>
   );

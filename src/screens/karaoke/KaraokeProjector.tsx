@@ -1,51 +1,81 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
-import type { SharedValue } from 'react-native-reanimated';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { SingControls } from './SingButtons';
+import { PREPARING } from './BackingField';
+import type { KaraokeView } from './karaokeView';
+import { Teleprompter } from './Teleprompter';
+import { useApp } from '../../components/app/useApp';
+import { useSingle } from '../../components/app/useStored';
 import { LiveStage } from '../../components/live/LiveStage';
+import { describeMicrophone } from '../../components/live/MicrophoneProblems';
 import { ProjectorView } from '../../components/projector/ProjectorView';
-import type { LiveFace } from '../../karaoke/voice/liveFace';
+import type { Question } from '../../components/projector/QuestionBar';
+import { useClearSpot, useFaceBoxes } from '../../components/projector/useClearSpot';
+import { titleOfSong } from '../../karaoke/party/songQueue';
 import { KARAOKE_MINUTE } from '../../playback/freeMinutes';
-import type { Cast } from '../../show/newShow';
+import type { Layout } from '../../show/layout';
 import type { Navigation } from '../routes';
 import { ORDINARY, PROJECTED } from '../screenOptions';
 
-interface Props {
-  cast: Cast;
-  face: SharedValue<LiveFace>;
-  controls: SingControls;
+/** Of the screen. A television may crop its edges. */
+const WORDS_SHARE = { width: 0.84, height: 0.26 };
+
+interface Props extends KaraokeView {
+  question?: Question;
   onExit: () => void;
 }
 
 /** A mode of the Karaoke screen and not a screen of its own, so that the song carries on into it. */
-export function KaraokeProjector({ cast, face, controls, onExit }: Props) {
+export function KaraokeProjector({ question, onExit, ...view }: Props) {
+  const { cast, face, lines, singAlong, status, canSing, onStartOver, onNextSong } = view;
+  const { party } = useApp();
+  const { projectsWords, preparation } = useSingle(party);
+  const [song] = useSingle(party.queue);
   const navigation = useNavigation<Navigation>();
   useEffect(() => {
     navigation.setOptions(PROJECTED);
     return () => navigation.setOptions(ORDINARY);
   }, [navigation]);
 
-  const sing = { icon: 'microphone', label: 'Sing', onPress: controls.onSing, main: true };
-  const pause = { icon: 'pause', label: 'Pause', onPress: controls.onPause, main: true };
-  const startOver = { icon: 'replay', label: 'Start over', onPress: controls.onStartOver };
-  const actions = {
-    ready: [sing],
-    singing: [pause, startOver],
-    paused: [sing, startOver],
-    finished: [startOver],
-  };
+  const isSinging = status === 'singing';
+  const canStart = canSing && (status === 'ready' || status === 'paused');
+  const toggleWords = () => party.projectWords(!projectsWords);
+  const actions = [
+    canStart && { icon: 'microphone', label: 'Sing', main: true, onPress: singAlong.sing },
+    isSinging && { icon: 'pause', label: 'Pause', main: true, onPress: singAlong.pause },
+    status !== 'ready' && { icon: 'replay', label: 'Start over', onPress: onStartOver },
+    onNextSong !== undefined && { icon: 'skip-next', label: 'Next song', onPress: onNextSong },
+    lines.length > 0 && {
+      icon: 'text',
+      label: projectsWords ? 'Hide words' : 'Show words',
+      onPress: toggleWords,
+    },
+  ].filter((action) => action !== false);
+
+  function caption() {
+    if (preparation.state === 'preparing') return PREPARING;
+    if (preparation.state === 'failed') return preparation.message;
+    return describeMicrophone(view.microphone) ?? (song && titleOfSong(song));
+  }
 
   return (
     <ProjectorView
       cast={cast}
       minuteId={KARAOKE_MINUTE}
-      actions={actions[controls.status]}
+      caption={caption()}
+      question={question}
+      actions={actions}
       onExit={onExit}
     >
       {(staging, aligning) => (
         <>
           <LiveStage fill cast={cast} face={face} staging={staging} />
+          {projectsWords && !aligning && (
+            <ClearOfFaces layout={staging.layout}>
+              <Teleprompter lines={lines} singAlong={singAlong} />
+            </ClearOfFaces>
+          )}
           {!aligning && <OnSystemBack onBack={onExit} />}
         </>
       )}
@@ -53,7 +83,19 @@ export function KaraokeProjector({ cast, face, controls, onExit }: Props) {
   );
 }
 
+function ClearOfFaces({ layout, children }: { layout: Layout; children: ReactNode }) {
+  const { width, height } = useWindowDimensions();
+  const size = { width: WORDS_SHARE.width * width, height: WORDS_SHARE.height * height };
+  const spot = useClearSpot([size], useFaceBoxes(layout));
+  return <View style={[styles.words, spot, layout.mirrored && styles.mirrored]}>{children}</View>;
+}
+
 function OnSystemBack({ onBack }: { onBack: () => void }) {
   usePreventRemove(true, onBack);
   return null;
 }
+
+const styles = StyleSheet.create({
+  words: { position: 'absolute' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

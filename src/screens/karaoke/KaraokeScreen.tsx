@@ -1,117 +1,104 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useFocusEffect, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 
-import { KARAOKE_HELP } from './help';
 import { KaraokeProjector } from './KaraokeProjector';
-import { SingButtons, type SingControls } from './SingButtons';
-import { Teleprompter } from './Teleprompter';
-import { useBacking } from './useBacking';
+import type { KaraokeView } from './karaokeView';
+import { SetUp, TITLE } from './SetUp';
+import { Singing } from './Singing';
+import { useWords } from './useWords';
 import { useApp } from '../../components/app/useApp';
-import { CastFields } from '../../components/cast/CastFields';
-import { LevelMeter } from '../../components/live/LevelMeter';
-import { LiveStage } from '../../components/live/LiveStage';
-import { MicrophoneBusy, MicrophoneDenied } from '../../components/live/MicrophoneProblems';
+import { useRecords, useSingle } from '../../components/app/useStored';
+import { MicrophoneDenied } from '../../components/live/MicrophoneProblems';
 import { SavingPrompt } from '../../components/live/SavingPrompt';
-import { useDiscardPrompt } from '../../components/live/useDiscardPrompt';
+import { discardQuestion, useDiscardQuestion } from '../../components/live/useDiscardQuestion';
 import { useLiveCast } from '../../components/live/useLiveCast';
 import { useLiveFace } from '../../components/live/useLiveFace';
 import { useSaveTake } from '../../components/live/useSaveTake';
-import { useSingAlong } from '../../components/live/useSingAlong';
-import { FreeTimeLeft } from '../../components/playback/FreeTimeLeft';
+import { takeLyrics, takeName } from '../../karaoke/party/keptTake';
+import { titleOfSong } from '../../karaoke/party/songQueue';
 import { KARAOKE_MINUTE } from '../../playback/freeMinutes';
 import { MICROPHONE_RATE } from '../../services/microphone';
-import { HelpButton } from '../../ui/HelpButton';
-import { Note } from '../../ui/Note';
-import { RoundButton } from '../../ui/RoundButton';
-import { Screen } from '../../ui/Screen';
+import { useNotify } from '../../ui/Notices';
+import { Prompt } from '../../ui/Prompt';
 import type { ScreenProps } from '../routes';
 
-const TITLE = 'Karaoke';
+const BACKING_LOST = "The backing track couldn't play. If a call or an alarm is on, try after it.";
 
-export function KaraokeScreen({ navigation }: ScreenProps<'Karaoke'>) {
-  const { freeMinutes } = useApp().performance;
+export function KaraokeScreen({ navigation, route }: ScreenProps<'Karaoke'>) {
+  const { party, performance, library } = useApp();
+  const notify = useNotify();
+  const { singAlong, preparation, cast: chosenCast } = useSingle(party);
+  const [song, nextSong] = useSingle(party.queue);
+  const isReadingFile = useSingle(party.pickedFiles).state === 'reading';
+  const status = useSyncExternalStore(singAlong.subscribe, singAlong.status);
+  const defaultCast = useLiveCast(3).cast;
+  const cast = chosenCast ?? defaultCast;
+  const { lines, lyrics } = useWords(song, singAlong.backing());
   const [projecting, setProjecting] = useState(false);
-  const { cast, changeCast } = useLiveCast(3);
 
-  const chargeFreeMinute = (sungMs: number) => freeMinutes.charge(KARAOKE_MINUTE, sungMs);
-
-  const { singAlong, status, startOver } = useSingAlong(chargeFreeMinute);
-  const { backing } = singAlong;
-  const { face, microphone } = useLiveFace((samples, isVoiced) => {
+  const { face, microphone } = useLiveFace(singAlong, (voiced) => {
     // Projected pumpkins perform without a take too, and that is no more free than with one.
-    if (projecting && isVoiced && singAlong.status() !== 'singing') {
-      chargeFreeMinute((samples.length * 1000) / MICROPHONE_RATE);
+    if (projecting && singAlong.status() !== 'singing') {
+      performance.freeMinutes.charge(KARAOKE_MINUTE, (voiced.length * 1000) / MICROPHONE_RATE);
     }
-    singAlong.hear(samples);
   });
   const saving = useSaveTake(singAlong);
-  const unsaved = status === 'singing' || (status !== 'ready' && !saving.song);
-  const discard = useDiscardPrompt(singAlong, unsaved);
-  const music = useBacking({ backing, askFirst: discard.ask, onChange: startOver });
+  const unsaved = status !== 'ready' && !saving.song;
+  const { ask, question: asked } = useDiscardQuestion(singAlong, unsaved, party.startOver);
+  usePreventRemove(unsaved && !projecting, ({ data }) =>
+    ask(() => navigation.dispatch(data.action)),
+  );
 
-  usePreventRemove(unsaved && !projecting, ({ data }) => {
-    discard.ask(() => navigation.dispatch(data.action));
-  });
+  // The show that Sing this was tapped on. It waits while an earlier take is unsaved.
+  const wanted = useRecords(library.shows).find(({ id }) => id === route.params?.showId);
+  const forgetWanted = useCallback(() => navigation.setParams({ showId: undefined }), [navigation]);
+  useEffect(() => {
+    if (!wanted || unsaved) return;
+    party.queue.putFirst(wanted);
+    forgetWanted();
+  }, [forgetWanted, party, unsaved, wanted]);
+  const question = wanted && unsaved ? discardQuestion(party.startOver, forgetWanted) : asked;
 
-  const controls: SingControls = {
+  useEffect(() => {
+    party.enter(defaultCast);
+    return party.leave;
+  }, [defaultCast, party]);
+  useEffect(() => party.onBackingLost(() => notify(BACKING_LOST)), [notify, party]);
+  useFocusEffect(useCallback(() => singAlong.pause, [singAlong]));
+
+  const view: KaraokeView = {
+    cast,
+    face,
+    lines,
+    singAlong,
     status,
-    canSing: microphone === 'listening' && !music.loading,
-    onSing: singAlong.sing,
-    onPause: singAlong.pause,
-    onStartOver: () => discard.ask(() => startOver(backing)),
+    microphone,
+    canSing: microphone === 'listening' && preparation.state === 'ready' && !isReadingFile,
+    askFirst: ask,
+    onStartOver: () => ask(party.startOver),
+    onNextSong: song && nextSong && (() => ask(() => party.queue.remove(song.id))),
   };
 
   function makeVideo() {
-    const title = backing ? `${backing.title} (karaoke)` : 'My karaoke';
-    saving.save({ title, cast, then: 'Render' });
+    const takenNames = library.shows.all().map(({ name }) => name);
+    const title = takeName(song ? titleOfSong(song) : 'My song', takenNames);
+    saving.save({
+      title,
+      cast,
+      lyrics: takeLyrics(lyrics, singAlong.positionMs()),
+      then: 'Render',
+    });
   }
 
-  function content() {
-    if (microphone === 'denied') return <MicrophoneDenied title={TITLE} />;
-    if (projecting) {
-      const exit = () => setProjecting(false);
-      return <KaraokeProjector cast={cast} face={face} controls={controls} onExit={exit} />;
-    }
-    return (
-      <Screen
-        title={TITLE}
-        actions={
-          <>
-            <RoundButton
-              icon="projector"
-              label="Projector"
-              // A take begun on the projector would be dropped when the backing arrived.
-              disabled={music.loading}
-              onPress={() => setProjecting(true)}
-            />
-            <HelpButton topic={KARAOKE_HELP.projector} />
-            <FreeTimeLeft compact minuteId={KARAOKE_MINUTE} />
-          </>
-        }
-        stage={
-          <View>
-            <LiveStage cast={cast} face={face} />
-            <Teleprompter lines={music.lines} singAlong={singAlong} />
-          </View>
-        }
-        footer={<SingButtons {...controls} onMakeVideo={makeVideo} />}
-      >
-        <LevelMeter face={face} singAlong={singAlong} />
-        {microphone === 'busy' && <MicrophoneBusy />}
-        {music.fields}
-        <Note icon="headphones">
-          Wear headphones to avoid feedback, so the pumpkins hear only you.
-        </Note>
-        <CastFields cast={cast} onChange={changeCast} />
-      </Screen>
-    );
+  if (projecting) {
+    return <KaraokeProjector {...view} question={question} onExit={() => setProjecting(false)} />;
   }
-
+  if (status === 'singing') return <Singing {...view} title={song ? titleOfSong(song) : TITLE} />;
+  if (microphone === 'denied' && status === 'ready') return <MicrophoneDenied title={TITLE} />;
   return (
     <>
-      {content()}
-      {discard.prompt}
+      <SetUp {...view} onProject={() => setProjecting(true)} onMakeVideo={makeVideo} />
+      {question && <Prompt {...question} />}
       {saving.underWay && <SavingPrompt {...saving.underWay} />}
     </>
   );

@@ -1,57 +1,35 @@
 import { StyleSheet, View } from 'react-native';
 
 import { KARAOKE_HELP } from './help';
-import type { SingAlongStatus } from '../../karaoke/singAlong';
+import type { KaraokeView } from './karaokeView';
 import { ActionButton } from '../../ui/ActionButton';
 import { RoundButton } from '../../ui/RoundButton';
 import { space } from '../../ui/theme';
 
-export interface SingControls {
-  status: SingAlongStatus;
-  canSing: boolean;
-  onSing: () => void;
-  onPause: () => void;
-  onStartOver: () => void;
-}
-
-export function SingButtons({
-  status,
-  canSing,
-  onSing,
-  onPause,
-  onStartOver,
-  onMakeVideo,
-}: SingControls & { onMakeVideo: () => void }) {
-  const main = { emphasis: 'main', help: KARAOKE_HELP.sing } as const;
+export function SingButtons(props: KaraokeView & { onMakeVideo: () => void }) {
+  const { status, canSing, singAlong, onStartOver, onNextSong, onMakeVideo } = props;
+  const sing = { icon: 'microphone', disabled: !canSing, onPress: singAlong.sing };
   if (status === 'ready') {
-    return (
-      <ActionButton {...main} icon="microphone" label="Sing" disabled={!canSing} onPress={onSing} />
-    );
-  }
-  if (status === 'singing') {
-    return <ActionButton {...main} icon="pause" label="Pause" onPress={onPause} />;
+    return <ActionButton {...sing} emphasis="main" label="Sing" help={KARAOKE_HELP.sing} />;
   }
   return (
-    <View style={styles.row}>
-      <RoundButton emphasis="filled" icon="replay" label="Start over" onPress={onStartOver} />
-      {status === 'paused' && (
-        <RoundButton
-          emphasis="filled"
-          icon="microphone"
-          label="Keep singing"
-          disabled={!canSing}
-          onPress={onSing}
-        />
-      )}
-      <View style={styles.fill}>
-        <ActionButton
-          emphasis="main"
-          label="Make video"
-          help={KARAOKE_HELP.makeVideo}
-          onPress={onMakeVideo}
-        />
+    <>
+      <View style={styles.row}>
+        <RoundButton emphasis="filled" icon="replay" label="Start over" onPress={onStartOver} />
+        {status === 'paused' && <RoundButton {...sing} emphasis="filled" label="Keep singing" />}
+        <View style={styles.fill}>
+          <ActionButton
+            emphasis={onNextSong ? 'filled' : 'main'}
+            label="Make video"
+            help={KARAOKE_HELP.makeVideo}
+            onPress={onMakeVideo}
+          />
+        </View>
       </View>
-    </View>
+      {onNextSong && (
+        <ActionButton emphasis="main" icon="skip-next" label="Next song" onPress={onNextSong} />
+      )}
+    </>
   );
 }
 

@@ -1,29 +1,25 @@
-import { useMemo, useSyncExternalStore } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useMemo, useState, useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { useApp } from '../../components/app/useApp';
-import { useSingle } from '../../components/app/useStored';
-import { type PromptLine, promptsOf } from '../../karaoke/prompter';
+import { useOffset } from '../../components/playback/useOffset';
+import { COUNT_IN, type PromptLine, promptsOf } from '../../karaoke/prompter';
 import type { SingAlong } from '../../karaoke/singAlong';
 import { countStarted } from '../../lib/spans';
-import { colors, HEADING_FONT } from '../../ui/theme';
+import { colors, HEADING_FONT, radius, space } from '../../ui/theme';
 
-/** Larger text than this would push the controls off a small phone. */
-const MAX_FONT_SCALE = 1.3;
-
-/** Room for two rows and the next line, so that the controls below never jump. */
-const HEIGHT = 100;
+/** The room, in squares of the font's size, that a long line, the next and the count-in need. */
+const AREA_IN_EMS = 95;
 
 interface Props {
   lines: PromptLine[];
   singAlong: SingAlong;
 }
 
-/** Lights each syllable as it is due, above the line that comes next. */
+/** Lights each word as it is due, above the line that comes next, as large as its parent allows. */
 export function Teleprompter({ lines, singAlong }: Props) {
-  const { fontScale } = useWindowDimensions();
-  const { offsetMs } = useSingle(useApp().library.settings);
+  const { offsetMs } = useOffset();
+  const [{ width, height }, setRoom] = useState({ width: 320, height: 120 });
   const prompts = useMemo(() => promptsOf(lines), [lines]);
   const prompt = useSyncExternalStore(singAlong.subscribe, () =>
     singAlong.positionMs() > 0
@@ -32,26 +28,26 @@ export function Teleprompter({ lines, singAlong }: Props) {
   );
   if (!prompt) return null;
 
-  const { sung, unsung, next } = prompt;
+  const { sung, unsung, next, countIn } = prompt;
+  const em = Math.max(1, Math.floor(Math.sqrt((width * height) / AREA_IN_EMS)));
+  const dot = { width: em / 3, height: em / 3 };
   return (
-    <View style={[styles.prompter, { height: HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) }]}>
-      <Text
-        variant="titleLarge"
-        numberOfLines={2}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.line}
-      >
+    <View style={styles.prompter} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+      <View style={[styles.dots, { height: dot.height }]}>
+        {COUNT_IN.map((count) => (
+          <View key={count} style={[styles.dot, dot, count > countIn && styles.counted]} />
+        ))}
+      </View>
+      <Text adjustsFontSizeToFit allowFontScaling={false} style={[styles.line, { fontSize: em }]}>
         <Text testID="lit words" style={styles.sung}>
           {sung}
         </Text>
         {unsung}
       </Text>
       <Text
-        variant="bodyLarge"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.line, styles.next]}
+        numberOfLines={2}
+        allowFontScaling={false}
+        style={[styles.next, { fontSize: 0.7 * em }]}
       >
         {next}
       </Text>
@@ -60,8 +56,11 @@ export function Teleprompter({ lines, singAlong }: Props) {
 }
 
 const styles = StyleSheet.create({
-  prompter: { justifyContent: 'center' },
-  line: { textAlign: 'center' },
+  prompter: { flex: 1 },
+  dots: { flexDirection: 'row-reverse', justifyContent: 'center', gap: space.s },
+  dot: { borderRadius: radius.round, backgroundColor: colors.lantern },
+  counted: { opacity: 0 },
+  line: { flexShrink: 1, textAlign: 'center', fontFamily: HEADING_FONT },
   sung: { fontFamily: HEADING_FONT, color: colors.lantern },
-  next: { color: colors.mist },
+  next: { textAlign: 'center', color: colors.mist },
 });

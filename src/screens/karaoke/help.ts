@@ -3,9 +3,13 @@ export const KARAOKE_HELP = {
     title: 'Sing',
     body: 'Starts the backing track and records your voice, for up to 15 minutes. The recording is held in memory only: it is saved on this phone if you make a video of it, and is gone otherwise.',
   },
-  backing: {
-    title: 'Backing track',
-    body: 'Music to sing to: an audio file (mp3, m4a, wav or aac) or a MIDI karaoke file (.mid or .kar). The words in a MIDI file light up as they are due. You can also sing without one.',
+  songs: {
+    title: 'Songs',
+    body: 'Sing to any show in your Library, to an audio file (mp3, m4a, wav or aac), which joins your Library, or to a MIDI karaoke file (.mid or .kar). You can also sing without one.\n\nFor a party, add several. The top one is sung first, and Next song moves on.',
+  },
+  singer: {
+    title: 'Original singer',
+    body: "How much of the song's own singer you hear, and your video keeps. Off leaves the band and a faint trace. Turn it up to learn a tune, or to Full for a track that has no singer.",
   },
   key: {
     title: 'Key',
@@ -13,7 +17,11 @@ export const KARAOKE_HELP = {
   },
   words: {
     title: 'Words',
-    body: 'Add a timed lyrics file (.lrc), and each line is shown under the pumpkins as it is due.',
+    body: "They light up as they are due, and dots count you in after a break. A show's words can be pasted, and the app times them. A MIDI file brings its own, or takes them from a timed lyrics file (.lrc, .srt or .vtt).",
+  },
+  projectedWords: {
+    title: 'Words on the projector',
+    body: 'Turn this on when the projector view goes to a television. Leave it off for real pumpkins, so that only the faces are lit.',
   },
   projector: {
     title: 'Karaoke on a projector',

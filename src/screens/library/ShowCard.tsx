@@ -21,7 +21,7 @@ import { isUnderWay } from '../../songs/analysisQueue';
 import { ProgressLine } from '../../ui/ProgressLine';
 import { Tappable } from '../../ui/Tappable';
 
-export type ShowAction = 'options' | 'rename' | 'duplicate' | 'delete' | 'changeSong';
+export type ShowAction = 'options' | 'sing' | 'rename' | 'duplicate' | 'delete' | 'changeSong';
 
 const PROBLEMS = {
   missing: { message: 'Song file missing', remedy: 'Relink', color: colors.danger },

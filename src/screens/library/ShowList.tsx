@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -12,6 +13,7 @@ import type { Show } from '../../show/show';
 import { newestFirst } from '../../show/showEdits';
 import { Field } from '../../ui/Field';
 import { space } from '../../ui/theme';
+import type { Navigation } from '../routes';
 
 /** As many as the tallest phone shows. */
 const CARDS_PER_SCREEN = 4;
@@ -25,6 +27,7 @@ interface Props {
 
 export function ShowList({ shows, header, onChangeSong }: Props) {
   const app = useApp();
+  const navigation = useNavigation<Navigation>();
   const list = useRef<FlatList<Show>>(null);
   const [asking, setAsking] = useState<{ action: ShowAction; show: Show }>();
   const ordered = useMemo(() => newestFirst(shows), [shows]);
@@ -39,10 +42,11 @@ export function ShowList({ shows, header, onChangeSong }: Props) {
     (action: ShowAction, show: Show) => {
       setAsking(undefined);
       if (action === 'duplicate') app.shows.duplicate(show);
+      else if (action === 'sing') navigation.navigate('Karaoke', { showId: show.id });
       else if (action === 'changeSong') onChangeSong(show);
       else setAsking({ action, show });
     },
-    [app, onChangeSong],
+    [app, navigation, onChangeSong],
   );
 
   return (

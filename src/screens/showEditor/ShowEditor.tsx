@@ -63,6 +63,16 @@ export function ShowEditor({ show, analysis, cues, score }: ScoredShow) {
           <ActionButton label="Lyrics" icon="text" onPress={() => navigate('Lyrics', { showId })} />
         }
       />
+      <Field
+        help={EDITOR_HELP.karaoke}
+        trailing={
+          <ActionButton
+            label="Sing this"
+            icon="microphone"
+            onPress={() => navigate('Karaoke', { showId })}
+          />
+        }
+      />
       <FacesField show={show} onPressFace={editFace} />
       <NameField show={show} />
     </Screen>

@@ -9,6 +9,10 @@ export const EDITOR_HELP = {
     title: 'Line by line',
     body: 'Choose which pumpkins sing each line. Use the phrases that the app found, or import a timed lyrics file (.lrc). Your choices come before “Who sings”.',
   },
+  karaoke: {
+    title: 'Karaoke',
+    body: "Sing this song yourself, with its singer taken out. The show's pumpkins mouth your voice, and its words light up as they are due.",
+  },
   name: {
     title: 'Name',
     body: `What this show is called in the Library and the playlist, in up to ${MAX_NAME_LENGTH} characters.`,
