@@ -26,6 +26,16 @@ test('a slow model is given no more work until it has answered', async () => {
   expect(shaper.shape).toHaveBeenCalledTimes(1);
 });
 
+test('an answer about sound from a second ago is not used', async () => {
+  const { onShape, finder } = await hearOneSecond(async () => ({ viseme: 'mbp', voice: 0 }));
+
+  finder.hear(new Float32Array(MICROPHONE_RATE));
+  finder.hear(new Float32Array(MICROPHONE_RATE));
+  await new Promise(setImmediate);
+
+  expect(onShape).toHaveBeenLastCalledWith(WITHOUT_MODEL, 1000);
+});
+
 test('the model is not released while it runs', async () => {
   const { shaper, finder } = await hearOneSecond(neverAnswer);
 

@@ -6,6 +6,9 @@ export const WITHOUT_MODEL: LiveShape = { viseme: 'ah', voice: 1 };
 /** Every third buffer. On the phone, each run starts a thread. */
 const RUN_EVERY_MS = 30;
 
+/** After a stall the sound comes in a heap, and an answer this old would shut the mouth on it. */
+const STALE_MS = 200;
+
 /** `ageMs` is how much sound has come since the sound that the shape is of. */
 type ShapeListener = (shape: LiveShape, ageMs: number) => void;
 
@@ -17,7 +20,7 @@ export function createShapeFinder(shaper: LiveShaper, onShape: ShapeListener) {
 
   function onFound(shape: LiveShape) {
     running = undefined;
-    onShape(shape, sinceRunMs);
+    onShape(sinceRunMs < STALE_MS ? shape : WITHOUT_MODEL, sinceRunMs);
   }
 
   /** It leaves `running` set, so no other run starts. */
