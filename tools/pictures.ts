@@ -7,13 +7,15 @@ import { assetPath, nodeAssets } from './node/assets';
 import { loadSkia } from './node/skia';
 import { adaptiveIcon, icon, splash } from './pictures/appIcons';
 import { contactSheet } from './pictures/contactSheet';
-import { filmstrip } from './pictures/filmstrip';
 import { hero } from './pictures/hero';
+import { moveSheet } from './pictures/moveSheet';
+import { writeMovingPicture } from './pictures/movingPicture';
 import { JPEG, PNG } from '../src/stage/skia';
 import { snapshot } from '../src/stage/snapshot';
 
 const ROOT = join(__dirname, '..');
 const CAPTION_SIZE = 19;
+const MOVING_PICTURE = 'docs/images/show.webp';
 
 async function main() {
   const skia = await loadSkia();
@@ -22,17 +24,15 @@ async function main() {
     skia.Typeface.MakeFreeTypeFaceFromData(fontFile) ?? undefined,
     CAPTION_SIZE,
   );
-  const { analysis } = await analyzeFile(assetPath('demoSong'));
 
   const pictures = {
     'assets/images/icon.png': icon,
     'assets/images/adaptive-icon.png': adaptiveIcon,
     'assets/images/splash.png': splash,
-    'src/screens/library/pictures/porch-landscape.jpg': hero(3, 'landscape', 1200),
-    'src/screens/library/pictures/porch-square.jpg': hero(3, 'square', 1200),
-    'docs/images/hero.jpg': hero(6, 'landscape', 1440),
+    'src/screens/library/pictures/porch-landscape.jpg': hero('landscape', 1200),
+    'src/screens/library/pictures/porch-square.jpg': hero('square', 1200),
     'docs/images/contact-sheet.jpg': contactSheet,
-    'docs/images/filmstrip.jpg': filmstrip(analysis),
+    'docs/images/moves.jpg': moveSheet,
   };
   for (const [path, picture] of Object.entries(pictures)) {
     const format = path.endsWith('.jpg') ? JPEG : PNG;
@@ -43,6 +43,10 @@ async function main() {
     await writeFile(join(ROOT, path), encoded, 'base64');
     console.log(path);
   }
+
+  const { analysis } = await analyzeFile(assetPath('demoSong'));
+  await writeMovingPicture(skia, analysis, join(ROOT, MOVING_PICTURE));
+  console.log(MOVING_PICTURE);
 }
 
 void main();

@@ -56,10 +56,12 @@ export function moveFrom(sheet: MoveSheet): Move {
 
 function valueAt(keys: Key[], progress: number): number {
   'worklet';
-  let index = 0;
-  while ((keys[index + 1]?.at ?? Infinity) <= progress) index++;
-  const from = keys[index];
-  const to = keys[index + 1];
+  let from = keys[0];
+  let to = keys[1];
+  for (let next = 2; to && to.at <= progress; next++) {
+    from = to;
+    to = keys[next];
+  }
   if (!from || !to) return from?.value ?? 0;
   return from.value + (to.value - from.value) * easeInOut((progress - from.at) / (to.at - from.at));
 }
@@ -75,7 +77,10 @@ export function addMove(
 ): void {
   'worklet';
   if (sinceMs < 0 || sinceMs >= lengthMs) return;
-  const fade = fadeMs ? easeInOut(sinceMs / fadeMs) * easeInOut((lengthMs - sinceMs) / fadeMs) : 1;
+  const isFading = sinceMs < fadeMs || lengthMs - sinceMs < fadeMs;
+  const fade = isFading
+    ? easeInOut(sinceMs / fadeMs) * easeInOut((lengthMs - sinceMs) / fadeMs)
+    : 1;
   // A loop's first lap starts once it has faded in.
   const laps = loopMs ? (sinceMs - fadeMs) / loopMs : sinceMs / lengthMs;
   const progress = laps - Math.floor(laps);

@@ -39,16 +39,20 @@ const BREAK_SHARE = 0.3;
 /** Below this intensity there is no band at all. */
 const SILENT = 0.03;
 
+/** Beyond the ends, the first and last values are taken to go on. */
 function meanAround(values: Float32Array, reachMs: number): Float32Array {
+  const { length } = values;
   const reach = Math.round(reachMs / STEP_MS);
-  const first = values[0] ?? 0;
-  const last = values.at(-1) ?? 0;
-  const means = new Float32Array(values.length);
-  let sum = first * (2 * reach + 1);
-  for (let step = -reach; step < values.length; step++) {
-    sum +=
-      (values[step + reach] ?? last) - (step > reach ? (values[step - reach - 1] ?? 0) : first);
-    if (step >= 0) means[step] = sum / (2 * reach + 1);
+  const width = 2 * reach + 1;
+  const padded = new Float32Array(length + width);
+  padded.fill(values[0] ?? 0).fill(values.at(-1) ?? 0, reach);
+  padded.set(values, reach);
+
+  const means = new Float32Array(length);
+  let sum = padded.subarray(0, width).reduce((total, value) => total + value);
+  for (let step = 0; step < length; step++) {
+    means[step] = sum / width;
+    sum += (padded[step + width] ?? 0) - (padded[step] ?? 0);
   }
   return means;
 }

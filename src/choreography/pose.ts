@@ -137,18 +137,8 @@ export function strikePose(
   const seed = troupe.seed + (index + 1) * SEEDS_PER_PUMPKIN;
   const blink = eyes.blink ? blinkAt(seed, aliveMs) * (1 - easeInOut(expression.stare)) : 0;
   const flameLean = wander(seed + 5, aliveMs / FLAME_LEAN_MS);
-  const pose = {
-    ...expression,
-    singing,
-    mouth,
-    watching,
-    facing,
-    blink,
-    swayDeg,
-    stemDeg,
-    flameLean,
-    aliveMs,
-  };
+  const unplanned = { singing, mouth, blink, flameLean, aliveMs };
+  const pose = Object.assign(expression, { watching, facing, swayDeg, stemDeg }, unplanned);
 
   addNote(pose, note);
   addLife(pose, seed, aliveMs);

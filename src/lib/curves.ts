@@ -11,8 +11,8 @@ export function mix(from: number, to: number, share: number): number {
 /** Rises from 0 to 1 as `progress` does, starting and stopping gently. */
 export function easeInOut(progress: number): number {
   'worklet';
-  const share = clamp(progress, 0, 1);
-  return share * share * (3 - 2 * share);
+  if (progress <= 0) return 0;
+  return progress >= 1 ? 1 : progress * progress * (3 - 2 * progress);
 }
 
 /** A number from 0 to 1 that looks random, and is always the same for this seed and step. */

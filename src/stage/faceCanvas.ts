@@ -16,8 +16,9 @@ export function trace({ skia }: FaceCanvas, outlines: Outline[]): SkPath {
   'worklet';
   const commands: PathCommand[] = [];
   for (const outline of outlines) {
-    outline.forEach(({ x, y }, index) => commands.push([index === 0 ? MOVE : LINE, x, y]));
-    if (outline.length > 0) commands.push([CLOSE]);
+    const last = outline[outline.length - 1];
+    if (!last) continue;
+    commands.push([MOVE, last.x, last.y], ...outline.map(({ x, y }) => [LINE, x, y]), [CLOSE]);
   }
   const path = skia.Path.MakeFromCmds(commands);
   if (!path) throw new Error('Skia refused an outline');

@@ -13,8 +13,10 @@ export interface Head {
   scaleY: number;
 }
 
-/** No cut reaches this far from the center, which leaves the glow room inside the Align outline. */
-export const HEAD_RADIUS = 94;
+// All that lies beyond the flat middle is squeezed into the rim. Together they stop short of the
+// Align outline, which leaves room for the glow.
+const FLAT_RADIUS = 68;
+const RIM = 27;
 
 /** Points this far from the middle of a face are on the pumpkin's sides, where a turn doesn't move them. */
 const SIDE = 128;
@@ -55,14 +57,17 @@ export function movedHead(pose: Pose, facing: Gaze): Head {
 
 /**
  * Where a point of the flat carving is seen. The middle of a face stands nearest, so it turns
- * furthest. Toward the edge the rind curves away, so that nothing ever passes `HEAD_RADIUS`.
+ * furthest. Toward the edge the rind curves away, so that nothing ever passes the rim.
  */
 export function onHead(head: Head, flatX: number, flatY: number): Point {
   'worklet';
   const nearness = 1 - (flatX * flatX + flatY * flatY) / (SIDE * SIDE);
   const x = flatX * head.scaleX + nearness * head.turnX + head.shiftX;
   const y = flatY * head.scaleY + nearness * head.turnY + head.shiftY;
-  const squared = (x * x + y * y) / (HEAD_RADIUS * HEAD_RADIUS);
-  const curve = (1 + squared * squared * squared * squared) ** -0.125;
+  const squared = x * x + y * y;
+  if (squared <= FLAT_RADIUS * FLAT_RADIUS) return { x, y };
+  const radius = Math.sqrt(squared);
+  const beyond = (radius - FLAT_RADIUS) / RIM;
+  const curve = (FLAT_RADIUS + (RIM * beyond) / Math.sqrt(1 + beyond * beyond)) / radius;
   return { x: x * curve, y: y * curve };
 }

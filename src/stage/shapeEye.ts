@@ -32,6 +32,25 @@ export interface ShapedEye {
   shut: number;
 }
 
+/** How an eye's carving is bent, and where it goes. */
+interface Socket {
+  head: Head;
+  side: number;
+  centerY: number;
+  tallness: number;
+  cheek: number;
+  bow: number;
+  slant: number;
+}
+
+function place(socket: Socket, x: number, y: number): Point {
+  'worklet';
+  const middle = 1 - (x * x) / (CHEEK_REACH * CHEEK_REACH);
+  const height = socket.tallness * (y > 0 ? y - y * socket.cheek * middle : y);
+  const bent = height + socket.slant * x + socket.bow * (middle - 0.7);
+  return onHead(socket.head, socket.side * (EYE_CENTER.x + x), socket.centerY + bent);
+}
+
 /** What a pose asks of the eye on this side. */
 function feelingOf(pose: Pose, side: number) {
   'worklet';
@@ -66,24 +85,17 @@ export function shapeEye(
   // Eyes with no brows have only their own slant to show a feeling with.
   const slant = 0.2 * worry + 0.4 * closed * style.lid.slope;
 
-  const place = (x: number, y: number) => {
-    const middle = 1 - (x * x) / (CHEEK_REACH * CHEEK_REACH);
-    const height = y * tallness * (y > 0 ? 1 - cheek * middle : 1);
-    return onHead(
-      head,
-      side * (EYE_CENTER.x + x),
-      centerY + height + slant * x + bow * (middle - 0.7),
-    );
-  };
-  const center = place(0, 0);
-  const outline = style.outline.map(({ x, y }) => place(x, y));
+  const socket = { head, side, centerY, tallness, cheek, bow, slant };
+
+  const center = place(socket, 0, 0);
+  const outline = style.outline.map(({ x, y }) => place(socket, x, y));
 
   const lidUpY = style.lid.open - 4 * raise - 12 * wide + 6 * worry * worry + 4 * gaze.y;
   const lidY = mix(lidUpY, style.lid.shut, shut);
   const lidSlope = style.lid.slope + 0.35 * worry * (1 - closed);
   const lid = style.outline.map(({ x, y }, index) => {
     const edge = lidY + x * (lidSlope - LID_CURVE * lidY * x);
-    const point = (y <= edge && outline[index]) || place(x, edge);
+    const point = (y <= edge && outline[index]) || place(socket, x, edge);
     return { x: (point.x - center.x) / LID_RADIUS, y: (point.y - center.y) / LID_RADIUS };
   });
 
@@ -94,9 +106,9 @@ export function shapeEye(
 
   const pupilX = style.pupil.x + PUPIL_TRAVEL.x * (side * gaze.x - 1.1 * pose.cross);
   const pupilY = style.pupil.y + PUPIL_TRAVEL.y * gaze.y - 2 * squint;
-  const { x, y } = place(pupilX, pupilY);
+  const { x, y } = place(socket, pupilX, pupilY);
   const size = 1 + 0.3 * clamp(pose.pupils, -1, 1);
-  const narrowing = Math.abs(place(pupilX + 1, pupilY).x - x);
+  const narrowing = Math.abs(place(socket, pupilX + 1, pupilY).x - x);
   const width = size * style.pupil.width * narrowing;
   const height = size * style.pupil.height * head.scaleY * (1 - closed);
 

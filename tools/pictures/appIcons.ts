@@ -1,4 +1,4 @@
-import type { Picture, SoundGraphs } from './picture';
+import type { Picture, Drawing } from './picture';
 import { mouthOf } from '../../src/choreography/mouth';
 import { stillPose } from '../../src/choreography/pose';
 import { CHARACTERS } from '../../src/show/characters';
@@ -18,7 +18,7 @@ const QUAVER =
   'M0 0 V-46 H5 C7 -36 24 -34 19 -14 C18 -25 10 -29 5 -30 V2 C5 14 -18 18 -19 6 C-19 -2 -8 -6 0 -3 Z';
 
 /** Jack in full voice, in the middle of the square. His body is `share` of its width. */
-function drawSinger({ skia, canvas }: SoundGraphs, share: number) {
+function drawSinger({ skia, canvas }: Drawing, share: number) {
   const scale = (share * SIDE) / PUMPKIN.width;
   const sprite = (paint: (brush: Brush) => void) => paintSprite(skia, BOUNDS, scale, paint);
   const body = sprite((brush) => {
@@ -40,24 +40,24 @@ function drawSinger({ skia, canvas }: SoundGraphs, share: number) {
 
 export const icon: Picture = {
   ...SQUARE,
-  draw(soundGraphs) {
-    const night = paintSprite(soundGraphs.skia, SQUARE, 1, (brush) =>
+  draw(drawing) {
+    const night = paintSprite(drawing.skia, SQUARE, 1, (brush) =>
       brush.oval([SIDE / 2, SIDE / 2], [SIDE, SIDE], {
         25: '#4A2C4E',
         48: '#1C2148',
         72: '#0B1020',
       }),
     );
-    drawSprite(soundGraphs.canvas, night);
-    drawSinger(soundGraphs, 0.84);
+    drawSprite(drawing.canvas, night);
+    drawSinger(drawing, 0.84);
   },
 };
 
 /** Android may crop all but a circle 61% as wide as the picture. */
 export const adaptiveIcon: Picture = {
   ...SQUARE,
-  draw: (soundGraphs) => drawSinger(soundGraphs, 0.47),
+  draw: (drawing) => drawSinger(drawing, 0.47),
 };
 
 /** With room around it, since Android crops this to a circle too. */
-export const splash: Picture = { ...SQUARE, draw: (soundGraphs) => drawSinger(soundGraphs, 0.72) };
+export const splash: Picture = { ...SQUARE, draw: (drawing) => drawSinger(drawing, 0.72) };

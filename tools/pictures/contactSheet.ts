@@ -26,18 +26,18 @@ const FACES: Face[] = mouthStyle.options.map((mouth, row) =>
 export const contactSheet: Picture = {
   width: LABELS.width + CELL * VISEMES.length,
   height: LABELS.height + CELL * FACES.length,
-  draw(soundGraphs) {
-    const { skia, canvas } = soundGraphs;
+  draw(drawing) {
+    const { skia, canvas } = drawing;
     const xOf = (column: number) => LABELS.width + CELL * (column + 0.5);
-    VISEMES.forEach((viseme, column) => caption(soundGraphs, viseme, xOf(column), 36));
+    VISEMES.forEach((viseme, column) => caption(drawing, viseme, xOf(column), 36));
 
     FACES.forEach((face, row) => {
       const y = LABELS.height + CELL * (row + 0.5);
       [`eyes: ${face.eyeStyle}`, `nose: ${face.noseStyle}`, `mouth: ${face.mouthStyle}`].forEach(
-        (label, line) => caption(soundGraphs, label, LABELS.width / 2, y + 26 * line - 18),
+        (label, line) => caption(drawing, label, LABELS.width / 2, y + 26 * line - 18),
       );
       VISEMES.forEach((viseme, column) => {
-        const spot = { x: xOf(column), y, size: 0.92 * CELL };
+        const spot = { x: xOf(column), y, size: CELL };
         drawPortrait(skia, canvas, face, stillPose(mouthOf(viseme, 0.85)), spot);
       });
     });

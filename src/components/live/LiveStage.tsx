@@ -1,11 +1,13 @@
 import { useCallback, useMemo } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { singersFor } from '../../choreography/casting';
-import { livePoseAt } from '../../choreography/livePoseAt';
+import { livePoseAt } from '../../choreography/live/livePoseAt';
+import { type Band, liveScoreFor } from '../../choreography/live/liveScoreFor';
 import { type LiveFace, liveMouthAt } from '../../karaoke/voice/liveFace';
+import { type ClockReading, positionAt } from '../../playback/clock';
 import type { Cast } from '../../show/newShow';
 import type { Staging } from '../../stage/staging';
+import { useSameItems } from '../app/useSameItems';
 import { Stage } from '../stage/Stage';
 import { useEyes } from '../stage/useEyes';
 import { useStaging } from '../stage/useStaging';
@@ -15,31 +17,34 @@ interface Props {
   face: SharedValue<LiveFace>;
   /** The cast's own, unless given. */
   staging?: Staging;
+  /** What they dance to. Keep `band` the same object from render to render. */
+  backing?: { band: Band; clock: SharedValue<ClockReading> };
   fill?: boolean;
 }
 
-/** Pumpkins that mouth the voice at the microphone. */
-export function LiveStage({ cast, face, staging, fill }: Props) {
-  const { shareMode } = cast;
+/** Pumpkins that perform the voice at the microphone. */
+export function LiveStage({ cast, face, staging, backing, fill }: Props) {
+  const { shareMode, energy } = cast;
   const own = useStaging(cast);
   const { faces, layout, partCount } = staging ?? own;
-  const pumpkinCount = faces.length;
+  const sameFaces = useSameItems(faces);
+  const { band, clock } = backing ?? {};
   const eyes = useEyes();
-  // A microphone is taken to hear one voice.
-  const singersByTurn = useMemo(
-    () => Array.from({ length: partCount }, (_, turn) => singersFor(shareMode, partCount, turn, 1)),
-    [partCount, shareMode],
+  const score = useMemo(
+    () =>
+      liveScoreFor({ faces: sameFaces, pumpkinCount: partCount, shareMode, energy, eyes }, band),
+    [band, energy, eyes, partCount, sameFaces, shareMode],
   );
 
   const posesAt = useCallback(
     (nowMs: number) => {
       'worklet';
       const heard = face.get();
-      const singers = singersByTurn[heard.turn % partCount] ?? [];
-      const mouth = liveMouthAt(heard, nowMs);
-      return livePoseAt({ pumpkinCount, shareMode, eyes, singers, mouth }, nowMs);
+      const reading = clock?.get();
+      const backingMs = reading?.running ? positionAt(reading, nowMs) : undefined;
+      return livePoseAt(score, { ...heard, mouth: liveMouthAt(heard, nowMs) }, nowMs, backingMs);
     },
-    [eyes, face, partCount, pumpkinCount, shareMode, singersByTurn],
+    [clock, face, score],
   );
 
   return <Stage faces={faces} layout={layout} posesAt={posesAt} fill={fill} />;

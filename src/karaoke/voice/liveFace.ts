@@ -1,4 +1,5 @@
 import type { Voice } from './liveMouth';
+import { hearSinging, NO_SINGING, type Singing } from '../../choreography/live/hearSinging';
 import { easeMouth, type Mouth, mouthOf, RESTING_MOUTH } from '../../choreography/mouth';
 
 /** What the UI thread needs to draw any frame until the next buffer arrives. */
@@ -6,6 +7,7 @@ export interface LiveFace extends Voice {
   /** Where the mouth had got to when this sound was heard. */
   from: Mouth;
   heardAtMs: number;
+  singing: Singing;
 }
 
 export const RESTING_FACE: LiveFace = {
@@ -15,6 +17,7 @@ export const RESTING_FACE: LiveFace = {
   turn: 0,
   from: RESTING_MOUTH,
   heardAtMs: 0,
+  singing: NO_SINGING,
 };
 
 /** A voice that is this many times as open as the mouth has struck a new note. */
@@ -30,5 +33,5 @@ export function followVoice(face: LiveFace, voice: Voice, nowMs: number): LiveFa
   const drawn = liveMouthAt(face, nowMs);
   const heard = mouthOf(voice.viseme, voice.openness);
   const from = heard.openness > NEW_NOTE_RISE * drawn.openness ? heard : drawn;
-  return { ...voice, from, heardAtMs: nowMs };
+  return { ...voice, from, heardAtMs: nowMs, singing: hearSinging(face.singing, voice, nowMs) };
 }

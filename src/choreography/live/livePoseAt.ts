@@ -17,7 +17,7 @@ export interface LiveVoice {
 }
 
 /** The pose of each pumpkin at `nowMs`. Give `backingMs` while the score's band is playing. */
-export function singAlongPoseAt(
+export function livePoseAt(
   score: LiveScore,
   { mouth, turn, singing }: LiveVoice,
   nowMs: number,

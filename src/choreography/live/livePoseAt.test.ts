@@ -1,6 +1,6 @@
 import { hearSinging, NO_SINGING } from './hearSinging';
+import { livePoseAt } from './livePoseAt';
 import { liveScoreFor } from './liveScoreFor';
-import { singAlongPoseAt } from './singAlongPoseAt';
 import { framesOf, popsIn } from '../../../test/support/acting';
 import { onUiThread } from '../../../test/support/onUiThread';
 import { madeUpAnalysis } from '../../../tools/node/madeUpAnalysis';
@@ -27,7 +27,7 @@ function heardAt(tMs) {
   return { viseme: 'rest', openness: 0, turn };
 }
 
-function singUntil(endMs, { backing = false, poseAt = singAlongPoseAt, score = SCORE } = {}) {
+function singUntil(endMs, { backing = false, poseAt = livePoseAt, score = SCORE } = {}) {
   let singing = NO_SINGING;
   const hearAndPose = (tMs) => {
     const { viseme, openness, turn } = heardAt(tMs);
@@ -71,6 +71,6 @@ test('nothing pops in a live performance', () => {
 });
 
 test("a phone's UI thread gives the same live poses", () => {
-  const onPhone = { poseAt: onUiThread(singAlongPoseAt), score: onUiThread(SCORE) };
+  const onPhone = { poseAt: onUiThread(livePoseAt), score: onUiThread(SCORE) };
   expect(singUntil(1500, onPhone).at(-1)).toEqual(singUntil(1500).at(-1));
 });
