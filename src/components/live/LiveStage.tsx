@@ -1,10 +1,12 @@
 import { useCallback, useMemo } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { useBand } from './useBand';
 import { livePoseAt } from '../../choreography/live/livePoseAt';
-import { type Band, liveScoreFor } from '../../choreography/live/liveScoreFor';
+import { liveScoreFor } from '../../choreography/live/liveScoreFor';
+import type { SingAlong } from '../../karaoke/singAlong';
 import { type LiveFace, liveMouthAt } from '../../karaoke/voice/liveFace';
-import { type ClockReading, positionAt } from '../../playback/clock';
+import { positionAt } from '../../playback/clock';
 import type { Cast } from '../../show/newShow';
 import type { Staging } from '../../stage/staging';
 import { useSameItems } from '../app/useSameItems';
@@ -17,18 +19,18 @@ interface Props {
   face: SharedValue<LiveFace>;
   /** The cast's own, unless given. */
   staging?: Staging;
-  /** What they dance to. Keep `band` the same object from render to render. */
-  backing?: { band: Band; clock: SharedValue<ClockReading> };
+  /** They dance to its backing. */
+  singAlong?: SingAlong;
   fill?: boolean;
 }
 
 /** Pumpkins that perform the voice at the microphone. */
-export function LiveStage({ cast, face, staging, backing, fill }: Props) {
+export function LiveStage({ cast, face, staging, singAlong, fill }: Props) {
   const { shareMode, energy } = cast;
   const own = useStaging(cast);
   const { faces, layout, partCount } = staging ?? own;
   const sameFaces = useSameItems(faces);
-  const { band, clock } = backing ?? {};
+  const { band, clock } = useBand(singAlong);
   const eyes = useEyes();
   const score = useMemo(
     () =>

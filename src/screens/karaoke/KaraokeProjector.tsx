@@ -70,7 +70,7 @@ export function KaraokeProjector({ question, onExit, ...view }: Props) {
     >
       {(staging, aligning) => (
         <>
-          <LiveStage fill cast={cast} face={face} staging={staging} />
+          <LiveStage fill cast={cast} face={face} singAlong={singAlong} staging={staging} />
           {projectsWords && !aligning && (
             <ClearOfFaces layout={staging.layout}>
               <Teleprompter lines={lines} singAlong={singAlong} />

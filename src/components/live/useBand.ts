@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+
+import type { SingAlong } from '../../karaoke/singAlong';
+import { clockNow, follow, stoppedAt } from '../../playback/clock';
+
+/** The music of a sing-along's backing, and a clock for the UI thread that runs while it plays. */
+export function useBand(singAlong?: SingAlong) {
+  const backing = singAlong?.backing();
+  const band = backing?.kind === 'audio' ? backing.analysis : backing?.band;
+  const clock = useSharedValue(stoppedAt(0));
+
+  useEffect(() => {
+    let reading = stoppedAt(singAlong?.positionMs() ?? 0);
+    clock.set(reading);
+    if (!singAlong || !band) return;
+    return singAlong.subscribe(() => {
+      const positionMs = singAlong.positionMs();
+      // A backing takes a moment to start.
+      const hasStarted = reading.running || positionMs > reading.positionMs;
+      const isPlaying = singAlong.status() === 'singing' && hasStarted;
+      reading = isPlaying ? follow(reading, positionMs, clockNow()) : stoppedAt(positionMs);
+      clock.set(reading);
+    });
+  }, [band, clock, singAlong]);
+
+  return { band, clock };
+}
