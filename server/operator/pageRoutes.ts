@@ -19,6 +19,8 @@ export async function pageRoutes(app: FastifyInstance) {
     entryPoints: [join(FOLDER, 'main.ts')],
     bundle: true,
     write: false,
+    // The project's tsconfig.json extends Expo's, which isn't installed with the server.
+    tsconfigRaw: {},
   });
 
   function serve(path: string, type: string, body: unknown) {
