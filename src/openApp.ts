@@ -2,6 +2,7 @@ import { createJokeReader } from './jokes/jokes';
 import { createParty } from './karaoke/party/party';
 import { createPerformance } from './playback/performance';
 import type { Services } from './services';
+import { createPlaylistEdits } from './show/playlistEdits';
 import { createPorchEdits } from './show/porchEdits';
 import { createSettingsEdits } from './show/settingsEdits';
 import type { Show } from './show/show';
@@ -35,7 +36,7 @@ export async function openApp(services: Services) {
   const jokes = createJokeReader(services);
   const unlock = startCheckout(services, library);
   const renders = await openRenders({ services, library, songs }, unlock);
-  const performance = createPerformance({ services, library, songs, analyses });
+  const performance = createPerformance({ services, library, songs, analyses, jokes });
   const { freeMinutes } = performance;
   freeMinutes.onNearlyUsedUp(unlock.check);
   const shows = createShowEdits(library, system.newId);
@@ -52,6 +53,7 @@ export async function openApp(services: Services) {
       remove: (show: Show) => removeShow(files, library, { renders, analyses }, show),
     },
     porch: createPorchEdits(library),
+    playlist: createPlaylistEdits(library),
     settings: createSettingsEdits(library),
     performance,
     party: createParty({ services, library, songs, shows, analyses, freeMinutes }),

@@ -2,6 +2,7 @@ import { AudioContext, AudioManager } from 'react-native-audio-api';
 
 import { claimSession } from './audioSession';
 import { createSpeaker } from './speaker';
+import { speakerNameIn } from './speakerName';
 import type { Audio } from '../services/audio';
 
 /** A route change and its interruption arrive in either order, well within this. */
@@ -13,6 +14,8 @@ export function createPhoneAudio(): Audio {
       claimSession,
       createContext: (sampleRate) => new AudioContext({ sampleRate }),
     }),
+
+    speakerName: async () => speakerNameIn(await AudioManager.getDevicesInfo()),
 
     onInterruption(listener) {
       let settling: ReturnType<typeof setTimeout> | undefined;

@@ -10,11 +10,11 @@ const RECORDING: SessionOptions = {
   iosOptions: ['defaultToSpeaker', 'allowBluetoothA2DP', 'allowAirPlay'],
 };
 
-/** Takes the sound from other apps. On iOS it rejects during a call. */
+/** Takes the sound from other apps. It rejects during a call. */
 export async function claimSession(): Promise<void> {
+  await AudioManager.setAudioSessionActivity(true);
   // On Android this is the request for audio focus, which another app may have taken for good.
   AudioManager.observeAudioInterruptions(true);
-  await AudioManager.setAudioSessionActivity(true);
 }
 
 /** Lets the microphone be used beside the speaker, until the returned function is called. */

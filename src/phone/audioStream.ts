@@ -37,7 +37,7 @@ export function openStream(
   }, PROGRESS_INTERVAL_MS);
 
   return {
-    async append(samples) {
+    async append(samples, { from, to } = { from: 1, to: 1 }) {
       // Labeled with the context's rate it isn't resampled, which would click at every seam.
       const label = { ...format, sampleRate: context.sampleRate };
       const buffer = await decodeSamples(context, label, samples);
@@ -45,11 +45,16 @@ export function openStream(
       const source = context.createBufferSource();
       source.buffer = mixable(context, buffer);
       source.playbackRate.value = speed;
-      source.connect(context.destination);
+      const volume = context.createGain();
+      source.connect(volume);
+      volume.connect(context.destination);
 
       const startFrame = Math.max(endFrame, frameNow() + leadFrames);
-      source.start((startFrame + ROUNDING_GUARD_FRAMES) / context.sampleRate);
       endFrame = startFrame + buffer.length / speed;
+      volume.gain.value = from; // In case the first frame is rounded to just before the ramp.
+      volume.gain.setValueAtTime(from, startFrame / context.sampleRate);
+      volume.gain.linearRampToValueAtTime(to, endFrame / context.sampleRate);
+      source.start((startFrame + ROUNDING_GUARD_FRAMES) / context.sampleRate);
       appendedFrames += buffer.length;
       scheduled.push({ source, endFrame });
     },

@@ -1,9 +1,13 @@
 import { AudioBufferSourceNode, OfflineAudioContext } from 'node-web-audio-api';
 
-import { createSpeaker } from './speaker';
+import { createSpeaker, LINGER_MS } from './speaker';
+import { MAX_OFFSET_MS } from '../show/settings';
 
+const MONO = { sampleRate: 44_100, channels: 1 };
 const STEREO = { sampleRate: 44_100, channels: 2 };
-const settle = () => new Promise(setImmediate);
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));
+afterEach(() => jest.useRealTimers());
 
 /** A real Web Audio graph that, like the phone's, cuts start times down to a whole frame. */
 function offlineContext(sampleRate) {
@@ -18,14 +22,14 @@ function offlineContext(sampleRate) {
 }
 
 /** Plays chunks, and returns the left channel, less the silence. */
-async function heardOnTheLeft(format, chunks) {
+async function heardOnTheLeft(format, chunks, gain) {
   let context;
   const open = createSpeaker({
     claimSession: async () => {},
     createContext: (sampleRate) => (context = offlineContext(sampleRate)),
   });
   const stream = await open(format, () => {});
-  for (const chunk of chunks) await stream.append(chunk);
+  for (const chunk of chunks) await stream.append(chunk, gain);
   const rendered = await context.startRendering();
   stream.close();
   const left = Array.from(rendered.getChannelData(0), (sample) => Math.round(sample * 32_768));
@@ -79,30 +83,55 @@ test.each([3, 5, 6, 8])('a singer in the center of %i channels is heard', async 
   expect(samples[50]).toBe(7071);
 });
 
-test('the context is suspended once nothing is playing', async () => {
+test('a levelled song is as quiet at its seams as between them', async () => {
+  const chunks = Array.from({ length: 3 }, () => new Int16Array(1001).fill(8000));
+
+  const { samples } = await heardOnTheLeft(MONO, chunks, { from: 0.25, to: 0.25 });
+
+  expect(samples).toEqual(Array(3003).fill(2000));
+});
+
+test('a fade runs straight through its chunk', async () => {
+  const chunk = new Int16Array(1000).fill(8000);
+
+  const { samples } = await heardOnTheLeft(MONO, [chunk], { from: 1, to: 0.5 });
+
+  expect([samples[0], samples[500], samples[999]]).toEqual([8000, 6000, 4004]);
+});
+
+test('the context is suspended once nothing has played for a while', async () => {
   const { contexts, open } = speakerOnStandIns();
 
   (await open()).close();
-  await settle();
+  await jest.advanceTimersByTimeAsync(LINGER_MS);
 
   expect(contexts[0].suspend).toHaveBeenCalledTimes(1);
 });
 
-test('a seek keeps the context running', async () => {
+test('the context runs on until the slowest speaker has played the last note', async () => {
   const { contexts, open } = speakerOnStandIns();
 
   (await open()).close();
-  const afterSeek = await open();
+  await jest.advanceTimersByTimeAsync(MAX_OFFSET_MS);
 
   expect(contexts[0].suspend).not.toHaveBeenCalled();
-  afterSeek.close();
 });
 
-test('a context that will not resume is replaced', async () => {
+test('a seek that takes a moment keeps the context running', async () => {
+  const { contexts, open } = speakerOnStandIns();
+
+  (await open()).close();
+  await jest.advanceTimersByTimeAsync(500);
+  await open();
+  await jest.advanceTimersByTimeAsync(LINGER_MS);
+
+  expect(contexts[0].suspend).not.toHaveBeenCalled();
+});
+
+test('a context whose stream has died is replaced at the first try', async () => {
   const { contexts, open, resume } = speakerOnStandIns();
   resume.mockRejectedValueOnce(new Error('Lost its stream'));
 
-  await expect(open()).rejects.toThrow('Lost its stream');
   (await open()).close();
 
   expect(contexts.map(({ close }) => close.mock.calls.length)).toEqual([1, 0]);

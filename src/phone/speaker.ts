@@ -8,6 +8,9 @@ import type { Audio } from '../services/audio';
 const MIN_RATE = 8000;
 const MAX_RATE = 96_000;
 
+/** An idle context runs on this long: through a seek, and until a slow speaker has played all. */
+export const LINGER_MS = 5000;
+
 interface Device {
   claimSession(): Promise<void>;
   createContext(sampleRate: number): AudioContext;
@@ -16,6 +19,7 @@ interface Device {
 interface Slot {
   context?: AudioContext;
   streams: number;
+  idleTimer?: ReturnType<typeof setTimeout>;
 }
 
 /**
@@ -29,12 +33,17 @@ export function createSpeaker({ claimSession, createContext }: Device): Audio['o
 
   async function start(slot: Slot, rate: number) {
     await claimSession();
+    // On Android, a context that has lost its stream never opens another.
+    return resume(slot, rate).catch(() => resume(slot, rate));
+  }
+
+  /** A context that won't resume is dropped. */
+  async function resume(slot: Slot, rate: number) {
     const context = (slot.context ??= createContext(rate));
     try {
       await context.resume();
       return context;
     } catch (error) {
-      // On Android, a context that has lost its stream never opens another.
       slot.context = undefined;
       await context.close();
       throw error;
@@ -48,10 +57,12 @@ export function createSpeaker({ claimSession, createContext }: Device): Audio['o
 
     function release() {
       slot.streams--;
-      // After a seek another stream wants it by now, and the speaker keeps running.
-      void inTurn(async () => {
-        if (slot.streams === 0) await slot.context?.suspend();
-      });
+      clearTimeout(slot.idleTimer);
+      slot.idleTimer = setTimeout(() => void inTurn(suspendIfIdle), LINGER_MS);
+    }
+
+    async function suspendIfIdle() {
+      if (slot.streams === 0) await slot.context?.suspend();
     }
 
     slot.streams++;

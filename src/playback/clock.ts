@@ -38,8 +38,3 @@ export function follow(reading: ClockReading, soundMs: number, nowMs: number): C
   const positionMs = isJitter ? expectedMs + errorMs * CORRECTION : soundMs;
   return { positionMs, atMs: nowMs, running: true };
 }
-
-/** Makes the faces wait for a slow speaker. A stopped clock has no sound to wait for. */
-export function delayed(reading: ClockReading, offsetMs: number): ClockReading {
-  return reading.running ? { ...reading, positionMs: reading.positionMs - offsetMs } : reading;
-}

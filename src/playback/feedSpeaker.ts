@@ -16,11 +16,12 @@ export interface FeedListeners {
 /** Plays a sound onward from one position. Once the returned function is called, all is quiet. */
 export function feedSpeaker(
   audio: Audio,
-  sound: Wav,
+  sound: Wav & { gainAt?: (tMs: number) => number },
   fromMs: number,
   listeners: FeedListeners,
 ): () => void {
-  const { sampleRate, channels, frameCount } = sound;
+  const { sampleRate, channels, frameCount, gainAt = () => 1 } = sound;
+  const msAt = (frame: number) => (frame * 1000) / sampleRate;
   const firstFrame = Math.min(Math.floor((fromMs * sampleRate) / 1000), frameCount);
   let playedTo = firstFrame;
   let queuedTo = firstFrame;
@@ -38,8 +39,9 @@ export function feedSpeaker(
         const samples = await sound.read(queuedTo, CHUNK_SECONDS * sampleRate);
         if (stopped) return;
         if (samples.length === 0) throw new Error('The sound is shorter than its header says');
+        const from = gainAt(msAt(queuedTo));
         queuedTo += samples.length / channels;
-        await stream.append(samples);
+        await stream.append(samples, { from, to: gainAt(msAt(queuedTo)) });
       }
     } catch (error) {
       if (!stopped) listeners.onError(error);
@@ -50,7 +52,7 @@ export function feedSpeaker(
 
   function onProgress(playedFrames: number) {
     playedTo = firstFrame + playedFrames;
-    listeners.onPosition((playedTo * 1000) / sampleRate);
+    listeners.onPosition(msAt(playedTo));
     if (stopped) return;
     if (playedTo >= frameCount) listeners.onEnd();
     else void fill();

@@ -1,19 +1,23 @@
 import { soundFramesIn } from '../sound/soundFramesIn';
 import type { Wav } from '../sound/wav';
 
-/** Most songs' rate, so the speaker needn't restart between a song and a silence. */
+/** Most songs' rate, so the speaker needn't restart between a song and the clicks. */
 const SAMPLE_RATE = 44_100;
 
 /** No two pairs of clicks are equally far apart, so only the right offset makes them all fit. */
 const CLICKS_MS = [1000, 1400, 2600, 3400];
 const PATTERN_MS = 5200;
 
-const CLICKS_DURATION_MS = 10 * 60_000;
+export const CLICKS_DURATION_MS = 10 * 60_000;
 const CLICK_MS = 30;
 const CLICK_PITCH_HZ = 1500;
 const CLICK_PEAK = 24_000;
 
-function madeSound(durationMs: number, write?: (samples: Int16Array, from: number) => void): Wav {
+/** Silence, but for what `write` puts into each range that is read. */
+export function madeSound(
+  durationMs: number,
+  write?: (samples: Int16Array, from: number) => void,
+): Wav {
   const frameCount = soundFramesIn(durationMs, SAMPLE_RATE);
   return {
     sampleRate: SAMPLE_RATE,
@@ -26,10 +30,6 @@ function madeSound(durationMs: number, write?: (samples: Int16Array, from: numbe
       return samples;
     },
   };
-}
-
-export function silence(durationMs: number): Wav {
-  return madeSound(durationMs);
 }
 
 /** Infinity in the rest before each pattern, where a waking speaker would lose a click. */

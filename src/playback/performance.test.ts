@@ -1,5 +1,6 @@
 import { KARAOKE_MINUTE, PLAYLIST_MINUTE } from './freeMinutes';
 import { appWithShow } from '../../test/support/appWithShow';
+import { until } from '../../test/support/until';
 
 async function showOnStage() {
   const app = await appWithShow({ pumpkinCount: 2 });
@@ -10,7 +11,8 @@ async function showOnStage() {
 
 async function nightOfOneShow(playlist) {
   const app = await appWithShow({ durationMs: 10_000 });
-  app.porch.changePlaylist({ showIds: [app.showId], loop: true, ...playlist });
+  app.playlist.add([app.showId]);
+  app.playlist.changeOptions({ betweenSongs: 'idle', ...playlist });
   app.performance.startNight();
   return app;
 }
@@ -39,6 +41,46 @@ test('a new name leaves the score as it is', async () => {
   shows.rename(show, 'Boo');
 
   expect(performance.onStage.get().score).toBe(score);
+});
+
+test.each([
+  ['trimmed', 5000],
+  ['whole', 1000],
+])('a show that starts at 4 s, opened %s, is at %i ms after a second', async (material, ms) => {
+  const { performance, services, shows, show } = await showOnStage();
+  shows.trim(show, { startMs: 4000, endMs: 8000 });
+
+  performance.openShow(show.id, material);
+  performance.play();
+  await services.audio.advance(1000);
+
+  expect(performance.positionMs()).toBe(ms);
+});
+
+test.each([
+  ['Garden', 1000],
+  ['Kitchen', 3000],
+])('the offset of the Garden speaker leaves the faces on %s at %i ms', async (speaker, ms) => {
+  const { performance, services, settings } = await showOnStage();
+  settings.setOffset(2000, 'Garden');
+
+  services.audio.speaker = speaker;
+  performance.play();
+  await services.audio.advance(3000);
+
+  expect(performance.reading().positionMs).toBe(ms);
+});
+
+test('a joke is shared among the pumpkins of the show before it', async () => {
+  const { performance, services, shows, show } = await nightOfOneShow({ betweenSongs: 'jokes' });
+  shows.changeCast(show, { pumpkinCount: 2, shareMode: 'solo' });
+
+  await services.audio.advance(15_000);
+
+  await until(() => {
+    const speakers = performance.onStage.get().cues.flatMap(({ singers }) => singers);
+    expect(new Set(speakers)).toEqual(new Set([1, 2]));
+  });
 });
 
 describe('the free minute', () => {
@@ -75,9 +117,9 @@ describe('the free minute', () => {
   });
 
   test('is not outlasted by looping a short song', async () => {
-    const { performance, services } = await nightOfOneShow({ pauseSeconds: 0 });
+    const { performance, services } = await nightOfOneShow({ pauseSeconds: 2 });
 
-    await services.audio.advance(60_000);
+    await services.audio.advance(70_000);
 
     expect(performance.status()).toBe('paused');
   });

@@ -1,11 +1,17 @@
 import { stoppedAt } from './clock';
+import { excerptOf } from './excerpt';
 import { createFreeMinutes, PLAYLIST_MINUTE } from './freeMinutes';
-import { clicks } from './madeSounds';
-import { createNight, type Night } from './night';
-import { createPlayer, type Player, type PlayerOptions, type PlayerServices } from './player';
-import { createShowOnStage } from './showOnStage';
+import { clicks, CLICKS_DURATION_MS } from './madeSounds';
+import { type Night, type NightServices, startNight } from './night/night';
+import { planRound, type Step } from './night/plan';
+import { createPlayer, type Player } from './player';
+import { createShowOnStage, type Material } from './showOnStage';
+import { createSpeakerName } from './speakerName';
+import type { JokeReader } from '../jokes/jokes';
+import { createSwitch } from '../lib/createSwitch';
 import { createListeners } from '../lib/listeners';
-import { showsOf } from '../show/playlist';
+import { SHORTEST_PAUSE_MS } from '../show/playlist';
+import { offsetFor } from '../show/settings';
 import type { Show } from '../show/show';
 import type { Analyses } from '../songs/analyses';
 import type { SongReader } from '../songs/songReader';
@@ -17,100 +23,118 @@ export type PerformanceEvent = 'freeMinuteOver' | 'speakerBusy' | 'cannotPlay';
 type Program = { kind: 'show'; show: Show; player: Player } | { kind: 'night'; player: Night };
 
 interface Context {
-  services: PlayerServices;
+  services: NightServices;
   library: Library;
   songs: Pick<SongReader, 'analysisOf' | 'soundOf'>;
   analyses: Pick<Analyses, 'holdRenewals'>;
+  jokes: JokeReader;
 }
 
 /** What is on: one show, or the night. Screens send it commands and draw it. */
-export function createPerformance({ services, library, songs, analyses }: Context) {
+export function createPerformance({ services, library, songs, analyses, jokes }: Context) {
   const changes = createListeners();
   const events = createListeners<PerformanceEvent>();
   const freeMinutes = createFreeMinutes(library.entitlement, () => events.notify('freeMinuteOver'));
   const onStage = createShowOnStage(library, songs);
+  const speakerName = createSpeakerName(services.audio);
+  const watchSpeaker = createSwitch(speakerName.watch);
+  const holdRenewals = createSwitch(analyses.holdRenewals);
   let program: Program | undefined;
-  let letRenew: (() => void) | undefined;
 
   const status = () => program?.player.status() ?? 'paused';
+  const night = () => (program?.kind === 'night' ? program.player : undefined);
+  const offsetMs = () => offsetFor(library.settings.get(), speakerName.get());
 
   function onPlayerChange() {
-    if (status() === 'paused') {
-      letRenew?.();
-      letRenew = undefined;
-    } else {
-      letRenew ??= analyses.holdRenewals();
-    }
+    const isOn = status() !== 'paused';
+    watchSpeaker(isOn);
+    holdRenewals(isOn);
     changes.notify();
   }
 
-  function putOn(next: Program) {
-    program?.player.pause();
+  function putOn(next: Program | undefined) {
+    if (program?.kind === 'night') program.player.exit();
+    else program?.player.pause();
     program = next;
-    next.player.subscribe(onPlayerChange);
-    changes.notify();
+    next?.player.subscribe(onPlayerChange);
+    onPlayerChange();
   }
 
-  /** At the end of the free minute it stops and rewinds. */
-  function createSongPlayer(
-    show: Show,
-    minuteId: string,
-    options: Omit<PlayerOptions, 'openSound'>,
-  ) {
+  async function openSong(show: Show, material: Material) {
+    onStage.open(show.id, material);
+    await onStage.whenRead(); // A song whose mouths can't be read isn't played.
+    return songs.soundOf(show.songId);
+  }
+
+  async function openStep(step: Step) {
+    if (step.kind !== 'joke') return openSong(step.show, 'trimmed');
+    const joke = await jokes.open(step.joke);
+    if (night()?.state().step === step) onStage.open(step.show.id, joke);
+    return joke.sound;
+  }
+
+  /** At the end of the free minute, the program stops and rewinds. */
+  function charge(minuteId: string, playedMs: number) {
+    if (!freeMinutes.charge(minuteId, playedMs)) return;
+    program?.player.pause();
+    program?.player.seek(0);
+  }
+
+  function createShowPlayer(show: Show) {
+    const songMs = () => library.songs.get(show.songId)?.durationMs ?? 0;
+    const excerpt = () => excerptOf(songMs(), onStage.range());
     const player = createPlayer(services, {
-      ...options,
-      async openSound() {
-        onStage.open(show.id);
-        await onStage.whenRead(); // A song whose mouths can't be read isn't played.
-        return songs.soundOf(show.songId);
-      },
-      onPlayed(ms) {
-        if (!freeMinutes.charge(minuteId, ms)) return;
-        player.pause();
-        player.seek(0);
-      },
-    });
-    return player;
-  }
-
-  /** A show that is on already keeps its place. */
-  function openShow(showId: string) {
-    const show = library.shows.get(showId);
-    const current = program?.kind === 'show' ? program.show : undefined;
-    if (!show || (current?.id === show.id && current.songId === show.songId)) return;
-    const player = createSongPlayer(show, show.id, {
+      openSound: () => openSong(show, onStage.material()),
+      excerpt,
+      // A show that ends before its song does still takes its bow.
+      silenceMs: () => Math.min(SHORTEST_PAUSE_MS, songMs() - excerpt().endMs),
+      offsetMs,
+      onPlayed: (ms) => charge(show.id, ms),
       onSpeakerBusy() {
         player.pause();
         events.notify('speakerBusy');
       },
       onError: () => events.notify('cannotPlay'),
     });
-    putOn({ kind: 'show', show, player });
-    onStage.open(show.id);
-  }
-
-  function startNight() {
-    const playlist = library.playlist.get();
-    const [first, ...rest] = showsOf(playlist, library.shows.all());
-    if (!first) return;
-    const player = createNight(services, {
-      shows: [first, ...rest],
-      playlist,
-      playerFor: (show, listeners) => createSongPlayer(show, PLAYLIST_MINUTE, listeners),
-    });
-    putOn({ kind: 'night', player });
-    player.play();
+    return player;
   }
 
   return {
-    openShow,
-    startNight,
-    night: () => (program?.kind === 'night' ? program.player : undefined),
+    /** A show that is on already keeps its place. */
+    openShow(showId: string, material: 'trimmed' | 'whole' = 'trimmed') {
+      const show = library.shows.get(showId);
+      if (!show) return;
+      const current = program?.kind === 'show' ? program.show : undefined;
+      const isOn = current?.id === show.id && current.songId === show.songId;
+      if (!isOn) putOn({ kind: 'show', show, player: createShowPlayer(show) });
+      onStage.open(show.id, material);
+    },
+
+    startNight() {
+      const playlist = library.playlist.get();
+      const sources = { playlist, shows: library.shows.all(), songs: library.songs.all() };
+      const seed = Date.now();
+      const player = startNight(services, {
+        playlist,
+        planRound: (round) => planRound(sources, seed, round),
+        openSound: openStep,
+        offsetMs,
+        onPlayed(step, ms) {
+          if (step.kind !== 'joke') charge(PLAYLIST_MINUTE, ms);
+        },
+      });
+      putOn(player && { kind: 'night', player });
+    },
+
+    night,
     onStage,
     freeMinutes,
+    speakerName,
     /** For finding the speaker's delay. It plays beside the program, which keeps its place. */
     clickPlayer: createPlayer(services, {
       openSound: async () => clicks(),
+      excerpt: () => excerptOf(CLICKS_DURATION_MS),
+      offsetMs,
       onSpeakerBusy: () => events.notify('speakerBusy'),
       onError: () => events.notify('speakerBusy'),
     }),

@@ -1,4 +1,5 @@
-import { silence } from './madeSounds';
+import { excerptOf } from './excerpt';
+import { madeSound } from './madeSounds';
 import { createPlayer } from './player';
 import { createFakeAudio } from '../../test/support/fakeAudio';
 import { createFakeSystem } from '../../test/support/fakeSystem';
@@ -6,21 +7,24 @@ import { createFakeSystem } from '../../test/support/fakeSystem';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function setUp(sound = silence(60_000)) {
+function setUp(sound = madeSound(60_000), more = {}) {
   const audio = createFakeAudio();
   const system = createFakeSystem();
   const options = {
     openSound: jest.fn(async () => sound),
+    excerpt: () => excerptOf(sound.durationMs),
+    offsetMs: () => 0,
     onPlayed: jest.fn(),
     onEnd: jest.fn(),
     onSpeakerBusy: jest.fn(),
     onError: jest.fn(),
+    ...more,
   };
   return { audio, system, options, player: createPlayer({ audio, system }, options) };
 }
 
-async function playedFor(ms, sound) {
-  const world = setUp(sound);
+async function playedFor(ms, sound, more) {
+  const world = setUp(sound, more);
   world.player.play();
   await world.audio.advance(ms);
   return world;
@@ -38,7 +42,7 @@ test('the position is the sound that has been played', async () => {
 });
 
 test('only a few seconds of a long song are read ahead', async () => {
-  const { audio } = await playedFor(10_000, silence(900_000));
+  const { audio } = await playedFor(10_000, madeSound(900_000));
   const [{ queuedFrames, playedFrames, format }] = audio.streams;
 
   expect((queuedFrames - playedFrames) / format.sampleRate).toBe(4);
@@ -82,7 +86,7 @@ test('sound that a seek jumps over is not counted as played', async () => {
 });
 
 test('a finished song is paused and rewound', async () => {
-  const { player } = await playedFor(1500, silence(1500));
+  const { player } = await playedFor(1500, madeSound(1500));
 
   expect([player.status(), player.positionMs()]).toEqual(['paused', 0]);
 });
@@ -94,6 +98,29 @@ test('a seek past the end ends the song', async () => {
   await audio.advance(250);
 
   expect(options.onEnd).toHaveBeenCalledTimes(1);
+});
+
+test('an excerpt is queued from its start to its end, with its fades', async () => {
+  const excerpt = () => ({ ...excerptOf(60_000, { startMs: 5000, endMs: 9000 }), gain: 0.5 });
+  const { audio } = await playedFor(250, undefined, { excerpt });
+  const [{ gains }] = audio.streams;
+
+  expect(gains.map(({ from }) => from)).toEqual([0, 0.5, 0.5, 0.25, 0]);
+});
+
+test.each([2000, -500])('an offset of %i ms moves the faces by that much', async (offsetMs) => {
+  const { player } = await playedFor(3000, undefined, { offsetMs: () => offsetMs });
+
+  expect(player.reading().positionMs).toBe(3000 - offsetMs);
+});
+
+test.each([
+  [3250, 'playing'],
+  [3500, 'paused'],
+])('on a speaker that lags 2 s, a song of 1.5 s is after %i ms %s', async (ms, status) => {
+  const { player } = await playedFor(ms, madeSound(1500), { offsetMs: () => 2000 });
+
+  expect(player.status()).toBe(status);
 });
 
 test('a call silences the song', async () => {
@@ -178,7 +205,7 @@ test('a speaker that stays silent is opened afresh', async () => {
 });
 
 test('a song that cannot be read partway is reported', async () => {
-  const sound = silence(60_000);
+  const sound = madeSound(60_000);
   const { audio, options } = await playedFor(1000, sound);
   const fault = new Error('The file is gone');
 

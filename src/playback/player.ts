@@ -1,7 +1,9 @@
 import { createListeners } from '../lib/listeners';
 import type { Services } from '../services';
 import { clockNow, type ClockReading, follow, stoppedAt } from './clock';
+import { type Excerpt, soundOfExcerpt } from './excerpt';
 import { feedSpeaker } from './feedSpeaker';
+import { clamp } from '../lib/curves';
 import type { Wav } from '../sound/wav';
 
 /** Longer than any audio buffer: a clock that stands this long has stopped, and so do the faces. */
@@ -18,8 +20,10 @@ export interface Player {
   /** A paused player holds nothing, so there is nothing else to release. */
   pause(): void;
   seek(positionMs: number): void;
+  /** How far the sound has been heard, which a slow speaker delays. */
   positionMs(): number;
   status(): PlayerStatus;
+  /** The time to draw, with the offset applied. */
   reading(): ClockReading;
   /** Reports every new status or reading, until the returned function is called. */
   subscribe(listener: () => void): () => void;
@@ -28,13 +32,21 @@ export interface Player {
 export interface PlayerOptions {
   /** Asked at every `play`, since the file may have left the cache meanwhile. */
   openSound(): Promise<Wav>;
-  /** Told of each stretch of sound as it is heard. */
+  /** Asked at every `play` and `seek`. */
+  excerpt(): Excerpt;
+  /** How much silence follows the excerpt. This and the offset may change at any time. */
+  silenceMs?(): number;
+  /** How long the faces wait for the sound. */
+  offsetMs(): number;
+  /** How soon to take the sound back from an interruption that doesn't end. By default, never. */
+  reclaimAfterMs?: number;
+  /** Told of each stretch of the excerpt as it is heard. */
   onPlayed?(ms: number): void;
-  /** The player has paused and rewound. */
+  /** All has been heard. The player then pauses and rewinds. */
   onEnd?(): void;
   /** `play` couldn't get the speaker. Unless it is paused, the player keeps trying. */
   onSpeakerBusy?(): void;
-  /** The sound couldn't be read, and the player has paused. */
+  /** The sound couldn't be read. The player then pauses. */
   onError(error: unknown): void;
 }
 
@@ -53,10 +65,13 @@ export function createPlayer({ audio, system }: PlayerServices, options: PlayerO
   let status: PlayerStatus = 'paused';
   let positionMs = 0;
   let reading = stoppedAt(0);
-  let movedAtMs = 0;
+  /** How far the sound has gone to the speaker, and when that last moved. */
+  let sent = { toMs: 0, atMs: 0 };
   /** Lasts from `play` to `pause`. */
   let session: { sound: Promise<Wav>; heard: boolean; end(): void } | undefined;
   let work: Work = { step: 'none' };
+
+  const endMs = () => options.excerpt().endMs + (options.silenceMs?.() ?? 0);
 
   function publish(next: ClockReading) {
     reading = next;
@@ -86,9 +101,10 @@ export function createPlayer({ audio, system }: PlayerServices, options: PlayerO
   }
 
   function feed(sound: Wav) {
-    positionMs = Math.min(positionMs, sound.durationMs);
-    movedAtMs = clockNow();
-    const stop = feedSpeaker(audio, sound, positionMs, {
+    const excerpt = options.excerpt();
+    positionMs = clamp(positionMs, excerpt.startMs, endMs());
+    sent = { toMs: positionMs, atMs: clockNow() };
+    const stop = feedSpeaker(audio, soundOfExcerpt(sound, excerpt), positionMs, {
       onPosition,
       onEnd,
       onSpeakerBusy,
@@ -99,49 +115,61 @@ export function createPlayer({ audio, system }: PlayerServices, options: PlayerO
 
   function onPosition(soundMs: number) {
     const nowMs = clockNow();
-    const playedMs = soundMs - positionMs;
-    if (playedMs > 0) {
+    if (soundMs > sent.toMs) {
       if (session) session.heard = true;
-      positionMs = soundMs;
-      movedAtMs = nowMs;
-      publish(follow(reading, soundMs, nowMs));
-      options.onPlayed?.(playedMs);
-    } else if (nowMs - movedAtMs > RETRY_MS) {
+      sent = { toMs: soundMs, atMs: nowMs };
+      moveOn();
+    } else if (nowMs - sent.atMs > RETRY_MS) {
       start();
-    } else if (nowMs - movedAtMs > STALL_MS && reading.running) {
+    } else if (nowMs - sent.atMs > STALL_MS && reading.running) {
       publish(stoppedAt(positionMs));
     }
   }
 
+  function moveOn() {
+    const offsetMs = options.offsetMs();
+    const heardMs = Math.max(positionMs, sent.toMs - Math.max(0, offsetMs));
+    const playedMs = Math.min(heardMs, options.excerpt().endMs) - positionMs;
+    positionMs = heardMs;
+    publish(follow(reading, sent.toMs - offsetMs, sent.atMs));
+    if (playedMs > 0) options.onPlayed?.(playedMs);
+    if (positionMs >= endMs()) onEnd();
+  }
+
   function onEnd() {
-    positionMs = 0;
-    pause();
     options.onEnd?.();
+    positionMs = options.excerpt().startMs;
+    pause();
+  }
+
+  function wait(retryAfterMs?: number) {
+    enter('waiting');
+    if (retryAfterMs) work = { step: 'waitingToRetry', timer: setTimeout(start, retryAfterMs) };
   }
 
   function onSpeakerBusy() {
-    enter('waiting');
-    work = { step: 'waitingToRetry', timer: setTimeout(start, RETRY_MS) };
+    wait(RETRY_MS);
     if (!session?.heard) options.onSpeakerBusy?.();
   }
 
   function onError(error: unknown) {
-    pause();
     options.onError(error);
+    pause();
   }
 
   function watchSystem() {
     let inForeground = true;
     const stops = [
       audio.onInterruption((interrupted) => {
-        if (interrupted) enter('waiting');
-        else if (inForeground) play();
+        if (!inForeground) return;
+        if (interrupted) wait(options.reclaimAfterMs);
+        else play();
       }),
       // Coming back ends an interruption too, since neither system promises to report its end.
       system.onForegroundChange((isBack) => {
         inForeground = isBack;
         if (isBack) play();
-        else enter('waiting');
+        else wait();
       }),
     ];
     return () => stops.forEach((stop) => stop());
@@ -149,6 +177,7 @@ export function createPlayer({ audio, system }: PlayerServices, options: PlayerO
 
   function play() {
     if (status === 'playing') return;
+    if (status === 'paused' && positionMs >= endMs()) positionMs = 0;
     session ??= { sound: options.openSound(), heard: false, end: watchSystem() };
     start();
   }

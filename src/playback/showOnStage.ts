@@ -1,13 +1,15 @@
 import memoizeOne from 'memoize-one';
 
+import { excerptOf } from './excerpt';
 import type { Analysis } from '../analysis/types';
 import type { Cue } from '../choreography/casting';
+import type { EyeSettings } from '../choreography/eyes';
 import type { Score } from '../choreography/score';
 import { scoreFor } from '../choreography/scoreFor';
+import { directJoke, type Joke } from '../jokes/jokes';
 import { createListeners } from '../lib/listeners';
 import type { Direction } from '../show/direction';
 import type { Face } from '../show/pumpkin';
-import type { Settings } from '../show/settings';
 import type { Energy, ShareMode, Show } from '../show/show';
 import type { Song } from '../show/song';
 import type { SongReader } from '../songs/songReader';
@@ -23,6 +25,9 @@ export interface ScoredShow {
   score: Score;
 }
 
+/** What a show's pumpkins perform: its song between its start and end, its whole song, or a joke. */
+export type Material = 'trimmed' | 'whole' | Joke;
+
 /** One reading of one song's analysis. */
 interface Reading {
   song: Song | undefined;
@@ -34,7 +39,9 @@ interface Reading {
 export function createShowOnStage(library: Library, songs: Pick<SongReader, 'analysisOf'>) {
   const { notify, subscribe } = createListeners();
   let show: Show | undefined;
+  let material: Material = 'trimmed';
   let reading: Reading | undefined;
+  const range = () => (material === 'trimmed' ? show?.range : undefined) ?? null;
 
   function read(songId: string): Reading {
     const song = library.songs.get(songId);
@@ -51,7 +58,8 @@ export function createShowOnStage(library: Library, songs: Pick<SongReader, 'ana
     return started;
   }
 
-  function open(showId: string) {
+  function open(showId: string, toPerform = material) {
+    material = toPerform;
     show = library.shows.get(showId);
     reading = show && read(show.songId);
     notify();
@@ -74,15 +82,29 @@ export function createShowOnStage(library: Library, songs: Pick<SongReader, 'ana
       pumpkinCount: number,
       shareMode: ShareMode,
       energy: Energy,
-      eyes: Settings,
+      eyes: EyeSettings,
+      trim: Show['range'],
       direction: Direction | undefined,
       ...faces: Face[]
     ) => ({
       analysis,
-      ...scoreFor({ show: { pumpkinCount, shareMode, energy }, analysis, direction, eyes, faces }),
+      ...scoreFor({
+        show: { pumpkinCount, shareMode, energy },
+        analysis,
+        direction,
+        eyes,
+        faces,
+        range: excerptOf(analysis.durationMs, trim),
+      }),
     }),
   );
   const stage = memoizeOne(stagingOf);
+  const direct = memoizeOne(directJoke);
+  const eyesOf = memoizeOne((blink: boolean, glance: boolean, followSinger: boolean) => ({
+    blink,
+    glance,
+    followSinger,
+  }));
   const withShow = memoizeOne(
     (latest: Show, staging: Staging, scored: ReturnType<typeof cast>) => ({
       ...scored,
@@ -94,6 +116,8 @@ export function createShowOnStage(library: Library, songs: Pick<SongReader, 'ana
   return {
     open,
     showId: () => show?.id,
+    material: () => material,
+    range,
     /** Rejects if the open show's analysis can't be read. */
     whenRead: async () => reading?.done,
 
@@ -103,16 +127,20 @@ export function createShowOnStage(library: Library, songs: Pick<SongReader, 'ana
       const { id, shareMode, energy } = show;
       const { directions, settings, porch } = library;
       const staging = stage(show, porch.get().pumpkins);
+      const { blink, glance, followSinger } = settings.get();
+      const joke = typeof material === 'object' ? material : undefined;
+      const partCount = joke ? staging.faces.length : staging.partCount;
       return withShow(
         show,
         staging,
         cast(
-          reading.result,
-          staging.partCount,
+          joke?.analysis ?? reading.result,
+          partCount,
           shareMode,
           energy,
-          settings.get(),
-          directions.get(id),
+          eyesOf(blink, glance, followSinger),
+          range(),
+          joke ? direct(joke, partCount) : directions.get(id),
           ...staging.faces,
         ),
       );

@@ -14,6 +14,8 @@ import { LibraryScreen } from './library/LibraryScreen';
 import { LicensesScreen } from './licenses/LicensesScreen';
 import { LyricsScreen } from './lyrics/LyricsScreen';
 import { NightScreen } from './night/NightScreen';
+import { useNightRoute } from './night/useNightRoute';
+import { NightOptionsScreen } from './nightOptions/NightOptionsScreen';
 import { PlaylistScreen } from './playlist/PlaylistScreen';
 import { PrivacyScreen } from './privacy/PrivacyScreen';
 import { ProjectorScreen } from './projector/ProjectorScreen';
@@ -22,6 +24,7 @@ import type { Routes } from './routes';
 import { ORDINARY, PROJECTED, SHEET } from './screenOptions';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { ShowEditorScreen } from './showEditor/ShowEditorScreen';
+import { TrimScreen } from './trim/TrimScreen';
 import { UnlockNotice } from './unlock/UnlockNotice';
 import { UnlockScreen } from './unlock/UnlockScreen';
 import { VideoScreen } from './video/VideoScreen';
@@ -35,8 +38,9 @@ function ScreenLayout({ children }: { children: ReactNode }) {
 }
 
 export function Navigator() {
+  const nightRoute = useNightRoute();
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer theme={navigationTheme} {...nightRoute}>
       {/* Dialogs render at this host, inside the app's and the navigator's contexts. */}
       <Portal.Host>
         <Stack.Navigator
@@ -49,10 +53,12 @@ export function Navigator() {
           <Stack.Screen name="ShowEditor" component={ShowEditorScreen} />
           <Stack.Screen name="FaceEditor" component={FaceEditorScreen} />
           <Stack.Screen name="Lyrics" component={LyricsScreen} />
+          <Stack.Screen name="Trim" component={TrimScreen} />
           <Stack.Screen name="Render" component={RenderScreen} />
           <Stack.Screen name="Video" component={VideoScreen} />
           <Stack.Screen name="Projector" component={ProjectorScreen} options={PROJECTED} />
           <Stack.Screen name="Playlist" component={PlaylistScreen} />
+          <Stack.Screen name="NightOptions" component={NightOptionsScreen} />
           <Stack.Screen name="Night" component={NightScreen} options={PROJECTED} />
           <Stack.Screen name="Calibration" component={CalibrationScreen} />
           <Stack.Screen name="Karaoke" component={KaraokeScreen} />

@@ -12,10 +12,12 @@ export type Routes = {
   /** Pumpkins are numbered from 1, as the user sees them. */
   FaceEditor: { showId: string; pumpkin: number };
   Lyrics: { showId: string };
+  Trim: { showId: string };
   Render: { showId: string };
   Video: { renderId: string };
   Projector: { showId: string };
   Playlist: undefined;
+  NightOptions: undefined;
   Night: undefined;
   Calibration: undefined;
   Karaoke: { showId?: string } | undefined;

@@ -30,6 +30,7 @@ export function newShow(id: string, song: Song, cast?: Partial<Cast>): Show {
     songId: song.id,
     ...DEFAULT_CAST,
     ...cast,
+    range: null,
     createdAt: now,
     updatedAt: now,
   };

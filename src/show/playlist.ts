@@ -4,6 +4,7 @@ import type { Show } from './show';
 
 /** Time to finish a bow and nod off, so that no song cuts into the last one's ending. */
 export const SHORTEST_PAUSE_SECONDS = 2;
+export const SHORTEST_PAUSE_MS = SHORTEST_PAUSE_SECONDS * 1000;
 
 export const playlistRecord = z.object({
   /** In playing order, and one may come twice. A show that has since been deleted is passed over. */

@@ -1,5 +1,4 @@
 import type { Placement } from './layout';
-import type { Playlist } from './playlist';
 import type { PorchPumpkins } from './porch';
 import type { Face } from './pumpkin';
 import type { Library } from '../storage/library';
@@ -9,7 +8,7 @@ function replacing<Item>(items: Item[], number: number, item: Item): Item[] {
   return items.map((old, index) => (index === number - 1 ? item : old));
 }
 
-export function createPorchEdits({ playlist, porch }: Library) {
+export function createPorchEdits({ porch }: Library) {
   function change(step: (pumpkins: PorchPumpkins) => PorchPumpkins) {
     const { pumpkins } = porch.get();
     if (pumpkins) porch.update({ pumpkins: step(pumpkins) });
@@ -28,10 +27,6 @@ export function createPorchEdits({ playlist, porch }: Library) {
         faces,
         layout: { ...layout, placements: replacing(layout.placements, number, placement) },
       }));
-    },
-
-    changePlaylist(changes: Partial<Playlist>) {
-      playlist.update(changes);
     },
   };
 }

@@ -31,3 +31,7 @@ export const DEFAULT_SETTINGS: Settings = {
   recordingDelayMs: USUAL_RECORDING_DELAY_MS,
   rightsReminderSeen: false,
 };
+
+export function offsetFor(settings: Settings, speakerName: string | undefined): number {
+  return (settings.speakerOffsets.find(({ name }) => name === speakerName) ?? settings).offsetMs;
+}

@@ -8,8 +8,11 @@ export function createSettingsEdits({ settings }: Library) {
       settings.update({ [behavior]: on });
     },
 
-    setOffset(ms: number) {
-      settings.update({ offsetMs: clamp(Math.round(ms), MIN_OFFSET_MS, MAX_OFFSET_MS) });
+    setOffset(ms: number, speakerName?: string) {
+      const offsetMs = clamp(Math.round(ms), MIN_OFFSET_MS, MAX_OFFSET_MS);
+      if (speakerName === undefined) return settings.update({ offsetMs });
+      const others = settings.get().speakerOffsets.filter(({ name }) => name !== speakerName);
+      settings.update({ speakerOffsets: [...others, { name: speakerName, offsetMs }] });
     },
 
     setRecordingDelay(ms: number) {

@@ -23,6 +23,8 @@ export const showRecord = z.object({
   pumpkins: z.array(pumpkinRecord).length(MAX_PUMPKINS),
   /** In format 1 a show could be aligned apart from the porch. Align offers to bring that back. */
   oldAlignment: porchPumpkinsRecord.optional(),
+  /** The part of the song that is performed. Null is all of it. */
+  range: z.object({ startMs: z.number(), endMs: z.number() }).nullable().default(null),
   createdAt: z.number(),
   updatedAt: z.number(),
 });

@@ -19,6 +19,9 @@ export function createShowEdits({ shows, directions, transaction }: Library, new
 
     changeCast: (show: Show, changes: Partial<Cast>) => edit(show.id, changes),
 
+    /** Null gives back the whole song. */
+    trim: (show: Show, range: Show['range']) => edit(show.id, { range }),
+
     /** Pumpkins are numbered from 1. */
     changePumpkin(show: Show, number: number, changes: Partial<Pumpkin>) {
       const pumpkins = show.pumpkins.map((pumpkin, index) =>

@@ -11,5 +11,7 @@ export const songRecord = z.object({
   analysisState: z.enum(['pending', 'ready', 'failed']),
   /** As its track has it, so that a launch finds the songs to renew without reading one. */
   modelVersion: z.number().default(1),
+  /** Also as its track has it, so that a night is levelled without reading one. */
+  loudnessLufs: z.number().nullish(),
 });
 export type Song = z.infer<typeof songRecord>;

@@ -58,7 +58,8 @@ export function createAnalysisQueue(
       onProgress: (progress) => report(job, { state: 'running', progress }),
     });
     await writeWhole(files, trackPath(song.id), (file) => file.append(encodeAnalysis(analysis)));
-    songs.update(song.id, { analysisState: 'ready', modelVersion: analysis.modelVersion });
+    const { modelVersion, loudnessLufs } = analysis;
+    songs.update(song.id, { analysisState: 'ready', modelVersion, loudnessLufs });
   }
 
   async function run(songId: string, job: Job): Promise<AnalysisStatus> {

@@ -25,13 +25,17 @@ export function createFakeAudio() {
     streams: new Set(),
     /** While true, the speaker can't be opened. */
     busy: false,
+    /** The name of the speaker in use, if it has one. */
+    speaker: undefined,
+    speakerName: async () => audio.speaker,
 
     async open(format, onProgress) {
       if (audio.busy) throw new Error('The speaker is busy');
-      const stream = { format, onProgress, queuedFrames: 0, playedFrames: 0 };
+      const stream = { format, onProgress, queuedFrames: 0, playedFrames: 0, gains: [] };
       audio.streams.add(stream);
       return {
-        async append(samples) {
+        async append(samples, gain) {
+          stream.gains.push(gain);
           stream.queuedFrames += samples.length / format.channels;
         },
         close: () => void audio.streams.delete(stream),

@@ -2,10 +2,8 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import { type ClockReading, delayed } from '../../playback/clock';
+import type { ClockReading } from '../../playback/clock';
 import type { Player } from '../../playback/player';
-import { useApp } from '../app/useApp';
-import { useSingle } from '../app/useStored';
 
 export interface Playback extends Pick<Player, 'play' | 'pause' | 'seek' | 'positionMs'> {
   /** The time to draw, with the user's offset applied. It reaches the UI thread without a render. */
@@ -15,8 +13,14 @@ export interface Playback extends Pick<Player, 'play' | 'pause' | 'seek' | 'posi
 
 /** A player as a screen sees it. It is paused when the screen is left or covered. */
 export function usePlayback(player: Player): Playback {
+  const { pause } = player;
+  useFocusEffect(useCallback(() => pause, [pause]));
+  return useLastingPlayback(player);
+}
+
+/** The same, for a player that plays on without the screen. */
+export function useLastingPlayback(player: Player): Playback {
   const { play, pause, seek, positionMs } = player;
-  const { offsetMs } = useSingle(useApp().library.settings);
   const clock = useSharedValue(player.reading());
   // A covered screen must not follow, or steer, what the one in front is playing.
   const inFront = useIsFocused();
@@ -24,12 +28,10 @@ export function usePlayback(player: Player): Playback {
 
   useEffect(() => {
     if (!inFront) return;
-    const update = () => clock.set(delayed(player.reading(), offsetMs));
+    const update = () => clock.set(player.reading());
     update();
     return player.subscribe(update);
-  }, [clock, inFront, offsetMs, player]);
-
-  useFocusEffect(useCallback(() => pause, [pause]));
+  }, [clock, inFront, player]);
 
   return useMemo(
     () => ({ clock, playing, play, pause, seek, positionMs }),

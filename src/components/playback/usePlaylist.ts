@@ -1,12 +1,14 @@
+import { lengthOf, planRound } from '../../playback/night/plan';
 import { showsOf } from '../../show/playlist';
 import { useApp } from '../app/useApp';
 import { useRecords, useSingle } from '../app/useStored';
 
-/** The playlist, its shows, and the shows that could be added. */
+/** The playlist, its shows, and how long one round of it takes. */
 export function usePlaylist() {
   const { library } = useApp();
   const playlist = useSingle(library.playlist);
   const allShows = useRecords(library.shows);
-  const shows = showsOf(playlist, allShows);
-  return { playlist, shows, others: allShows.filter((show) => !shows.includes(show)) };
+  const songs = useRecords(library.songs);
+  const roundMs = lengthOf(planRound({ playlist, shows: allShows, songs }, 0, 0));
+  return { playlist, shows: showsOf(playlist, allShows), allShows, roundMs };
 }

@@ -1,16 +1,20 @@
 import type { ProjectorAction } from './ToolButton';
 import type { Playback } from '../playback/usePlayback';
 
-export function transportActions({ playing, play, pause, seek }: Playback): ProjectorAction[] {
-  function restart() {
-    seek(0);
-    play();
-  }
+export function playOrPause({ playing, play, pause }: Playback): ProjectorAction {
+  return playing
+    ? { icon: 'pause', label: 'Pause', main: true, onPress: pause }
+    : { icon: 'play', label: 'Play', main: true, onPress: play };
+}
 
-  return [
-    playing
-      ? { icon: 'pause', label: 'Pause', main: true, onPress: pause }
-      : { icon: 'play', label: 'Play', main: true, onPress: play },
-    { icon: 'replay', label: 'Restart', onPress: restart },
-  ];
+export function restartAction(onPress: () => void): ProjectorAction {
+  return { icon: 'replay', label: 'Restart', onPress };
+}
+
+export function transportActions(playback: Playback): ProjectorAction[] {
+  function restart() {
+    playback.seek(0);
+    playback.play();
+  }
+  return [playOrPause(playback), restartAction(restart)];
 }

@@ -12,13 +12,16 @@ interface Props {
   showId: string;
   /** Of the screen that is shown until then. */
   title: string;
+  /** Ignores the show's start and end. */
+  whole?: boolean;
   children: (scored: ScoredShow) => ReactNode;
 }
 
 /** Puts a show on, and renders its screen once it has a score. */
-export function ReadyShow({ showId, title, children }: Props) {
+export function ReadyShow({ showId, title, whole, children }: Props) {
   const { onStage, openShow } = useApp().performance;
-  useFocusEffect(useCallback(() => openShow(showId), [openShow, showId]));
+  const material = whole ? 'whole' : 'trimmed';
+  useFocusEffect(useCallback(() => openShow(showId, material), [material, openShow, showId]));
   const scored = useSyncExternalStore(onStage.subscribe, () =>
     onStage.showId() === showId ? onStage.get() : 'loading',
   );

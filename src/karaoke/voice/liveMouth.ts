@@ -80,7 +80,7 @@ function advance({ turn, sungMs, gapMs }: LivePhrase, isSung: boolean, ms: numbe
 }
 
 /** Every fourth sample says as much about loudness as all of them. */
-function powerOf(samples: Float32Array): number {
+export function powerOf(samples: Float32Array): number {
   const stride = 4;
   let sum = 0;
   for (let index = 0; index < samples.length; index += stride) sum += (samples[index] ?? 0) ** 2;

@@ -8,10 +8,11 @@ const STEP_MS = 10;
 const formatOffset = (ms: number) => (ms > 0 ? `+${ms} ms` : `${ms} ms`);
 
 export function OffsetField() {
-  const { offsetMs, setOffset } = useOffset();
+  const { offsetMs, setOffset, speakerName } = useOffset();
+  const title = speakerName ? `Offset for ${speakerName}` : CALIBRATION_HELP.offset.title;
   return (
     <SliderField
-      help={CALIBRATION_HELP.offset}
+      help={{ ...CALIBRATION_HELP.offset, title }}
       value={offsetMs}
       min={MIN_OFFSET_MS}
       max={MAX_OFFSET_MS}

@@ -10,10 +10,12 @@ import { GREETING_HELP } from '../greeting/help';
 import { KARAOKE_HELP } from '../karaoke/help';
 import { LIBRARY_HELP } from '../library/help';
 import { LYRICS_HELP } from '../lyrics/help';
+import { NIGHT_OPTIONS_HELP } from '../nightOptions/help';
 import { PLAYLIST_HELP } from '../playlist/help';
 import { RENDER_HELP } from '../render/help';
 import { SETTINGS_HELP } from '../settings/help';
 import { EDITOR_HELP } from '../showEditor/help';
+import { TRIM_HELP } from '../trim/help';
 import { UNLOCK_HELP } from '../unlock/help';
 import { VIDEO_HELP } from '../video/help';
 
@@ -29,11 +31,11 @@ function chapter(title: string, icon: string, ...help: Record<string, HelpTopic>
 
 export const HELP_INDEX = [
   chapter('Your shows', 'music-box-multiple-outline', LIBRARY_HELP, ANALYSIS_HELP),
-  chapter('Editing a show', 'tune-variant', CAST_HELP, TIMELINE_HELP, EDITOR_HELP),
+  chapter('Editing a show', 'tune-variant', CAST_HELP, TIMELINE_HELP, EDITOR_HELP, TRIM_HELP),
   chapter('Carving faces', 'halloween', FACE_HELP),
   chapter('Lyrics', 'script-text-outline', LYRICS_HELP),
   chapter('Projecting', 'projector', PROJECTOR_HELP, CALIBRATION_HELP),
-  chapter('The playlist', 'playlist-music', PLAYLIST_HELP),
+  chapter('The playlist', 'playlist-music', PLAYLIST_HELP, NIGHT_OPTIONS_HELP),
   chapter('Karaoke and greetings', 'microphone-variant', KARAOKE_HELP, GREETING_HELP, LIVE_HELP),
   chapter('Videos', 'movie-open-outline', RENDER_HELP, VIDEO_HELP),
   chapter('The full version', 'lock-open-variant-outline', UNLOCK_HELP),

@@ -115,6 +115,13 @@ export const SOFTWARE: Software[] = [
     address: 'github.com/cmusphinx/cmudict',
   },
   {
+    name: 'React Native Reorderable List',
+    maker: 'Omar Mahili',
+    license: 'MIT',
+    address: 'github.com/omahili/react-native-reorderable-list',
+    packages: /^react-native-reorderable-list$/,
+  },
+  {
     name: 'entities',
     maker: 'Felix Böhm',
     license: 'BSD-2-Clause',

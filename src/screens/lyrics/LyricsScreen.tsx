@@ -4,7 +4,7 @@ import { Director } from './Director';
 
 export function LyricsScreen({ route }: ScreenProps<'Lyrics'>) {
   return (
-    <ReadyShow showId={route.params.showId} title="Lyrics">
+    <ReadyShow whole showId={route.params.showId} title="Lyrics">
       {(scored) => <Director {...scored} />}
     </ReadyShow>
   );

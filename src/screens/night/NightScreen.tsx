@@ -3,12 +3,13 @@ import { useSyncExternalStore } from 'react';
 import { describeNight } from './describeNight';
 import { useApp } from '../../components/app/useApp';
 import { useSingle } from '../../components/app/useStored';
-import { usePlayback } from '../../components/playback/usePlayback';
+import { useLastingPlayback } from '../../components/playback/usePlayback';
 import { ProjectedStage } from '../../components/projector/ProjectedStage';
 import { ProjectorView } from '../../components/projector/ProjectorView';
-import { transportActions } from '../../components/projector/transportActions';
+import { playOrPause, restartAction } from '../../components/projector/transportActions';
 import { PLAYLIST_MINUTE } from '../../playback/freeMinutes';
-import type { Night } from '../../playback/night';
+import type { Night } from '../../playback/night/night';
+import { SHORTEST_PAUSE_MS } from '../../show/playlist';
 import type { ScreenProps } from '../routes';
 
 export function NightScreen({ navigation }: ScreenProps<'Night'>) {
@@ -17,35 +18,46 @@ export function NightScreen({ navigation }: ScreenProps<'Night'>) {
 }
 
 function NightShow({ night, onExit }: { night: Night; onExit: () => void }) {
-  const { library, performance } = useApp();
-  const playlist = useSingle(library.playlist);
-  const playback = usePlayback(performance);
-
+  const playlist = useSingle(useApp().library.playlist);
+  const playback = useLastingPlayback(night);
   const state = useSyncExternalStore(night.subscribe, night.state);
-  const over = state.phase === 'over';
-  const dark = over || (state.phase === 'pause' && playlist.betweenSongs === 'dark');
-  const next = { icon: 'skip-next', label: 'Next', onPress: night.skip };
+  const { phase } = state;
+
+  const pausesInDark = playlist.betweenSongs === 'dark';
+  const dark = phase === 'early' || phase === 'over' || (phase === 'pause' && pausesInDark);
+  const asleep = phase === 'asleep';
+
+  function actions() {
+    if (phase === 'over') return [];
+    if (phase === 'early' || asleep)
+      return [{ icon: 'music', label: 'Sing now', onPress: night.wake }];
+    return [
+      restartAction(night.restart),
+      { icon: 'skip-next', label: 'Next', onPress: night.skip },
+    ];
+  }
 
   return (
     <ProjectorView
       sync
-      cast={state.show}
+      cast={state.step.show}
       minuteId={PLAYLIST_MINUTE}
-      playing={playback.playing}
-      awake={!over}
-      caption={describeNight(state)}
-      actions={over ? transportActions(playback) : [...transportActions(playback), next]}
+      playing={phase === 'over' || (playback.playing && phase !== 'early')}
+      awake={phase !== 'over'}
+      caption={describeNight(state, playlist)}
+      actions={[playOrPause(playback), ...actions()]}
+      onTap={asleep && playback.playing ? night.wake : undefined}
       onExit={onExit}
     >
       {(staging, aligning) => (
         <ProjectedStage
-          staging={
-            dark && !aligning
-              ? { ...staging, layout: { ...staging.layout, placements: [] } }
-              : staging
-          }
+          staging={staging}
           clock={playback.clock}
-          singing={playback.playing && state.phase === 'song'}
+          // Faces that are being aligned stay lit and awake.
+          dark={dark && !aligning}
+          playing={playback.playing && (phase === 'performing' || !aligning)}
+          asleep={asleep}
+          silenceMs={pausesInDark && !asleep ? SHORTEST_PAUSE_MS : state.silenceMs}
         />
       )}
     </ProjectorView>

@@ -2,37 +2,48 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Checkbox } from 'react-native-paper';
 
-import type { Show } from '../../show/show';
+import { useApp } from '../../components/app/useApp';
+import { usePlaylist } from '../../components/playback/usePlaylist';
 import { newestFirst } from '../../show/showEdits';
 import { ignoringDoubleTaps } from '../../ui/doubleTaps';
 import { Prompt } from '../../ui/Prompt';
 
-interface Props {
-  shows: Show[];
-  /** In the order that they were checked. */
-  onAdd: (showIds: string[]) => void;
-  onDismiss: () => void;
-}
+/** Adds shows in the order that they were checked or, with none checked, all that are missing. */
+export function AddShowsPrompt({ onClose }: { onClose: () => void }) {
+  const edits = useApp().playlist;
+  const { playlist, shows: listed, allShows } = usePlaylist();
+  const [chosenIds, setChosenIds] = useState<string[]>([]);
+  const shows = newestFirst(allShows);
+  const missingIds = shows
+    .filter((show) => !listed.includes(show) && show.id !== playlist.greetingShowId)
+    .map(({ id }) => id);
+  const addsAll = chosenIds.length === 0 && missingIds.length > 0;
+  const ids = addsAll ? missingIds : chosenIds;
 
-export function AddShowsPrompt({ shows, onAdd, onDismiss }: Props) {
-  const [chosen, setChosen] = useState<string[]>([]);
-  const toggle = (id: string) =>
-    setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
+  function toggle(id: string) {
+    const others = chosenIds.filter((other) => other !== id);
+    setChosenIds(chosenIds.includes(id) ? others : [...others, id]);
+  }
+
+  function add() {
+    edits.add(ids);
+    onClose();
+  }
 
   return (
     <Prompt
       title="Add shows"
-      confirm={{ label: 'Add', disabled: chosen.length === 0, onPress: () => onAdd(chosen) }}
-      onDismiss={onDismiss}
+      confirm={{ label: addsAll ? 'Add all' : 'Add', disabled: ids.length === 0, onPress: add }}
+      onDismiss={onClose}
     >
       <View>
-        {newestFirst(shows).map(({ id, name }) => (
+        {shows.map((show) => (
           <Checkbox.Item
-            key={id}
+            key={show.id}
             mode="android"
-            label={name}
-            status={chosen.includes(id) ? 'checked' : 'unchecked'}
-            onPress={ignoringDoubleTaps(() => toggle(id))}
+            label={listed.includes(show) ? `${show.name} (again)` : show.name}
+            status={chosenIds.includes(show.id) ? 'checked' : 'unchecked'}
+            onPress={ignoringDoubleTaps(() => toggle(show.id))}
             style={styles.item}
           />
         ))}

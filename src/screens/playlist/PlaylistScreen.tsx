@@ -1,44 +1,35 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { Text } from 'react-native-paper';
+import ReorderableList from 'react-native-reorderable-list';
 
+import { AddShowsPrompt } from './AddShowsPrompt';
+import { describeOptions } from './describeOptions';
+import { PLAYLIST_HELP } from './help';
+import { PlaylistRow } from './PlaylistRow';
+import { StartButton } from './StartButton';
+import { useApp } from '../../components/app/useApp';
 import { FreeTimeLeft } from '../../components/playback/FreeTimeLeft';
 import { usePlaylist } from '../../components/playback/usePlaylist';
 import { PROJECTOR_HELP } from '../../components/projector/help';
+import { formatTime } from '../../lib/formatTime';
+import { PLAYLIST_MINUTE } from '../../playback/freeMinutes';
 import { ActionButton } from '../../ui/ActionButton';
+import { ActionRow } from '../../ui/ActionRow';
 import { Chapter } from '../../ui/Chapter';
 import { Explanation } from '../../ui/Explanation';
 import { Field } from '../../ui/Field';
 import { Screen } from '../../ui/Screen';
-import { space } from '../../ui/theme';
+import { colors, space } from '../../ui/theme';
 import type { ScreenProps } from '../routes';
-import { AddShowsPrompt } from './AddShowsPrompt';
-import { PLAYLIST_HELP } from './help';
-import { NightFields } from './NightFields';
-import { PlaylistRow } from './PlaylistRow';
-import { useApp } from '../../components/app/useApp';
-import { PLAYLIST_MINUTE } from '../../playback/freeMinutes';
 
 export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
-  const { performance, porch } = useApp();
-  const { playlist, shows, others } = usePlaylist();
+  const edits = useApp().playlist;
+  const { playlist, shows, allShows, roundMs } = usePlaylist();
   const [adding, setAdding] = useState(false);
-  const showIds = shows.map(({ id }) => id);
-  const without = (id: string) => showIds.filter((other) => other !== id);
-
-  function moveTo(id: string, index: number) {
-    const rest = without(id);
-    porch.changePlaylist({ showIds: [...rest.slice(0, index), id, ...rest.slice(index)] });
-  }
-
-  function add(ids: string[]) {
-    porch.changePlaylist({ showIds: [...showIds, ...ids] });
-    setAdding(false);
-  }
-
-  function startNight() {
-    performance.startNight();
-    navigation.navigate('Night');
-  }
+  // Only up and down, so that a swipe from the screen's edge still goes back.
+  const dragGesture = useMemo(() => Gesture.Pan().activeOffsetY([-8, 8]), []);
 
   const addButton = (emphasis: 'main' | 'filled') => (
     <ActionButton
@@ -48,9 +39,7 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
       onPress={() => setAdding(true)}
     />
   );
-  const addPrompt = adding && (
-    <AddShowsPrompt shows={others} onAdd={add} onDismiss={() => setAdding(false)} />
-  );
+  const addPrompt = adding && <AddShowsPrompt onClose={() => setAdding(false)} />;
 
   if (shows.length === 0) {
     return (
@@ -60,7 +49,7 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
           title="Sing all night"
           message="Line up your shows, and the pumpkins sing one after another while you hand out the candy."
         >
-          {others.length > 0 ? (
+          {allShows.length > 0 ? (
             addButton('main')
           ) : (
             <ActionButton
@@ -75,40 +64,48 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
     );
   }
 
-  const start = (
-    <ActionButton
-      label="Start the night"
-      icon="play"
-      emphasis="main"
-      help={PLAYLIST_HELP.start}
-      onPress={startNight}
-    />
+  const total = (
+    <Text variant="bodyLarge" style={styles.total}>
+      {formatTime(roundMs)} in all
+    </Text>
+  );
+  const aboveShows = (
+    <>
+      <ActionRow
+        help={PLAYLIST_HELP.options}
+        detail={describeOptions(playlist)}
+        onPress={() => navigation.navigate('NightOptions')}
+      />
+      <Field help={PLAYLIST_HELP.shows} trailing={total} />
+    </>
+  );
+  const belowShows = (
+    <View style={styles.below}>
+      {addButton('filled')}
+      <Chapter
+        title="Before you start"
+        icon="projector"
+        topics={[PROJECTOR_HELP.mirroring, PROJECTOR_HELP.doNotDisturb]}
+      />
+    </View>
   );
 
   return (
     <Screen
       title="Playlist"
+      scrolls={false}
       actions={<FreeTimeLeft compact minuteId={PLAYLIST_MINUTE} />}
-      footer={start}
+      footer={<StartButton playlist={playlist} />}
     >
-      <Field help={PLAYLIST_HELP.shows}>
-        <View style={styles.rows}>
-          {shows.map((show, index) => (
-            <PlaylistRow
-              key={show.id}
-              show={show}
-              onMoveUp={index > 0 ? () => moveTo(show.id, index - 1) : undefined}
-              onRemove={() => porch.changePlaylist({ showIds: without(show.id) })}
-            />
-          ))}
-          {others.length > 0 && addButton('filled')}
-        </View>
-      </Field>
-      <NightFields playlist={playlist} onChange={porch.changePlaylist} />
-      <Chapter
-        title="Before you start"
-        icon="projector"
-        topics={[PROJECTOR_HELP.mirroring, PROJECTOR_HELP.doNotDisturb]}
+      <ReorderableList
+        data={shows}
+        keyExtractor={(show, place) => `${place} ${show.id}`}
+        renderItem={({ item, index }) => <PlaylistRow show={item} place={index} />}
+        onReorder={({ from, to }) => edits.move(from, to)}
+        panGesture={dragGesture}
+        ListHeaderComponent={aboveShows}
+        ListFooterComponent={belowShows}
+        contentContainerStyle={styles.content}
       />
       {addPrompt}
     </Screen>
@@ -116,5 +113,7 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: space.s },
+  content: { paddingHorizontal: space.l, paddingVertical: space.s },
+  total: { color: colors.mist, fontVariant: ['tabular-nums'] },
+  below: { gap: space.xl },
 });

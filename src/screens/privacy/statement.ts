@@ -12,7 +12,10 @@ export const PRIVACY_STATEMENT = [
   {
     icon: 'microphone-outline',
     title: 'Your voice',
-    body: 'The microphone is used only for karaoke and for recording a greeting. Your voice is stored only if you turn it into a show or a video.',
+    body: [
+      'The microphone is used for karaoke and for recording a greeting. Your voice is stored only if you turn it into a show or a video.',
+      'With Wait for visitors, the microphone stays on while the night plays, only to notice a voice. Nothing that it hears is recorded, stored or sent.',
+    ].join('\n\n'),
   },
   {
     icon: 'image-outline',

@@ -24,7 +24,7 @@ function Projector({ show, onExit }: { show: Show; onExit: () => void }) {
       actions={transportActions(playback)}
       onExit={onExit}
     >
-      {(staging) => <ProjectedStage staging={staging} clock={clock} singing={playing} />}
+      {(staging) => <ProjectedStage staging={staging} clock={clock} playing={playing} />}
     </ProjectorView>
   );
 }

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { EarlierVideos } from './EarlierVideos';
 import { RENDER_HELP } from './help';
 import { MakeVideoButton } from './MakeVideoButton';
-import { RangeFields } from './RangeFields';
 import { RenderStage } from './RenderStage';
 import { useApp } from '../../components/app/useApp';
 import { useSingle } from '../../components/app/useStored';
+import { RangeFields } from '../../components/timeline/RangeFields';
 import { LOOK_NAMES, ASPECT_NAMES } from '../../components/video/videoNames';
 import type { ScoredShow } from '../../playback/showOnStage';
 import {
@@ -76,7 +76,12 @@ export function RenderForm(scored: ScoredShow) {
         value={aspect}
         onChange={setAspect}
       />
-      <RangeFields range={range} songMs={analysis.durationMs} onChange={setRange} />
+      <RangeFields
+        help={RENDER_HELP}
+        range={range}
+        songMs={analysis.durationMs}
+        onChange={setRange}
+      />
       <ChoiceField
         help={RENDER_HELP.resolution}
         choices={resolutionChoices}

@@ -11,7 +11,7 @@ export function RenderScreen({ route }: ScreenProps<'Render'>) {
   useEffect(() => void unlock.check(), [unlock]);
 
   return (
-    <ReadyShow showId={route.params.showId} title="Render">
+    <ReadyShow whole showId={route.params.showId} title="Render">
       {(scored) => <RenderForm {...scored} />}
     </ReadyShow>
   );

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { ActionRow } from './ActionRow';
 import { SETTINGS_HELP } from './help';
 import { useApp } from '../../components/app/useApp';
 import { formatBytes } from '../../lib/formatBytes';
+import { ActionRow } from '../../ui/ActionRow';
 import { useNotify } from '../../ui/Notices';
 
 function describeCache(bytes: number | undefined): string | undefined {

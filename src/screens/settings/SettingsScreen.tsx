@@ -1,12 +1,14 @@
 import { useState } from 'react';
 
-import { ActionRow } from './ActionRow';
 import { ClearCacheRow } from './ClearCacheRow';
 import { SETTINGS_HELP } from './help';
 import { useApp } from '../../components/app/useApp';
 import { useSingle } from '../../components/app/useStored';
+import { MAX_RECORDING_DELAY_MS } from '../../show/settings';
+import { ActionRow } from '../../ui/ActionRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { SliderField } from '../../ui/SliderField';
 import { SwitchField } from '../../ui/SwitchField';
 import { OffsetField } from '../calibration/OffsetField';
 import type { ScreenProps } from '../routes';
@@ -17,7 +19,7 @@ const EYE_SETTINGS = ['blink', 'glance', 'followSinger'] as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { library, settings } = useApp();
-  const eyes = useSingle(library.settings);
+  const values = useSingle(library.settings);
   const { fullUnlocked } = useSingle(library.entitlement);
   const [restoring, setRestoring] = useState(false);
 
@@ -37,7 +39,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           <SwitchField
             key={name}
             help={SETTINGS_HELP[name]}
-            value={eyes[name]}
+            value={values[name]}
             onChange={(on) => settings.switchEyes(name, on)}
           />
         ))}
@@ -46,6 +48,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <Section title="Sound and picture">
         <OffsetField />
         <ActionRow help={SETTINGS_HELP.sync} onPress={() => navigation.navigate('Calibration')} />
+        <SliderField
+          help={SETTINGS_HELP.recordingDelay}
+          value={values.recordingDelayMs}
+          min={0}
+          max={MAX_RECORDING_DELAY_MS}
+          step={10}
+          format={(ms) => `${ms} ms`}
+          onChange={settings.setRecordingDelay}
+        />
       </Section>
 
       <Section title="Storage">

@@ -14,7 +14,11 @@ export const SETTINGS_HELP = {
   },
   sync: {
     title: 'Sync the sound',
-    body: 'Finds the right offset by ear and eye: a pumpkin mouths a steady click, and you say whether it is early or late.',
+    body: 'Finds the right offset by ear and eye: a pumpkin mouths an uneven click, and you say whether it is early or late.',
+  },
+  recordingDelay: {
+    title: 'Recording delay',
+    body: 'If your voice comes out behind the music in a karaoke video, raise this before you sing again. Wired headphones need about 40 ms, and Bluetooth ones about 250.',
   },
   clearCache: {
     title: 'Clear cache',

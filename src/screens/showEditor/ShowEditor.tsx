@@ -7,20 +7,25 @@ import { useApp } from '../../components/app/useApp';
 import { CastFields } from '../../components/cast/CastFields';
 import { FreeTimeLeft } from '../../components/playback/FreeTimeLeft';
 import { usePlayback } from '../../components/playback/usePlayback';
+import { useShowRange } from '../../components/playback/useShowRange';
 import { ShowStage } from '../../components/stage/ShowStage';
 import { Transport } from '../../components/timeline/Transport';
+import { formatTime } from '../../lib/formatTime';
 import type { ScoredShow } from '../../playback/showOnStage';
 import { ActionButton } from '../../ui/ActionButton';
+import { ActionRow } from '../../ui/ActionRow';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Field } from '../../ui/Field';
 import { Note } from '../../ui/Note';
 import { Screen } from '../../ui/Screen';
 import type { Navigation } from '../routes';
+import { TRIM_HELP } from '../trim/help';
 
 export function ShowEditor({ show, analysis, cues, score }: ScoredShow) {
   const { performance, shows } = useApp();
   const { navigate } = useNavigation<Navigation>();
   const playback = usePlayback(performance);
+  const range = useShowRange({ show, analysis });
   const showId = show.id;
   const editFace = (pumpkin: number) => navigate('FaceEditor', { showId, pumpkin });
 
@@ -32,7 +37,12 @@ export function ShowEditor({ show, analysis, cues, score }: ScoredShow) {
   const stage = (
     <>
       <ShowStage show={show} score={score} clock={playback.clock} onPressFace={editFace} />
-      <Transport playback={playback} analysis={analysis} cues={cues} />
+      <Transport
+        playback={playback}
+        analysis={analysis}
+        cues={cues}
+        range={show.range ? range : undefined}
+      />
     </>
   );
   const footer = (
@@ -74,6 +84,13 @@ export function ShowEditor({ show, analysis, cues, score }: ScoredShow) {
         }
       />
       <FacesField show={show} onPressFace={editFace} />
+      <ActionRow
+        help={TRIM_HELP.trim}
+        detail={
+          show.range ? `${formatTime(range.startMs)} to ${formatTime(range.endMs)}` : 'Whole song'
+        }
+        onPress={() => navigate('Trim', { showId })}
+      />
       <NameField show={show} />
     </Screen>
   );

@@ -27,7 +27,7 @@ export function VideoScreen({ route, navigation }: ScreenProps<'Video'>) {
   if (job.state === 'done') return <FinishedVideo job={job} onDelete={onDelete} />;
   if (job.state === 'failed') return <FailedVideo job={job} onDelete={onDelete} />;
   return (
-    <ReadyShow showId={job.showId} title="Video">
+    <ReadyShow whole showId={job.showId} title="Video">
       {({ show, score }) => (
         <UnfinishedVideo job={job} show={show} score={score} onCancel={onCancel} />
       )}

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
-import { HelpButton, type HelpTopic } from '../../ui/HelpButton';
-import { Tappable } from '../../ui/Tappable';
-import { colors, radius, space } from '../../ui/theme';
+import { HelpButton, type HelpTopic } from './HelpButton';
+import { Tappable } from './Tappable';
+import { colors, radius, space } from './theme';
 
 interface Props {
   /** Its title is the row's label. */
