@@ -20,6 +20,14 @@ test('a show has the carvings and places of the porch', async () => {
   expect(staging()).toMatchObject(porchOf(3));
 });
 
+test('a show that once had its own alignment is not left out of the porch', async () => {
+  const { porch, staging } = await putOn({ oldAlignment: porchOf(1, { mirrored: true }) });
+
+  porch.setPumpkins(porchOf(3));
+
+  expect(staging()).toMatchObject(porchOf(3));
+});
+
 test('pumpkins of the porch that have no part are posed, and silent', async () => {
   const { singingAt } = await putOn({ pumpkinCount: 1, porch: porchOf(3) });
 

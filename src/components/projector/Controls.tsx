@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 
 import { Caption } from './Caption';
 import { PROJECTOR_HELP } from './help';
@@ -38,6 +39,10 @@ export function Controls({ layout, minuteId, playing, caption, actions, onTap }:
   const saveFailed = useSingle(useApp().library.saveFailed);
   const notice = useNotice();
   const faces = useFaceBoxes(layout);
+
+  useEffect(() => {
+    if (notice) AccessibilityInfo.announceForAccessibility(notice);
+  }, [notice]);
 
   const buttons = actions.map((action) => ({
     ...action,

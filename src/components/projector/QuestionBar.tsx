@@ -4,6 +4,9 @@ import { AccessibilityInfo } from 'react-native';
 import { Toolbar } from './Toolbar';
 import type { Layout } from '../../show/layout';
 
+/** About as wide as the question, which then fits beside its answers. */
+const SLOTS = 6;
+
 export interface Question {
   title: string;
   message?: string;
@@ -19,6 +22,7 @@ export function QuestionBar({ layout, question }: { layout: Layout; question: Qu
   return (
     <Toolbar
       layout={layout}
+      slots={SLOTS}
       lines={[title, message]}
       actions={[
         { icon: 'close', label: dismissLabel, onPress: onDismiss },

@@ -34,7 +34,11 @@ export function Toolbar({ layout, chosen, actions, slots = actions.length, lines
   return (
     <>
       {caption.length > 0 && (
-        <Caption lines={caption} obstacles={[...faces, { ...spot, weight: IN_USE }]} />
+        <Caption
+          lines={caption}
+          beside={spot}
+          obstacles={[...faces, { ...spot, weight: IN_USE }]}
+        />
       )}
       <View testID="toolbar" style={[styles.buttons, spot]}>
         {actions.map((action, index) => (

@@ -18,7 +18,7 @@ export function alignGestures(screen: Size, align: Align) {
 
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onStart(({ x, y }) => align((now) => grab(now, onStage(x, y), 0)));
+    .onStart(({ x, y }) => align((now) => release(grab(now, onStage(x, y), 0))));
 
   const pan = Gesture.Pan()
     .withTestId('align-pan')

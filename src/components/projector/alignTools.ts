@@ -73,7 +73,7 @@ export const PORCH_TOOL: AlignTool = {
       isPossible: ({ pumpkin }) => pumpkin > 1,
     },
   ],
-  describe: () => 'One face for each real pumpkin. Number 1 leads.',
+  describe: () => 'A face for each pumpkin. Number 1 leads.',
 };
 
 export const ALIGN_TOOLS: AlignTool[] = [

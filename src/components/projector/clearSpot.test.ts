@@ -4,10 +4,12 @@ const ROOM = { left: 0, top: 0, width: 640, height: 360 };
 const ROW = { width: 540, height: 48 };
 const BLOCK = { width: 108, height: 240 };
 
-const face = (left, top, side) => ({ left, top, width: side, height: side });
+const spot = (around) => clearestSpot([ROW, BLOCK], { room: ROOM, obstacles: [], ...around });
+const spotWithFaceAt = (left, top, side) =>
+  spot({ obstacles: [{ left, top, width: side, height: side }] });
 
 test('the bottom middle is taken when it is clear', () => {
-  expect(clearestSpot([ROW, BLOCK], ROOM, [face(270, 130, 100)])).toEqual({
+  expect(spotWithFaceAt(270, 130, 100)).toEqual({
     ...ROW,
     left: 50,
     top: 312,
@@ -15,22 +17,28 @@ test('the bottom middle is taken when it is clear', () => {
 });
 
 test('a low face sends a row to the top', () => {
-  expect(clearestSpot([ROW, BLOCK], ROOM, [face(270, 260, 100)])).toMatchObject({ ...ROW, top: 0 });
+  expect(spotWithFaceAt(270, 260, 100)).toMatchObject({ ...ROW, top: 0 });
 });
 
 test('a face as tall as the room leaves a block beside it', () => {
-  expect(clearestSpot([ROW, BLOCK], ROOM, [face(140, 0, 360)])).toMatchObject({
+  expect(spotWithFaceAt(140, 0, 360)).toMatchObject({
     ...BLOCK,
     left: 0,
   });
 });
 
 test('a size that the room cannot hold is passed over', () => {
-  expect(clearestSpot([ROW, BLOCK], { ...ROOM, width: 500 }, [])).toMatchObject(BLOCK);
+  expect(spot({ room: { ...ROOM, width: 500 } })).toMatchObject(BLOCK);
 });
 
 test('a spot that is still clear is kept', () => {
   const top = { ...ROW, left: 50, top: 0 };
 
-  expect(clearestSpot([ROW], ROOM, [], top)).toEqual(top);
+  expect(spot({ current: top })).toEqual(top);
+});
+
+test('a caption goes beside its buttons', () => {
+  const beside = { ...ROW, left: 50, top: 0 };
+
+  expect(spot({ beside })).toMatchObject({ left: 50, top: 48 });
 });

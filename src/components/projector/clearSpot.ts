@@ -1,3 +1,4 @@
+import { clamp } from '../../lib/curves';
 import type { Size } from '../../stage/layout';
 
 export interface Box extends Size {
@@ -24,8 +25,26 @@ export function overlap(a: Box, b: Box): number {
   return Math.max(0, width) * Math.max(0, height);
 }
 
+interface Surroundings {
+  room: Box;
+  obstacles: Obstacle[];
+  /** What it belongs with. Just above or below that is preferred. */
+  beside?: Box;
+  /** Where it is now. */
+  current?: Box;
+}
+
+function aboveAndBelow(box: Box, size: Size, room: Box): Box[] {
+  const centered = box.left + (box.width - size.width) / 2;
+  const left = clamp(centered, room.left, room.left + room.width - size.width);
+  return [box.top - size.height, box.top + box.height].map((top) => ({ ...size, left, top }));
+}
+
 /** Where something that can take any of these sizes covers the least. The first size is preferred. */
-export function clearestSpot(sizes: Size[], room: Box, obstacles: Obstacle[], current?: Box): Box {
+export function clearestSpot(
+  sizes: Size[],
+  { room, obstacles, beside, current }: Surroundings,
+): Box {
   function costOf(spot: Box): number {
     const outsideRoom = Math.round(areaOf(spot) - overlap(spot, room));
     return obstacles.reduce(
@@ -34,14 +53,15 @@ export function clearestSpot(sizes: Size[], room: Box, obstacles: Obstacle[], cu
     );
   }
 
-  const spots = sizes.flatMap((size) =>
+  const near = beside ? sizes.flatMap((size) => aboveAndBelow(beside, size, room)) : [];
+  const anchored = sizes.flatMap((size) =>
     ANCHORS.map(({ across, down }) => ({
       ...size,
       left: room.left + across * (room.width - size.width),
       top: room.top + down * (room.height - size.height),
     })),
   );
-  return spots.reduce((best, spot) => (costOf(spot) < costOf(best) ? spot : best));
+  return [...near, ...anchored].reduce((best, spot) => (costOf(spot) < costOf(best) ? spot : best));
 }
 
 export function isSameBox(a: Box, b: Box): boolean {

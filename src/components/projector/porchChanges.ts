@@ -21,8 +21,9 @@ function isLinedUp({ placements }: Layout): boolean {
 
 function freePlacement(layout: Layout): Placement {
   const size = Math.min(STAGE.height / 3, ...layout.placements.map((each) => each.size));
-  const stage = { left: 0, top: 0, ...STAGE };
-  const spot = clearestSpot([{ width: size, height: size }], stage, faceBoxes(layout, STAGE));
+  const room = { left: 0, top: 0, ...STAGE };
+  const obstacles = faceBoxes(layout, STAGE);
+  const spot = clearestSpot([{ width: size, height: size }], { room, obstacles });
   return { x: spot.left + size / 2, y: spot.top + size / 2, size, stretch: 1, rotationDeg: 0 };
 }
 

@@ -13,13 +13,13 @@ export function useFaceBoxes(layout: Layout): Box[] {
 }
 
 /** The place in the screen's safe area where one of these sizes covers the least. */
-export function useClearSpot(sizes: Size[], obstacles: Obstacle[]): Box {
+export function useClearSpot(sizes: Size[], obstacles: Obstacle[], beside?: Box): Box {
   const { width, height } = useWindowDimensions();
   const { left, top, right, bottom } = useSafeAreaInsets();
   const room = { left, top, width: width - left - right, height: height - top - bottom };
 
   const [current, setCurrent] = useState<Box>();
-  const spot = clearestSpot(sizes, room, obstacles, current);
+  const spot = clearestSpot(sizes, { room, obstacles, beside, current });
   if (!current || !isSameBox(spot, current)) setCurrent(spot);
   return spot;
 }
