@@ -3,7 +3,7 @@ import { lineUp } from './layout';
 import { recordStage } from './recordStage';
 import { onUiThread } from '../../test/support/onUiThread';
 import { loadSkia } from '../../tools/node/skia';
-import { idlePoseAt } from '../choreography/livePoseAt';
+import { idlePoseAt } from '../choreography/plainPoseAt';
 import { CHARACTERS, DEFAULT_PUMPKINS } from '../show/characters';
 import { DEFAULT_SETTINGS } from '../show/settings';
 

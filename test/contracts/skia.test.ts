@@ -1,4 +1,4 @@
-import { idlePoseAt } from '../../src/choreography/livePoseAt';
+import { idlePoseAt } from '../../src/choreography/plainPoseAt';
 import { scoreFor } from '../../src/choreography/scoreFor';
 import { CHARACTERS, DEFAULT_PUMPKINS } from '../../src/show/characters';
 import { DEFAULT_SETTINGS } from '../../src/show/settings';

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
 import type { Playback } from './usePlayback';
-import { livePoseAt } from '../../choreography/livePoseAt';
 import { easeMouth, type Mouth, mouthOf, RESTING_MOUTH } from '../../choreography/mouth';
+import { plainPoseAt } from '../../choreography/plainPoseAt';
 import { positionAt } from '../../playback/clock';
 import { msSinceClick } from '../../playback/madeSounds';
 import { Stage, type StageProps } from '../stage/Stage';
@@ -30,10 +30,7 @@ export function ClickStage({ clock, ...stage }: Props) {
       const reading = clock.get();
       const mouth = reading.running ? mouthAt(positionAt(reading, nowMs)) : RESTING_MOUTH;
       const singers = Array.from({ length: pumpkinCount }, (_, index) => index + 1);
-      return livePoseAt(
-        { pumpkinCount, shareMode: 'together', singers, eyes: STILL_EYES, mouth },
-        nowMs,
-      );
+      return plainPoseAt({ pumpkinCount, singers, eyes: STILL_EYES, mouth }, nowMs);
     },
     [clock, pumpkinCount],
   );

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { idlePoseAt } from '../../choreography/livePoseAt';
+import { idlePoseAt } from '../../choreography/plainPoseAt';
 import type { PorchPumpkins } from '../../show/porch';
 import { Stage } from '../stage/Stage';
 import { useEyes } from '../stage/useEyes';

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import { idlePoseAt } from '../../choreography/livePoseAt';
+import { idlePoseAt } from '../../choreography/plainPoseAt';
 import { sleepPoseAt } from '../../choreography/restPoseAt';
 import type { Score } from '../../choreography/score';
 import { positionAt } from '../../playback/clock';

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { Stage, StageInFront } from './Stage';
-import { idlePoseAt } from '../../choreography/livePoseAt';
+import { idlePoseAt } from '../../choreography/plainPoseAt';
 import { CHARACTERS, DEFAULT_PUMPKINS } from '../../show/characters';
 import { DEFAULT_SETTINGS } from '../../show/settings';
 import { lineUp } from '../../stage/layout';

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { livePoseAt } from '../../choreography/livePoseAt';
+import { plainPoseAt } from '../../choreography/plainPoseAt';
 import { vowelLoopAt } from '../../choreography/vowelLoop';
 import { Stage } from '../../components/stage/Stage';
 import { useEyes } from '../../components/stage/useEyes';
@@ -20,10 +20,7 @@ export function RehearsalStage({ staging: { faces, layout }, singer, onPressFace
     (nowMs: number) => {
       'worklet';
       const mouth = vowelLoopAt(nowMs);
-      return livePoseAt(
-        { pumpkinCount, shareMode: 'turns', eyes, singers: [singer], mouth },
-        nowMs,
-      );
+      return plainPoseAt({ pumpkinCount, eyes, singers: [singer], mouth }, nowMs);
     },
     [pumpkinCount, eyes, singer],
   );

@@ -1,23 +1,17 @@
-import { idlePoseAt, livePoseAt } from './livePoseAt';
 import { mouthOf } from './mouth';
+import { idlePoseAt, plainPoseAt } from './plainPoseAt';
 import { onUiThread } from '../../test/support/onUiThread';
 import { DEFAULT_SETTINGS } from '../show/settings';
 
 const scene = {
   pumpkinCount: 3,
-  shareMode: 'turns',
   eyes: DEFAULT_SETTINGS,
   singers: [2],
   mouth: mouthOf('oh', 1),
 };
 
-test('only the live singers take the mouth', () => {
-  expect(livePoseAt(scene, 0).map(({ mouth }) => mouth.viseme)).toEqual(['rest', 'oh', 'rest']);
-});
-
-test('the others sway behind a live solo', () => {
-  const poses = livePoseAt({ ...scene, shareMode: 'solo', singers: [1] }, 0);
-  expect(poses.map(({ swayDeg }) => swayDeg)).toEqual([0, 4, 4]);
+test('only the singers take the mouth', () => {
+  expect(plainPoseAt(scene, 0).map(({ mouth }) => mouth.viseme)).toEqual(['rest', 'oh', 'rest']);
 });
 
 test.each(['stretch', 'tiltDeg', 'flare'])("a waiting face's %s keeps moving", (movement) => {
