@@ -3,12 +3,15 @@ import { join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { analyzeFile } from './node/analyzeFile';
+import { lyricsFromFile } from './node/lyricsFromFile';
 import { userPath } from './node/userPath';
 import { tempoOf } from '../src/analysis/beatTimes';
 import { toMs } from '../src/analysis/series';
 import { type Analysis, FULLY_OPEN, VISEMES } from '../src/analysis/types';
+import { shapesWithWords } from '../src/choreography/wordShapes';
+import { timedLines } from '../src/lyrics/timedLines';
 
-const USAGE = 'Usage: npm run analyze -- --out DIR [--backing] FILE...';
+const USAGE = 'Usage: npm run analyze -- --out DIR [--backing] [--lyrics FILE] SONG...';
 
 function describe({ durationMs, beatsMs, mouth, phrases }: Analysis) {
   const frames = Array.from(mouth.visemes, (viseme, frame) => ({
@@ -20,10 +23,23 @@ function describe({ durationMs, beatsMs, mouth, phrases }: Analysis) {
   return { durationMs, tempoBpm: Number(tempoOf(beatsMs).toFixed(2)), beatsMs, frames, phrases };
 }
 
-async function analyzeInto(out: string, path: string, withBacking: boolean): Promise<void> {
+async function describeWithLyrics(analysis: Analysis, lyricsFile: string) {
+  const lyrics = await lyricsFromFile(userPath(lyricsFile), analysis);
+  const mouth = { ...analysis.mouth, visemes: shapesWithWords(analysis, lyrics) };
+  const words = timedLines(lyrics, analysis).flatMap((line) => line.words);
+  return { ...describe({ ...analysis, mouth }), words };
+}
+
+interface Options {
+  backing: boolean;
+  lyrics?: string;
+}
+
+async function analyzeInto(out: string, path: string, { backing: withBacking, lyrics }: Options) {
   const { analysis, vocalsWav, backingWav } = await analyzeFile(userPath(path), { withBacking });
   const base = join(out, parse(path).name);
-  await writeFile(`${base}.json`, JSON.stringify(describe(analysis)));
+  const description = lyrics ? await describeWithLyrics(analysis, lyrics) : describe(analysis);
+  await writeFile(`${base}.json`, JSON.stringify(description));
   await writeFile(`${base}.vocals.wav`, vocalsWav);
   if (backingWav) await writeFile(`${base}.backing.wav`, backingWav);
   const { length } = analysis.phrases;
@@ -38,10 +54,15 @@ function fail(subject: string, error: unknown): void {
 
 async function main(): Promise<void> {
   const { values, positionals: paths } = parseArgs({
-    options: { out: { type: 'string' }, backing: { type: 'boolean', default: false } },
+    options: {
+      out: { type: 'string' },
+      backing: { type: 'boolean', default: false },
+      lyrics: { type: 'string' },
+    },
     allowPositionals: true,
   });
   if (!values.out || paths.length === 0) throw new Error(USAGE);
+  if (values.lyrics && paths.length > 1) throw new Error('--lyrics goes with one song');
   const names = paths.map((path) => parse(path).name);
   const repeated = names.find((name, index) => names.indexOf(name) !== index);
   if (repeated) throw new Error(`Two files would both be written as ${repeated}.json`);
@@ -49,9 +70,7 @@ async function main(): Promise<void> {
   const out = userPath(values.out);
   await mkdir(out, { recursive: true });
   for (const path of paths) {
-    await analyzeInto(out, path, values.backing).catch((error) =>
-      fail(`Couldn't analyze ${path}`, error),
-    );
+    await analyzeInto(out, path, values).catch((error) => fail(`Couldn't analyze ${path}`, error));
   }
 }
 

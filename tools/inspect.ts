@@ -1,9 +1,9 @@
 // Prints what the app's readers make of an .lrc, .srt, .vtt, .mid or .kar file.
-import { stat } from 'node:fs/promises';
 import { basename, dirname } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { createNodeFiles } from './node/files';
+import { readLyricsSource } from './node/lyricsFromFile';
 import { userPath } from './node/userPath';
 import {
   isMidiName,
@@ -13,13 +13,12 @@ import {
 } from '../src/karaoke/midi/parseMidiFile';
 import { readMidi } from '../src/karaoke/midi/readMidi';
 import { textOf } from '../src/karaoke/prompter';
-import { decodeText, ENCODINGS, NotUnicodeError } from '../src/lyrics/decodeText';
-import { loadLyricsFile, readTimedLyrics } from '../src/lyrics/lyricsFile';
+import { ENCODINGS, NotUnicodeError } from '../src/lyrics/decodeText';
+import { requireTimedLyrics } from '../src/lyrics/lyricsFile';
 
 const USAGE = 'Usage: npm run inspect -- FILE [--encoding LABEL]';
 
 async function inspect(file: string, encoding?: string) {
-  const { size: sizeBytes } = await stat(file);
   const files = createNodeFiles(dirname(file));
   const path = basename(file);
   const readStart = (length: number) => files.read(path, { offset: 0, length });
@@ -32,11 +31,7 @@ async function inspect(file: string, encoding?: string) {
       lines: lines.map(({ startMs, syllables }) => ({ tMs: startMs, text: textOf(syllables) })),
     };
   }
-  const text = decodeText(await loadLyricsFile(files, { path, sizeBytes }), encoding);
-  const lyrics = readTimedLyrics({ name: path, text });
-  if (!lyrics)
-    throw new Error('This file has no timed lines. `npm run analyze` can time its words.');
-  return { lines: lyrics.lines };
+  return { lines: requireTimedLyrics(await readLyricsSource(file, encoding)).lines };
 }
 
 async function main() {

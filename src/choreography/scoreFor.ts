@@ -11,6 +11,7 @@ import { planEnd, planStart } from './plan/planStartAndEnd';
 import type { Script } from './plan/script';
 import type { Score } from './score';
 import { gather } from './troupe';
+import { shapesWithWords } from './wordShapes';
 import type { Analysis } from '../analysis/types';
 import type { Span } from '../lib/spans';
 import type { Direction } from '../show/direction';
@@ -40,7 +41,8 @@ export function scoreFor(production: Production): { cues: Cue[]; score: Score } 
 
   const cues = castSong({ phrases, shareMode, pumpkinCount, direction });
   const sung = cuesWithin(cues, range);
-  const sound = { visemes: holdShapes(closeLipsEarly(mouth.visemes)), openness: mouth.openness };
+  const shapes = shapesWithWords(analysis, direction?.lyrics);
+  const sound = { visemes: holdShapes(closeLipsEarly(shapes)), openness: mouth.openness };
   const music = musicOf(analysis);
   const script: Script = { ...troupe, players, playfulness, lines: linesOf(sung), music, range };
 

@@ -1,4 +1,4 @@
-import { assignLine, shiftedLines, sungLines } from './lines';
+import { shiftedLines, sungLines } from './lines';
 import { readLrc } from './readLrc';
 
 const lyricsOf = (file, shiftMs = 0) => ({ sourceName: 'a.lrc', lines: readLrc(file), shiftMs });
@@ -20,16 +20,6 @@ test('a translation is sung with its line, by the same singers', () => {
 test('a blank line that ends one part adds no singer to the next', () => {
   const lines = sungLines(lyricsOf('[00:01]M: His\n[00:04]\n[00:04]F: Hers'));
   expect(lines.map((line) => line.singers)).toEqual([[1], [2]]);
-});
-
-test('assigning a line assigns its translation too', () => {
-  const { lines } = assignLine(lyricsOf(TRANSLATED), 1000, [3]);
-  expect(lines.map((line) => line.singers)).toEqual([[3], [3]]);
-});
-
-test('a shifted line is assigned by the time at which it is now sung', () => {
-  const { lines } = assignLine(lyricsOf('[00:01]One\n[00:02]Two', 1000), 2000, [3]);
-  expect(lines.map((line) => line.singers)).toEqual([[3], []]);
 });
 
 test('a line shifted before the song starts with it', () => {

@@ -41,11 +41,13 @@ export function moveLine(line: LyricLine, byMs: number): LyricLine {
   return moved;
 }
 
-export function shiftedLines({ lines, shiftMs }: Lyrics): LyricLine[] {
+type Timing = Pick<Lyrics, 'lines' | 'shiftMs'>;
+
+export function shiftedLines({ lines, shiftMs }: Timing): LyricLine[] {
   return shiftMs === 0 ? lines : lines.map((line) => moveLine(line, shiftMs));
 }
 
-export function sungLines(lyrics: Lyrics): SungLine[] {
+export function sungLines(lyrics: Timing): SungLine[] {
   const sung: SungLine[] = [];
   for (const line of shiftedLines(lyrics)) {
     let current = sung.at(-1);
@@ -65,11 +67,8 @@ export function sungLines(lyrics: Lyrics): SungLine[] {
   return sung;
 }
 
-/** Gives the sung line that starts at `startMs` to these singers. */
-export function assignLine(lyrics: Lyrics, startMs: number, singers: number[]): Lyrics {
-  const lines = lyrics.lines.map((line) => {
-    const afterMs = Math.max(0, line.tMs + lyrics.shiftMs) - startMs;
-    return afterMs >= 0 && afterMs < SAME_TIME_MS ? { ...line, singers } : line;
-  });
-  return { ...lyrics, lines };
+/** The words without their times or translations, to be edited and timed again. */
+export function plainTextOf(lyrics: Lyrics): string {
+  const sung = sungLines(lyrics).map((line) => line.texts[0] ?? '');
+  return [...sung, '', ...(lyrics.unsung ?? [])].join('\n').trim();
 }

@@ -1,7 +1,7 @@
 import { isStamped } from './lrcRows';
 import { LyricsError } from './LyricsError';
 import { refuseBinary, refuseMarkup } from './otherFormats';
-import { readLrc, readLrcCredits } from './readLrc';
+import { NO_TIMED_LINES, readLrc, readLrcCredits } from './readLrc';
 import { isSubtitleRow, readSubtitles } from './readSubtitles';
 import { rowsOf } from './rows';
 import type { Files } from '../services/files';
@@ -37,4 +37,11 @@ export function readTimedLyrics({ name, text }: LyricsSource): Lyrics | null {
   if (rows.some(isSubtitleRow)) return { ...lyrics, lines: readSubtitles(text) };
   if (rows.some(isStamped)) return { ...lyrics, ...readLrcCredits(text), lines: readLrc(text) };
   return null;
+}
+
+/** For when there is no singer to time plain words by. */
+export function requireTimedLyrics(source: LyricsSource): Lyrics {
+  const lyrics = readTimedLyrics(source);
+  if (!lyrics) throw new LyricsError(NO_TIMED_LINES);
+  return lyrics;
 }

@@ -6,6 +6,9 @@ import { decodeEntities, refuseIfTooLong, rowsOf } from './rows';
 import { readTaggedWords } from './wordTags';
 import type { LyricLine, Lyrics } from '../show/direction';
 
+export const NO_TIMED_LINES =
+  'This file has no timed lines. In an .lrc file each line starts with its time, like [01:23.45].';
+
 const OFFSET_TAG = /\[ *offset *: *([+-]?\d{1,9}(?:\.\d+)?) *(?:ms *)?\]/i;
 
 /** The timed lines of an .lrc file, in order of time. Lines at equal times keep the file's order. */
@@ -33,11 +36,7 @@ export function readLrc(file: string): LyricLine[] {
     for (const tMs of times) lines.push(moveLine(first, tMs - first.tMs));
   }
 
-  if (lines.length === 0) {
-    throw new LyricsError(
-      'This file has no timed lines. In an .lrc file each line starts with its time, like [01:23.45].',
-    );
-  }
+  if (lines.length === 0) throw new LyricsError(NO_TIMED_LINES);
   return lines.sort((a, b) => a.tMs - b.tMs).map((line) => moveLine(line, -offsetMs));
 }
 

@@ -1,4 +1,6 @@
-import { LONGEST_LINE_MS, sungLines, wordsOf } from './lines';
+import { hearLine, roomOf } from './hearLine';
+import { sungLines, wordsOf } from './lines';
+import type { PhoneTrack } from '../analysis/phones';
 import type { Analysis } from '../analysis/types';
 import { overlapping, type Span } from '../lib/spans';
 import type { LyricLine, Lyrics, TimedWord } from '../show/direction';
@@ -13,22 +15,40 @@ export interface TimedLine extends Span {
 
 /**
  * Any lyrics as they are sung: shifted, without blank lines or translations, and with a time for
- * every word. Words that have no times of their own are spread over the line's singing.
+ * every word. Words with no times of their own are listened for, or else spread over the singing.
  */
 export function timedLines(lyrics: Lyrics, analysis?: Analysis): TimedLine[] {
   return sungLines(lyrics).flatMap(({ startMs, endMs: nextMs, lead, singers }) => {
     if (!lead) return [];
-    const words = lead.words ?? spreadWords(lead, nextMs, analysis?.phrases ?? []);
+    const words =
+      lead.words ??
+      (analysis && heardWords(lead, nextMs, analysis.phones)) ??
+      spreadWords(lead, nextMs, analysis?.phrases ?? []);
     const endMs = Math.min(nextMs, words.at(-1)?.endMs ?? nextMs);
     return [{ startMs, endMs, text: lead.text, words, singers }];
   });
 }
 
+/** The lines, with times added for the words that can be heard. Nothing is guessed. */
+export function withHeardWords(lines: LyricLine[], track: PhoneTrack): LyricLine[] {
+  const ends = new Map(sungLines({ lines, shiftMs: 0 }).map(({ lead, endMs }) => [lead, endMs]));
+  return lines.map((line) => {
+    const nextMs = ends.get(line);
+    return line.words || !nextMs ? line : { ...line, words: heardWords(line, nextMs, track) };
+  });
+}
+
+function heardWords(line: LyricLine, nextMs: number, track: PhoneTrack): TimedWord[] | undefined {
+  const texts = wordsOf(line.text);
+  return hearLine(line, nextMs, track)?.map(({ startMs, endMs }, index) => ({
+    text: texts[index] ?? '',
+    startMs,
+    endMs,
+  }));
+}
+
 function spreadWords(line: LyricLine, nextMs: number, phrases: readonly Span[]): TimedWord[] {
-  const whole = {
-    startMs: line.tMs,
-    endMs: Math.min(nextMs, line.endMs ?? line.tMs + LONGEST_LINE_MS),
-  };
+  const whole = roomOf(line, nextMs);
   const heard = overlapping(phrases, whole).map(({ startMs, endMs }) => ({
     startMs: Math.max(startMs, whole.startMs),
     endMs: Math.min(endMs, whole.endMs),

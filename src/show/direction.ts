@@ -10,6 +10,8 @@ const lyricLineRecord = z.object({
   tMs: z.number(),
   text: z.string(),
   singers,
+  /** Whom its file marked, once the user has chosen otherwise. */
+  singersInFile: singers.optional(),
   /** Where a file ends the line without timing its words. */
   endMs: z.number().optional(),
   /** One for each word between spaces, where a file or the app has timed them. */
@@ -27,6 +29,8 @@ const lyricsRecord = z.object({
   artist: z.string().optional(),
   /** In order of time, as the file gave them. */
   lines: z.array(lyricLineRecord),
+  /** Pasted lines that the song doesn't sing. */
+  unsung: z.array(z.string()).optional(),
   /** Positive is later. Kept apart from the lines, so shifting past 0:00 and back loses nothing. */
   shiftMs: z.number(),
 });

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { copyName, extensionOf, showName, titleOf } from './names';
+import { copyName, extensionOf, fileNameOf, showName, titleOf } from './names';
 
-const anyText = fc.string({ unit: 'binary', maxLength: 80 });
+const anyText = fc.string({ unit: 'binary', minLength: 10, maxLength: 80, size: 'max' });
 const SEEDED = { seed: 31 };
 
 test.each([
@@ -24,10 +24,25 @@ test('any file name gives a well-formed show name of 1 to 40 characters', () => 
 });
 
 test('any file name gives an extension that is safe in a path', () => {
+  const endings = fc.string({
+    unit: fc.constantFrom(...'mpMP34aw/\\. é'),
+    minLength: 2,
+    maxLength: 4,
+  });
+
   fc.assert(
-    fc.property(anyText, (ending) => /^[a-z0-9]+$/.test(extensionOf(`song.${ending}`))),
+    fc.property(endings, (ending) => /^[a-z0-9]+$/.test(extensionOf(`song.${ending}`))),
     SEEDED,
   );
+});
+
+test.each([
+  ["Don't Go (Live)", "Don't Go (Live).lrc"],
+  ['../AC/DC: 100%?', 'AC DC 100.lrc'],
+  ['南瓜', '南瓜.lrc'],
+  ['...', 'Untitled song.lrc'],
+])('the song %s is shared as %s', (title, fileName) => {
+  expect(fileNameOf(title, 'lrc')).toBe(fileName);
 });
 
 test('a copy of a copy takes the next number', () => {

@@ -2,6 +2,8 @@ import { MAX_NAME_LENGTH } from './show';
 
 const EXTENSION = /\.([a-z][a-z0-9]{1,3})$/i;
 const COPY_SUFFIX = / copy( \d+)?$/;
+/** At three bytes a character, this stays under the 255 that file systems allow. */
+const MAX_FILE_NAME_LENGTH = 75;
 
 /** A file name's extension, safe to use in a path. iOS tells formats apart by it. */
 export function extensionOf(fileName: string): string {
@@ -10,6 +12,12 @@ export function extensionOf(fileName: string): string {
 
 export function titleOf(fileName: string): string {
   return tidy(fileName.replace(EXTENSION, '').replaceAll('_', ' ')) || 'Untitled song';
+}
+
+/** A title as the name of a file to share, without what a file system or a URI might refuse. */
+export function fileNameOf(title: string, extension: string): string {
+  const name = showName(title.replace(/[^\p{L}\p{M}\p{N}'()&,!-]/gu, ' '), MAX_FILE_NAME_LENGTH);
+  return `${name || 'Untitled song'}.${extension}`;
 }
 
 /** One line of at most `length` characters, never cut inside an emoji's surrogate pair. */

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { isChosen, openLyrics, singersFrom } from '../support/directing';
 import { press } from '../support/press';
@@ -11,14 +11,14 @@ const MALFORMED = '[00:07.00]v3: Fine\n[00:1O.00 Broken';
 async function importLyrics(content) {
   const { services } = await openLyrics({ shareMode: 'together' });
   services.picker.willPick('song.lrc', content);
-  await press('Import .lrc file');
+  await press('Choose a file');
   return services;
 }
 
 async function replaceLyrics(services, content) {
   services.picker.willPick('other.lrc', content);
-  await press('Options for song.lrc');
-  await press('Replace');
+  await press('Lyrics options');
+  await press('Choose a file');
 }
 
 test('only pumpkin 2 sings a line that the file assigns to it', async () => {
@@ -87,7 +87,7 @@ test('replacing the lyrics shows the new lines alone', async () => {
 test('removing the lyrics gives their lines back to the sharing mode', async () => {
   const services = await importLyrics(LINE_3_TO_PUMPKIN_2);
 
-  await press('Options for song.lrc');
+  await press('Lyrics options');
   await press('Remove');
 
   expect(await singersFrom('Phrase 3', services)).toEqual([1, 2, 3]);
@@ -95,7 +95,7 @@ test('removing the lyrics gives their lines back to the sharing mode', async () 
 
 test('undo brings removed lyrics back with their singers', async () => {
   await importLyrics(LINE_3_TO_PUMPKIN_2);
-  await press('Options for song.lrc');
+  await press('Lyrics options');
   await press('Remove');
 
   await press('Undo');
@@ -106,20 +106,78 @@ test('undo brings removed lyrics back with their singers', async () => {
 test('shared lyrics carry the singers and the timing that the user set', async () => {
   const { files, sharing } = await importLyrics('[00:01.00]Light the candle\n[00:04.00]Boo');
   await press('Line 2: all pumpkins', 'checkbox');
-  await press('Options for song.lrc');
-  await press('Move lyrics 1 s later');
-  await press('Move lyrics 0.1 s earlier');
+  await press('Lyrics options');
+  await press('Move all lines');
+  await press('Move all lines 1 s later');
+  await press('Move all lines 0.1 s earlier');
 
+  await press('Lyrics options');
   await press('Share');
 
   await waitFor(() => expect(sharing.shareFile).toHaveBeenCalled());
   const [path] = sharing.shareFile.mock.lastCall;
   const shared = await act(() => files.read(path));
-  expect(Buffer.from(shared).toString()).toBe('[00:01.90]Light the candle\n[00:04.90]all: Boo\n');
+  expect(Buffer.from(shared).toString()).toBe(
+    '[ti:Test Song]\n[00:01.90]Light the candle\n[00:04.90]all: Boo\n',
+  );
 });
 
 test('of a thousand lines, only those near the screen are rendered', async () => {
   await importLyrics(Array.from({ length: 1000 }, (_, second) => `[0:${second}]Boo`).join('\n'));
 
   expect((await screen.findAllByText('Boo')).length).toBeLessThan(30);
+});
+
+test('a shared file is named after the song', async () => {
+  const { sharing } = await importLyrics(PLAIN);
+
+  await press('Lyrics options');
+  await press('Share');
+
+  await waitFor(() => expect(sharing.shareFile.mock.lastCall[0]).toMatch(/\/Test Song\.lrc$/));
+});
+
+test('only the pumpkins on stage have toggles', async () => {
+  await importLyrics(PLAIN);
+
+  expect(await screen.findAllByRole('checkbox', { name: /^Line 1: pumpkin/ })).toHaveLength(3);
+});
+
+test("one tap gives a line's singers to every line with the same words", async () => {
+  await importLyrics(PLAIN.replace('Goodnight', 'Light the candle!'));
+  await press('Line 1: pumpkin 3', 'checkbox');
+
+  await press('Use these singers for all 2 lines with these words');
+
+  expect(await isChosen('Line 4: pumpkin 3')).toBe(true);
+});
+
+test('replacing the lyrics keeps the singers of lines that match', async () => {
+  const services = await importLyrics(PLAIN);
+  await press('Line 2: pumpkin 3', 'checkbox');
+
+  await replaceLyrics(services, PLAIN.replace('Boo', 'Booo'));
+
+  await screen.findByText('Booo');
+  expect(await isChosen('Line 2: pumpkin 3')).toBe(true);
+});
+
+test("a line's start is moved with the lines in view", async () => {
+  await importLyrics(PLAIN);
+  await press('Play from Line 2');
+
+  await press('Move line 2 0.1 s earlier');
+
+  expect(screen.getByText('0:03.9')).toBeOnTheScreen();
+});
+
+test("a line's words can be corrected", async () => {
+  await importLyrics(PLAIN);
+  await press('Play from Line 3');
+
+  await press("Edit this line's words");
+  fireEvent.changeText(screen.getByLabelText('Words'), 'Boo hoo');
+  await press('Save');
+
+  expect(await screen.findByText('Boo hoo')).toBeOnTheScreen();
 });

@@ -10,6 +10,8 @@ export const TEST_SONG = {
   bytes: readFileSync(path),
   durationMs: 35_000,
   tempoBpm: 120,
+  /** The ends of its third, fourth and sixth lines. */
+  words: 'Creep along the street\nTrick or treat\nHalloween is here',
   phrases: [
     { startMs: 3875, endMs: 7200, voiceCount: 1 },
     { startMs: 7925, endMs: 11_200, voiceCount: 1 },

@@ -6,8 +6,10 @@ import type { KaraokeView } from './karaokeView';
 import { Teleprompter } from './Teleprompter';
 import { useApp } from '../../components/app/useApp';
 import { useSingle } from '../../components/app/useStored';
+import { LyricsPickerPrompt } from '../../components/lyrics/LyricsPickerPrompt';
 import { useLyricsPicker } from '../../components/lyrics/useLyricsPicker';
 import type { QueuedSong } from '../../karaoke/party/songQueue';
+import { requireTimedLyrics } from '../../lyrics/lyricsFile';
 import { ActionButton } from '../../ui/ActionButton';
 import { Field } from '../../ui/Field';
 import { Note } from '../../ui/Note';
@@ -25,7 +27,9 @@ export function WordsField({ song, lines, singAlong }: Props) {
   const { party } = useApp();
   const navigation = useNavigation<Navigation>();
   const { projectsWords } = useSingle(party);
-  const picker = useLyricsPicker((lyrics) => party.queue.addLyrics(song.id, lyrics));
+  const picker = useLyricsPicker((source) =>
+    party.queue.addLyrics(song.id, requireTimedLyrics(source)),
+  );
   const hasWords = lines.length > 0;
 
   function addWords() {
@@ -54,7 +58,7 @@ export function WordsField({ song, lines, singAlong }: Props) {
       ) : (
         <Note icon="text">{NO_WORDS[song.kind]}</Note>
       )}
-      {picker.prompt}
+      <LyricsPickerPrompt picker={picker} />
     </>
   );
 }

@@ -3,18 +3,19 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LYRICS_HELP } from './help';
 import { LineList } from './LineList';
-import { LyricsFileCard } from './LyricsFileCard';
+import { LinePanel } from './LinePanel';
+import { LyricsOptions } from './LyricsOptions';
 import { PhraseList } from './PhraseList';
 import { Splitter } from './Splitter';
-import { useDirecting } from './useDirecting';
-import { useApp } from '../../components/app/useApp';
-import { useLyricsPicker } from '../../components/lyrics/useLyricsPicker';
-import { usePlayback } from '../../components/playback/usePlayback';
+import { describeShift, TimingPanel } from './TimingPanel';
+import type { Directing } from './useDirecting';
+import type { Playback } from '../../components/playback/usePlayback';
 import { ShowStage } from '../../components/stage/ShowStage';
 import { Transport } from '../../components/timeline/Transport';
 import type { ScoredShow } from '../../playback/showOnStage';
 import { splitPhrase } from '../../show/phraseEdits';
 import { ActionButton } from '../../ui/ActionButton';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
 import { Field } from '../../ui/Field';
 import { HelpButton } from '../../ui/HelpButton';
@@ -32,19 +33,24 @@ const TABS: Choice<Tab>[] = [
   { value: 'phrases', label: 'Phrases' },
 ];
 
-export function Director({ show, staging, analysis, cues, score }: ScoredShow) {
+interface Props {
+  scored: ScoredShow;
+  playback: Playback;
+  directing: Directing;
+  onType: () => void;
+  onPick: () => void;
+}
+
+export function Director({ scored, playback, directing, onType, onPick }: Props) {
+  const { show, staging, analysis, cues, score } = scored;
+  const { direction, direct, ...history } = directing;
+  const { lyrics, phraseEdits } = direction;
   const { width, height } = useWindowDimensions();
   const notify = useNotify();
-  const playback = usePlayback(useApp().performance);
-  const { direction, direct, ...history } = useDirecting(show.id);
-  const { lyrics, phraseEdits } = direction;
-
   const [tab, setTab] = useState<Tab>('lines');
+  /** The number of the line whose timing is being corrected, or all of them. */
+  const [selected, setSelected] = useState<number | 'all' | null>(null);
   const listsLines = lyrics !== null && tab === 'lines';
-  const picker = useLyricsPicker((picked) => {
-    direct({ lyrics: picked });
-    setTab('lines');
-  });
 
   function splitAt(tMs: number) {
     const edits = splitPhrase(analysis.phrases, phraseEdits, tMs);
@@ -69,6 +75,16 @@ export function Director({ show, staging, analysis, cues, score }: ScoredShow) {
         onPress={history.redo}
       />
       <HelpButton topic={LYRICS_HELP.undo} />
+      {listsLines && (
+        <LyricsOptions
+          scored={scored}
+          lyrics={lyrics}
+          onShift={() => setSelected('all')}
+          onType={onType}
+          onPick={onPick}
+          onRemove={() => direct({ lyrics: null })}
+        />
+      )}
     </>
   );
 
@@ -89,30 +105,49 @@ export function Director({ show, staging, analysis, cues, score }: ScoredShow) {
   const header = lyrics ? (
     <ChoiceField help={LYRICS_HELP.singers} choices={TABS} value={tab} onChange={setTab} />
   ) : (
-    <>
-      <ActionButton
-        icon="script-text-outline"
-        label="Import .lrc file"
-        help={LYRICS_HELP.file}
-        onPress={picker.pick}
-      />
-      <Field help={LYRICS_HELP.singers} />
-    </>
+    <Field help={LYRICS_HELP.singers} />
   );
+
+  function footer() {
+    if (!lyrics) {
+      return (
+        <ButtonRow>
+          <ActionButton emphasis="main" label="Paste words" onPress={onType} />
+          <ActionButton label="Choose a file" help={LYRICS_HELP.file} onPress={onPick} />
+        </ButtonRow>
+      );
+    }
+    if (!listsLines || selected === null) return null;
+    return selected === 'all' ? (
+      <TimingPanel
+        title="All lines"
+        help={LYRICS_HELP.timing}
+        value={describeShift(lyrics.shiftMs)}
+        onMove={(byMs) => direct({ lyrics: { ...lyrics, shiftMs: lyrics.shiftMs + byMs } })}
+        onClose={() => setSelected(null)}
+      />
+    ) : (
+      <LinePanel
+        lyrics={lyrics}
+        number={selected}
+        onChange={(changed) => direct({ lyrics: changed })}
+        onSeek={playback.seek}
+        onClose={() => setSelected(null)}
+      />
+    );
+  }
 
   const rehearsal = { playback, cues, pumpkinCount: staging.partCount, direct };
   return (
-    <Screen title="Lyrics" actions={actions} stage={stage} scrolls={false}>
+    <Screen title="Lyrics" actions={actions} stage={stage} footer={footer()} scrolls={false}>
       {listsLines ? (
-        <>
-          {/* Outside the list, so that the timing stays in reach while the lines follow the song. */}
-          <LyricsFileCard
-            lyrics={lyrics}
-            onChange={(changed) => direct({ lyrics: changed })}
-            onReplace={picker.pick}
-          />
-          <LineList lyrics={lyrics} rehearsal={rehearsal} header={header} />
-        </>
+        <LineList
+          lyrics={lyrics}
+          rehearsal={rehearsal}
+          header={header}
+          selected={selected === 'all' ? null : selected}
+          onSelect={setSelected}
+        />
       ) : (
         <PhraseList
           phrases={analysis.phrases}
@@ -121,7 +156,6 @@ export function Director({ show, staging, analysis, cues, score }: ScoredShow) {
           header={header}
         />
       )}
-      {picker.prompt}
     </Screen>
   );
 }

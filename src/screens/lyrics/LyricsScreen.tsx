@@ -1,11 +1,11 @@
 import { ReadyShow } from '../../components/show/ReadyShow';
 import type { ScreenProps } from '../routes';
-import { Director } from './Director';
+import { LyricsViews } from './LyricsViews';
 
 export function LyricsScreen({ route }: ScreenProps<'Lyrics'>) {
   return (
     <ReadyShow whole showId={route.params.showId} title="Lyrics">
-      {(scored) => <Director {...scored} />}
+      {(scored) => <LyricsViews scored={scored} />}
     </ReadyShow>
   );
 }

@@ -26,6 +26,7 @@ interface Props<Part> {
   parts: readonly Part[];
   rehearsal: Rehearsal;
   header: ReactElement;
+  footer?: ReactElement;
   empty?: ReactElement;
   renderRow: (row: RowProps<Part>) => ReactElement;
 }
@@ -35,6 +36,7 @@ export function PartList<Part extends Span>({
   parts,
   rehearsal,
   header,
+  footer,
   empty,
   renderRow,
 }: Props<Part>) {
@@ -69,6 +71,8 @@ export function PartList<Part extends Span>({
       }
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.header}
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={{ disabled: true }}
       onTouchStart={onTouch}

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
+import { formatStart } from './formatSeconds';
 import type { RowProps } from './PartList';
 import { SingerToggles } from './SingerToggles';
 import { singersDuring } from '../../choreography/casting';
 import { singersName } from '../../components/timeline/singerMarks';
-import { formatTime } from '../../lib/formatTime';
 import type { Span } from '../../lib/spans';
 import { absentSingers } from '../../show/singers';
 import { Tappable } from '../../ui/Tappable';
@@ -18,6 +18,9 @@ interface Props extends Omit<RowProps<Span & { singers: number[] }>, 'number'> {
   words: string;
   /** Quieter text after the words, such as a translation. */
   aside: string;
+  unsure?: boolean;
+  selected?: boolean;
+  onPlay?: () => void;
   /** Left out for a part that can't be given to anyone. */
   onAssign?: (singers: number[]) => void;
   /** Buttons after the words. */
@@ -32,55 +35,63 @@ export function PartRow({
   aside,
   current,
   rehearsal,
+  unsure,
+  selected,
+  onPlay,
   onAssign,
   children,
 }: Props) {
   const { cues, pumpkinCount, playback } = rehearsal;
-  const time = `${formatTime(part.startMs)}.${Math.floor(part.startMs / 100) % 10}`;
+  const time = formatStart(part.startMs);
   const absent = absentSingers(part.singers, pumpkinCount);
 
   function playFromHere() {
     playback.seek(part.startMs);
     playback.play();
+    onPlay?.();
   }
 
   return (
-    <View style={[styles.row, current && styles.current]}>
-      <View style={styles.heading}>
+    <View style={[styles.row, current && styles.current, selected && styles.selected]}>
+      <View style={styles.parts}>
         <Tappable
           borderless
           role="button"
           aria-label={`Play from ${name}`}
-          aria-valuetext={[time, words, aside].filter(Boolean).join(', ')}
+          aria-valuetext={[time, unsure && 'Unsure', words, aside].filter(Boolean).join(', ')}
           aria-selected={current}
           onPress={playFromHere}
           style={styles.play}
         >
-          <View style={styles.line}>
+          <View style={styles.words}>
             <Text variant="labelMedium" style={[styles.time, current && styles.currentTime]}>
               {time}
-            </Text>
-            <View style={styles.words}>
-              {words !== '' && <Text variant="bodyLarge">{words}</Text>}
-              {aside !== '' && (
-                <Text variant="bodyMedium" style={styles.aside}>
-                  {aside}
+              {unsure && (
+                <Text variant="labelMedium" style={styles.unsure}>
+                  {' '}
+                  · Unsure
                 </Text>
               )}
-            </View>
+            </Text>
+            {words !== '' && <Text variant="bodyMedium">{words}</Text>}
+            {aside !== '' && (
+              <Text variant="bodyMedium" style={styles.aside}>
+                {aside}
+              </Text>
+            )}
           </View>
         </Tappable>
         {children}
+        {onAssign && (
+          <SingerToggles
+            name={name}
+            chosen={part.singers}
+            singing={singersDuring(cues, part)}
+            pumpkinCount={pumpkinCount}
+            onChange={onAssign}
+          />
+        )}
       </View>
-      {onAssign && (
-        <SingerToggles
-          name={name}
-          chosen={part.singers}
-          singing={singersDuring(cues, part)}
-          pumpkinCount={pumpkinCount}
-          onChange={onAssign}
-        />
-      )}
       {onAssign && absent.length > 0 && (
         <View style={styles.warning}>
           <Icon source="alert" size={16} color={colors.danger} />
@@ -94,14 +105,27 @@ export function PartRow({
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: space.s, paddingBottom: space.s, borderRadius: radius.large },
+  row: {
+    marginHorizontal: space.s,
+    borderWidth: 1,
+    borderRadius: radius.small,
+    borderColor: 'transparent',
+  },
   current: { backgroundColor: colors.porch },
-  heading: { flexDirection: 'row', alignItems: 'center' },
-  play: { flex: 1, justifyContent: 'center', minHeight: TOUCH_SIZE, borderRadius: radius.large },
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: space.m, padding: space.s },
+  selected: { borderColor: colors.edge },
+  // The toggles drop under the words when they would leave them less than their basis.
+  parts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  play: {
+    flexGrow: 1,
+    flexBasis: 110,
+    justifyContent: 'center',
+    minHeight: TOUCH_SIZE,
+    borderRadius: radius.small,
+  },
+  words: { paddingHorizontal: space.s, paddingVertical: space.xs },
   time: { color: colors.mist, fontVariant: ['tabular-nums'] },
   currentTime: { color: colors.lantern },
-  words: { flex: 1 },
+  unsure: { color: colors.danger },
   aside: { color: colors.mist },
   warning: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.s },
   warningText: { flex: 1, color: colors.danger },

@@ -1,11 +1,10 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from 'react-native-paper';
 
 import { formatSeconds } from './formatSeconds';
 import { PartList, type RowProps } from './PartList';
 import { PartRow } from './PartRow';
 import type { Rehearsal } from './rehearsal';
+import { RowAction } from './RowAction';
 import type { Phrase } from '../../analysis/types';
 import type { PhraseEdit } from '../../show/direction';
 import {
@@ -14,9 +13,7 @@ import {
   editPhrase,
   joinPhrases,
 } from '../../show/phraseEdits';
-import { ignoringDoubleTaps } from '../../ui/doubleTaps';
 import { Explanation } from '../../ui/Explanation';
-import { colors, TOUCH_SIZE } from '../../ui/theme';
 
 interface Props {
   phrases: Phrase[];
@@ -53,6 +50,7 @@ const PhraseRow = memo(function PhraseRow({
   const { startMs, endMs, voiceCount, muted, splitOff } = phrase;
   const name = `Phrase ${number}`;
   const length = formatSeconds(endMs - startMs);
+  const muting = muted ? 'Unmute' : 'Mute';
   const edit = (changes: Partial<PhraseEdit>) =>
     rehearsal.direct({ phraseEdits: editPhrase(edits, { ...phrase, ...changes }) });
   const join = (first: DirectedPhrase) =>
@@ -67,39 +65,13 @@ const PhraseRow = memo(function PhraseRow({
       onAssign={muted ? undefined : (singers) => edit({ singers })}
     >
       {splitOff && previous && (
-        <RowAction action="Join" name={name} onPress={() => join(previous)} />
+        <RowAction text="Join" label={`Join ${name}`} onPress={() => join(previous)} />
       )}
       <RowAction
-        action={muted ? 'Unmute' : 'Mute'}
-        name={name}
+        text={muting}
+        label={`${muting} ${name}`}
         onPress={() => edit({ muted: !muted })}
       />
     </PartRow>
   );
-});
-
-function RowAction({
-  action,
-  name,
-  onPress,
-}: {
-  action: string;
-  name: string;
-  onPress: () => void;
-}) {
-  return (
-    <Button
-      compact
-      accessibilityLabel={`${action} ${name}`}
-      textColor={colors.mist}
-      contentStyle={styles.action}
-      onPress={ignoringDoubleTaps(onPress)}
-    >
-      {action}
-    </Button>
-  );
-}
-
-const styles = StyleSheet.create({
-  action: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
 });

@@ -1,6 +1,12 @@
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
-import { EVERYONE, isEveryone, toggleSinger } from '../../show/singers';
+import {
+  absentSingers,
+  EVERYONE,
+  firstPumpkins,
+  isEveryone,
+  toggleSinger,
+} from '../../show/singers';
 import { ignoringDoubleTaps } from '../../ui/doubleTaps';
 import {
   colors,
@@ -23,9 +29,11 @@ interface Props {
 
 export function SingerToggles({ name, chosen, singing, pumpkinCount, onChange }: Props) {
   const everyone = isEveryone(chosen);
+  // One who is chosen but not on stage is shown, so that the choice can be taken back.
+  const pumpkins = [...firstPumpkins(pumpkinCount), ...absentSingers(chosen, pumpkinCount)];
   return (
     <View style={styles.toggles}>
-      {EVERYONE.map((pumpkin) => (
+      {pumpkins.map((pumpkin) => (
         <Toggle
           key={pumpkin}
           text={String(pumpkin)}
@@ -33,7 +41,6 @@ export function SingerToggles({ name, chosen, singing, pumpkinCount, onChange }:
           color={singerColor(pumpkin)}
           chosen={!everyone && chosen.includes(pumpkin)}
           singing={singing.includes(pumpkin)}
-          offStage={pumpkin > pumpkinCount}
           onPress={() => onChange(toggleSinger(chosen, pumpkin))}
         />
       ))}
@@ -54,12 +61,11 @@ interface ToggleProps {
   color: string;
   chosen: boolean;
   singing?: boolean;
-  offStage?: boolean;
   onPress: () => void;
 }
 
 // A fling draws hundreds of these, so they are made of React Native's own light components.
-function Toggle({ text, label, color, chosen, singing, offStage, onPress }: ToggleProps) {
+function Toggle({ text, label, color, chosen, singing, onPress }: ToggleProps) {
   return (
     <Pressable
       role="checkbox"
@@ -72,19 +78,13 @@ function Toggle({ text, label, color, chosen, singing, offStage, onPress }: Togg
       <View
         style={[
           styles.disc,
-          offStage && styles.offStage,
           singing && { borderColor: color },
           chosen && { backgroundColor: color },
         ]}
       >
         <Text
           maxFontSizeMultiplier={MAX_LABEL_SCALE}
-          style={[
-            styles.text,
-            offStage && styles.offStageText,
-            singing && { color },
-            chosen && styles.chosenText,
-          ]}
+          style={[styles.text, singing && { color }, chosen && styles.chosenText]}
         >
           {text}
         </Text>
@@ -93,11 +93,17 @@ function Toggle({ text, label, color, chosen, singing, offStage, onPress }: Togg
   );
 }
 
+const TOGGLE_WIDTH = 44;
 const DISC_SIZE = 38;
 
 const styles = StyleSheet.create({
-  toggles: { flexDirection: 'row' },
-  toggle: { flex: 1, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  toggles: { flexDirection: 'row', marginLeft: 'auto' },
+  toggle: {
+    width: TOGGLE_WIDTH,
+    height: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   pressed: { opacity: 0.6 },
   disc: {
     width: DISC_SIZE,
@@ -109,8 +115,6 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     backgroundColor: colors.raised,
   },
-  offStage: { backgroundColor: 'transparent' },
   text: { ...paperTheme.fonts.labelLarge, color: colors.moon },
-  offStageText: { color: colors.mist, fontWeight: '400' },
   chosenText: { color: colors.night },
 });

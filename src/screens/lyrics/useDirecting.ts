@@ -4,6 +4,8 @@ import { useApp } from '../../components/app/useApp';
 import { useRecord } from '../../components/app/useStored';
 import { type Direction, emptyDirection } from '../../show/direction';
 
+export type Directing = ReturnType<typeof useDirecting>;
+
 /** A show's direction, and changes to it that are saved at once and can be undone. */
 export function useDirecting(showId: string) {
   const { library, shows } = useApp();

@@ -1,0 +1,63 @@
+import { fitOf } from './fit';
+import type { HeardWord } from './followText';
+import type { PlacedWord } from './placeWords';
+import type { WrittenWord } from './writtenWords';
+import type { PhoneTrack } from '../../analysis/phones';
+
+export type SungWord = HeardWord & PlacedWord;
+
+/** Recordings leave out whole verses. A line or two that seem to be missing are only faint. */
+const MOST_FAINT_LINES = 2;
+
+const LEAST_REPEAT_FIT = 0.33;
+
+export function groupLines<Word extends HeardWord>(words: readonly Word[]): Word[][] {
+  const ends = words.flatMap(({ word }, index) => (word.endsLine ? [index + 1] : []));
+  return ends.map((end, index) => words.slice(ends[index - 1], end));
+}
+
+/** Puts such lines back after the word that they follow in the text. */
+export function withFaintLines(heard: HeardWord[], written: WrittenWord[]): HeardWord[] {
+  const firstHeard = new Map([...heard].reverse().map((hearing) => [hearing.word, hearing]));
+  const faintAfter = new Map<HeardWord | undefined, WrittenWord[]>();
+  let previous: HeardWord | undefined;
+  let missing: WrittenWord[] = [];
+  written.forEach((word, index) => {
+    const next = written[index + 1];
+    if (firstHeard.has(word)) {
+      previous = firstHeard.get(word);
+      missing = [];
+    } else {
+      missing.push(word);
+      const isLast = !next || firstHeard.has(next);
+      if (isLast && isFaint(missing, next)) faintAfter.set(previous, missing);
+    }
+  });
+  return heard.flatMap((hearing) => [
+    hearing,
+    ...(faintAfter.get(hearing) ?? []).map((word) => ({ word, step: hearing.step })),
+  ]);
+}
+
+/** Lines of "oh" and "ah" don't count, since they are often far back in the mix. */
+function isFaint(missing: WrittenWord[], next?: WrittenWord): boolean {
+  const lines = missing.filter((word) => word.endsLine && !word.isHeld).length;
+  const isStanza = missing[0]?.opens === 'stanza' && next?.opens !== 'line';
+  return lines <= (isStanza ? 0 : MOST_FAINT_LINES);
+}
+
+/**
+ * Where the text leaves a verse out, the search fills it with any lines that sound a little alike.
+ * So a line is kept where it fits best, and elsewhere only if it and the repeats around it fit well.
+ */
+export function withoutFalseRepeats(lines: SungWord[][], track: PhoneTrack): SungWord[][] {
+  const byFit = lines
+    .map((line) => ({ line, fit: fitOf(line, track) }))
+    .sort((a, b) => a.fit - b.fit);
+  const best = new Map(byFit.map(({ line }) => [line[0]?.word, line]));
+  const isRepeat = (line: SungWord[]) => best.get(line[0]?.word) !== line;
+  return lines.filter((line, index) => {
+    const around = lines.slice(Math.max(0, index - 1), index + 2).filter(isRepeat);
+    return !isRepeat(line) || fitOf(around.flat(), track) >= LEAST_REPEAT_FIT;
+  });
+}

@@ -1,0 +1,105 @@
+import { fitOf, LEAST_LINE_FIT } from './fit';
+import { followText, type HeardWord } from './followText';
+import { groupLines, type SungWord, withFaintLines, withoutFalseRepeats } from './heardLines';
+import { type PlacedWord, placeWords } from './placeWords';
+import { POINTS_PER_NAT, scoreSounds, type SoundScores } from './scoreSounds';
+import { isVowel, STEP_MS } from './sounds';
+import { asPart, type Work } from './work';
+import type { WrittenWord } from './writtenWords';
+import type { PhoneTrack } from '../../analysis/phones';
+import type { LyricLine } from '../../show/direction';
+import { LONGEST_LINE_MS } from '../lines';
+
+/** How far the second pass may move a word from where the first put it. */
+const SLACK_MS = 5000;
+
+/** Neighboring steps say much the same, so the evidence of each counts for less than in full. */
+const EVIDENCE_WEIGHT = 0.6;
+
+/** No vowel is shorter than this share of the song's mean syllable. */
+const SHORTEST_VOWEL_SHARE = 0.25;
+const LONGEST_WORD_STEPS = 2000 / STEP_MS;
+
+/** A row with more words than this, sung for longer than a line, is several lines run together. */
+const MOST_WORDS_IN_LINE = 14;
+
+/** A song's own words fit 0.15 or more better than they do backward, and other words 0.07 at most. */
+const LEAST_LEAD_OVER_BACKWARD = 0.11;
+
+/** Other words hardly reach 0.3. */
+const CONVINCING_FIT = 0.45;
+
+/** The lines in the order that they are sung, with every word timed. Null if they aren't this song's. */
+export function* timeWords(written: WrittenWord[], track: PhoneTrack): Work<LyricLine[] | null> {
+  const scores = yield* asPart(0, 0.1, scoreSounds(track));
+  const heard = withFaintLines(yield* asPart(0.1, 0.7, followText(written, scores)), written);
+  const placed = yield* asPart(0.7, 0.9, refine(heard, scores));
+  if (!placed) return null;
+
+  const words = heard.flatMap((word, index) => {
+    const place = placed[index];
+    return place ? [{ ...word, ...place }] : [];
+  });
+  const lines = withoutFalseRepeats(groupLines(words), track);
+  const fit = fitOf(lines.flat(), track);
+  yield 0.9;
+  if (fit < CONVINCING_FIT) {
+    // Any words fit a little, since each goes where it fits best. This shows how much.
+    const nonsense = yield* asPart(0.9, 1, refine(lines.flatMap(saidBackward), scores));
+    if (fit - fitOf(nonsense ?? [], track) < LEAST_LEAD_OVER_BACKWARD) return null;
+  }
+  return lines
+    .flatMap(splitIfLong)
+    .map((line) => ({ ...lyricLineOf(line), unsure: fitOf(line, track) < LEAST_LINE_FIT }));
+}
+
+/** A line's sounds in reverse, at the same times. */
+function saidBackward(line: readonly HeardWord[]): HeardWord[] {
+  return line.map(({ word, step }, index) => {
+    const sounds = [...(line.at(-1 - index)?.word.sounds ?? [])].reverse();
+    return { word: { ...word, sounds }, step };
+  });
+}
+
+function refine(heard: readonly HeardWord[], scores: SoundScores): Work<PlacedWord[] | null> {
+  const endOf = (index: number) => heard[index + 1]?.step ?? scores.length;
+  let sungSteps = 0;
+  let vowels = 1;
+  heard.forEach(({ word, step }, index) => {
+    sungSteps += Math.min(LONGEST_WORD_STEPS, endOf(index) - step);
+    vowels += word.sounds.filter(isVowel).length;
+  });
+  const vowelSteps = Math.max(1, Math.round((SHORTEST_VOWEL_SHARE * sungSteps) / vowels));
+
+  return placeWords(
+    heard.map(({ word, step }, index) => ({
+      sounds: word.sounds,
+      endsLine: word.endsLine,
+      vowelSteps: word.isHeld ? 3 * vowelSteps : vowelSteps,
+      startMs: Math.max(0, step * STEP_MS - SLACK_MS),
+      endMs: Math.min(scores.length * STEP_MS, endOf(index) * STEP_MS + SLACK_MS),
+    })),
+    (step, sound) => Math.exp(((scores[step]?.[sound] ?? 0) * EVIDENCE_WEIGHT) / POINTS_PER_NAT),
+  );
+}
+
+/** Splits at the longest pause that leaves a few words on each side. */
+function splitIfLong(words: SungWord[]): SungWord[][] {
+  const sungMs = (words.at(-1)?.endMs ?? 0) - (words[0]?.startMs ?? 0);
+  if (words.length <= MOST_WORDS_IN_LINE || sungMs <= LONGEST_LINE_MS) return [words];
+  const waits = words.map((word, index) =>
+    index < 3 || index > words.length - 3 ? 0 : word.startMs - (words[index - 1]?.startMs ?? 0),
+  );
+  const cut = waits.indexOf(Math.max(...waits));
+  return [words.slice(0, cut), words.slice(cut)].flatMap(splitIfLong);
+}
+
+function lyricLineOf(words: readonly SungWord[]): LyricLine {
+  return {
+    tMs: words[0]?.startMs ?? 0,
+    text: words.map(({ word }) => word.text).join(' '),
+    singers: words[0]?.word.singers ?? [],
+    words: words.map(({ word, startMs, endMs }) => ({ text: word.text, startMs, endMs })),
+    pronunciations: words.map(({ word }) => word.pronunciation),
+  };
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+
+import { formatStart } from './formatSeconds';
+import { LYRICS_HELP } from './help';
+import { RewordPrompt } from './RewordPrompt';
+import { RowAction } from './RowAction';
+import { TimingPanel } from './TimingPanel';
+import { assignLines, moveLineStart, repeatsOf } from '../../lyrics/lineEdits';
+import { sungLines } from '../../lyrics/lines';
+import type { Lyrics } from '../../show/direction';
+import { sameSingers } from '../../show/singers';
+import { colors } from '../../ui/theme';
+
+interface Props {
+  lyrics: Lyrics;
+  /** Counted from 1. */
+  number: number;
+  onChange: (lyrics: Lyrics) => void;
+  /** So that a new start can be heard at once. */
+  onSeek: (tMs: number) => void;
+  onClose: () => void;
+}
+
+export function LinePanel({ lyrics, number, onChange, onSeek, onClose }: Props) {
+  const [rewording, setRewording] = useState(false);
+  const lines = sungLines(lyrics);
+  const line = lines[number - 1];
+  if (!line) return null;
+  const { startMs, singers } = line;
+  const alike = repeatsOf(line, lines);
+
+  function move(byMs: number) {
+    const moved = moveLineStart(lyrics, startMs, byMs);
+    onChange(moved.lyrics);
+    onSeek(moved.startMs);
+  }
+
+  function assignAlike() {
+    const startsMs = alike.map((other) => other.startMs);
+    onChange(assignLines(lyrics, startsMs, singers));
+  }
+
+  return (
+    <TimingPanel
+      title={`Line ${number}`}
+      help={LYRICS_HELP.line}
+      value={`Starts ${formatStart(startMs)}`}
+      onMove={move}
+      onClose={onClose}
+    >
+      {alike.some((other) => !sameSingers(other.singers, singers)) && (
+        <RowAction
+          text={`Use for all ${alike.length}`}
+          label={`Use these singers for all ${alike.length} lines with these words`}
+          color={colors.lantern}
+          onPress={assignAlike}
+        />
+      )}
+      <RowAction text="Edit" label="Edit this line's words" onPress={() => setRewording(true)} />
+      {rewording && (
+        <RewordPrompt
+          lyrics={lyrics}
+          line={line}
+          onChange={onChange}
+          onDismiss={() => setRewording(false)}
+        />
+      )}
+    </TimingPanel>
+  );
+}
