@@ -1,7 +1,8 @@
 import backing from './backing.onnx';
+import beats from './beats.onnx';
 import live from './live.onnx';
 import loudness from './loudness.onnx';
 import mouth from './mouth.onnx';
 import separator from './separator.onnx';
 
-export const MODEL_ASSETS = { backing, live, loudness, mouth, separator };
+export const MODEL_ASSETS = { backing, beats, live, loudness, mouth, separator };

@@ -3,7 +3,47 @@
 import torch
 from torch import Tensor, nn
 
+from beats.net import FRAME_RATE, HOP, WINDOW, BeatNet, band_filters, frames_of, moving_mean
+from export import sound
 from export.sound import FULL_SCALE
+
+CONTEXT_FRAMES = 2 * FRAME_RATE
+FRAMES_PER_LEVEL = FRAME_RATE // 10
+# A silence shorter than this is the gap between two notes, and a longer one is a break.
+GAP_FRAMES = 31
+
+
+class BeatsGraph(nn.Module):
+    """Hears a passage of the accompaniment with context on both sides, and answers for it alone."""
+
+    def __init__(self, net: BeatNet) -> None:
+        super().__init__()
+        self.net = net
+        self.basis = sound.FourierBasis(torch.hann_window(WINDOW), WINDOW)
+        self.filters = band_filters()
+
+    def forward(self, accompaniment: Tensor) -> tuple[Tensor, ...]:
+        spectrum = frames_of(accompaniment.float() / FULL_SCALE) @ self.basis()
+        power = (sound.power(spectrum, HOP) @ self.filters).T[None]
+        chances = self.net(power)[0, 0].sigmoid()
+        passage = slice(CONTEXT_FRAMES, -CONTEXT_FRAMES)
+        levels = self._levels(power)[passage].reshape(-1, FRAMES_PER_LEVEL).mean(1)
+        return chances[passage], self._periodicity(chances), levels
+
+    def _periodicity(self, chances: Tensor) -> Tensor:
+        """The autocovariance, by lag."""
+        pulse = chances - chances.mean()
+        lags = torch.arange(2 * CONTEXT_FRAMES)[:, None]
+        # Each pair of frames lies evenly around a frame of the passage.
+        earlier = torch.arange(CONTEXT_FRAMES, pulse.shape[0] - CONTEXT_FRAMES) - lags // 2
+        return (pulse[earlier] * pulse[earlier + lags]).mean(1)
+
+    def _levels(self, power: Tensor) -> Tensor:
+        """In decibels. As to the ear, a sound that fills many bands counts for more."""
+        level = power.sqrt().sqrt().mean(1, keepdim=True)
+        peaks = nn.functional.max_pool1d(level, GAP_FRAMES, 1, GAP_FRAMES // 2)
+        without_gaps = -nn.functional.max_pool1d(-peaks, GAP_FRAMES, 1, GAP_FRAMES // 2)
+        return 40 * (moving_mean(without_gaps, 11) + 1e-4).log10().flatten()
 
 
 class LoudnessGraph(nn.Module):
@@ -14,6 +54,7 @@ class LoudnessGraph(nn.Module):
         return (weighted * weighted).mean(2).sum(0)
 
 
+BEATS_EXAMPLES = {"accompaniment": torch.zeros(300 * HOP, dtype=torch.int16)}
 LOUDNESS_EXAMPLES = {
     "blocks": torch.zeros(10, 200, 2, dtype=torch.int16),
     "filter": torch.zeros(200, 20),

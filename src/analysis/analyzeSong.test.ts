@@ -9,7 +9,8 @@ import { TEST_SONG } from '../../test/support/testSong';
 import { ffmpeg } from '../../tools/node/ffmpeg';
 import { createNodeFiles } from '../../tools/node/files';
 import { nodeModels } from '../../tools/node/models';
-import { openWav } from '../sound/wav';
+import { soundInMemory } from '../sound/soundInMemory';
+import { copyWav, openWav } from '../sound/wav';
 
 const PATHS = { wavPath: 'song.wav', vocalsPath: 'vocals.wav', accompanimentPath: 'band.wav' };
 const SONG = ['-i', TEST_SONG.path];
@@ -137,6 +138,29 @@ test.each([
   ['a beep', generated('sine=f=1000:d=0.5')],
 ])('%s has no singing', async (_, sound) => {
   expect((await analyze(sound)).phrases).toEqual([]);
+});
+
+describe('a silent voice recorded over a song', () => {
+  let result;
+
+  beforeAll(async () => {
+    const files = await storageWith(OPENING);
+    const silence = soundInMemory({ sampleRate: 16_000, channels: 1 }, new Int16Array(15_600 * 16));
+    await copyWav(files, 'voice.wav', silence);
+    result = await analyzeSong({ files, models: nodeModels }, { ...PATHS, voicePath: 'voice.wav' });
+  });
+
+  test('has the phrases of the voice', () => {
+    expect(result.phrases).toEqual([]);
+  });
+
+  test('has the beat of the song', () => {
+    expect(tempoOf(result.beatsMs) / TEST_SONG.tempoBpm).toBeCloseTo(1, 1);
+  });
+
+  test('has the loudness of the song', () => {
+    expect(result.loudnessLufs).toBeGreaterThan(-20);
+  });
 });
 
 describe.each(['separating', 'shaping'])('canceling while %s', (canceledStage) => {

@@ -1,9 +1,6 @@
-import { findBeat } from './beat';
-import { steadyBeats } from './beatTimes';
 import { stopIfCanceled, type Watch } from './chunks';
 import { hearMusic } from './hearMusic';
 import { hearStems } from './hearStems';
-import { neutralIntensity } from './intensity';
 import { buildMouthTrack } from './mouthTrack';
 import { findPhrases } from './phrases';
 import { MODEL_RATE } from './resampling';
@@ -68,7 +65,7 @@ async function analyze({ files, models }: AnalysisServices, job: AnalysisJob) {
     vocals: await openWav(files, job.vocalsPath),
     accompaniment: await openWav(files, job.accompanimentPath),
   };
-  const { voice, phones, rhythm } = await hearStems(models, stems, watchStage(job, 'shaping'));
+  const { voice, phones } = await hearStems(models, stems, watchStage(job, 'shaping'));
 
   const frameCount = Math.ceil((song.durationMs * FRAME_RATE_HZ) / 1000);
   const shapes = voice.shapes.subarray(0, frameCount);
@@ -89,8 +86,6 @@ async function analyze({ files, models }: AnalysisServices, job: AnalysisJob) {
       endMs: Math.min(toMs(end), song.durationMs),
       voiceCount,
     })),
-    beatsMs: steadyBeats(findBeat(rhythm), song.durationMs),
-    intensity: neutralIntensity(song.durationMs),
     ...music,
   };
 }

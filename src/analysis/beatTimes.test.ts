@@ -8,6 +8,10 @@ test('the tempo of a drifting beat is its mean', () => {
   expect(tempoOf([0, 450, 950, 1500])).toBe(120);
 });
 
+test('a slow intro does not change the tempo', () => {
+  expect(tempoOf([0, 900, 1400, 1900, 2400])).toBe(120);
+});
+
 test('time between two beats counts as a share of that beat', () => {
   expect(beatsAt([100, 600, 1200, 2000], 1400)).toBe(2.25);
 });

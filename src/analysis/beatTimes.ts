@@ -1,3 +1,5 @@
+import { percentile } from './series';
+
 export interface SteadyBeat {
   tempoBpm: number;
   firstBeatMs: number;
@@ -10,10 +12,17 @@ export function steadyBeats({ tempoBpm, firstBeatMs }: SteadyBeat, durationMs: n
   return Array.from({ length }, (_, beat) => Math.round(firstBeatMs + beat * beatMs));
 }
 
-/** The mean tempo in beats a minute, or 0 with fewer than two beats. */
+/** A beat that differs more than this from the usual one belongs to a section in another tempo. */
+const SAME_TEMPO = 0.15;
+
+/** The song's main tempo in beats a minute, or 0 with fewer than two beats. */
 export function tempoOf(beatsMs: readonly number[]): number {
-  const spanMs = (beatsMs.at(-1) ?? 0) - (beatsMs[0] ?? 0);
-  return spanMs > 0 ? (60_000 * (beatsMs.length - 1)) / spanMs : 0;
+  const lengthsMs = beatsMs.slice(1).map((tMs, beat) => tMs - (beatsMs[beat] ?? 0));
+  const medianMs = percentile(lengthsMs, 0.5);
+  const usualMs = lengthsMs.filter((ms) => Math.abs(ms / medianMs - 1) < SAME_TEMPO);
+  return usualMs.length === 0
+    ? 0
+    : (60_000 * usualMs.length) / usualMs.reduce((sum, ms) => sum + ms);
 }
 
 /**

@@ -22,13 +22,15 @@ interface Signatures {
       phones: Uint8Array;
       loudness: Float32Array;
       echo: Float32Array;
-      onsets: Float32Array;
-      periodicity: Float32Array;
     };
   };
   backing: {
     inputs: 'blocks' | 'filter' | 'margin' | 'vocals' | 'accompaniment' | 'singerLevel';
     outputs: { backing: Int16Array };
+  };
+  beats: {
+    inputs: 'accompaniment';
+    outputs: { chances: Float32Array; periodicity: Float32Array; levels: Float32Array };
   };
   loudness: {
     inputs: 'blocks' | 'filter';

@@ -1,4 +1,3 @@
-import { ONSET_RATE_HZ, type Rhythm } from './beat';
 import {
   type Chunk,
   CONTEXT_SECONDS,
@@ -30,7 +29,7 @@ export async function hearStems(
   models: Models,
   stems: { vocals: Wav; accompaniment: Wav },
   watch: Watch,
-): Promise<{ voice: HeardVoice; phones: PhoneTrack; rhythm: Rhythm }> {
+): Promise<{ voice: HeardVoice; phones: PhoneTrack }> {
   const seconds = wholeSeconds(stems.vocals);
   const voice = {
     shapes: new Uint8Array(seconds * FRAME_RATE_HZ),
@@ -39,8 +38,6 @@ export async function hearStems(
     echo: new Float32Array(seconds * FRAME_RATE_HZ),
   };
   const phones = new Uint8Array(seconds * PHONE_RATE_HZ * PHONE_FRAME_BYTES);
-  const onsets = new Float32Array(seconds * ONSET_RATE_HZ);
-  let periodicity: Float32Array = new Float32Array(0);
 
   const read = async (stem: Wav, chunk: Chunk) => {
     const start = (chunk.startSecond - CONTEXT_SECONDS) * MODEL_RATE;
@@ -65,12 +62,10 @@ export async function hearStems(
         voice.loudness.set(heard.loudness, start);
         voice.echo.fill(heard.echo[0] ?? 0, start, start + chunk.seconds * FRAME_RATE_HZ);
         phones.set(heard.phones, chunk.startSecond * PHONE_RATE_HZ * PHONE_FRAME_BYTES);
-        onsets.set(heard.onsets, chunk.startSecond * ONSET_RATE_HZ);
-        periodicity = heard.periodicity.map((value, lag) => value + (periodicity[lag] ?? 0));
       },
     );
   } finally {
     await graph.release();
   }
-  return { voice, phones, rhythm: { onsets, periodicity } };
+  return { voice, phones };
 }

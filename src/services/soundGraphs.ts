@@ -5,22 +5,38 @@ export interface SoundGraph {
   readonly destination: SoundNode;
   createGain(): SoundNode & { readonly gain: SoundParam };
   createStereoPanner(): SoundNode & { readonly pan: SoundParam };
-  createBiquadFilter(): SoundNode & { type: string; readonly frequency: SoundParam };
+  createBiquadFilter(): Filter;
   createWaveShaper(): SoundNode & { curve: Float32Array | null };
   createOscillator(): Oscillator;
   createPeriodicWave(cosines: Float32Array, sines: Float32Array): Waveform;
-  createBufferSource(): SoundSource & { buffer: SoundBuffer | null; loop: boolean };
+  createBufferSource(): BufferSource;
   createBuffer(channels: number, frameCount: number, sampleRate: number): SoundBuffer;
 }
 
 export interface SoundNode {
   /** Connect a node once only: the phone's nodes work in place on their input's samples. */
   connect(destination: SoundNode): unknown;
+  /** Adds the node's samples to the parameter's value. */
+  connect(destination: SoundParam): unknown;
+}
+
+export interface Filter extends SoundNode {
+  type: string;
+  readonly frequency: SoundParam;
+  /** In decibels. */
+  readonly gain: SoundParam;
 }
 
 export interface SoundSource extends SoundNode {
   start(when: number): void;
   stop(when: number): void;
+}
+
+export interface BufferSource extends SoundSource {
+  /** The phone copies it for each source. */
+  buffer: SoundBuffer | null;
+  loop: boolean;
+  readonly playbackRate: SoundParam;
 }
 
 export type Waveform = object;
@@ -52,7 +68,7 @@ export interface OfflineGraph extends SoundGraph {
   startRendering(): Promise<SoundBuffer>;
 }
 
-/** Native audio nodes, for the MIDI synthesizer and for mixing a recording. */
+/** Native audio nodes, for the MIDI synthesizer, the pumpkins' voices and mixing a recording. */
 export interface SoundGraphs {
   /** A running graph that sounds on the phone's output until it is closed. */
   openLive(): Promise<LiveGraph>;

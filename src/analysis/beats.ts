@@ -1,0 +1,73 @@
+import { BEAT_RATE_HZ, createTempoFollower, framesPerBeat } from './tempo';
+import { forEachPaced } from '../lib/forEachPaced';
+
+/** What the beat model heard in some seconds of the song. */
+export interface Passage {
+  /** The chance of a beat in each frame. */
+  chances: Float32Array;
+  /** The autocovariance of `chances`, by lag. */
+  periodicity: Float32Array;
+}
+
+/** A beat may be this much longer or shorter than its passage's tempo says. */
+const MOST_STRETCH = 0.15;
+/** A beat that is stretched by a tenth costs a third of what a clear beat earns. */
+const STIFFNESS = 40;
+
+/** Each beat's time: the chain of nearly even steps that passes through the likeliest frames. */
+export async function findBeats(passages: readonly Passage[]): Promise<number[]> {
+  const follower = createTempoFollower();
+  await forEachPaced(passages, ({ periodicity }) => follower.hear(periodicity));
+  const periods = follower.temposBpm().map(framesPerBeat);
+
+  const chain = createChain(passages.reduce((sum, { chances }) => sum + chances.length, 0));
+  await forEachPaced(passages.entries(), ([index, { chances }]) =>
+    chain.extend(chances, periods[index] ?? 0),
+  );
+  return smooth(chain.best()).map((frame) => Math.round((frame * 1000) / BEAT_RATE_HZ));
+}
+
+/** Keeps, for each frame, the best chain of beats that ends there. */
+function createChain(frameCount: number) {
+  const scores = new Float32Array(frameCount);
+  const previous = new Int32Array(frameCount);
+  let frame = 0;
+  let longest = 0;
+
+  return {
+    extend(chances: Float32Array, period: number): void {
+      const shortest = Math.round(period * (1 - MOST_STRETCH));
+      longest = Math.round(period * (1 + MOST_STRETCH));
+      const costs = Float32Array.from(
+        { length: longest + 1 },
+        (_, step) => STIFFNESS * Math.log(step / period) ** 2,
+      );
+      for (const chance of chances) {
+        let best = -Infinity;
+        for (let step = shortest; step <= longest; step++) {
+          const score = (scores[frame - step] ?? 0) - (costs[step] ?? 0);
+          if (score <= best) continue;
+          best = score;
+          previous[frame] = frame - step;
+        }
+        scores[frame++] = best + chance;
+      }
+    },
+
+    best(): number[] {
+      const ending = scores.subarray(-longest);
+      const last = frameCount - ending.length + ending.indexOf(Math.max(...ending));
+      const frames = [];
+      for (let beat = last; beat >= 0; beat = previous[beat] ?? -1) frames.push(beat);
+      return frames.reverse();
+    },
+  };
+}
+
+/** Takes out the jitter of whole frames. */
+function smooth(frames: number[]): number[] {
+  return frames.map((frame, beat) => {
+    const [before, after] = [frames[beat - 1], frames[beat + 1]];
+    return before === undefined || after === undefined ? frame : (before + 2 * frame + after) / 4;
+  });
+}
