@@ -5,6 +5,7 @@ import { ImportError } from './songErrors';
 import { requireSpaceFor } from './space';
 import { MODEL_VERSION } from '../analysis/types';
 import type { PickedFile } from '../services/picker';
+import { type Direction, emptyDirection } from '../show/direction';
 import { extensionOf, titleOf } from '../show/names';
 import { type Cast, castOf, newShow } from '../show/newShow';
 import type { Show } from '../show/show';
@@ -26,7 +27,10 @@ interface Source {
   writeVoice?: WriteTo;
 }
 
-export type Recording = Omit<Source, 'extension'> & { cast?: Partial<Cast> };
+export interface Recording extends Omit<Source, 'extension'> {
+  cast?: Partial<Cast>;
+  direction?: Partial<Omit<Direction, 'id'>>;
+}
 
 /**
  * Takes songs in, ready for analysis. Files are written before the records that name them, so an
@@ -86,18 +90,24 @@ export function createSongImporter(
     return pumpkins ? castOf(pumpkins) : undefined;
   }
 
-  function addWithShow(song: Song, cast?: Partial<Cast>): Promise<Show> {
+  function addWithShow(
+    song: Song,
+    cast?: Partial<Cast>,
+    direction?: Recording['direction'],
+  ): Promise<Show> {
     const show = newShow(system.newId(), song, cast ?? porchCast());
     return orLeaveNothing(song.id, async () => {
       library.transaction(() => {
         library.songs.put(song);
         library.shows.put(show);
+        if (direction) library.directions.put({ ...emptyDirection(show.id), ...direction });
       });
       try {
         await library.saved();
         return show;
       } catch (error) {
         library.transaction(() => {
+          library.directions.remove(show.id);
           library.shows.remove(show.id);
           library.songs.remove(song.id);
         });
@@ -116,8 +126,8 @@ export function createSongImporter(
     importFile: async (picked: PickedFile) => addWithShow(await storePickedFile(picked)),
 
     /** The caller writes WAV files. */
-    importRecording: async ({ cast, ...recording }: Recording) =>
-      addWithShow(await storeFiles({ ...recording, extension: 'wav' }), cast),
+    importRecording: async ({ cast, direction, ...recording }: Recording) =>
+      addWithShow(await storeFiles({ ...recording, extension: 'wav' }), cast, direction),
 
     async importDemo() {
       const bytes = await assets.read('demoSong');
