@@ -6,6 +6,19 @@ import { AppState, Linking } from 'react-native';
 
 import type { System } from '../services/system';
 
+const AWAKE_TAG = 'show';
+let awakeHolds = 0;
+
+/**
+ * Android flags only the window that it has at the first hold, and may since have made a new one,
+ * so each change starts afresh. It refuses only while the app has no window to keep on.
+ */
+async function changeAwakeHolds(by: number) {
+  awakeHolds += by;
+  await deactivateKeepAwake(AWAKE_TAG);
+  if (awakeHolds > 0) await activateKeepAwakeAsync(AWAKE_TAG);
+}
+
 export const phoneSystem: System = {
   newId: randomUUID,
 
@@ -18,11 +31,8 @@ export const phoneSystem: System = {
   openSettings: () => Linking.openSettings(),
 
   keepAwake() {
-    // A tag for each hold, so that ending one leaves the others.
-    const tag = randomUUID();
-    // Android refuses these only when the app has no window to keep on.
-    activateKeepAwakeAsync(tag).catch(console.warn);
-    return () => void deactivateKeepAwake(tag).catch(console.warn);
+    changeAwakeHolds(1).catch(console.warn);
+    return () => void changeAwakeHolds(-1).catch(console.warn);
   },
 
   onForegroundChange(listener) {

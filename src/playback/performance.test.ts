@@ -83,6 +83,15 @@ test('a joke is shared among the pumpkins of the show before it', async () => {
   });
 });
 
+test('what comes next in a night is decoded while a song plays', async () => {
+  const { services } = await nightOfOneShow({ betweenSongs: 'jokes' });
+  const decode = jest.spyOn(services.decoder, 'decodeToWav');
+
+  await services.audio.advance(1000);
+
+  await until(() => expect(decode).toHaveBeenCalledTimes(1));
+});
+
 describe('the free minute', () => {
   test('of karaoke is not spent by a show', async () => {
     const { performance, showId } = await showOnStage();

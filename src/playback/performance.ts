@@ -73,6 +73,11 @@ export function createPerformance({ services, library, songs, analyses, jokes }:
     return joke.sound;
   }
 
+  function prepare(step: Step) {
+    const opening = step.kind === 'joke' ? jokes.open(step.joke) : songs.soundOf(step.show.songId);
+    opening.catch(() => {}); // It fails again at its turn, and is skipped then.
+  }
+
   /** At the end of the free minute, the program stops and rewinds. */
   function charge(minuteId: string, playedMs: number) {
     if (!freeMinutes.charge(minuteId, playedMs)) return;
@@ -118,6 +123,7 @@ export function createPerformance({ services, library, songs, analyses, jokes }:
         playlist,
         planRound: (round) => planRound(sources, seed, round),
         openSound: openStep,
+        prepare,
         offsetMs,
         onPlayed(step, ms) {
           if (step.kind !== 'joke') charge(PLAYLIST_MINUTE, ms);

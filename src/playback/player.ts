@@ -86,8 +86,9 @@ export function createPlayer({ audio, system }: PlayerServices, options: PlayerO
     publish(stoppedAt(positionMs));
   }
 
-  function start() {
-    enter('playing');
+  /** A retry stays `waiting` until its sound is heard, so the faces don't twitch through a call. */
+  function start(meanwhile: PlayerStatus = 'playing') {
+    enter(meanwhile);
     const opening: Work = { step: 'opening' };
     work = opening;
     session?.sound.then(
@@ -117,6 +118,7 @@ export function createPlayer({ audio, system }: PlayerServices, options: PlayerO
     const nowMs = clockNow();
     if (soundMs > sent.toMs) {
       if (session) session.heard = true;
+      status = 'playing';
       sent = { toMs: soundMs, atMs: nowMs };
       moveOn();
     } else if (nowMs - sent.atMs > RETRY_MS) {
@@ -144,7 +146,8 @@ export function createPlayer({ audio, system }: PlayerServices, options: PlayerO
 
   function wait(retryAfterMs?: number) {
     enter('waiting');
-    if (retryAfterMs) work = { step: 'waitingToRetry', timer: setTimeout(start, retryAfterMs) };
+    const retry = () => start('waiting');
+    if (retryAfterMs) work = { step: 'waitingToRetry', timer: setTimeout(retry, retryAfterMs) };
   }
 
   function onSpeakerBusy() {
@@ -193,7 +196,7 @@ export function createPlayer({ audio, system }: PlayerServices, options: PlayerO
     pause,
     seek(toMs) {
       positionMs = Math.max(0, toMs);
-      if (status === 'playing') start();
+      if (work.step === 'feeding') start();
       else publish(stoppedAt(positionMs));
     },
     positionMs: () => positionMs,

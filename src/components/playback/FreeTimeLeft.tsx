@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
 import { formatTime } from '../../lib/formatTime';
 import type { Navigation } from '../../screens/routes';
@@ -20,35 +20,23 @@ export function useFreeTimeLeft(minuteId: string): string | null {
   return useSyncExternalStore(subscribe, () => formatTimeLeft(leftMs(minuteId)));
 }
 
-interface Props {
-  minuteId: string;
-  /** Two short lines, for a top bar. */
-  compact?: boolean;
-}
-
 /** What is left of the free minute. It opens Unlock, and is gone in the full version. */
-export function FreeTimeLeft({ minuteId, compact = false }: Props) {
+export function FreeTimeLeft({ minuteId }: { minuteId: string }) {
   const navigation = useNavigation<Navigation>();
   const timeLeft = useFreeTimeLeft(minuteId);
   if (timeLeft === null) return null;
 
-  const message = `${timeLeft} of free play left`;
   return (
     <Tappable
       borderless
       role="button"
-      aria-label={`${message}. Unlock`}
+      aria-label={`${timeLeft} of free play left. Unlock`}
       onPress={() => navigation.navigate('Unlock')}
       style={styles.button}
     >
-      <View style={[styles.content, !compact && styles.line]}>
-        {!compact && <Icon source="timer-sand" size={16} color={colors.mist} />}
-        <Text
-          variant={compact ? 'bodySmall' : 'bodyMedium'}
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
-          style={styles.time}
-        >
-          {compact ? `${timeLeft} free` : message}
+      <View style={styles.content}>
+        <Text variant="bodySmall" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.time}>
+          {`${timeLeft} free`}
         </Text>
         <Text variant="labelLarge" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.unlock}>
           Unlock
@@ -66,7 +54,6 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     paddingHorizontal: space.m,
   },
-  line: { flexDirection: 'row', gap: space.s },
   time: { flexShrink: 1, color: colors.mist, fontVariant: ['tabular-nums'] },
   unlock: { color: colors.lantern },
 });

@@ -1,3 +1,6 @@
+import { useState } from 'react';
+
+import type { Span } from '../../lib/spans';
 import { excerptOf } from '../../playback/excerpt';
 import type { ScoredShow } from '../../playback/showOnStage';
 import { useApp } from '../app/useApp';
@@ -10,10 +13,13 @@ const RUN_UP_MS = 4000;
 export function useShowRange({ show, analysis }: Pick<ScoredShow, 'show' | 'analysis'>): Range {
   const { performance, shows } = useApp();
   const { startMs, endMs } = excerptOf(analysis.durationMs, show.range);
+  // Kept here during a drag, since each stored change has the acting planned afresh.
+  const [dragged, setDragged] = useState<Span>();
   return {
-    startMs,
-    endMs,
+    ...(dragged ?? { startMs, endMs }),
+    onDrag: setDragged,
     onChange(range) {
+      setDragged(undefined);
       const isWhole = range.startMs === 0 && range.endMs === analysis.durationMs;
       shows.trim(show, isWhole ? null : range);
       const endMoved = range.startMs === startMs;

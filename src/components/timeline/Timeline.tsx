@@ -59,10 +59,13 @@ export function Timeline({ playback, analysis, cues, range }: TimelineProps) {
     })
     .onUpdate(({ x }) => {
       const edge = handles.heldEdge();
-      if (edge) handles.move(edge, x * msPerPoint);
+      if (edge) handles.drag(edge, x * msPerPoint);
       else scrubbing.moveTo(x * msPerPoint);
     })
-    .onEnd(scrubbing.release);
+    .onEnd(({ x }) => {
+      handles.release(x * msPerPoint);
+      scrubbing.release();
+    });
 
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>

@@ -2,6 +2,8 @@ import type { Span } from '../../lib/spans';
 
 export interface Range extends Span {
   onChange: (range: Span) => void;
+  /** If given, it hears of a handle's moves, and `onChange` only of where it is let go. */
+  onDrag?: (range: Span) => void;
 }
 
 export type Edge = keyof Span;

@@ -46,6 +46,8 @@ export interface NightOptions {
   planRound(round: number): Step[];
   /** Also puts the step on stage. */
   openSound(step: Step): Promise<Wav>;
+  /** Decodes a step's sound while the one before plays, so that it starts on time. */
+  prepare?(step: Step): void;
   offsetMs(): number;
   onPlayed?(step: Step, ms: number): void;
 }
@@ -104,7 +106,12 @@ export function startNight(services: NightServices, options: NightOptions) {
     watchTime(true);
 
     const started = createPlayer(services, {
-      openSound: () => options.openSound(step),
+      async openSound() {
+        const sound = await options.openSound(step);
+        const next = queue.next();
+        if (performs && next) options.prepare?.(next);
+        return sound;
+      },
       excerpt: () => (performs ? step : NO_SOUND),
       silenceMs: () => state.silenceMs,
       offsetMs: () => (performs ? options.offsetMs() : 0),

@@ -27,6 +27,7 @@ export function createQueue(planRound: (round: number) => Step[], loops: boolean
       while (step && !isSong(step)) step = take();
       return step;
     },
+    next: () => steps.at(0),
     nextSong: () => steps.find(isSong),
   };
 }

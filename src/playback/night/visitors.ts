@@ -1,6 +1,7 @@
 import { createLiveShaper, type LiveShaper } from '../../analysis/liveShaper';
 import { listen, type MicrophoneServices, type MicrophoneStatus } from '../../karaoke/voice/listen';
 import { powerOf } from '../../karaoke/voice/liveMouth';
+import { oneAtATime } from '../../lib/oneAtATime';
 import type { Services } from '../../services';
 import { MICROPHONE_RATE } from '../../services/microphone';
 
@@ -36,22 +37,21 @@ export function listenForVisitors(
   services: VisitorServices,
   { isAsleep, onCall, onStatus }: Listeners,
 ): () => void {
-  const loading = createLiveShaper(services.models, MICROPHONE_RATE);
-  let hear: ReturnType<typeof createCallFinder> | undefined;
-  loading.then(
-    (shaper) => (hear = createCallFinder(shaper, () => isAsleep() && onCall())),
+  let finder: ReturnType<typeof createCallFinder> | undefined;
+  const loading = createLiveShaper(services.models, MICROPHONE_RATE).then(
+    (shaper) => (finder = createCallFinder(shaper, () => isAsleep() && onCall())),
     (error: unknown) => console.warn('The live model did not load, so only a tap wakes', error),
   );
   const stopListening = listen(services, {
     onStatus,
     onSamples(samples) {
-      if (isAsleep()) hear?.(samples).catch(console.warn);
+      if (isAsleep()) finder?.hear(samples).catch(console.warn);
     },
   });
 
   return () => {
     stopListening();
-    void loading.then((shaper) => shaper.release()).catch(console.warn);
+    void loading.then(() => finder?.release());
   };
 }
 
@@ -59,19 +59,22 @@ export function listenForVisitors(
 export function createCallFinder(shaper: LiveShaper, onCall: () => void) {
   const standsOut = createStreetNoise();
   const latest = new Float32Array(shaper.windowSamples);
+  const inTurn = oneAtATime();
   let loudMs = 0;
   let voicedRuns = 0;
 
-  return async function hear(samples: Float32Array) {
+  async function hear(samples: Float32Array) {
     latest.copyWithin(0, samples.length).set(samples, latest.length - samples.length);
     loudMs = standsOut(samples) ? loudMs + lengthMs(samples) : 0;
     if (loudMs === 0) voicedRuns = 0;
     if (loudMs < RUN_EVERY_MS) return;
     loudMs = 0;
-    const { voice } = await shaper.shape(latest.slice());
+    const { voice } = await inTurn(() => shaper.shape(latest.slice()));
     voicedRuns = voice >= VOICE_CHANCE ? voicedRuns + 1 : 0;
     if (voicedRuns === VOICED_RUNS) onCall();
-  };
+  }
+
+  return { hear, release: () => inTurn(shaper.release) };
 }
 
 /** Learns how loud the street is, and says whether each buffer is well above that. */

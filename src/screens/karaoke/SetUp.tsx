@@ -37,7 +37,7 @@ export function SetUp({ onProject, onMakeVideo, ...view }: Props) {
         <>
           <RoundButton icon="projector" label="Projector" onPress={onProject} />
           <HelpButton topic={KARAOKE_HELP.projector} />
-          <FreeTimeLeft compact minuteId={KARAOKE_MINUTE} />
+          <FreeTimeLeft minuteId={KARAOKE_MINUTE} />
         </>
       }
       stage={<LiveStage cast={cast} face={face} />}

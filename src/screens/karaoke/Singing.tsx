@@ -34,7 +34,7 @@ export function Singing({ cast, face, lines, singAlong, title }: KaraokeView & {
             {title}
           </Text>
         )}
-        <FreeTimeLeft compact minuteId={KARAOKE_MINUTE} />
+        <FreeTimeLeft minuteId={KARAOKE_MINUTE} />
         {sideways && <RoundButton {...pause} />}
       </View>
       <View style={styles.fill}>

@@ -42,6 +42,7 @@ function NightShow({ night, onExit }: { night: Night; onExit: () => void }) {
       sync
       cast={state.step.show}
       minuteId={PLAYLIST_MINUTE}
+      // The controls wait to be read before the start time, and never stay lit after the end.
       playing={phase === 'over' || (playback.playing && phase !== 'early')}
       awake={phase !== 'over'}
       caption={describeNight(state, playlist)}

@@ -94,7 +94,7 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
     <Screen
       title="Playlist"
       scrolls={false}
-      actions={<FreeTimeLeft compact minuteId={PLAYLIST_MINUTE} />}
+      actions={<FreeTimeLeft minuteId={PLAYLIST_MINUTE} />}
       footer={<StartButton playlist={playlist} />}
     >
       <ReorderableList

@@ -59,7 +59,7 @@ export function ShowEditor({ show, analysis, cues, score }: ScoredShow) {
   return (
     <Screen
       title={show.name}
-      actions={<FreeTimeLeft compact minuteId={showId} />}
+      actions={<FreeTimeLeft minuteId={showId} />}
       stage={stage}
       footer={footer}
     >

@@ -51,7 +51,7 @@ function Trim({ show, analysis, cues, score }: ScoredShow) {
   return (
     <Screen
       title={TITLE}
-      actions={<FreeTimeLeft compact minuteId={show.id} />}
+      actions={<FreeTimeLeft minuteId={show.id} />}
       stage={stage}
       footer={footer}
     >
