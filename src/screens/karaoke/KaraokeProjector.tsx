@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PREPARING } from './BackingField';
 import type { KaraokeView } from './karaokeView';
@@ -15,11 +16,11 @@ import { useClearSpot, useFaceBoxes } from '../../components/projector/useClearS
 import { titleOfSong } from '../../karaoke/party/songQueue';
 import { KARAOKE_MINUTE } from '../../playback/freeMinutes';
 import type { Layout } from '../../show/layout';
+import { space } from '../../ui/theme';
 import type { Navigation } from '../routes';
 import { ORDINARY, PROJECTED } from '../screenOptions';
 
-/** Of the screen. A television may crop its edges. */
-const WORDS_SHARE = { width: 0.84, height: 0.26 };
+const WORDS_SHARE_OF_HEIGHT = 0.28;
 
 interface Props extends KaraokeView {
   question?: Question;
@@ -63,6 +64,7 @@ export function KaraokeProjector({ question, onExit, ...view }: Props) {
     <ProjectorView
       cast={cast}
       minuteId={KARAOKE_MINUTE}
+      playing={isSinging || !song}
       caption={caption()}
       question={question}
       actions={actions}
@@ -85,7 +87,8 @@ export function KaraokeProjector({ question, onExit, ...view }: Props) {
 
 function ClearOfFaces({ layout, children }: { layout: Layout; children: ReactNode }) {
   const { width, height } = useWindowDimensions();
-  const size = { width: WORDS_SHARE.width * width, height: WORDS_SHARE.height * height };
+  const { left, right } = useSafeAreaInsets();
+  const size = { width: width - left - right, height: WORDS_SHARE_OF_HEIGHT * height };
   const spot = useClearSpot([size], useFaceBoxes(layout));
   return <View style={[styles.words, spot, layout.mirrored && styles.mirrored]}>{children}</View>;
 }
@@ -96,6 +99,7 @@ function OnSystemBack({ onBack }: { onBack: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  words: { position: 'absolute' },
+  // A television may crop its edges.
+  words: { position: 'absolute', paddingHorizontal: space.xxl, paddingVertical: space.xs },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -40,7 +40,7 @@ export function Singing({ cast, face, lines, singAlong, title }: KaraokeView & {
       <View style={styles.fill}>
         <LiveStage fill cast={cast} face={face} singAlong={singAlong} />
         {lines.length > 0 && (
-          <View style={[styles.words, { flex: sideways ? 0.6 : 1 }]}>
+          <View style={[styles.words, { flex: sideways ? 0.45 : 1 }]}>
             <Teleprompter lines={lines} singAlong={singAlong} />
           </View>
         )}

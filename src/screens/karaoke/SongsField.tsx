@@ -59,19 +59,21 @@ function SongRow({ song, place, askFirst }: Props & { song: QueuedSong; place: n
   const { queue } = useApp().party;
   const title = titleOfSong(song);
   const isOn = place === 0;
+  const lacksWords = song.kind === 'midi' && song.backing.lines.length === 0 && !song.addedLyrics;
   const moveUp = () => queue.moveUp(song.id);
   const remove = () => queue.remove(song.id);
 
   return (
     <View style={[styles.row, isOn && styles.on]}>
       <Icon
-        source={isOn ? 'microphone-variant' : 'playlist-music'}
+        source={isOn ? 'music-note' : 'playlist-music'}
         size={20}
         color={isOn ? colors.lantern : colors.mist}
       />
       <Text variant="bodyLarge" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
+      {lacksWords && <Text style={styles.remark}>No words</Text>}
       {!isOn && (
         <RoundButton
           icon="arrow-up"
@@ -98,5 +100,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.porch,
   },
   on: { backgroundColor: colors.lanternShade },
-  title: { flex: 1, marginLeft: space.m },
+  title: { flex: 1, marginHorizontal: space.m },
+  remark: { color: colors.mist },
 });

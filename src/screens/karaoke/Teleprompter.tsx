@@ -47,7 +47,7 @@ export function Teleprompter({ lines, singAlong }: Props) {
       <Text
         numberOfLines={2}
         allowFontScaling={false}
-        style={[styles.next, { fontSize: 0.7 * em }]}
+        style={[styles.next, { fontSize: 0.7 * em, marginTop: em / 8 }]}
       >
         {next}
       </Text>

@@ -25,7 +25,7 @@ export const KARAOKE_HELP = {
   },
   projector: {
     title: 'Karaoke on a projector',
-    body: 'Fills the screen with the faces on black, aligned as on your porch. They go on following your voice. Tap the screen for the controls.',
+    body: 'Fills the screen with the faces on black, aligned as on your porch. They go on following your voice. Tap the screen for the controls, and for Show words.',
   },
   makeVideo: {
     title: 'Make video',
