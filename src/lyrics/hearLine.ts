@@ -3,12 +3,21 @@ import { fitOf, LEAST_LINE_FIT } from './timing/fit';
 import { type PlacedWord, placeWords, type WordToPlace } from './timing/placeWords';
 import { BREAK, FRAMES_PER_STEP, PAUSE, type Sound, soundsOfWord } from './timing/sounds';
 import { runNow } from './timing/work';
-import { PHONE_FRAME_BYTES, type PhoneTrack, STEPS_PER_NAT } from '../analysis/phones';
+import {
+  PHONE_FRAME_BYTES,
+  PHONE_RATE_HZ,
+  phoneFrameCount,
+  type PhoneTrack,
+  STEPS_PER_NAT,
+} from '../analysis/phones';
 import type { Span } from '../lib/spans';
 import type { LyricLine } from '../show/direction';
 
 /** A file's word times are set by hand, and are often this far off. */
 const WORD_SLACK_MS = 80;
+
+/** A line is heard without a rest, so one whose word times stretch further than this is let be. */
+const LONGEST_HEARD_MS = 30_000;
 
 /** A byte of the track as a chance, softened, and never less than `least`. */
 const chancesAbove = (least: number) =>
@@ -27,7 +36,8 @@ export function roomOf(line: LyricLine, nextMs: number): Span {
 /** When each sound of a timed line is sung. Null if the song doesn't sound like it there. */
 export function hearLine(line: LyricLine, nextMs: number, track: PhoneTrack): PlacedWord[] | null {
   const { pronunciations, words } = line;
-  if (!pronunciations || track.length === 0) return null;
+  const trackMs = (1000 * phoneFrameCount(track)) / PHONE_RATE_HZ;
+  if (!pronunciations || line.tMs >= trackMs) return null;
 
   const heard = heardIn.get(track) ?? new Map<string, PlacedWord[] | null>();
   heardIn.set(track, heard);
@@ -52,7 +62,7 @@ function withSlack(word?: Span): Span | undefined {
 
 function listen(words: WordToPlace[], track: PhoneTrack): PlacedWord[] | null {
   const endMs = words.at(-1)?.endMs ?? 0;
-  if (endMs - (words[0]?.startMs ?? 0) > 3 * LONGEST_LINE_MS) return null;
+  if (endMs - (words[0]?.startMs ?? 0) > LONGEST_HEARD_MS) return null;
 
   function chanceOf(step: number, sound: Sound) {
     // Both kinds of gap sound like silence, which is a row's first byte.

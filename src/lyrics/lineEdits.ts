@@ -1,4 +1,4 @@
-import { SAME_TIME_MS, statedEndMs, type SungLine, wordsOf } from './lines';
+import { SAME_TIME_MS, type SungLine, wordsOf } from './lines';
 import type { Pronounce } from './pronouncing/pronounce';
 import type { LyricLine, Lyrics } from '../show/direction';
 
@@ -75,7 +75,8 @@ export function moveLineStart(
   const lines = lyrics.lines.map((line) => {
     const untimed = { ...line, words: undefined, endMs: undefined };
     if (isMoved(line)) return { ...untimed, tMs, unsure: undefined };
-    return line.tMs < tMs && (statedEndMs(line) ?? -Infinity) > tMs ? untimed : line;
+    const isCutShort = line.tMs < tMs && line.words?.some((word) => word.startMs >= tMs);
+    return isCutShort ? untimed : line;
   });
   return { lyrics: { ...lyrics, lines }, startMs: tMs + shiftMs };
 }

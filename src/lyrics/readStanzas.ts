@@ -34,8 +34,8 @@ export function readStanzas(text: string): UntimedLine[][] {
     .flatMap(({ lines, times }) => repeat(lines, times));
 
   let wordCount = 0;
-  for (const line of stanzas.flat()) {
-    wordCount += wordsOf(line.text).length;
+  for (const stanza of stanzas) {
+    for (const line of stanza) wordCount += wordsOf(line.text).length;
     if (wordCount > MAX_WORDS) throw tooManyWords();
   }
   if (wordCount === 0) throw new LyricsError('There are no words to sing here.');

@@ -34,6 +34,11 @@ test('a line ends with its last word', () => {
   expect(timedLines(lyricsOf([BOO]), analysis)).toMatchObject([{ startMs: 1000, endMs: 1500 }]);
 });
 
+test('a word that is still held ends where the next line starts', () => {
+  const lyrics = lyricsOf([BOO, { tMs: 1400, text: 'Hoo' }]);
+  expect(timedLines(lyrics, analysis)[0].words[0].endMs).toBe(1400);
+});
+
 test('word times move with the shift', () => {
   expect(timedLines(lyricsOf([BOO], 300), analysis)[0].words).toEqual([
     { text: 'Boo', startMs: 1500, endMs: 1800 },

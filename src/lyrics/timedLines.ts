@@ -25,7 +25,11 @@ export function timedLines(lyrics: Lyrics, analysis?: Analysis): TimedLine[] {
       (analysis && heardWords(lead, nextMs, analysis.phones)) ??
       spreadWords(lead, nextMs, analysis?.phrases ?? []);
     const endMs = Math.min(nextMs, words.at(-1)?.endMs ?? nextMs);
-    return [{ startMs, endMs, text: lead.text, words, singers }];
+    const cutOff = words.map((word) => ({
+      ...word,
+      endMs: Math.max(word.startMs, Math.min(word.endMs, nextMs)),
+    }));
+    return [{ startMs, endMs, text: lead.text, words: cutOff, singers }];
   });
 }
 

@@ -11,14 +11,14 @@ const MALFORMED = '[00:07.00]v3: Fine\n[00:1O.00 Broken';
 async function importLyrics(content) {
   const { services } = await openLyrics({ shareMode: 'together' });
   services.picker.willPick('song.lrc', content);
-  await press('Choose a file');
+  await press('Open file');
   return services;
 }
 
 async function replaceLyrics(services, content) {
   services.picker.willPick('other.lrc', content);
   await press('Lyrics options');
-  await press('Choose a file');
+  await press('Open a file');
 }
 
 test('only pumpkin 2 sings a line that the file assigns to it', async () => {
@@ -112,7 +112,7 @@ test('shared lyrics carry the singers and the timing that the user set', async (
   await press('Move all lines 0.1 s earlier');
 
   await press('Lyrics options');
-  await press('Share');
+  await press('Share the lyrics');
 
   await waitFor(() => expect(sharing.shareFile).toHaveBeenCalled());
   const [path] = sharing.shareFile.mock.lastCall;
@@ -132,7 +132,7 @@ test('a shared file is named after the song', async () => {
   const { sharing } = await importLyrics(PLAIN);
 
   await press('Lyrics options');
-  await press('Share');
+  await press('Share the lyrics');
 
   await waitFor(() => expect(sharing.shareFile.mock.lastCall[0]).toMatch(/\/Test Song\.lrc$/));
 });

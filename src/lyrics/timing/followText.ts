@@ -1,5 +1,5 @@
 import { POINTS_PER_NAT, type SoundScores } from './scoreSounds';
-import { BREAK, isVowel, PAUSE } from './sounds';
+import { BREAK, PAUSE } from './sounds';
 import type { Work } from './work';
 import type { WrittenWord } from './writtenWords';
 
@@ -33,13 +33,13 @@ interface Paths {
 }
 
 /** A jump pays where it leaves and where it lands, so the written order holds unless it can't. */
-const JUMP_COSTS = { stanza: 18 * POINTS_PER_NAT, line: 28 * POINTS_PER_NAT };
+const JUMP_COSTS = { stanza: 12 * POINTS_PER_NAT, line: 19 * POINTS_PER_NAT };
 
 /** For each state left out. Without it, a rapped verse would pass for singing that isn't written. */
 const SKIP_COST = POINTS_PER_NAT;
 
 /** A line that looks like a title is sung only if it gains this much. */
-const TITLE_COST = 15 * POINTS_PER_NAT;
+const TITLE_COST = 10 * POINTS_PER_NAT;
 
 const UNREACHED = -(2 ** 29);
 
@@ -51,9 +51,7 @@ export function* followText(written: readonly WrittenWord[], rows: SoundScores):
   const sounds = [BREAK];
   const words = written.map((word): WordStates => {
     const first = sounds.length;
-    // A vowel lasts two steps or more.
-    for (const sound of word.sounds) sounds.push(...(isVowel(sound) ? [sound, sound] : [sound]));
-    sounds.push(word.endsLine ? BREAK : PAUSE);
+    sounds.push(...word.sounds, word.endsLine ? BREAK : PAUSE);
     return { word, first, gap: sounds.length - 1, jumpCost: word.opens && JUMP_COSTS[word.opens] };
   });
   const end = sounds.length;
@@ -72,7 +70,8 @@ export function* followText(written: readonly WrittenWord[], rows: SoundScores):
   // From the last state to the first, so that each still sees the old path before it.
   words.reverse();
   for (const [step, row] of rows.entries()) {
-    advance(paths, words, bestExit(paths, exits), row, step);
+    // Two steps in three are enough to tell the order.
+    if (step % 3 > 0) advance(paths, words, bestExit(paths, exits), row, step);
     yield step / rows.length;
   }
 

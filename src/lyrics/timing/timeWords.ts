@@ -3,10 +3,10 @@ import { followText, type HeardWord } from './followText';
 import { groupLines, type SungWord, withFaintLines, withoutFalseRepeats } from './heardLines';
 import { type PlacedWord, placeWords } from './placeWords';
 import { POINTS_PER_NAT, scoreSounds, type SoundScores } from './scoreSounds';
-import { isVowel, STEP_MS } from './sounds';
+import { FRAMES_PER_STEP, isVowel, STEP_MS } from './sounds';
 import { asPart, type Work } from './work';
 import type { WrittenWord } from './writtenWords';
-import type { PhoneTrack } from '../../analysis/phones';
+import { type PhoneTrack, singingLogOdds } from '../../analysis/phones';
 import type { LyricLine } from '../../show/direction';
 import { LONGEST_LINE_MS } from '../lines';
 
@@ -29,6 +29,9 @@ const LEAST_LEAD_OVER_BACKWARD = 0.11;
 /** Other words hardly reach 0.3. */
 const CONVINCING_FIT = 0.45;
 
+/** A few lines have a whole song to choose their places from, and fit this much better for it. */
+const EXCERPT_LUCK = 0.1;
+
 /** The lines in the order that they are sung, with every word timed. Null if they aren't this song's. */
 export function* timeWords(written: WrittenWord[], track: PhoneTrack): Work<LyricLine[] | null> {
   const scores = yield* asPart(0, 0.1, scoreSounds(track));
@@ -41,16 +44,23 @@ export function* timeWords(written: WrittenWord[], track: PhoneTrack): Work<Lyri
     return place ? [{ ...word, ...place }] : [];
   });
   const lines = withoutFalseRepeats(groupLines(words), track);
-  const fit = fitOf(lines.flat(), track);
-  yield 0.9;
-  if (fit < CONVINCING_FIT) {
-    // Any words fit a little, since each goes where it fits best. This shows how much.
-    const nonsense = yield* asPart(0.9, 1, refine(lines.flatMap(saidBackward), scores));
-    if (fit - fitOf(nonsense ?? [], track) < LEAST_LEAD_OVER_BACKWARD) return null;
-  }
+  if (!(yield* asPart(0.9, 1, soundsRight(lines, scores, track)))) return null;
   return lines
     .flatMap(splitIfLong)
     .map((line) => ({ ...lyricLineOf(line), unsure: fitOf(line, track) < LEAST_LINE_FIT }));
+}
+
+/** Any words fit a little, since each goes where it fits best. Said backward, they show how much. */
+function* soundsRight(lines: SungWord[][], scores: SoundScores, track: PhoneTrack): Work<boolean> {
+  yield 0;
+  const words = lines.flat();
+  const wordsMs = words.reduce((total, { startMs, endMs }) => total + endMs - startMs, 0);
+  const singing = scores.filter((_, step) => singingLogOdds(track, step * FRAMES_PER_STEP) > 0);
+  const isExcerpt = wordsMs < (singing.length * STEP_MS) / 3;
+  const fit = fitOf(words, track) - (isExcerpt ? EXCERPT_LUCK : 0);
+  if (fit >= CONVINCING_FIT) return true;
+  const backward = yield* refine(lines.flatMap(saidBackward), scores);
+  return fit - fitOf(backward ?? [], track) >= LEAST_LEAD_OVER_BACKWARD;
 }
 
 /** A line's sounds in reverse, at the same times. */

@@ -6,7 +6,7 @@ export interface Watch {
   onProgress?: (fraction: number) => void;
 }
 
-const LONGEST_BUSY_MS = 25;
+const LONGEST_BUSY_MS = 20;
 
 /** For work that is known to be short. */
 export function runNow<Result>(work: Work<Result>): Result {

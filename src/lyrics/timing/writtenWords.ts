@@ -7,8 +7,8 @@ import type { UntimedLine } from '../readStanzas';
 /** A line of nothing but "oh", "ah" and "whoa" is sung on long notes. */
 const CALL = /^\W*(?:o+h*|a+[hw]+|who+a+h*|woah)\W*$/i;
 
-const TITLE =
-  / [-–—] | by [A-Z]|\b[Ll]yrics\b|^by |^\W*(?:[A-Z\d]\S* (?:[a-z]{1,4} ){0,2})*\(?[A-Z]\S*$/;
+const NAMES_ARTIST = / [-–—] |(?:^| )[Bb]y [A-Z]|\b[Ll]yrics\b/;
+const TITLE_CASE = /^\W*(?:[A-Z\d]\S* (?:(?:a|an|and|in|of|on|the|to) )*)*\(?[A-Z]\S*$/;
 const MOST_TITLE_WORDS = 12;
 const MOST_TITLE_LINES = 3;
 
@@ -51,13 +51,13 @@ export function* writtenWords(stanzas: UntimedLine[][], pronounce: Pronounce): W
   return words;
 }
 
-/** A title and an artist are short lines on top, which stand apart or are written like one. */
+/** The lines on top that are written like a title or an artist, unless all of the text is. */
 function countTitleLines(stanzas: UntimedLine[][]): number {
-  const looks = stanzas.flatMap((stanza) => {
-    const standsApart = stanza.length === 1 && stanzas.length > 1;
-    return stanza.map(
-      ({ text }) => wordsOf(text).length <= MOST_TITLE_WORDS && (standsApart || TITLE.test(text)),
-    );
+  const top = stanzas.flat().slice(0, MOST_TITLE_LINES + 1);
+  const firstSung = top.findIndex(({ text }, index) => {
+    const standsApart = index === 0 && stanzas[0]?.length === 1 && /^\W*[A-Z]/.test(text);
+    const isShort = wordsOf(text).length <= MOST_TITLE_WORDS;
+    return !(isShort && (standsApart || NAMES_ARTIST.test(text) || TITLE_CASE.test(text)));
   });
-  return [...looks.slice(0, Math.min(MOST_TITLE_LINES, looks.length - 1)), false].indexOf(false);
+  return Math.max(0, firstSung);
 }

@@ -113,7 +113,7 @@ export function Director({ scored, playback, directing, onType, onPick }: Props)
       return (
         <ButtonRow>
           <ActionButton emphasis="main" label="Paste words" onPress={onType} />
-          <ActionButton label="Choose a file" help={LYRICS_HELP.file} onPress={onPick} />
+          <ActionButton label="Open file" help={LYRICS_HELP.file} onPress={onPick} />
         </ButtonRow>
       );
     }

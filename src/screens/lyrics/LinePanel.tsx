@@ -50,7 +50,7 @@ export function LinePanel({ lyrics, number, onChange, onSeek, onClose }: Props) 
     >
       {alike.some((other) => !sameSingers(other.singers, singers)) && (
         <RowAction
-          text={`Use for all ${alike.length}`}
+          text={alike.length === 2 ? 'Use for both' : `Use for all ${alike.length}`}
           label={`Use these singers for all ${alike.length} lines with these words`}
           color={colors.lantern}
           onPress={assignAlike}

@@ -1,11 +1,12 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { LYRICS_HELP } from './help';
 import { useApp } from '../../components/app/useApp';
 import { shareLyrics } from '../../lyrics/shareLyrics';
 import type { ScoredShow } from '../../playback/showOnStage';
 import type { Lyrics } from '../../show/direction';
-import { ActionButton } from '../../ui/ActionButton';
+import { ActionRow } from '../../ui/ActionRow';
 import { useNotify } from '../../ui/Notices';
 import { Prompt } from '../../ui/Prompt';
 import { RoundButton } from '../../ui/RoundButton';
@@ -38,12 +39,6 @@ export function LyricsOptions({ scored, lyrics, onShift, onType, onPick, onRemov
     notify('Lyrics removed. Undo brings them back.');
   }
 
-  const options = [
-    { label: 'Edit the words', help: LYRICS_HELP.words, act: onType },
-    { label: 'Move all lines', help: LYRICS_HELP.timing, act: onShift },
-    { label: 'Choose a file', help: LYRICS_HELP.file, act: onPick },
-    { label: 'Share', help: LYRICS_HELP.share, act: share },
-  ];
   const closeAnd = (act: () => void) => () => {
     setOpen(false);
     act();
@@ -59,9 +54,12 @@ export function LyricsOptions({ scored, lyrics, onShift, onType, onPick, onRemov
           dismissLabel="Close"
           onDismiss={() => setOpen(false)}
         >
-          {options.map(({ act, ...button }) => (
-            <ActionButton key={button.label} {...button} onPress={closeAnd(act)} />
-          ))}
+          <View>
+            <ActionRow help={LYRICS_HELP.words} onPress={closeAnd(onType)} />
+            <ActionRow help={LYRICS_HELP.timing} onPress={closeAnd(onShift)} />
+            <ActionRow help={LYRICS_HELP.file} onPress={closeAnd(onPick)} />
+            <ActionRow help={LYRICS_HELP.share} onPress={closeAnd(share)} />
+          </View>
         </Prompt>
       )}
     </>

@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
   parts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   play: {
     flexGrow: 1,
-    flexBasis: 110,
+    flexBasis: 96,
     justifyContent: 'center',
     minHeight: TOUCH_SIZE,
     borderRadius: radius.small,

@@ -33,7 +33,12 @@ export function WordsForm({ saved, draft = saved, onTime, onBack }: Props) {
   }
 
   const button = (
-    <ActionButton emphasis="main" label="Time the words" disabled={isBlank} onPress={time} />
+    <ActionButton
+      emphasis={sideways ? 'plain' : 'main'}
+      label="Time the words"
+      disabled={isBlank}
+      onPress={time}
+    />
   );
   const actions = (
     <>

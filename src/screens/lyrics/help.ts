@@ -1,13 +1,13 @@
 export const LYRICS_HELP = {
   words: {
-    title: 'Paste the words',
+    title: 'Edit the words',
     body: [
       'Copy the words from anywhere, then press and hold in the box to paste them. The app listens to the song, on this phone, and times every word. The pumpkins then take turns line by line, and shape the words better.',
       'Headings, a title and marks like (x2) can stay in, and a chorus need only be written once. Listen to the lines marked Unsure, and correct any that are wrong.',
     ].join('\n\n'),
   },
   file: {
-    title: 'Lyrics file',
+    title: 'Open a file',
     body: [
       'Choose a text file of the words, and the app times them just as if you had pasted them. An .lrc, .srt or .vtt file brings its own times. With no words, you direct the phrases found in the singing.',
       'A file can name the singers before a line: v2: for pumpkin 2, v1,3: for two of them, all: for everyone, or M:, F: and D: in a duet. When you replace the lyrics, lines that match keep their singers.',
