@@ -1,7 +1,18 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 // These ship only as ES modules, which Jest can't load untransformed.
-const ES_MODULES = ['@shopify', '@exodus', 'tinybase', 'node-pg-migrate'];
+const ES_MODULES = [
+  '@shopify',
+  '@exodus',
+  'tinybase',
+  'node-pg-migrate',
+  'music-metadata',
+  '@borewit',
+  'media-typer',
+  'strtok3',
+  'token-types',
+  'win-guid',
+];
 const [untransformed, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 
 const shared = {

@@ -16,6 +16,15 @@ const IOS_PERMISSIONS = [
   'PhotoLibraryAdd',
 ];
 
+const ANDROID_FILE_TYPES = [
+  'application/ogg',
+  'application/x-zip-compressed',
+  'application/zip',
+  'audio/*',
+  'video/*',
+];
+const IOS_FILE_TYPES = ['public.audio', 'public.movie', 'public.zip-archive'];
+
 const matches = (text: string, pattern: RegExp) =>
   [...text.matchAll(pattern)].map((match) => match[1]).sort();
 
@@ -44,8 +53,37 @@ function checkInfoPlist() {
   assert.match(project, /Strip Local Network Keys for Release/);
 }
 
+function checkAndroidWaysIn() {
+  const manifest = readFileSync('android/app/src/main/AndroidManifest.xml', 'utf8');
+  const filters = manifest.match(/<intent-filter.*?<\/intent-filter>/gs) ?? [];
+  function typesFor(action: string) {
+    const ofAction = filters.filter((filter) =>
+      filter.includes(`android.intent.action.${action}"`),
+    );
+    return matches(ofAction.join(), /mimeType="(.+?)"/g);
+  }
+  assert.deepEqual(typesFor('VIEW'), ANDROID_FILE_TYPES);
+  assert.deepEqual(typesFor('SEND_MULTIPLE'), ANDROID_FILE_TYPES);
+  assert.deepEqual(typesFor('SEND'), [...ANDROID_FILE_TYPES, 'text/plain'].sort());
+  // Or a share would start a second copy of the app's screens.
+  assert.match(manifest, /android:launchMode="singleTask"/);
+}
+
+function checkIosWaysIn() {
+  const read = (target: string, file: string) => readFileSync(`ios/${target}/${file}`, 'utf8');
+  for (const target of ['SingingPumpkinVideo', 'expo-sharing-extension']) {
+    const plist = read(target, 'Info.plist');
+    for (const type of IOS_FILE_TYPES) assert(plist.includes(type), `${target} lacks ${type}`);
+    assert.match(read(target, `${target}.entitlements`), /group\.app\.singingpumpkin\.video/);
+  }
+  // The app moves the file that it is handed, which must therefore be a copy.
+  assert.match(read('SingingPumpkinVideo', 'Info.plist'), /InPlace<\/key>\s*<false/);
+}
+
 checkBundle('ios');
 checkBundle('android');
 checkAndroidManifest();
 checkInfoPlist();
+checkAndroidWaysIn();
+checkIosWaysIn();
 console.log('The release holds only the app, and asks only for what it uses.');

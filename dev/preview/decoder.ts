@@ -16,6 +16,9 @@ export const previewDecoder: Decoder = {
 
   removeLeftovers: async () => {},
 
+  // Not every browser encodes AAC, and all of them go by a file's contents, so this stays a WAV.
+  extractSound: (sourcePath, m4aPath) => previewDecoder.decodeToWav(sourcePath, m4aPath),
+
   async decodeToWav(sourcePath, wavPath) {
     const source = await (await blobAt(sourcePath)).arrayBuffer();
     const sound = await new OfflineAudioContext(1, 1, SAMPLE_RATE).decodeAudioData(source);

@@ -1,28 +1,45 @@
-import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { fileAt, moveIntoStorage, phoneFiles } from './files';
-import { PICKED_FOLDER, type Picker, type PickKind } from '../services/picker';
-import { extensionOf } from '../show/names';
+import { fileAt } from './files';
+import { incomingFile } from './incomingFile';
+import { onShared } from './onShared';
+import type { Picker, PickKind } from '../services/picker';
 
-// Neither system has a dependable type for .lrc or .kar, and each grays out what doesn't match.
-const MIME_TYPES: Record<PickKind, string> = { song: 'audio/*', lyrics: '*/*', backing: '*/*' };
+const MIME_TYPES: Record<PickKind, string[]> = {
+  song: ['audio/*', 'video/*', 'application/ogg'],
+  // Neither system has a dependable type for .lrc or .kar, and each grays out what doesn't match.
+  lyrics: ['*/*'],
+  backing: ['*/*'],
+};
 
-/** Where the picker makes its copy, and leaves half of one if the disk fills. */
-const COPIES_FOLDER = 'cache/DocumentPicker';
+async function pickDocuments(kind: PickKind, multiple = false) {
+  // Android's picker would make its copy on the main thread.
+  const options = { type: MIME_TYPES[kind], multiple, copyToCacheDirectory: false };
+  const { assets } = await getDocumentAsync(options);
+  return (assets ?? []).map(({ uri, name, size }) => incomingFile(uri, name, size));
+}
+
+async function pickVideos() {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'videos',
+    allowsMultipleSelection: true,
+    shouldDownloadFromNetwork: true, // For a video that is only in iCloud.
+  });
+  return (assets ?? []).map(({ uri, fileName }) => incomingFile(uri, fileName ?? ''));
+}
 
 export const phonePicker: Picker = {
   async pick(kind) {
-    try {
-      const { assets } = await getDocumentAsync({ type: MIME_TYPES[kind] });
-      const chosen = assets?.[0];
-      if (!chosen) return null;
-      const path = `${PICKED_FOLDER}/${randomUUID()}.${extensionOf(chosen.name)}`;
-      await moveIntoStorage(chosen.uri, path);
-      // Android's providers may not state a size, so it is read from the copy.
-      return { name: chosen.name, path, sizeBytes: fileAt(path).size };
-    } finally {
-      await phoneFiles.remove(COPIES_FOLDER);
-    }
+    const [file] = await pickDocuments(kind);
+    if (!file) return null;
+    await file.copy();
+    // Android's providers may not state a size, so it is read from the copy.
+    return { name: file.name, path: file.path, sizeBytes: fileAt(file.path).size };
   },
+
+  pickSongs: (source) =>
+    source === 'photos' ? pickVideos() : pickDocuments('song', source === 'files'),
+
+  onShared,
 };

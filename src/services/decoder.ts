@@ -6,6 +6,8 @@ export interface Decoder {
    * If it fails, nothing is left at `wavPath`.
    */
   decodeToWav(sourcePath: string, wavPath: string): Promise<void>;
+  /** Writes a video's sound alone, as an m4a. If it fails, nothing is left at `m4aPath`. */
+  extractSound(sourcePath: string, m4aPath: string): Promise<void>;
   /** Removes what the codecs were writing outside app storage when the app was last killed. */
   removeLeftovers(): Promise<void>;
 }

@@ -1,6 +1,6 @@
 import { writeWhole } from '../../src/lib/writeWhole';
 import { openWav } from '../../src/sound/wav';
-import { encodeSound } from '../support/encodeSound';
+import { encodeSound, encodeVideo } from '../support/encodeSound';
 
 /** What every `Decoder` must do. `open` gives one, and the empty `files` that it works in. */
 export function decoderContract(open) {
@@ -23,6 +23,16 @@ export function decoderContract(open) {
     await expect(decoder.decodeToWav('words.mp3', 'cache/song.wav')).rejects.toBeDefined();
 
     expect(await files.list('cache')).toEqual([]);
+  });
+
+  test("a video's sound can be decoded once the video is gone", async () => {
+    await write('clip.webm', await encodeVideo('webm'));
+    await decoder.extractSound('clip.webm', 'sound.m4a');
+    await files.remove('clip.webm');
+
+    await decoder.decodeToWav('sound.m4a', 'cache/song.wav');
+
+    expect((await openWav(files, 'cache/song.wav')).durationMs / 1000).toBeCloseTo(1, 1);
   });
 
   test('a song states its length in milliseconds', async () => {

@@ -71,6 +71,15 @@ describe('picker', () => {
     expect(await services.files.list(PICKED_FOLDER)).toEqual([path]);
     expect(path).not.toContain('Boo');
   });
+
+  test('what was shared before anyone listened is still reported', () => {
+    const listener = jest.fn();
+    services.picker.shareText();
+
+    services.picker.onShared(listener);
+
+    expect(listener).toHaveBeenCalledWith({ kind: 'text' });
+  });
 });
 
 describe('purchases', () => {

@@ -10,3 +10,9 @@ export async function encodeSound(extension, { source = 'sine=duration=1', optio
   await ffmpeg(['-f', 'lavfi', '-i', source, ...options, path]);
   return new Uint8Array(await readFile(path));
 }
+
+/** One second of a test card, with a tone. */
+export const encodeVideo = (extension, options = []) =>
+  encodeSound(extension, {
+    options: ['-f', 'lavfi', '-i', 'testsrc=d=1:s=64x48:r=25', ...options],
+  });

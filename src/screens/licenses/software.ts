@@ -44,6 +44,13 @@ export const SOFTWARE: Software[] = [
     address: 'github.com/alexreardon/memoize-one',
     packages: /^memoize-one$/,
   },
+  {
+    name: 'music-metadata and strtok3',
+    maker: 'Borewit',
+    license: 'MIT',
+    address: 'github.com/Borewit/music-metadata',
+    packages: /^(music-metadata|strtok3)$/,
+  },
   { name: 'Skia', maker: 'Google', license: 'BSD-3-Clause', address: 'skia.org' },
   {
     name: 'React Native Skia and FlashList',
