@@ -26,8 +26,8 @@ const MOST_WORDS_IN_LINE = 14;
 /** A song's own words fit 0.15 or more better than they do backward, and other words 0.07 at most. */
 const LEAST_LEAD_OVER_BACKWARD = 0.11;
 
-/** Other words hardly reach 0.3. */
-const CONVINCING_FIT = 0.45;
+/** Other words fit 0.26 at most, but for the luck that a few of them can have. */
+const convincingFit = (wordCount: number) => 0.28 + 1.2 / Math.sqrt(wordCount);
 
 /** A few lines have a whole song to choose their places from, and fit this much better for it. */
 const EXCERPT_LUCK = 0.1;
@@ -58,7 +58,7 @@ function* soundsRight(lines: SungWord[][], scores: SoundScores, track: PhoneTrac
   const singing = scores.filter((_, step) => singingLogOdds(track, step * FRAMES_PER_STEP) > 0);
   const isExcerpt = wordsMs < (singing.length * STEP_MS) / 3;
   const fit = fitOf(words, track) - (isExcerpt ? EXCERPT_LUCK : 0);
-  if (fit >= CONVINCING_FIT) return true;
+  if (fit >= convincingFit(words.length)) return true;
   const backward = yield* refine(lines.flatMap(saidBackward), scores);
   return fit - fitOf(backward ?? [], track) >= LEAST_LEAD_OVER_BACKWARD;
 }

@@ -7,7 +7,7 @@ export const EDITOR_HELP = {
   },
   lyrics: {
     title: 'Line by line',
-    body: 'Choose which pumpkins sing each line. Use the phrases that the app found, or import a timed lyrics file (.lrc). Your choices come before “Who sings”.',
+    body: 'Choose which pumpkins sing each line. Use the phrases that the app found, or paste the words and it times them. Your choices come before “Who sings”.',
   },
   karaoke: {
     title: 'Karaoke',
