@@ -5,6 +5,7 @@ const globals = require('globals');
 const PLAIN_FOLDERS = [
   'analysis',
   'choreography',
+  'greeting',
   'jokes',
   'karaoke',
   'lib',

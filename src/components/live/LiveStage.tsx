@@ -21,22 +21,23 @@ interface Props {
   staging?: Staging;
   /** They dance to its backing. */
   singAlong?: SingAlong;
+  /** This pumpkin has every line, whatever the sharing mode. */
+  singer?: number;
   fill?: boolean;
 }
 
 /** Pumpkins that perform the voice at the microphone. */
-export function LiveStage({ cast, face, staging, singAlong, fill }: Props) {
+export function LiveStage({ cast, face, staging, singAlong, singer, fill }: Props) {
   const { shareMode, energy } = cast;
   const own = useStaging(cast);
   const { faces, layout, partCount } = staging ?? own;
   const sameFaces = useSameItems(faces);
   const { band, clock } = useBand(singAlong);
   const eyes = useEyes();
-  const score = useMemo(
-    () =>
-      liveScoreFor({ faces: sameFaces, pumpkinCount: partCount, shareMode, energy, eyes }, band),
-    [band, energy, eyes, partCount, sameFaces, shareMode],
-  );
+  const score = useMemo(() => {
+    const company = { faces: sameFaces, pumpkinCount: partCount, shareMode, energy, eyes };
+    return { ...liveScoreFor(company, band), ...(singer && { singersByTurn: [[singer]] }) };
+  }, [band, energy, eyes, partCount, sameFaces, shareMode, singer]);
 
   const posesAt = useCallback(
     (nowMs: number) => {

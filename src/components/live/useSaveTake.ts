@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
+import { useSaving } from './useSaving';
 import { recordingOf } from '../../karaoke/mix/recordingOf';
 import type { SingAlong } from '../../karaoke/singAlong';
 import type { Navigation } from '../../screens/routes';
 import { emptyDirection, type Lyrics } from '../../show/direction';
 import type { Cast } from '../../show/newShow';
 import type { Show } from '../../show/show';
-import { describeImportError } from '../../songs/songErrors';
-import { useNotify } from '../../ui/Notices';
 import { useApp } from '../app/useApp';
 import { useRecords } from '../app/useStored';
 
@@ -23,10 +22,7 @@ interface NewShow {
 export function useSaveTake(singAlong: SingAlong) {
   const { services, library, songs, shows, analyses } = useApp();
   const navigation = useNavigation<Navigation>();
-  const notify = useNotify();
-  const [job, setJob] = useState<AbortController>();
-  const [progress, onProgress] = useState(0);
-  useEffect(() => () => job?.abort(), [job]);
+  const saving = useSaving();
 
   // The song made from the take as it now is. Canceling its analysis deletes it, but not the take.
   const saved = useSyncExternalStore(singAlong.subscribe, singAlong.savedShow);
@@ -40,33 +36,18 @@ export function useSaveTake(singAlong: SingAlong) {
     navigation.navigate('Analysis', { showId: show.id, isNew, then });
   }
 
-  async function save(details: NewShow) {
+  function save(details: NewShow) {
     if (saved && song) return open(saved, details, false);
     const { title, cast } = details;
     const backing = singAlong.backing();
-    const controller = new AbortController();
-    const { signal } = controller;
-    const letSleep = services.system.keepAwake();
-    onProgress(0);
-    setJob(controller);
-    try {
+    saving.start(async (watch) => {
       const delayMs = backing ? library.settings.get().recordingDelayMs : 0;
-      const mix = { voice: singAlong.take.toSound(delayMs), backing, signal, onProgress };
+      const mix = { voice: singAlong.take.toSound(delayMs), backing, ...watch };
       const show = await songs.importRecording({ title, cast, ...recordingOf(services, mix) });
       singAlong.markSaved(show);
       open(show, details, true);
-    } catch (error) {
-      if (!signal.aborted) notify(describeImportError(error));
-    } finally {
-      letSleep();
-      setJob(undefined);
-    }
+    });
   }
 
-  return {
-    save: (show: NewShow) => void save(show),
-    song,
-    /** For a `<SavingPrompt>`, while the save lasts. */
-    underWay: job && { progress, onCancel: () => job.abort() },
-  };
+  return { save, song, underWay: saving.underWay };
 }

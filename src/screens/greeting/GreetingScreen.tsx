@@ -1,118 +1,130 @@
-import { CommonActions, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { useFocusEffect, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useState, useSyncExternalStore } from 'react';
 
-import { GREETING_HELP } from './help';
+import { GreetingButtons } from './GreetingButtons';
+import { PartsField } from './PartsField';
+import { SpeakerFields } from './SpeakerFields';
+import { useSaveGreeting } from './useSaveGreeting';
+import { useApp } from '../../components/app/useApp';
 import { LevelMeter } from '../../components/live/LevelMeter';
 import { LiveStage } from '../../components/live/LiveStage';
 import { MicrophoneDenied, MicrophoneNote } from '../../components/live/MicrophoneProblems';
 import { SavingPrompt } from '../../components/live/SavingPrompt';
-import { useDiscardQuestion } from '../../components/live/useDiscardQuestion';
+import { discardQuestion } from '../../components/live/useDiscardQuestion';
 import { useLiveCast } from '../../components/live/useLiveCast';
 import { useLiveFace } from '../../components/live/useLiveFace';
-import { useSaveTake } from '../../components/live/useSaveTake';
-import { useSingAlong } from '../../components/live/useSingAlong';
-import { ActionButton } from '../../ui/ActionButton';
+import { usePorchPumpkins, useStaging } from '../../components/stage/useStaging';
+import { createDraft } from '../../greeting/draft';
+import { timeLeftMs } from '../../greeting/parts';
+import { MAX_PUMPKINS } from '../../show/show';
+import { Note } from '../../ui/Note';
 import { Prompt } from '../../ui/Prompt';
-import { RoundButton } from '../../ui/RoundButton';
 import { Screen } from '../../ui/Screen';
-import { colors, space } from '../../ui/theme';
 import type { ScreenProps } from '../routes';
 
 const TITLE = 'Record a greeting';
-const MAX_GREETING_MS = 60_000;
+const SHORTEST_PART_MS = 1000;
+/** Without a porch, this many take turns unless the user chooses more. */
+const USUAL_CAST = 3;
 
-const INVITATION = {
-  heading: 'Lend it your voice',
-  message: 'Try: “Welcome, brave visitors.\nTake one candy… if you dare!”',
+const PROBLEMS = {
+  nothingHeard: {
+    icon: 'microphone-question',
+    children: 'Nothing was heard. Speak up, close to the phone, and try again.',
+  },
+  cannotPlay: {
+    icon: 'volume-off',
+    children: "It couldn't play. If a call or an alarm is on, try after it.",
+  },
 };
-const RECORDED = {
-  heading: 'Got it!',
-  message: 'Make a show of it to hear it back, add pumpkins and put it on the porch.',
-};
 
-export function GreetingScreen({ navigation, route }: ScreenProps<'Greeting'>) {
-  const { cast } = useLiveCast(1);
-  const { singAlong, status, startOver } = useSingAlong((_, atMs) => atMs >= MAX_GREETING_MS);
-  const { face, microphone } = useLiveFace(singAlong);
-  const saving = useSaveTake(singAlong);
-  const unsaved = status !== 'ready' && !saving.song;
-  const discard = useDiscardQuestion(singAlong, unsaved, startOver);
-  usePreventRemove(unsaved, ({ data }) => discard.ask(() => navigation.dispatch(data.action)));
+export function GreetingScreen({ navigation }: ScreenProps<'Greeting'>) {
+  const { services } = useApp();
+  const porchSize = usePorchPumpkins()?.faces.length;
+  const [draft] = useState(() => createDraft(services, porchSize ?? USUAL_CAST));
+  const state = useSyncExternalStore(draft.subscribe, draft.state);
+  const { parts, chosen, upcoming, recorder, activity, problem } = state;
+  const { face, microphone } = useLiveFace(recorder);
+  useFocusEffect(useCallback(() => draft.stop, [draft]));
 
-  // Once the show is made this screen steps out from under it, so that Back leads to the Library.
-  const showIsMade = saving.song?.analysisState === 'ready';
-  useEffect(() => {
-    if (!showIsMade) return;
-    navigation.dispatch((state) => {
-      const routes = state.routes.filter(({ key }) => key !== route.key);
-      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-    });
-  }, [navigation, route.key, showIsMade]);
+  const isNewPart = chosen === parts.length;
+  const speaker = parts[chosen] ?? upcoming;
+  const pumpkinCount = Math.max(speaker.pumpkin, ...parts.map((part) => part.pumpkin));
+  const cast = { ...useLiveCast(1).cast, pumpkinCount };
+  const staging = useStaging(cast);
 
-  const recorded = status === 'paused' || status === 'finished';
-  const { heading, message } = recorded ? RECORDED : INVITATION;
-  const record =
-    status === 'singing'
-      ? { icon: 'stop', label: 'Stop', onPress: singAlong.pause }
-      : {
-          icon: 'microphone',
-          label: 'Record',
-          disabled: microphone !== 'listening',
-          onPress: singAlong.sing,
-        };
-
-  const footer = recorded ? (
-    <View style={styles.row}>
-      <RoundButton
-        emphasis="filled"
-        icon="replay"
-        label="Start over"
-        onPress={() => discard.ask(startOver)}
-      />
-      <View style={styles.fill}>
-        <ActionButton
-          emphasis="main"
-          icon="halloween"
-          label="Make show"
-          help={GREETING_HELP.makeShow}
-          onPress={() => saving.save({ title: 'My greeting', cast })}
-        />
-      </View>
-    </View>
-  ) : (
-    <ActionButton emphasis="main" help={GREETING_HELP.record} {...record} />
+  const saving = useSaveGreeting(parts, cast);
+  const [discard, setDiscard] = useState<{ title?: string; proceed: () => void }>();
+  usePreventRemove(!saving.isSaved && (parts.length > 0 || activity === 'recording'), ({ data }) =>
+    askToDiscard({ proceed: () => navigation.dispatch(data.action) }),
   );
+
+  function askToDiscard(what: typeof discard) {
+    draft.stop();
+    setDiscard(what);
+  }
+
+  function makeShow() {
+    draft.stop();
+    saving.save();
+  }
+
+  const keep = () => setDiscard(undefined);
+  const question = discardQuestion(() => {
+    keep();
+    discard?.proceed();
+  }, keep);
 
   return (
     <>
-      {microphone === 'denied' ? (
+      {microphone === 'denied' && parts.length === 0 ? (
         <MicrophoneDenied title={TITLE} />
       ) : (
-        <Screen title={TITLE} stage={<LiveStage cast={cast} face={face} />} footer={footer}>
-          <LevelMeter face={face} singAlong={singAlong} />
-          <MicrophoneNote status={microphone} />
-          <View style={styles.words}>
-            <Text variant="titleLarge" role="heading" style={styles.heading}>
-              {status === 'singing' ? 'Recording…' : heading}
-            </Text>
-            <Text variant="bodyLarge" style={styles.message}>
-              {message}
-            </Text>
-          </View>
+        <Screen
+          title={TITLE}
+          stage={<LiveStage cast={cast} face={face} singer={speaker.pumpkin} />}
+          footer={
+            <GreetingButtons
+              draft={draft}
+              state={state}
+              canRecord={microphone === 'listening'}
+              onMakeShow={makeShow}
+            />
+          }
+        >
+          {problem && <Note tone="problem" {...PROBLEMS[problem]} />}
+          {isNewPart && <MicrophoneNote status={microphone} />}
+          {isNewPart ? (
+            <LevelMeter face={face} singAlong={recorder} />
+          ) : (
+            <PartsField
+              parts={parts}
+              chosen={chosen}
+              faces={staging.faces}
+              onChoose={draft.playPart}
+              onAdd={timeLeftMs(parts) >= SHORTEST_PART_MS ? draft.chooseNewPart : undefined}
+              onDelete={() =>
+                askToDiscard({
+                  title: `Discard part ${chosen + 1}?`,
+                  proceed: draft.removeChosenPart,
+                })
+              }
+            />
+          )}
+          {parts.length === 0 && !problem && (
+            <Note icon="comment-quote-outline">
+              Try: “Welcome, brave visitors. Take one candy… if you dare!”
+            </Note>
+          )}
+          <SpeakerFields
+            speaker={speaker}
+            pumpkinCount={porchSize ?? MAX_PUMPKINS}
+            onChange={draft.changeSpeaker}
+          />
         </Screen>
       )}
-      {discard.question && <Prompt {...discard.question} />}
+      {discard && <Prompt {...question} title={discard.title ?? question.title} />}
       {saving.underWay && <SavingPrompt {...saving.underWay} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  fill: { flex: 1 },
-  words: { flexGrow: 1, justifyContent: 'center', gap: space.s, paddingHorizontal: space.l },
-  heading: { textAlign: 'center' },
-  message: { textAlign: 'center', color: colors.mist },
-});

@@ -1,0 +1,41 @@
+import { greetingSound } from './greetingSound';
+import { type Part, timeParts } from './parts';
+import type { Services } from '../services';
+import type { Recording } from '../songs/songImporter';
+import { copyWav, type Wav } from '../sound/wav';
+
+/** Quiet for the pumpkins to wake in before the first word, and to laugh in after the last. */
+const WAKING_MS = 500;
+const LAUGHING_MS = 2000;
+
+/** How a greeting is written into the library: its voices, the sound for the mouths, and who speaks when. */
+export function greetingRecording(
+  { files, soundGraphs }: Pick<Services, 'files' | 'soundGraphs'>,
+  parts: readonly Part[],
+  { signal, onProgress }: { signal: AbortSignal; onProgress(fraction: number): void },
+): Omit<Recording, 'title'> {
+  const timed = timeParts(parts, WAKING_MS);
+
+  function write(path: string, withEffects: boolean, doneBefore: number) {
+    const sound = greetingSound(soundGraphs, timed, { withEffects, silenceAfterMs: LAUGHING_MS });
+    const read: Wav['read'] = (from, wanted) => {
+      if (signal.aborted) throw new Error('Saving was canceled');
+      onProgress(doneBefore + from / sound.frameCount / 2);
+      return sound.read(from, wanted);
+    };
+    return copyWav(files, path, { ...sound, read });
+  }
+
+  return {
+    writeSound: (path) => write(path, true, 0),
+    writeVoice: (path) => write(path, false, 0.5),
+    direction: {
+      phraseEdits: timed.map(({ startMs, endMs, pumpkin }) => ({
+        startMs,
+        endMs,
+        singers: [pumpkin],
+        muted: false,
+      })),
+    },
+  };
+}

@@ -1,0 +1,75 @@
+/** A steady swing, to `depth` above and below a value. */
+export interface Swing {
+  hz: number;
+  depth: number;
+}
+
+/** One playing of the recording. Several make an echo, or a thicker voice. */
+export interface Layer {
+  delayMs: number;
+  gain: number;
+  /** Swings the pitch. */
+  vibrato?: Swing;
+}
+
+export interface Voice {
+  /** As on a tape, this changes the pace and the pitch together. */
+  speed: number;
+  layers: Layer[];
+  /** Swings the loudness. One this fast is heard as a growl or a rasp. */
+  roughness?: Swing;
+  filters: { type: 'highpass' | 'lowpass' | 'peaking'; hz: number; db?: number }[];
+}
+
+const VOICE_TABLE = {
+  Mine: {
+    speed: 1,
+    layers: [{ delayMs: 0, gain: 1 }],
+    filters: [],
+  },
+  Monster: {
+    speed: 0.74,
+    layers: [
+      { delayMs: 0, gain: 0.78 },
+      { delayMs: 16, gain: 0.3, vibrato: { hz: 0.8, depth: 0.02 } },
+    ],
+    roughness: { hz: 31, depth: 0.4 },
+    // Slowing dulls the consonants, and this brings them back.
+    filters: [{ type: 'peaking', hz: 2400, db: 6 }],
+  },
+  Witch: {
+    speed: 1.2,
+    layers: [{ delayMs: 0, gain: 0.72, vibrato: { hz: 7.5, depth: 0.07 } }],
+    roughness: { hz: 85, depth: 0.3 },
+    filters: [
+      { type: 'highpass', hz: 300 },
+      { type: 'peaking', hz: 2000, db: 7 },
+    ],
+  },
+  Ghost: {
+    speed: 0.9,
+    layers: [
+      { delayMs: 0, gain: 0.95, vibrato: { hz: 4.5, depth: 0.06 } },
+      { delayMs: 30, gain: 0.35, vibrato: { hz: 1.1, depth: 0.03 } },
+      { delayMs: 190, gain: 0.22, vibrato: { hz: 3.7, depth: 0.06 } },
+      { delayMs: 430, gain: 0.12, vibrato: { hz: 3.1, depth: 0.06 } },
+      { delayMs: 700, gain: 0.06, vibrato: { hz: 2.3, depth: 0.06 } },
+    ],
+    filters: [{ type: 'highpass', hz: 180 }],
+  },
+  Squeaky: {
+    speed: 1.42,
+    layers: [{ delayMs: 0, gain: 0.95 }],
+    // A sped-up "s" would whistle.
+    filters: [{ type: 'lowpass', hz: 9000 }],
+  },
+} satisfies Record<string, Voice>;
+
+export type VoiceName = keyof typeof VOICE_TABLE;
+export const VOICES: Record<VoiceName, Voice> = VOICE_TABLE;
+export const VOICE_NAMES = Object.keys(VOICES) as VoiceName[];
+
+/** In step with a voice, but without the echo and roughness that would confuse its mouth. */
+export function withoutEffects({ speed }: Voice): Voice {
+  return { ...VOICES.Mine, speed };
+}
