@@ -9,7 +9,7 @@ from corpus.phones import read_phones
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("corpus", help="the prefix by which mixing/studio.py finds it")
+    parser.add_argument("corpus", help="the prefix by which mixing/mixer.py finds it")
     parser.add_argument("folder", type=Path)
     parser.add_argument("--banks", type=Path, required=True)
     args = parser.parse_args()

@@ -25,6 +25,8 @@ class Recording:
     """Samples by channel: mid alone, or mid and side."""
     labels: Labels
     """A phone per 10 ms. In a real song, silence means that no word is being sung."""
+    line_starts: Labels
+    """Per 10 ms: 1 where a line of the lyrics starts, 0 where none does, or unknown."""
 
 
 def find_recordings(folder: Path) -> dict[str, Path]:
@@ -42,10 +44,17 @@ def decode(path: Path, *, stereo: bool, start: float = 0, seconds: float = 3600)
     return audio @ np.array([[0.5, 0.5], [0.5, -0.5]], np.float32) if stereo else audio
 
 
-def save(bank: Path, name: str, audio: Samples, labels: Labels | None = None) -> None:
+def save(
+    bank: Path,
+    name: str,
+    audio: Samples,
+    labels: Labels | None = None,
+    line_starts: Labels | None = None,
+) -> None:
     bank.mkdir(parents=True, exist_ok=True)
-    if labels is not None:
-        np.save(bank / f"{name}.labels.npy", labels)
+    for kind, values in (("labels", labels), ("lines", line_starts)):
+        if values is not None:
+            np.save(bank / f"{name}.{kind}.npy", values)
     scaled = audio * (32_000 / (np.abs(audio).max() + 1e-9))
     np.save(bank / f"{name}.audio.npy", scaled.astype(np.int16).reshape(len(audio), -1))
 
@@ -55,8 +64,8 @@ def load(bank: Path, pattern: str = "*") -> list[Recording]:
     for path in sorted(bank.glob(f"{pattern}.audio.npy")):
         name = path.name.removesuffix(".audio.npy")
         audio = np.load(path, mmap_mode="r")
-        labels = np.full(len(audio) // LABEL_HOP, UNKNOWN, np.int8)
-        if (labels_path := path.with_name(f"{name}.labels.npy")).exists():
-            labels = np.load(labels_path)
-        recordings.append(Recording(name, audio, labels))
+        unknown = np.full(len(audio) // LABEL_HOP, UNKNOWN, np.int8)
+        files = (path.with_name(f"{name}.{kind}.npy") for kind in ("labels", "lines"))
+        labels, line_starts = (np.load(file) if file.exists() else unknown for file in files)
+        recordings.append(Recording(name, audio, labels, line_starts))
     return recordings

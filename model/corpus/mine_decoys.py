@@ -15,7 +15,7 @@ from nets.separator import Separator, separate
 
 PASSAGE_SECONDS = 5
 MOST_PER_PIECE = 6
-LEAST_BELIEF = 0.45
+LEAST_BELIEF = 0.2
 
 
 def belief_by_passage(net: Separator, recording: Recording) -> Samples:

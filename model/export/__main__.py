@@ -3,69 +3,39 @@
 import argparse
 from pathlib import Path
 
-import torch
-from torch import Tensor, nn
-
+from beats.net import BeatNet
 from export.backing import BACKING_EXAMPLES, BackingGraph
-from export.graphs import LiveGraph, MouthGraph, SeparatorGraph
-from export.music import LOUDNESS_EXAMPLES, LoudnessGraph
-from mixing.effects import RATE
+from export.live import LIVE_EXAMPLES, LiveGraph
+from export.mouth import MOUTH_EXAMPLES, MOUTH_OUTPUTS, MouthGraph
+from export.music import BEATS_EXAMPLES, LOUDNESS_EXAMPLES, BeatsGraph, LoudnessGraph
+from export.onnx_file import quantize, write
+from export.separator import SEPARATOR_EXAMPLES, SEPARATOR_OUTPUTS, SeparatorGraph
 from nets.checkpoint import trained
 from nets.live import LiveMouth
 from nets.mouth import Mouth
 from nets.separator import Separator
-from nets.spectra import BINS
-
-OPSET = 17
-
-
-def write(graph: nn.Module, examples: dict[str, Tensor], outputs: list[str], path: Path) -> None:
-    """Every axis of every input is left free; the examples serve only to trace the graph."""
-    axes = {
-        name: {axis: f"{name}{axis}" for axis in range(example.ndim)}
-        for name, example in examples.items()
-    }
-    torch.onnx.export(
-        graph.eval(),
-        tuple(examples.values()),
-        path,
-        input_names=list(examples),
-        output_names=outputs,
-        dynamic_axes=axes | {name: {0: f"{name}0"} for name in outputs},
-        opset_version=OPSET,
-        dynamo=False,
-    )
+from nets.whisper_mouth import WhisperMouth
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    for name in ("separator", "mouth", "live"):
-        parser.add_argument(f"--{name}", type=Path, required=True, help="checkpoint")
+    parser.add_argument("--checkpoints", type=Path, default=Path("checkpoints"), help="folder")
     parser.add_argument("--out", type=Path, required=True, help="folder")
     args = parser.parse_args()
 
-    resampler = torch.zeros(200, 160)
-    blocks = torch.zeros(600, 200, 2, dtype=torch.int16)
-    stem = torch.zeros(6 * RATE, dtype=torch.int16)
-    write(
-        SeparatorGraph(trained(Separator(), args.separator)),
-        {"blocks": blocks, "filter": resampler, "seam": torch.zeros(BINS)},
-        ["vocals", "accompaniment", "singing", "several", "nextSeam"],
-        args.out / "separator.onnx",
+    separator = SeparatorGraph(trained(Separator(), args.checkpoints / "separator.pt"))
+    write(separator, SEPARATOR_EXAMPLES, SEPARATOR_OUTPUTS, args.out / "separator.onnx")
+    mouth = MouthGraph(
+        trained(Mouth(), args.checkpoints / "mouth.pt"),
+        trained(WhisperMouth(), args.checkpoints / "whisper_mouth.pt"),
     )
-    write(
-        MouthGraph(trained(Mouth(), args.mouth)),
-        {"vocals": stem, "accompaniment": stem.clone()},
-        ["shapes", "singing", "phones", "loudness", "echo", "onsets", "periodicity"],
-        args.out / "mouth.onnx",
-    )
-    write(
-        LiveGraph(trained(LiveMouth(), args.live)),
-        {"blocks": torch.zeros(60, 200), "filter": resampler},
-        ["shape", "voice"],
-        args.out / "live.onnx",
-    )
+    write(mouth, MOUTH_EXAMPLES, MOUTH_OUTPUTS, args.out / "mouth.onnx")
+    quantize(args.out / "mouth.onnx", layers="^/(whisper|small)/.*(encoder|gather|context)")
+    live = LiveGraph(trained(LiveMouth(), args.checkpoints / "live.pt"))
+    write(live, LIVE_EXAMPLES, ["shape", "voice"], args.out / "live.onnx")
     write(BackingGraph(), BACKING_EXAMPLES, ["backing"], args.out / "backing.onnx")
+    beats = BeatsGraph(trained(BeatNet(), args.checkpoints / "beats.pt"))
+    write(beats, BEATS_EXAMPLES, ["chances", "periodicity", "levels"], args.out / "beats.onnx")
     write(LoudnessGraph(), LOUDNESS_EXAMPLES, ["powers"], args.out / "loudness.onnx")
 
 

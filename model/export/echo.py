@@ -27,9 +27,11 @@ class _Fourier(torch.autograd.Function):
 
 
 def echo_strength(audio: Tensor) -> Tensor:
-    """The gain of the loudest repeat within `DELAYS`. It hears 16 s: a chunk and its context."""
+    """The gain of the loudest repeat within `DELAYS`. It hears up to 32 s."""
     steps = audio.reshape(-1, SAMPLES_PER_STEP).mean(1)
-    spectrum = _Fourier.apply(nn.functional.pad(steps, (0, STEPS))[None, :STEPS, None])
+    # Adding the second half to the first leaves every other bin of the spectrum as it was.
+    folded = nn.functional.pad(steps, (0, 2 * STEPS))[: 2 * STEPS].reshape(2, STEPS).sum(0)
+    spectrum = _Fourier.apply(folded[None, :, None])
     power = (spectrum * spectrum).sum(2, keepdim=True)
     cepstrum = _Fourier.apply((power + 1e-4 * power.mean() + 1e-12).log())
     # A delay that falls between two steps shares its peak between them.

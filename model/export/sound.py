@@ -3,6 +3,7 @@
 import torch
 from torch import Tensor, nn
 
+from mixing.effects import RATE
 from nets.spectra import MEL_FFT_SIZE, MEL_HOP, MEL_WINDOW, mel_filters
 
 FULL_SCALE = 32768
@@ -29,25 +30,50 @@ def power(spectrum: Tensor, bins: int) -> Tensor:
     return squares[..., :bins] + squares[..., bins:]
 
 
-class MelBank(nn.Module):
-    def __init__(self, warps: tuple[float, ...] = (1,)) -> None:
-        super().__init__()
-        self.basis = FourierBasis(torch.hann_window(MEL_WINDOW), MEL_FFT_SIZE)
-        self.filters = torch.stack([mel_filters(warp)[:-1] for warp in warps])[:, None]
+class FoldedFourier(nn.Module):
+    """A Fourier transform about a frame's middle, where symmetry halves the work."""
 
-    def spectrum(self, audio: Tensor, rows: int) -> Tensor:
-        """[row, frame, cosines then sines]; the last frame ends where the sound does."""
+    def __init__(self, window: Tensor, size: int) -> None:
+        super().__init__()
+        self.middle, self.bins = len(window) // 2, size // 2
+        self.basis = FourierBasis(window[self.middle :], size)
+
+    def forward(self, frames: Tensor) -> tuple[Tensor, Tensor]:
+        """The real and imaginary parts, by [..., bin]."""
+        basis = self.basis()
+        late = frames[..., self.middle :]
+        early = nn.functional.pad(frames[..., 1 : self.middle].flip(-1), (1, 0))
+        return (late + early) @ basis[:, : self.bins], (late - early) @ basis[:, self.bins :]
+
+    def inverse(self, real: Tensor, imaginary: Tensor) -> tuple[Tensor, Tensor]:
+        """Each frame's first and second half."""
+        basis = self.basis().T
+        even, odd = real @ basis[: self.bins], imaginary @ basis[self.bins :]
+        return nn.functional.pad((even - odd)[..., 1:].flip(-1), (1, 0)), even + odd
+
+
+class MelBank(nn.Module):
+    def __init__(self) -> None:
+        super().__init__()
+        self.fourier = FoldedFourier(torch.hann_window(MEL_WINDOW), MEL_FFT_SIZE)
+        self.filters = mel_filters()[:-1]
+
+    def forward(self, audio: Tensor, rows: int) -> Tensor:
+        """Power by [row, frame, band]; the last frame ends where the sound does."""
         hops = audio.reshape(rows, -1, MEL_HOP)
         parts = [hops[:, :-2, 3 * MEL_HOP - MEL_WINDOW :], hops[:, 1:-1], hops[:, 2:]]
-        return torch.cat(parts, 2).matmul(self.basis())
-
-    def forward(self, spectrum: Tensor) -> Tensor:
-        """[warp, row, frame, band]"""
-        return power(spectrum, MEL_FFT_SIZE // 2) @ self.filters
+        real, imaginary = self.fourier(torch.cat(parts, 2))
+        return (real * real + imaginary * imaginary) @ self.filters
 
 
 def to_pcm(audio: Tensor) -> Tensor:
     return (audio * FULL_SCALE).round().clamp(-FULL_SCALE, FULL_SCALE - 1).to(torch.int16)
+
+
+def track_frames(audio: Tensor, context_seconds: int) -> Tensor:
+    """The numbers of the sound's track frames, less those of its context."""
+    context = context_seconds * TRACK_RATE
+    return torch.arange(audio.shape[-1] // RATE * TRACK_RATE)[context:-context]
 
 
 def to_track_rate(values: Tensor, rate: int, first_frame_seconds: float, track: Tensor) -> Tensor:
@@ -60,4 +86,6 @@ def to_track_rate(values: Tensor, rate: int, first_frame_seconds: float, track: 
 
 def smooth(values: Tensor, frames: int) -> Tensor:
     """A moving mean down the rows of [frame, value]."""
-    return nn.functional.avg_pool1d(values.T[None], frames, 1, frames // 2)[0].T
+    return nn.functional.avg_pool1d(
+        values.T[None], frames, 1, frames // 2, count_include_pad=False
+    )[0].T

@@ -16,7 +16,7 @@ from mixing.effects import RATE
 
 # A stop consonant's silence is part of the singing.
 BRIDGED_FRAMES = 13
-LONGEST_CLIP_FRAMES = 6 * LABEL_RATE
+FASTEST_SPEED = 1.5
 
 
 @dataclass(frozen=True)
@@ -25,6 +25,7 @@ class Clip:
     phones: Labels
     singing: Labels
     """Per 10 ms: 1 while a voice sounds, 0 while none does, or unknown."""
+    line_starts: Labels
 
 
 def _singing_by_level(recording: Recording, quiet_db: float, loud_db: float) -> Labels:
@@ -84,6 +85,7 @@ class Source:
             audio,
             np.where(inside, phones.take(places, mode="clip"), SILENCE),
             np.where(inside, singing.take(places, mode="clip"), 0),
+            recording.line_starts.take(places, mode="clip"),
         )
 
 
@@ -117,6 +119,14 @@ class Songs(SongVoices):
         return int(rng.integers(max(len(singing) - frames, 1)))
 
 
+class TimedSongs(Songs):
+    """Songs whose words were timed by people, so that even a faint word is known to be sung."""
+
+    def label(self, recording: Recording) -> tuple[Labels, Labels]:
+        phones, singing = super().label(recording)
+        return phones, np.where(recording.labels == FAINT, 1, singing)
+
+
 def _interlude_middles(has_words: NDArray[np.bool_], frames: int) -> NDArray[np.int_]:
     words_nearby = maximum_filter1d(has_words, frames + LABEL_RATE, mode="constant", cval=1)
     return np.flatnonzero(words_nearby == 0)
@@ -125,8 +135,12 @@ def _interlude_middles(has_words: NDArray[np.bool_], frames: int) -> NDArray[np.
 class Interludes(Songs):
     """The stretches of songs that have no words."""
 
+    def __init__(self, folder: Path, samples: int) -> None:
+        self._longest_frames = int(FASTEST_SPEED * samples * LABEL_RATE / RATE)
+        super().__init__(folder)
+
     def suits(self, recording: Recording) -> bool:
-        return len(_interlude_middles(recording.labels != SILENCE, LONGEST_CLIP_FRAMES)) > 0
+        return len(_interlude_middles(recording.labels != SILENCE, self._longest_frames)) > 0
 
     def pick_start(self, rng: Generator, singing: Labels, frames: int) -> int:
         return int(rng.choice(_interlude_middles(singing != 0, frames))) - frames // 2

@@ -11,6 +11,12 @@ LEVEL_FRAMES = 401
 WIDTH = 192
 
 
+def at_mix_level(mel_power: Tensor) -> Tensor:
+    """[batch, (voice, mix), 10 ms, band], over the mix's power in the seconds around."""
+    level = local_level(mel_power[:, 1].mean(-1), LEVEL_FRAMES)
+    return mel_power / (level + 1e-6)[:, None, :, None]
+
+
 class Context(nn.Module):
     """A bidirectional LSTM, then a second look at each frame."""
 
@@ -43,8 +49,7 @@ class Mouth(nn.Module):
 
     def forward(self, mel_power: Tensor) -> tuple[Tensor, Tensor]:
         """From [batch, (voice, mix), 10 ms, band] to logits per 20 ms: phones, and singing."""
-        level = local_level(mel_power[:, 1].mean(-1), LEVEL_FRAMES)[:, None, :, None]
-        features = (mel_power / (level + 1e-6) + 2e-7).log() / 4 + 1
+        features = (at_mix_level(mel_power) + 2e-7).log() / 4 + 1
         heard = self.listen(features.contiguous(memory_format=torch.channels_last))
         hidden = self.gather(self.forget(heard.permute(0, 3, 1, 2).flatten(1, 2)).transpose(1, 2))
         logits = self.decide(self.context(hidden))

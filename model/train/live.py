@@ -8,19 +8,19 @@ from numpy.random import Generator
 
 from mixing import effects
 from mixing.effects import gain
-from mixing.studio import Studio
+from mixing.mixer import Mixer
 from nets.live import HEARD_FRAMES, LiveMouth
 from nets.spectra import mel_power
 from train.loop import Losses, train, training_arguments
-from train.phone_lessons import SAMPLES, VOICES, Example, Replay, labels_of, phone_losses
+from train.phone_training import SAMPLES, VOICES, Example, Replay, labels_of, phone_losses
 from train.separator import BANDS
 
 
-def example(rng: Generator, studio: Studio) -> Example:
-    take = studio.voice(VOICES | {"unlabeled": 3, "song voices": 8}, polish=0.35)
+def example(rng: Generator, mixer: Mixer) -> Example:
+    take = mixer.voice(VOICES | {"unlabeled": 3, "song voices": 8}, polish=0.35)
     heard = effects.room_noise(rng, SAMPLES) * gain(rng.uniform(-60, -12))
     if rng.random() < 0.35:
-        heard += studio.band(BANDS)[0] * gain(rng.uniform(-28, -2))
+        heard += mixer.band(BANDS)[0] * gain(rng.uniform(-28, -2))
     labels = labels_of(take)
     if rng.random() < 0.88:
         heard += take.audio[0]
@@ -36,8 +36,8 @@ def main() -> None:
     parser.add_argument("--banks", type=Path, required=True)
     args = parser.parse_args()
     rng = np.random.default_rng()
-    studio = Studio(args.banks, SAMPLES, rng)
-    net, replay = LiveMouth(), Replay(rng, lambda: example(rng, studio))
+    mixer = Mixer(args.banks, SAMPLES, rng)
+    net, replay = LiveMouth(), Replay(rng, lambda: example(rng, mixer))
 
     def next_losses() -> Losses:
         mels, labels = replay.batch()

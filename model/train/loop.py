@@ -10,7 +10,7 @@ import torch
 from torch import Tensor, nn
 from torch.optim.swa_utils import AveragedModel
 
-from train import team
+from train import processes
 from train.muon import Muon
 
 Losses = dict[str, Tensor]
@@ -37,8 +37,8 @@ def yes_no_loss(logits: Tensor, labels: Tensor) -> Tensor:
     return (loss * (labels >= 0)).mean()
 
 
-def _moving_average(average: Tensor, newest: Tensor, _steps: Tensor | int) -> Tensor:
-    return average + (newest - average) / AVERAGED_STEPS
+def _moving_average(average: Tensor, newest: Tensor, steps: Tensor | int) -> Tensor:
+    return average + (newest - average) / min(1 + int(steps) // 10, AVERAGED_STEPS)
 
 
 def _save(net: nn.Module, path: Path) -> None:
@@ -49,7 +49,7 @@ def _save(net: nn.Module, path: Path) -> None:
 
 def _share_left(started: float, minutes: float) -> float:
     """The same in every process, so that they all stop on one step."""
-    return 1 - float(team.mean(torch.tensor(time.monotonic() - started))) / (60 * minutes)
+    return 1 - float(processes.mean(torch.tensor(time.monotonic() - started))) / (60 * minutes)
 
 
 def train(net: nn.Module, next_losses: Callable[[], Losses], args: argparse.Namespace) -> None:
@@ -58,7 +58,7 @@ def train(net: nn.Module, next_losses: Callable[[], Losses], args: argparse.Name
     torch.set_flush_denormal(True)
     if args.start_from:
         net.load_state_dict(torch.load(args.start_from))
-    team.join(net)
+    processes.join(net)
     args.out.parent.mkdir(parents=True, exist_ok=True)
     average = AveragedModel(net, avg_fn=_moving_average, use_buffers=True)
     optimizer = Muon(net)
@@ -70,17 +70,17 @@ def train(net: nn.Module, next_losses: Callable[[], Losses], args: argparse.Name
         losses = next_losses()
         net.zero_grad()
         torch.autograd.backward(torch.stack(list(losses.values())).sum())
-        team.share_gradients(net)
+        processes.share_gradients(net)
         if nn.utils.clip_grad_norm_(net.parameters(), 2.0).isfinite():
             optimizer.step(args.rate * min(step / WARM_UP_STEPS, left / max(args.cooling, 1e-9), 1))
         average.update_parameters(net)
         for name, loss in losses.items():
             history[name].append(loss.item())
-        if team.is_leader() and time.monotonic() - saved > SAVE_EVERY_SECONDS:
+        if processes.is_first() and time.monotonic() - saved > SAVE_EVERY_SECONDS:
             saved = time.monotonic()
             _save(average.module, args.out)
             means = (f"{name} {sum(values) / len(values):.4f}" for name, values in history.items())
             print(f"{(saved - started) / 60:.0f} min, step {step}:", *means, flush=True)
             history.clear()
-    if team.is_leader():
+    if processes.is_first():
         _save(average.module, args.out)

@@ -8,6 +8,7 @@ from torch import Tensor, nn
 
 MOMENTUM = 0.93
 WEIGHT_DECAY = 0.25
+PRETRAINED_RATE_SHARE = 0.1
 NEWTON_SCHULZ = (3.4445, -4.7750, 2.0315)
 
 
@@ -28,15 +29,22 @@ def _is_matrix(weight: Tensor) -> bool:
 
 
 class Muon:
-    """Orthogonalized momentum for weight matrices, and Adam for everything smaller."""
+    """Orthogonalized momentum for weight matrices, and Adam for everything smaller.
+
+    A network's pretrained `encoder` gets Adam at a lower rate, so that it keeps what it knows.
+    """
 
     def __init__(self, net: nn.Module) -> None:
-        self._matrices = [(w, torch.zeros_like(w)) for w in net.parameters() if _is_matrix(w)]
-        others = [weight for weight in net.parameters() if not _is_matrix(weight)]
-        self._adam = torch.optim.Adam(others, betas=(0.9, 0.98), foreach=True)
+        named = list(net.named_parameters())
+        pretrained = [weight for name, weight in named if name.startswith("encoder.")]
+        fresh = [weight for name, weight in named if not name.startswith("encoder.")]
+        self._matrices = [(w, torch.zeros_like(w)) for w in fresh if _is_matrix(w)]
+        groups = [{"params": [w for w in fresh if not _is_matrix(w)]}, {"params": pretrained}]
+        self._adam = torch.optim.Adam(groups, betas=(0.9, 0.98), fused=True)
 
     def step(self, rate: float) -> None:
         self._adam.param_groups[0]["lr"] = rate
+        self._adam.param_groups[1]["lr"] = rate * PRETRAINED_RATE_SHARE
         self._adam.step()
         with torch.no_grad():
             for weight, momentum in self._matrices:

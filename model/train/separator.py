@@ -9,10 +9,10 @@ from torch import Tensor
 
 from corpus.phones import LABEL_RATE, UNKNOWN
 from mixing import effects
-from mixing.bandstand import Bandstand
+from mixing.bands import BandChooser
 from mixing.effects import RATE, gain, rms
-from mixing.shelf import Shelf
-from mixing.studio import Studio, pick
+from mixing.mixer import Mixer, pick
+from mixing.recent_items import RecentItems
 from nets.pitch import BIN_HERTZ, PITCH_HERTZ, PITCHES
 from nets.separator import Separator, at_unit_level
 from nets.spectra import HOP, power_of, stft
@@ -42,11 +42,11 @@ class Examples:
 
     def __init__(self, banks: Path, rng: Generator) -> None:
         self._rng = rng
-        studio = Studio(banks, SAMPLES, rng)
-        self._voices = Shelf(rng, lambda: studio.voice(VOICES))
-        self._bands = Bandstand(rng, lambda: studio.band(BANDS))
-        self._solos = Shelf(rng, lambda: studio.band(BANDS, lead_chance=0.6))
-        self._studio = studio
+        mixer = Mixer(banks, SAMPLES, rng)
+        self._voices = RecentItems(rng, lambda: mixer.voice(VOICES))
+        self._bands = BandChooser(rng, lambda: mixer.band(BANDS))
+        self._solos = RecentItems(rng, lambda: mixer.band(BANDS, lead_chance=0.6))
+        self._mixer = mixer
 
     def mix(self) -> tuple[Tensor, Tensor]:
         rng = self._rng
@@ -65,8 +65,8 @@ class Examples:
         return self._master(np.vstack([voice + band, voice[0]]), labels)
 
     def song(self) -> tuple[Tensor, Tensor]:
-        clip = self._studio.song()
-        audio = self._bands.maybe_join(clip.audio)
+        clip = self._mixer.song()
+        audio = self._bands.maybe_add_band(clip.audio)
         labels = np.stack([clip.singing, np.full_like(clip.singing, UNKNOWN)])
         return self._master(np.vstack([audio, np.zeros_like(audio[0])]), labels)
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { analyzeSong } from './analyzeSong';
 import { tempoOf } from './beatTimes';
 import { PHONE_RATE_HZ, phoneLogChance, PHONES, singingLogOdds } from './phones';
-import { VISEMES } from './types';
+import { FULLY_OPEN, VISEMES } from './types';
 import { tempFolder } from '../../test/support/tempFolder';
 import { TEST_SONG } from '../../test/support/testSong';
 import { ffmpeg } from '../../tools/node/ffmpeg';
@@ -14,8 +14,14 @@ import { copyWav, openWav } from '../sound/wav';
 
 const PATHS = { wavPath: 'song.wav', vocalsPath: 'vocals.wav', accompanimentPath: 'band.wav' };
 const SONG = ['-i', TEST_SONG.path];
-/** Three sung lines, which take two chunks. */
+/** Three sung lines. */
 const OPENING = [...SONG, '-t', '15.6'];
+
+/** Adds two channels that repeat the instrumental opening. */
+const BAND_ALONE_TOO = 'asplit[song][copy];[copy]atrim=0:3.5,aloop=3:1e6[band];[song][band]amerge';
+
+const near = (ms) => expect.closeTo(ms, -Math.log10(2 * 250));
+const nearTo = ({ startMs, endMs }) => ({ startMs: near(startMs), endMs: near(endMs) });
 
 const generated = (source) => ['-f', 'lavfi', '-i', source];
 
@@ -47,13 +53,7 @@ describe('the test song', () => {
   });
 
   test('has a phrase for each sung line, within a quarter of a second', () => {
-    const near = (ms) => expect.closeTo(ms, -Math.log10(2 * 250));
-    expect(result.phrases).toMatchObject(
-      TEST_SONG.phrases.map(({ startMs, endMs }) => ({
-        startMs: near(startMs),
-        endMs: near(endMs),
-      })),
-    );
+    expect(result.phrases).toMatchObject(TEST_SONG.phrases.map(nearTo));
   });
 
   test('has one voice in its solo lines and several in its harmonies', () => {
@@ -104,6 +104,31 @@ test.each([
   expect((await analyze([...OPENING, ...conversion])).phrases).toHaveLength(3);
 });
 
+describe.each([
+  ['one channel inverted', 'pan=stereo|c0=c0|c1=-1*c1'],
+  ['its level 45 dB down', 'volume=-45dB'],
+  ['its singer on the left', `${BAND_ALONE_TOO},pan=stereo|c0=c0|c1=c2`],
+  ['its singer on the right', `${BAND_ALONE_TOO},pan=stereo|c0=c2|c1=c0`],
+])('a mix with %s', (_, filter) => {
+  let result;
+
+  beforeAll(async () => {
+    result = await analyze([...SONG, '-t', '7.6', '-af', filter]);
+  });
+
+  test('has its singer in the vocal stem', () => {
+    expect(level(result.vocals, 4000, 7000)).toBeGreaterThan(level(result.stems, 4000, 7000) / 2);
+  });
+
+  test('is sung throughout its line', () => {
+    expect(result.mouth.visemes.subarray(4 * 60, 7 * 60)).not.toContain(VISEMES.indexOf('rest'));
+  });
+
+  test('opens the mouth wide', () => {
+    expect(Math.max(...result.mouth.openness)).toBe(FULLY_OPEN);
+  });
+});
+
 test.each([110, 300.125, 500])(
   'a solo with a loud echo after %i ms is one voice',
   async (delayMs) => {
@@ -113,7 +138,7 @@ test.each([110, 300.125, 500])(
 );
 
 test('the two stems add up to the song, across chunks too', async () => {
-  const { song, stems } = await analyze([...OPENING, '-ac', '1', '-ar', '16000']);
+  const { song, stems } = await analyze([...SONG, '-t', '22', '-ac', '1', '-ar', '16000']);
   expect(level(song.map((sample, n) => sample - stems[n]))).toBeLessThan(1);
 });
 

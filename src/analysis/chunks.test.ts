@@ -13,7 +13,7 @@ const withMemoryFor = (mostSeconds) => async (chunk) => {
 };
 
 test('chunks cover the song end to end', async () => {
-  expect((await chunksKept(27)).join(' ')).toBe('0,12 12,24 24,27');
+  expect((await chunksKept(43)).join(' ')).toBe('0,20 20,40 40,43');
 });
 
 test('when memory runs short the same stretch is done in smaller chunks', async () => {

@@ -1,13 +1,7 @@
 import type { Wav } from '../sound/wav';
 
-/** The graphs hear this much on each side of a chunk, and answer for the chunk alone. */
-export const CONTEXT_SECONDS = 2;
-
-/**
- * Short enough that a slow phone finishes one, and so notices Cancel, in about a second. The mouth
- * graph listens for an echo in no more than this.
- */
-const CHUNK_SECONDS = 12;
+/** Short enough that a slow phone finishes one, and so notices Cancel, in about a second. */
+const CHUNK_SECONDS = 20;
 
 /** How ONNX Runtime, C++, Java and the JavaScript engines each say that memory ran out. */
 const OUT_OF_MEMORY = /alloc|out ?of ?memory/i;

@@ -6,8 +6,9 @@ export interface TrainingCredit {
 
 const OWN_TERMS = "The makers' own terms, which allow commercial use";
 
-/** The recordings that the bundled models learned from. None of them ships in the app. */
+/** What the bundled models learned from. Of these, only a part of Whisper ships in the app. */
 export const TRAINING_CREDITS: TrainingCredit[] = [
+  { name: 'Whisper', makers: '© 2022 OpenAI, github.com/openai/whisper', license: 'MIT' },
   {
     name: 'PJS corpus',
     makers: 'Koguchi and Takamichi; labels by UtaUtaUtau',
@@ -59,7 +60,11 @@ export const TRAINING_CREDITS: TrainingCredit[] = [
   { name: 'Recycle Our Love', makers: 'Admiral Bob', license: 'CC BY-SA 3.0' },
   { name: 'Silent Grey', makers: 'Amarent', license: 'CC BY 4.0' },
   { name: '(Badumm Badumm) Happy Birthday to ya', makers: 'Backyard Music', license: 'CC BY 3.0' },
-  { name: "Certain Death; There's Something Wrong", makers: 'Brad Sucks', license: 'CC BY-SA 3.0' },
+  {
+    name: "Certain Death; Dirtbag; There's Something Wrong",
+    makers: 'Brad Sucks',
+    license: 'CC BY-SA 3.0',
+  },
   { name: 'Music by BrokeMC', makers: 'BrokeMC', license: 'CC BY 3.0' },
   {
     name: 'Gnarly (feat. Devyn Rush); i LuV iT (feat. Ashley Jana)',

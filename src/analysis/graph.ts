@@ -5,13 +5,13 @@ import type { Models } from '../services/models';
 /** What each graph takes and gives; model/export defines them. */
 interface Signatures {
   separator: {
-    inputs: 'blocks' | 'filter' | 'seam';
+    inputs: 'blocks' | 'filter' | 'seam' | 'eitherSide';
     outputs: {
       vocals: Int16Array;
       accompaniment: Int16Array;
-      singing: Float32Array;
       several: Float32Array;
       nextSeam: Float32Array;
+      offCenter: Float32Array;
     };
   };
   mouth: {
@@ -19,6 +19,7 @@ interface Signatures {
     outputs: {
       shapes: Uint8Array;
       singing: Float32Array;
+      lineStarts: Float32Array;
       phones: Uint8Array;
       loudness: Float32Array;
       echo: Float32Array;
@@ -48,14 +49,18 @@ export interface Graph<Name extends keyof Signatures> {
   release(): Promise<void>;
 }
 
-/** On graphs this small, further threads mostly spin, which costs battery and saves little time. */
-const SESSION_OPTIONS: InferenceSession.SessionOptions = { intraOpNumThreads: 1 };
+function sessionOptions(name: keyof Signatures): InferenceSession.SessionOptions {
+  // The other graphs are too small to share out.
+  if (name !== 'separator' && name !== 'mouth') return { intraOpNumThreads: 1 };
+  // An idle thread that spins doubles the CPU time. The phone's runtime doesn't read `extra`.
+  return { intraOpNumThreads: 4, extra: { session: { intra_op: { allow_spinning: '0' } } } };
+}
 
 export async function openGraph<Name extends keyof Signatures>(
   models: Models,
   name: Name,
 ): Promise<Graph<Name>> {
-  const session = await models.open(name, SESSION_OPTIONS);
+  const session = await models.open(name, sessionOptions(name));
   return {
     async run(inputs) {
       const tensors = Object.entries(await session.run(inputs));

@@ -1,11 +1,4 @@
-import {
-  type Chunk,
-  CONTEXT_SECONDS,
-  inChunks,
-  readPadded,
-  type Watch,
-  wholeSeconds,
-} from './chunks';
+import { type Chunk, inChunks, readPadded, type Watch, wholeSeconds } from './chunks';
 import { openGraph } from './graph';
 import { PHONE_FRAME_BYTES, PHONE_RATE_HZ, type PhoneTrack } from './phones';
 import { MODEL_RATE } from './resampling';
@@ -13,13 +6,18 @@ import { FRAME_RATE_HZ } from './types';
 import type { Models } from '../services/models';
 import type { Wav } from '../sound/wav';
 
+/** The graph hears this much on each side of a chunk, and answers for the chunk alone. */
+const CONTEXT_SECONDS = 2;
+
 /** What the vocal stem holds at each frame of the mouth track. */
 export interface HeardVoice {
   /** Indexes into `VISEMES`, never `rest`. */
   shapes: Uint8Array;
   /** Log-odds that the stem holds a voice, and not a leak or an echo. */
   singing: Float32Array;
-  /** RMS, where full scale is 1. */
+  /** Log-odds that a line of the lyrics starts. */
+  lineStarts: Float32Array;
+  /** RMS, where full scale is 1, corrected for what the separator lost or let in. */
   loudness: Float32Array;
   /** The gain of the loudest echo nearby, where 1 is as loud as the voice. */
   echo: Float32Array;
@@ -34,6 +32,7 @@ export async function hearStems(
   const voice = {
     shapes: new Uint8Array(seconds * FRAME_RATE_HZ),
     singing: new Float32Array(seconds * FRAME_RATE_HZ),
+    lineStarts: new Float32Array(seconds * FRAME_RATE_HZ),
     loudness: new Float32Array(seconds * FRAME_RATE_HZ),
     echo: new Float32Array(seconds * FRAME_RATE_HZ),
   };
@@ -59,6 +58,7 @@ export async function hearStems(
         const start = chunk.startSecond * FRAME_RATE_HZ;
         voice.shapes.set(heard.shapes, start);
         voice.singing.set(heard.singing, start);
+        voice.lineStarts.set(heard.lineStarts, start);
         voice.loudness.set(heard.loudness, start);
         voice.echo.fill(heard.echo[0] ?? 0, start, start + chunk.seconds * FRAME_RATE_HZ);
         phones.set(heard.phones, chunk.startSecond * PHONE_RATE_HZ * PHONE_FRAME_BYTES);

@@ -38,8 +38,8 @@ test('a quiet consonant inside a word is not taken for rest', () => {
   expect(track([0.0001, ...held(0.2)]).openness[0] / FULLY_OPEN).toBeGreaterThanOrEqual(0.05);
 });
 
-test('a faint murmur is not scaled up to a wide-open mouth', () => {
-  expect(track(held(0.002)).openness[0] / FULLY_OPEN).toBeLessThan(0.5);
+test('a very quiet recording opens the mouth as wide as a loud one', () => {
+  expect(track(held(0.001)).openness[0]).toBe(FULLY_OPEN);
 });
 
 test('one line in a long instrumental keeps its dynamics', () => {

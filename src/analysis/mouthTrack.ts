@@ -1,18 +1,18 @@
-import type { PhraseSpan } from './phrases';
-import { percentile, type Span } from './series';
+import type { PhraseRange } from './phrases';
+import { percentile, type FrameRange } from './series';
 import { FULLY_OPEN, type MouthTrack } from './types';
 
 /** Openness below 0.05 means rest, so a quiet consonant inside a word is held just above it. */
 const BARELY_OPEN = Math.ceil(0.05 * FULLY_OPEN);
 
-/** The RMS, about -44 dB, below which a murmur is no longer scaled up to a wide-open mouth. */
-const QUIETEST_FULL_VOICE = 0.006;
+/** The RMS, about -74 dB, below which a stem is little but rounding and is no longer scaled up. */
+const QUIETEST_FULL_VOICE = 0.0002;
 
 interface Performance {
   shapes: Uint8Array;
   loudness: Float32Array;
-  singing: Span[];
-  phrases: PhraseSpan[];
+  singing: FrameRange[];
+  phrases: PhraseRange[];
 }
 
 export function buildMouthTrack({ shapes, loudness, singing, phrases }: Performance): MouthTrack {

@@ -1,41 +1,37 @@
-import {
-  type Chunk,
-  CONTEXT_SECONDS,
-  inChunks,
-  readPadded,
-  type Watch,
-  wholeSeconds,
-} from './chunks';
+import { type Chunk, inChunks, readPadded, type Watch, wholeSeconds } from './chunks';
 import { openGraph } from './graph';
 import { cutIntoBlocks, framesSpanned, planResampling, type Resampling } from './resampling';
 import { FRAME_RATE_HZ } from './types';
 import type { Models } from '../services/models';
 import type { Wav } from '../sound/wav';
 
+/** The graph hears this much on each side of a chunk, and answers for the chunk alone. */
+const CONTEXT_SECONDS = 1;
+
+/** Past this the singer is at one side, as in 1960s stereo, and the middle holds too little. */
+const OFF_CENTER = 0.33;
+
 /** The mask of the spectrum that one chunk hands to the next, so that they join exactly. */
 const SEAM_BINS = 512;
 
-/** Log-odds for each frame of the mouth track. */
-export interface VoiceOdds {
-  singing: Float32Array;
-  several: Float32Array;
-}
-
 type AppendStems = (vocals: Int16Array, accompaniment: Int16Array) => Promise<void>;
 
-/** Splits a song into two mono stems at `MODEL_RATE`, padded with silence to a whole second. */
+/**
+ * Splits a song into two mono stems at `MODEL_RATE`, padded with silence to a whole second.
+ * Returns the log-odds of several voices at each frame of the mouth track.
+ */
 export async function separateVoice(
   models: Models,
   song: Wav,
   appendStems: AppendStems,
   watch: Watch,
-): Promise<VoiceOdds> {
+): Promise<Float32Array> {
   const seconds = wholeSeconds(song);
-  const singing = new Float32Array(seconds * FRAME_RATE_HZ);
   const several = new Float32Array(seconds * FRAME_RATE_HZ);
   const resampling = planResampling(song.sampleRate);
   const filter = new models.Tensor(resampling.filter.weights, resampling.filter.dims);
   let seam: Float32Array = new Float32Array(SEAM_BINS);
+  let wasOffCenter = false;
 
   const graph = await openGraph(models, 'separator');
   try {
@@ -44,12 +40,19 @@ export async function separateVoice(
       watch,
       async (chunk) => {
         const { samples, dims } = await readBlocks(song, resampling, chunk);
-        const blocks = new models.Tensor(samples, dims);
-        return graph.run({ blocks, filter, seam: new models.Tensor(seam) });
+        const separate = (onEitherSide: boolean) =>
+          graph.run({
+            blocks: new models.Tensor(samples, dims),
+            filter,
+            seam: new models.Tensor(seam),
+            eitherSide: new models.Tensor(Float32Array.of(Number(onEitherSide))),
+          });
+        const heard = await separate(wasOffCenter);
+        return isOffCenter(heard) && !wasOffCenter ? separate(true) : heard;
       },
       async ({ startSecond }, heard) => {
         seam = heard.nextSeam;
-        singing.set(heard.singing, startSecond * FRAME_RATE_HZ);
+        wasOffCenter = isOffCenter(heard);
         several.set(heard.several, startSecond * FRAME_RATE_HZ);
         await appendStems(heard.vocals, heard.accompaniment);
       },
@@ -57,7 +60,11 @@ export async function separateVoice(
   } finally {
     await graph.release();
   }
-  return { singing, several };
+  return several;
+}
+
+function isOffCenter({ offCenter }: { offCenter: Float32Array }): boolean {
+  return (offCenter[0] ?? 0) > OFF_CENTER;
 }
 
 async function readBlocks(song: Wav, resampling: Resampling, { startSecond, seconds }: Chunk) {

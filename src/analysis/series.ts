@@ -1,7 +1,7 @@
 import { FRAME_RATE_HZ } from './types';
 
 /** Frames from `start` up to, but not including, `end`. */
-export interface Span {
+export interface FrameRange {
   start: number;
   end: number;
 }
@@ -25,37 +25,30 @@ export function percentile(values: ArrayLike<number>, share: number): number {
   return sorted[Math.round(share * (sorted.length - 1))] ?? 0;
 }
 
-export function meanOver(values: Float32Array, { start, end }: Span): number {
+export function meanOver(values: Float32Array, { start, end }: FrameRange): number {
   let sum = 0;
   for (let frame = start; frame < end; frame++) sum += values[frame] ?? 0;
   return sum / (end - start);
 }
 
-export function spansAbove(values: Float32Array | Uint8Array, threshold: number): Span[] {
-  const spans: Span[] = [];
+export function rangesAbove(values: Float32Array | Uint8Array, threshold: number): FrameRange[] {
+  const ranges: FrameRange[] = [];
   let start = 0;
   for (let frame = 0; frame <= values.length; frame++) {
     if ((values[frame] ?? threshold) > threshold) continue;
-    if (frame > start) spans.push({ start, end: frame });
+    if (frame > start) ranges.push({ start, end: frame });
     start = frame + 1;
   }
-  return spans;
+  return ranges;
 }
 
 /** Joins neighbors that are fewer than `gap` frames apart. */
-export function joinSpans(spans: Span[], gap: number): Span[] {
-  const joined: Span[] = [];
-  for (const span of spans) {
+export function joinRanges(ranges: FrameRange[], gap: number): FrameRange[] {
+  const joined: FrameRange[] = [];
+  for (const range of ranges) {
     const last = joined[joined.length - 1];
-    if (last && span.start - last.end < gap) last.end = span.end;
-    else joined.push({ ...span });
+    if (last && range.start - last.end < gap) last.end = range.end;
+    else joined.push({ ...range });
   }
   return joined;
-}
-
-/** The fewest equal parts that are each no longer than `longest`. */
-export function divide({ start, end }: Span, longest: number): Span[] {
-  const count = Math.ceil((end - start) / longest);
-  const cut = (index: number) => start + Math.round((index * (end - start)) / count);
-  return Array.from({ length: count }, (_, index) => ({ start: cut(index), end: cut(index + 1) }));
 }

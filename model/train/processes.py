@@ -11,7 +11,7 @@ def join(net: nn.Module) -> None:
         distributed.broadcast(weight, src=0)
 
 
-def is_leader() -> bool:
+def is_first() -> bool:
     return bool(distributed.get_rank() == 0)
 
 

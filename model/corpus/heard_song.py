@@ -29,12 +29,15 @@ class HeardSong:
     singing: Samples
     """Log-odds per 10 ms."""
 
-    def save(self, name: str, labels: Labels, songs: Path, voices: Path) -> None:
+    def save(
+        self, name: str, labels: Labels, line_starts: Labels, songs: Path, voices: Path
+    ) -> None:
         """Banks the song, and its separated voice with the leaks between words muted."""
         labels = self._mark_faint(labels)
-        bank.save(songs, name, self.audio, labels)
+        bank.save(songs, name, self.audio, labels, line_starts)
         near_word = uniform_filter1d(maximum_filter1d(1.0 * (labels != SILENCE), 31), 15)
-        bank.save(voices, name, self.voice * near_word.repeat(LABEL_HOP)[:, None], labels)
+        voice = self.voice * near_word.repeat(LABEL_HOP)[:, None]
+        bank.save(voices, name, voice, labels, line_starts)
 
     def _mark_faint(self, labels: Labels) -> Labels:
         power = np.square(self.voice[:, 0]).reshape(len(labels), -1).mean(axis=1)

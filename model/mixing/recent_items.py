@@ -12,7 +12,7 @@ FRESH_SHARE = 0.35
 FEWEST, MOST = 50, 600
 
 
-class Shelf(Generic[Item]):
+class RecentItems(Generic[Item]):
     """Makes a new item for about every third request, and hands out recent ones at random."""
 
     def __init__(self, rng: Generator, make: Callable[[], Item]) -> None:

@@ -1,4 +1,4 @@
-"""What training the two mouth models has in common."""
+"""What training the mouth models has in common."""
 
 from collections import deque
 from collections.abc import Callable
@@ -12,17 +12,20 @@ from corpus.phones import PHONES, SILENCE, UNKNOWN
 from export.shapes import SHAPES
 from mixing.clips import Clip
 from mixing.effects import RATE
-from mixing.studio import Take
+from mixing.mixer import Take
 from nets.spectra import MEL_BANDS
 from train.loop import Losses, yes_no_loss
 
 Example = tuple[Tensor, Tensor]
-"""Mel power as [..., 10 ms, band], and labels as [(each phone's chance, singing), 10 ms]."""
+"""Mel power as [..., 10 ms, band], and labels as [row, 10 ms]."""
+
+# The rows of the labels. A negative value is unknown.
+CHANCES = slice(len(PHONES))
+SINGING, LINE_STARTS, GAIN = range(len(PHONES), len(PHONES) + 3)
 
 SAMPLES = 4 * RATE
-LESSON_FRAMES = 300
-BATCH, NEW_PER_BATCH = 24, 6
-FEWEST_KEPT, MOST_KEPT = 600, 6000
+USES_PER_EXAMPLE = 4
+FEWEST_BATCHES, MOST_BATCHES = 25, 250
 VOICES = {
     "english": 21.0, "sung readers": 25, "sung learners": 10, "sung vowels": 2, "ballads": 4,
     "readers": 7, "learners": 2, "labeled": 7, "syllables": 5, "vowels": 5, "harmony": 2,
@@ -39,27 +42,36 @@ def labels_of(take: Take | Clip) -> Tensor:
     """Where the phone is unknown every chance is zero, which teaches nothing."""
     phones = np.where((take.phones == UNKNOWN) & (take.singing == 0), SILENCE, take.phones)
     chances = np.arange(len(PHONES))[:, None] == phones
-    return torch.from_numpy(np.vstack([chances, take.singing])).float()
+    unknown = np.full_like(phones, UNKNOWN)
+    line_starts = take.line_starts if isinstance(take, Clip) else unknown
+    return torch.from_numpy(np.vstack([chances, take.singing, line_starts, unknown])).float()
 
 
 class Replay:
-    """Making an example costs more than learning from it, so each is reused, altered."""
+    """Making an example costs about as much as learning from it, so each is reused, altered."""
 
-    def __init__(self, rng: Generator, make: Callable[[], Example]) -> None:
-        self._rng, self._make = rng, make
-        self._examples = deque((make() for _ in range(FEWEST_KEPT)), maxlen=MOST_KEPT)
+    def __init__(self, rng: Generator, make: Callable[[], Example], batch_size: int = 24) -> None:
+        self._rng, self._make, self._batch_size = rng, make, batch_size
+        first = (make() for _ in range(FEWEST_BATCHES * batch_size))
+        self._examples = deque(first, maxlen=MOST_BATCHES * batch_size)
+        self._uses = 0
 
     def batch(self) -> Example:
-        self._examples.extend(self._make() for _ in range(NEW_PER_BATCH))
-        chosen = self._rng.integers(len(self._examples), size=BATCH)
-        mels, labels = zip(*(self._alter(*self._examples[index]) for index in chosen), strict=True)
+        mels, labels = zip(*(self._next() for _ in range(self._batch_size)), strict=True)
         return torch.stack(mels), torch.stack(labels)
+
+    def _next(self) -> Example:
+        self._uses += 1
+        if self._uses % USES_PER_EXAMPLE == 0:
+            self._examples.append(self._make())
+        return self._alter(*self._examples[self._rng.integers(len(self._examples))])
 
     def _alter(self, mel: Tensor, labels: Tensor) -> Example:
         rng = self._rng
-        speed = rng.uniform(0.7, 1.3)
-        start = rng.uniform(0, labels.shape[1] - LESSON_FRAMES * speed)
-        frames = (start + speed * torch.arange(LESSON_FRAMES)).long()
+        # The slowest speeds stand in for long notes, which are the ones most often missed.
+        speed, length = rng.triangular(0.35, 1.1, 1.3), labels.shape[1] * 3 // 4
+        start = rng.uniform(0, labels.shape[1] - length * speed)
+        frames = (start + speed * torch.arange(length)).long()
         ripple = torch.randn(1, 1, 10) * 0.5
         color = nn.functional.interpolate(ripple, MEL_BANDS, mode="linear")[0, 0].exp()
         # Sliding the harmonics between bands keeps the model from learning notes by heart.
@@ -70,13 +82,13 @@ class Replay:
 
 
 def phone_losses(phones: Tensor, singing: Tensor, labels: Tensor) -> Losses:
-    truth = labels[:, :-1].transpose(1, 2) * PHONE_WEIGHTS
+    truth = labels[:, CHANCES].transpose(1, 2) * PHONE_WEIGHTS
     smoothed = truth.lerp(truth.mean(-1, keepdim=True), 0.03)
     # Confusing two phones matters most when they look different.
     shapes = phones.softmax(-1) @ _SHOWS + 1e-6
     log_shapes = (shapes / shapes.sum(-1, keepdim=True) + 0.005).log()
     return {
-        "phones": -0.7 * (smoothed * phones.log_softmax(-1)).sum() / truth.sum(),
+        "phones": -0.7 * (smoothed * phones.log_softmax(-1)).sum() / (truth.sum() + 1),
         "shapes": -1.5 * ((truth @ _SHOWS) * log_shapes).sum(-1).mean(),
-        "singing": 1.5 * yes_no_loss(singing, labels[:, -1]),
+        "singing": 1.5 * yes_no_loss(singing, labels[:, SINGING]),
     }

@@ -14,11 +14,11 @@ from scipy import fft
 
 from corpus.bank import Samples
 from mixing.effects import RATE, gain
-from mixing.shelf import Shelf
+from mixing.recent_items import RecentItems
 
 STEPS_PER_OCTAVE = 36
 LOWEST_HERTZ, HIGHEST_HERTZ = 130, 2080
-AUDITIONS = 10
+CANDIDATES = 10
 
 
 @cache
@@ -37,20 +37,20 @@ def _key(audio: Samples) -> Samples:
     return contrast / float(np.linalg.norm(contrast) + 1e-9)
 
 
-class Bandstand:
+class BandChooser:
     def __init__(self, rng: Generator, make_band: Callable[[], Samples]) -> None:
         def band_and_key() -> tuple[Samples, Samples]:
             band = make_band()
             return band, _key(band)
 
-        self._rng, self._shelf = rng, Shelf(rng, band_and_key)
+        self._rng, self._bands = rng, RecentItems(rng, band_and_key)
 
-    def maybe_join(self, song: Samples) -> Samples:
+    def maybe_add_band(self, song: Samples) -> Samples:
         """Real songs are few, so half of them get a second band, lest they be learned by heart."""
         if self._rng.random() < 0.5:
             return song
-        return song + self._shelf.take()[0] * gain(self._rng.uniform(-15, -1))
+        return song + self._bands.take()[0] * gain(self._rng.uniform(-15, -1))
 
     def in_key_with(self, voice: Samples) -> Samples:
         key = _key(voice)
-        return max(self._shelf.browse(AUDITIONS), key=lambda band: float(band[1] @ key))[0]
+        return max(self._bands.browse(CANDIDATES), key=lambda band: float(band[1] @ key))[0]

@@ -10,7 +10,7 @@ from scipy.ndimage import gaussian_filter1d, uniform_filter1d
 from corpus.bank import Samples
 from corpus.phones import SONORANTS, UNKNOWN, VOWELS, Labels
 from mixing import effects
-from mixing.clips import Clip, Interludes, Music, Songs, SongVoices, Source, WetVoices
+from mixing.clips import Clip, Interludes, Music, Songs, SongVoices, Source, TimedSongs, WetVoices
 from mixing.effects import gain, rms
 
 # A clip quieter than this is a pause or a fade, and is not turned up to full level.
@@ -50,9 +50,9 @@ def _soften_consonants(rng: Generator, audio: Samples, phones: Labels) -> Sample
     return audio * envelope
 
 
-class Studio:
+class Mixer:
     def __init__(self, banks: Path, samples: int, rng: Generator) -> None:
-        self._samples, self._rng = samples, rng
+        self.samples, self._rng = samples, rng
         singing = banks / "singing"
         self._voices = {
             "english": Source(singing, "aidol*"),
@@ -81,11 +81,14 @@ class Studio:
             "stems": Music(banks / "stems", "*.band"),
             "backings": Music(banks / "backings"),
             "leads": Music(banks / "leads"),
-            "interludes": Interludes(banks / "songs"),
-            "transcribed interludes": Interludes(banks / "transcribed"),
+            "interludes": Interludes(banks / "songs", samples),
+            "transcribed interludes": Interludes(banks / "transcribed", samples),
             "combos": Music(banks / "music", "freepd*"),
         }
-        self._songs = {name: Songs(banks / name) for name in ("songs", "transcribed")}
+        self._songs = {
+            "songs": TimedSongs(banks / "songs"),
+            "transcribed": Songs(banks / "transcribed"),
+        }
 
     def voice(self, shares: dict[str, float], polish: float = 0.8) -> Take:
         rng, kind = self._rng, self._pick(shares)
@@ -124,7 +127,7 @@ class Studio:
     def song(self) -> Clip:
         """A passage of a real song at unit level."""
         rng, kind = self._rng, self._pick(dict.fromkeys(self._songs, 1))
-        clip = self._songs[kind].draw(rng, self._samples, rng.uniform(-3, 3.5))
+        clip = self._songs[kind].draw(rng, self.samples, rng.uniform(-3, 3.5))
         return replace(clip, audio=_at_unit_level(effects.equalize(rng, clip.audio, 3)))
 
     def _pick(self, shares: dict[str, float]) -> str:
@@ -146,12 +149,12 @@ class Studio:
         return _at_unit_level(effects.produce_voice(rng, lead))
 
     def _band_clip(self, kind: str) -> Samples:
-        clip = self._bands[kind].draw(self._rng, self._samples, self._rng.triangular(-5, 0, 6))
+        clip = self._bands[kind].draw(self._rng, self.samples, self._rng.triangular(-5, 0, 6))
         return _at_unit_level(clip.audio)
 
     def _voice_clip(self, kind: str) -> Clip:
         semitones = self._rng.triangular(-3.5, 0, 3.5)
-        return self._voices[kind].draw(self._rng, self._samples, semitones)
+        return self._voices[kind].draw(self._rng, self.samples, semitones)
 
     def _dry_take(self, kind: str) -> Take:
         clip = self._voice_clip(kind)
