@@ -4,6 +4,7 @@ const globals = require('globals');
 
 const PLAIN_FOLDERS = [
   'analysis',
+  'backup',
   'choreography',
   'greeting',
   'jokes',

@@ -13,4 +13,12 @@ export const previewDatabase: Database = {
     localStorage.setItem(`${KEY}-${Date.now()}`, localStorage.getItem(KEY) ?? '');
     localStorage.removeItem(KEY);
   },
+
+  listKept: async () =>
+    Array.from({ length: localStorage.length }, (_, index) => localStorage.key(index) ?? '')
+      .filter((key) => key.startsWith(`${KEY}-`))
+      .map((key) => ({
+        persisterFor: (store, onError) => createLocalPersister(store, key, onError),
+        remove: async () => localStorage.removeItem(key),
+      })),
 };

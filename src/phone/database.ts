@@ -1,4 +1,5 @@
-import { openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
+import { Paths } from 'expo-file-system';
+import { defaultDatabaseDirectory, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 import { createExpoSqlitePersister } from 'tinybase/persisters/persister-expo-sqlite';
 
 import { folderAt } from './files';
@@ -6,23 +7,49 @@ import type { Database } from '../services/database';
 
 /** Where expo-sqlite keeps a database and its journal, on both platforms. */
 const SQLITE_FOLDER = 'SQLite';
+const KEPT_PREFIX = `${SQLITE_FOLDER}-kept-`;
 
-let sqlite: SQLiteDatabase | undefined;
+const connections = new Map<string, SQLiteDatabase>();
 
-const connect = () => (sqlite ??= openDatabaseSync('library.db'));
+function connect(folder: string): SQLiteDatabase {
+  const directory = String(defaultDatabaseDirectory).replace(/[^/]+$/, folder);
+  const sqlite = connections.get(folder) ?? openDatabaseSync('library.db', {}, directory);
+  connections.set(folder, sqlite);
+  return sqlite;
+}
+
+async function disconnect(folder: string) {
+  await connections.get(folder)?.closeAsync();
+  connections.delete(folder);
+}
+
+function persisterIn(folder: string): Database['persisterFor'] {
+  // In JSON mode the whole store is one row, so a save can't be half done.
+  return (store, onError) =>
+    createExpoSqlitePersister(store, connect(folder), { mode: 'json' }, undefined, onError);
+}
 
 export const phoneDatabase: Database = {
   // TinyBase makes its table in the same transaction as its first save.
-  isEmpty: async () => (await connect().getFirstAsync('SELECT 1 FROM sqlite_master')) === null,
+  isEmpty: async () =>
+    (await connect(SQLITE_FOLDER).getFirstAsync('SELECT 1 FROM sqlite_master')) === null,
 
-  persisterFor(store, onError) {
-    // In JSON mode the whole store is one row, so a save can't be half done.
-    return createExpoSqlitePersister(store, connect(), { mode: 'json' }, undefined, onError);
-  },
+  persisterFor: persisterIn(SQLITE_FOLDER),
 
   async setAside() {
-    await sqlite?.closeAsync();
-    sqlite = undefined;
-    folderAt(SQLITE_FOLDER).rename(`${SQLITE_FOLDER}-kept-${Date.now()}`);
+    await disconnect(SQLITE_FOLDER);
+    folderAt(SQLITE_FOLDER).rename(`${KEPT_PREFIX}${Date.now()}`);
   },
+
+  listKept: async () =>
+    Paths.document
+      .list()
+      .filter(({ name }) => name.startsWith(KEPT_PREFIX))
+      .map((folder) => ({
+        persisterFor: persisterIn(folder.name),
+        async remove() {
+          await disconnect(folder.name);
+          folder.delete();
+        },
+      })),
 };

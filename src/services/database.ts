@@ -11,4 +11,10 @@ export interface Database {
   persisterFor(store: Store, onError: (error: unknown) => void): AnyPersister;
   /** Keeps what is stored under another name, so that the next persister starts with nothing. */
   setAside(): Promise<void>;
+  /** All that were set aside, by any release. */
+  listKept(): Promise<KeptDatabase[]>;
+}
+
+export interface KeptDatabase extends Pick<Database, 'persisterFor'> {
+  remove(): Promise<void>;
 }

@@ -3,7 +3,7 @@ import type { Store } from 'tinybase';
 import type { Database } from '../services/database';
 
 /** Loading and saving that reject when they fail, as TinyBase's own don't. Run one at a time. */
-export function persistenceFor(store: Store, database: Database) {
+export function persistenceFor(store: Store, database: Pick<Database, 'persisterFor'>) {
   let errors: unknown[] = [];
   const persister = database.persisterFor(store, (error) => errors.push(error));
 

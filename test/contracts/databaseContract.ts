@@ -39,4 +39,26 @@ export function databaseContract(open) {
 
     expect(await database.isEmpty()).toBe(true);
   });
+
+  test('what was set aside can still be loaded', async () => {
+    const store = createStore();
+    await save({ old: true });
+    await database.setAside();
+    await save({ old: false });
+
+    const [kept] = await database.listKept();
+    await persistenceFor(store, kept).load();
+
+    expect(store.getValues()).toEqual({ old: true });
+  });
+
+  test('removing what was set aside leaves only the new database', async () => {
+    await save({ old: true });
+    await database.setAside();
+    await save({ old: false });
+
+    await (await database.listKept())[0].remove();
+
+    expect([await database.listKept(), await database.isEmpty()]).toEqual([[], false]);
+  });
 }

@@ -10,6 +10,10 @@ import { createTestServices } from '../support/services';
 function emptyLocalStorage() {
   const items = new Map();
   return {
+    get length() {
+      return items.size;
+    },
+    key: (index) => [...items.keys()][index],
     getItem: (key) => items.get(key) ?? null,
     setItem: (key, value) => items.set(key, value),
     removeItem: (key) => items.delete(key),

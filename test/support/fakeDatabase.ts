@@ -24,6 +24,13 @@ export function createFakeDatabase(text = null) {
       database.textsSetAside.push(database.text);
       database.text = null;
     },
+    listKept: async () =>
+      database.textsSetAside.map((keptText) => ({
+        persisterFor: createFakeDatabase(keptText).persisterFor,
+        async remove() {
+          database.textsSetAside = database.textsSetAside.filter((each) => each !== keptText);
+        },
+      })),
   };
   return database;
 }

@@ -129,6 +129,13 @@ export const SOFTWARE: Software[] = [
     packages: /^react-native-reorderable-list$/,
   },
   {
+    name: 'fflate',
+    maker: 'Arjun Barrett',
+    license: 'MIT',
+    address: 'github.com/101arrowz/fflate',
+    packages: /^fflate$/,
+  },
+  {
     name: 'entities',
     maker: 'Felix Böhm',
     license: 'BSD-2-Clause',
