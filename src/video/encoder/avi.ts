@@ -8,7 +8,9 @@ type PictureSize = Pick<PictureFormat, 'width' | 'height'>;
 type Word = string | number;
 const WORD_BYTES = 4;
 
-const ONE_PLANE_OF_24_BITS = 1 + (24 << 16);
+/** Leaves a field for the reader to work out. */
+const UNSTATED = 0;
+const NO_FLAGS = 0;
 
 /** Writes the JPEG frames that `draw` adds as a silent AVI. The format ends at 4 GB. */
 export function writeAvi(
@@ -40,18 +42,66 @@ function frameChunk(jpeg: Uint8Array): Uint8Array {
   return frame;
 }
 
-function aviHeader({ width, height }: PictureSize, frameCount: number, frameBytes: number) {
-  const microsecondsPerFrame = Math.round(1e6 / FRAMES_PER_SECOND);
-  // AVIMAINHEADER, AVISTREAMHEADER and BITMAPINFOHEADER. A reader needs none of the zeroed fields.
-  const main = [microsecondsPerFrame, 0, 0, 0, frameCount, 0, 1, 0, width, height, 0, 0, 0, 0];
-  const stream = ['vids', 'MJPG', 0, 0, 0, 1, FRAMES_PER_SECOND, 0, frameCount, 0, 0, 0, 0, 0];
-  const bitmap = [10 * WORD_BYTES, width, height, ONE_PLANE_OF_24_BITS, 'MJPG', 0, 0, 0, 0, 0];
-
-  const streamList = chunk('LIST', ['strl', ...chunk('strh', stream), ...chunk('strf', bitmap)]);
-  const headerList = chunk('LIST', ['hdrl', ...chunk('avih', main), ...streamList]);
+function aviHeader(size: PictureSize, frameCount: number, frameBytes: number) {
+  const streamList = chunk('LIST', [
+    'strl',
+    ...chunk('strh', Object.values(streamHeader(frameCount))),
+    ...chunk('strf', Object.values(bitmapHeader(size))),
+  ]);
+  const main = chunk('avih', Object.values(mainHeader(size, frameCount)));
+  const headerList = chunk('LIST', ['hdrl', ...main, ...streamList]);
   const frameList = chunk('LIST', ['movi'], frameBytes);
   return toBytes(chunk('RIFF', ['AVI ', ...headerList, ...frameList], frameBytes));
 }
+
+// The format's AVIMAINHEADER, AVISTREAMHEADER and BITMAPINFOHEADER, a word a field, in file order.
+
+const mainHeader = ({ width, height }: PictureSize, frameCount: number) => ({
+  microsecondsPerFrame: Math.round(1e6 / FRAMES_PER_SECOND),
+  maxBytesPerSecond: UNSTATED,
+  paddingGranularity: UNSTATED,
+  flags: NO_FLAGS,
+  frameCount,
+  initialFrames: 0,
+  streamCount: 1,
+  suggestedBufferBytes: UNSTATED,
+  width,
+  height,
+  reserved1: 0,
+  reserved2: 0,
+  reserved3: 0,
+  reserved4: 0,
+});
+
+const streamHeader = (frameCount: number) => ({
+  kind: 'vids',
+  codec: 'MJPG',
+  flags: NO_FLAGS,
+  priorityAndLanguage: UNSTATED,
+  initialFrames: 0,
+  ticksPerFrame: 1,
+  ticksPerSecond: FRAMES_PER_SECOND,
+  firstFrame: 0,
+  frameCount,
+  suggestedBufferBytes: UNSTATED,
+  quality: UNSTATED,
+  bytesPerFrame: UNSTATED,
+  leftAndTop: UNSTATED,
+  rightAndBottom: UNSTATED,
+});
+
+const bitmapHeader = ({ width, height }: PictureSize) => ({
+  headerBytes: 10 * WORD_BYTES,
+  width,
+  height,
+  planesAndBitsPerPixel: 1 + (24 << 16),
+  codec: 'MJPG',
+  imageBytes: UNSTATED,
+  pixelsPerMeterAcross: UNSTATED,
+  pixelsPerMeterDown: UNSTATED,
+  paletteColors: 0,
+  importantColors: 0,
+});
 
 function chunk(name: string, words: Word[], bytesToFollow = 0): Word[] {
   return [name, words.length * WORD_BYTES + bytesToFollow, ...words];
