@@ -16,6 +16,7 @@ import { openLibrary } from './storage/library';
 import { recover } from './storage/recover';
 import { removeShow } from './storage/removeShow';
 import { startCheckout } from './unlock/checkout';
+import { createVideoChoiceEdits } from './video/choices';
 import { openRenders } from './video/renders';
 
 /** What lives as long as the app does. Screens reach it with `useApp`. */
@@ -35,7 +36,7 @@ export async function openApp(services: Services) {
   };
   const jokes = createJokeReader(services);
   const unlock = startCheckout(services, library);
-  const renders = await openRenders({ services, library, songs }, unlock);
+  const renders = await openRenders({ services, library, songs, jokes }, unlock);
   const performance = createPerformance({ services, library, songs, analyses, jokes });
   const { freeMinutes } = performance;
   freeMinutes.onNearlyUsedUp(unlock.check);
@@ -48,6 +49,7 @@ export async function openApp(services: Services) {
     analyses,
     jokes,
     renders,
+    videoChoices: createVideoChoiceEdits(services, library),
     shows: {
       ...shows,
       remove: (show: Show) => removeShow(files, library, { renders, analyses }, show),

@@ -1,18 +1,29 @@
 import * as media from 'mediabunny';
 
-import { blobAt, saveBlob } from './files';
+import { blobAt, previewFiles, saveBlob } from './files';
 import { type Encoder, FRAMES_PER_SECOND } from '../../src/services/video';
+import { CLIPS_FOLDER } from '../../src/video/keptClips';
 
-// A clip here is only its frames, which are all encoded when the clips are joined.
+// A clip here is a file that holds the key to its frames, which are encoded when clips are joined.
 const framesByClip = new Map<string, Blob[]>();
 
+const framesAt = async (path: string) => framesByClip.get(await (await blobAt(path)).text()) ?? [];
+
 export const previewEncoder: Encoder = {
-  async removeLeftovers() {},
+  // The frames went with the page.
+  removeLeftovers: () => previewFiles.remove(CLIPS_FOLDER),
 
   async encodeClip(path, _format, draw) {
     const frames: Blob[] = [];
     await draw(async (jpeg) => void frames.push(new Blob([jpeg.slice()])));
-    framesByClip.set(path, frames);
+    const key = crypto.randomUUID();
+    framesByClip.set(key, frames);
+    await saveBlob(path, new Blob([key]));
+  },
+
+  async readFrame(path, frame) {
+    const jpeg = (await framesAt(path))[frame] ?? new Blob();
+    return new Uint8Array(await jpeg.arrayBuffer());
   },
 
   async join(clips, wavPath, mp4Path) {
@@ -27,7 +38,7 @@ export const previewEncoder: Encoder = {
 
     const wav = await (await blobAt(wavPath)).arrayBuffer();
     await sound.add(await new OfflineAudioContext(1, 1, 48_000).decodeAudioData(wav));
-    const frames = clips.flatMap(({ path }) => framesByClip.get(path) ?? []);
+    const frames = (await Promise.all(clips.map(({ path }) => framesAt(path)))).flat();
     framesByClip.clear();
     for (const [index, frame] of frames.entries()) {
       const bitmap = await createImageBitmap(frame);

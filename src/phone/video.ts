@@ -1,7 +1,8 @@
 import { Skia } from '@shopify/react-native-skia';
-import { compress, listFiles, mixAudio } from 'react-native-video-trim';
+import { compress, getFrameAt, listFiles, mixAudio } from 'react-native-video-trim';
 
 import { fileAt, phoneFiles } from './files';
+import { pickPhoto } from './pickPhoto';
 import { VideoPlayer } from './VideoPlayer';
 import type { Video } from '../services/video';
 import { createTrimEncoder } from '../video/encoder/trimEncoder';
@@ -10,7 +11,8 @@ export function createPhoneVideo(): Video {
   const uriOf = (path: string) => fileAt(path).uri;
   return {
     skia: Skia,
-    encoder: createTrimEncoder({ compress, listFiles, mixAudio }, phoneFiles, uriOf),
+    encoder: createTrimEncoder({ compress, getFrameAt, listFiles, mixAudio }, phoneFiles, uriOf),
+    pickPhoto,
     Player: VideoPlayer,
   };
 }

@@ -16,6 +16,7 @@ import { LyricsScreen } from './lyrics/LyricsScreen';
 import { NightScreen } from './night/NightScreen';
 import { useNightRoute } from './night/useNightRoute';
 import { NightOptionsScreen } from './nightOptions/NightOptionsScreen';
+import { NightVideoScreen } from './nightVideo/NightVideoScreen';
 import { PlaylistScreen } from './playlist/PlaylistScreen';
 import { PrivacyScreen } from './privacy/PrivacyScreen';
 import { ProjectorScreen } from './projector/ProjectorScreen';
@@ -27,6 +28,7 @@ import { ShowEditorScreen } from './showEditor/ShowEditorScreen';
 import { TrimScreen } from './trim/TrimScreen';
 import { UnlockNotice } from './unlock/UnlockNotice';
 import { UnlockScreen } from './unlock/UnlockScreen';
+import { VideoNotice } from './video/VideoNotice';
 import { VideoScreen } from './video/VideoScreen';
 import { PerformanceNotices } from '../components/playback/PerformanceNotices';
 import { StageInFront } from '../components/stage/Stage';
@@ -60,6 +62,7 @@ export function Navigator() {
           <Stack.Screen name="Playlist" component={PlaylistScreen} />
           <Stack.Screen name="NightOptions" component={NightOptionsScreen} />
           <Stack.Screen name="Night" component={NightScreen} options={PROJECTED} />
+          <Stack.Screen name="NightVideo" component={NightVideoScreen} />
           <Stack.Screen name="Calibration" component={CalibrationScreen} />
           <Stack.Screen name="Karaoke" component={KaraokeScreen} />
           <Stack.Screen name="Unlock" component={UnlockScreen} />
@@ -71,6 +74,7 @@ export function Navigator() {
       </Portal.Host>
       <PerformanceNotices />
       <UnlockNotice />
+      <VideoNotice />
     </NavigationContainer>
   );
 }

@@ -19,6 +19,7 @@ export type Routes = {
   Playlist: undefined;
   NightOptions: undefined;
   Night: undefined;
+  NightVideo: undefined;
   Calibration: undefined;
   Karaoke: { showId?: string } | undefined;
   /** `limit` names the free limit that the user has just met, if any. */

@@ -25,6 +25,8 @@ export interface Encoder {
     format: PictureFormat,
     draw: (addFrame: AddFrame) => Promise<void>,
   ): Promise<void>;
+  /** Decodes a clip's frame, or one within a tenth of a second of it, as a JPEG. */
+  readFrame(clipPath: string, frame: number): Promise<Uint8Array>;
   /** Joins clips and their sound, which all lie in one folder, into an MP4. */
   join(clips: Clip[], wavPath: string, mp4Path: string): Promise<void>;
   /** Removes what a call was writing when the app was killed. */
@@ -39,6 +41,11 @@ export interface Video {
   /** Draws the frames, off screen. */
   skia: typeof Skia;
   encoder: Encoder;
+  /**
+   * Lets the user choose a photo, and gives the path of an upright JPEG copy, which the caller
+   * moves. Null if they back out.
+   */
+  pickPhoto(): Promise<string | null>;
   /** Plays a video in a loop, with the system's controls. It fills its parent. */
   Player: ComponentType<PlayerProps>;
 }

@@ -1,9 +1,8 @@
 import type { SkColor, SkPaint, SkShader } from '@shopify/react-native-skia';
 
 import { lit, shade } from './light';
-import { FACE_SIZE } from './outline';
 import { CLAMP, MIRROR, MODULATE, type SkiaApi, STROKE } from './skia';
-import { chance, mix } from '../lib/curves';
+import { chance } from '../lib/curves';
 
 export type Paints = ReturnType<typeof mixPaints>;
 
@@ -61,16 +60,8 @@ export function mixPaints(skia: SkiaApi, color: SkColor) {
     return shaded(skia.Shader.MakeRadialGradient(ORIGIN, 1, colors, radii, CLAMP));
   }
 
-  /** Even out to this share of the face's circle, and gone at its edge. */
-  function withinFace(heat: number, evenTo: number): SkPaint {
-    const colors = [1, 0.85, 0.5, 0.15, 0].map((alpha) => lit(color, heat, alpha));
-    const radii = colors.map((_, ring) => mix(evenTo, 1, ring / (colors.length - 1)));
-    return shaded(skia.Shader.MakeRadialGradient(ORIGIN, FACE_SIZE / 2, colors, radii, CLAMP));
-  }
-
   return {
-    halo: withinFace(0.41, 0.72),
-    rim: withinFace(0.37, 0.93),
+    halo: flat(0.46),
     skin: line(0.8, 0.28),
     wall: shaded(fleshTexture(skia)),
     candlelight: round([0, 0.97], [0.12, 0.85], [0.27, 0.69], [0.5, 0.61], [1, 0.56]),

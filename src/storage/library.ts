@@ -9,7 +9,7 @@ import type { Services } from '../services';
 import { directionRecord } from '../show/direction';
 import { EMPTY_PLAYLIST, playlistRecord } from '../show/playlist';
 import { EMPTY_PORCH, porchRecord } from '../show/porch';
-import { renderRecord } from '../show/render';
+import { renderRecord, videoChoicesRecord } from '../show/render';
 import { DEFAULT_SETTINGS, settingsRecord } from '../show/settings';
 import { showRecord } from '../show/show';
 import { songRecord } from '../show/song';
@@ -54,6 +54,7 @@ export async function openLibrary(services: StorageServices) {
     songs: collection('songs', songRecord),
     directions: collection('directions', directionRecord),
     renders: collection('renders', renderRecord),
+    videoChoices: collection('videoChoices', videoChoicesRecord),
     porch: single('porch', porchRecord, EMPTY_PORCH),
     playlist: single('playlist', playlistRecord, EMPTY_PLAYLIST),
     settings: single('settings', settingsRecord, DEFAULT_SETTINGS),

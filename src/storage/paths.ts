@@ -2,6 +2,8 @@
 
 export const SONGS_FOLDER = 'songs';
 export const VIDEOS_FOLDER = 'videos';
+/** Stands for a show's id in the path of a video of the night. */
+export const NIGHT_VIDEOS = 'night';
 /** What can be made again from a song, and so stays out of backups. */
 export const SONG_CACHE_FOLDER = 'cache/songs';
 /** Scratch files of a running job. Emptied at launch. */
@@ -21,3 +23,4 @@ export const vocalsPath = (songId: string) => `${songCacheFolder(songId)}/vocals
 export const accompanimentPath = (songId: string) => `${songCacheFolder(songId)}/accompaniment.wav`;
 export const trackPath = (songId: string) => `${songFolder(songId)}/mouths.track`;
 export const decodedPath = (songId: string) => `${songCacheFolder(songId)}/decoded.wav`;
+export const photoPath = (showId: string) => `${videoFolder(showId)}/photo.jpg`;

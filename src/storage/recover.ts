@@ -1,5 +1,5 @@
 import type { Library } from './library';
-import { SONG_CACHE_FOLDER, SONGS_FOLDER, VIDEOS_FOLDER, WORK_FOLDER } from './paths';
+import { NIGHT_VIDEOS, SONG_CACHE_FOLDER, SONGS_FOLDER, VIDEOS_FOLDER, WORK_FOLDER } from './paths';
 import { removeStrayFiles } from './songFiles';
 import type { Services } from '../services';
 import type { Files } from '../services/files';
@@ -19,7 +19,7 @@ export async function recover(
     files.remove(WORK_FOLDER),
     keepOnly(files, SONGS_FOLDER, songs.has),
     keepOnly(files, SONG_CACHE_FOLDER, (id) => songs.get(id)?.analysisState === 'ready'),
-    keepOnly(files, VIDEOS_FOLDER, shows.has),
+    keepOnly(files, VIDEOS_FOLDER, (id) => id === NIGHT_VIDEOS || shows.has(id)),
     ...unfinished.map((song) => removeStrayFiles(files, song)),
   ]);
 }

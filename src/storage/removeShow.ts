@@ -14,11 +14,12 @@ interface Jobs {
 
 /** Files go only once the records' removal is saved, so a show is never left without its song. */
 export async function removeShow(files: Files, library: Library, jobs: Jobs, { id, songId }: Show) {
-  const { shows, songs, directions, renders } = library;
+  const { shows, songs, directions, renders, videoChoices } = library;
   jobs.renders.cancelForShow(id);
   library.transaction(() => {
     shows.remove(id);
     directions.remove(id);
+    videoChoices.remove(id);
     for (const render of renders.all()) if (render.showId === id) renders.remove(render.id);
     if (!isSongInUse(library, songId)) songs.remove(songId);
   });

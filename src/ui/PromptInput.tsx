@@ -15,6 +15,7 @@ export function PromptInput({ initialText, onChangeText, ...input }: Props) {
   const [text, setText] = useState(initialText);
   return (
     <TextInput
+      autoFocus
       {...input}
       aria-label={input.label}
       value={text}
@@ -23,7 +24,6 @@ export function PromptInput({ initialText, onChangeText, ...input }: Props) {
         onChangeText(typed);
       }}
       returnKeyType="done"
-      autoFocus
       style={styles.input}
     />
   );

@@ -1,6 +1,7 @@
 import { FAULTS, flawsIn, relaunchesAfter } from '../../test/support/faults';
 import { SMALL_FACE, THREE_FRAMES } from '../../test/support/rendering';
 import { seedShow } from '../../test/support/seedShow';
+import { until } from '../../test/support/until';
 
 const prepare = (services) => seedShow(services, { durationMs: 2000, porch: SMALL_FACE });
 
@@ -24,8 +25,8 @@ test.each(FAULTS)(
     const relaunches = await relaunchesAfter(fault, { prepare, act: renderAndDelete });
 
     for (const { app } of relaunches) {
-      const states = app.library.renders.all().map(({ state }) => state);
-      expect([[], ['failed'], ['done']]).toContainEqual(states);
+      const states = () => app.library.renders.all().map(({ state }) => state);
+      await until(() => expect([[], ['failed'], ['done']]).toContainEqual(states()));
       expect(await flawsIn(app)).toEqual([]);
     }
   },

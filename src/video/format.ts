@@ -2,13 +2,9 @@ import type { Span } from '../lib/spans';
 import { FRAMES_PER_SECOND, type PictureFormat } from '../services/video';
 import type { RenderJob } from '../show/render';
 import { SCENE_SIZES } from '../stage/scenery/seating';
-import { videoFolder } from '../storage/paths';
 
 /** About 4 Mbit/s at 720p and 8 at 1080p, which keeps the glow from breaking into blocks. */
 const BITS_PER_PIXEL_SECOND = 4;
-
-export const videoPath = ({ id, showId }: Pick<RenderJob, 'id' | 'showId'>) =>
-  `${videoFolder(showId)}/${id}.mp4`;
 
 export function pictureFormat({
   aspect,
@@ -23,9 +19,4 @@ export function pictureFormat({
 
 export function framesIn({ startMs, endMs }: Span): number {
   return Math.ceil(((endMs - startMs) * FRAMES_PER_SECOND) / 1000);
-}
-
-/** The moment of the song that a video's frame shows. */
-export function timeOfFrame({ startMs }: Span, frame: number): number {
-  return startMs + (frame * 1000) / FRAMES_PER_SECOND;
 }

@@ -1,6 +1,11 @@
-import { buildScene, disposeScene, drawScene, type SceneOptions } from './scene';
-import { paintWatermark } from './watermark';
-import type { Score } from '../choreography/score';
+import type { SkImage, SkSurface } from '@shopify/react-native-skia';
+
+import { closestZoomOf, type View, viewAt } from './camera/views';
+import { type Film, momentAt, type Segment } from './film';
+import { buildScene, disposeScene, drawBackdrop, drawForeground } from './scene';
+import { paintWatermark } from './words/watermark';
+import { stepPoseAt } from '../playback/stepPoseAt';
+import { FRAMES_PER_SECOND } from '../services/video';
 import type { Size } from '../stage/layout';
 import { drawSprite } from '../stage/scenery/sprite';
 import { JPEG, type SkiaApi } from '../stage/skia';
@@ -9,36 +14,28 @@ import { JPEG, type SkiaApi } from '../stage/skia';
 const JPEG_QUALITY = 92;
 
 export interface FrameDrawer {
-  /** The frame `tMs` into the song, as a JPEG. */
-  frameAt(tMs: number): Uint8Array;
+  /** A frame of the video, counting from 0, as a JPEG. */
+  draw(frame: number): Uint8Array;
   dispose(): void;
 }
 
-export interface Subject extends SceneOptions {
-  score: Score;
-  /** Null leaves the watermark out. */
-  watermarkFont: Uint8Array | null;
-}
-
-/** Draws a show off screen, on the GPU where there is one. */
-export function openFrameDrawer(
-  skia: SkiaApi,
-  subject: Subject,
-  { width, height }: Size,
-): FrameDrawer {
-  const { score, watermarkFont } = subject;
+/** Draws a film off screen, on the GPU where there is one. It holds one scene at a time. */
+export function openFrameDrawer(skia: SkiaApi, film: Film, { width, height }: Size): FrameDrawer {
   const surface = skia.Surface.MakeOffscreen(width, height);
   if (!surface) throw new Error(`Skia couldn't make a ${width} by ${height} frame`);
-  const scene = buildScene(skia, subject, width);
-  const scale = width / scene.size.width;
-  const watermark = watermarkFont && paintWatermark(skia, watermarkFont, scene.size, scale);
-  const canvas = surface.getCanvas();
-  canvas.scale(scale, scale);
+  let current: ReturnType<typeof openSegment> | undefined;
+
+  function closeSegment() {
+    current?.dispose();
+    current = undefined;
+  }
 
   return {
-    frameAt(tMs) {
-      drawScene(skia, canvas, scene, score, tMs);
-      if (watermark) drawSprite(canvas, watermark);
+    draw(frame) {
+      const { segment, tMs } = momentAt(film, (frame * 1000) / FRAMES_PER_SECOND);
+      if (current?.segment !== segment) closeSegment();
+      current ??= openSegment(skia, surface, film, segment);
+      current.draw(tMs);
       surface.flush();
       const image = surface.makeImageSnapshot();
       const jpeg = image.encodeToBytes(JPEG, JPEG_QUALITY);
@@ -47,9 +44,54 @@ export function openFrameDrawer(
     },
 
     dispose() {
-      watermark?.image.dispose();
-      disposeScene(scene);
+      closeSegment();
       surface.dispose();
+    },
+  };
+}
+
+function openSegment(skia: SkiaApi, surface: SkSurface, film: Film, segment: Segment) {
+  const { litPauseMs, motion } = segment;
+  const { range, score, shots } = motion;
+  const canvas = surface.getCanvas();
+  const sharpness = { pixelWidth: surface.width(), zoom: closestZoomOf(shots) };
+  const scene = buildScene(skia, segment.scene, film.files, sharpness);
+  const scale = surface.width() / scene.size.width;
+  const watermark = film.watermark && paintWatermark(skia, film.files.fonts[0], scene.size, scale);
+  // While the camera holds, copying its backdrop costs a fraction of scaling it again.
+  let held: { view: View; backdrop: SkImage } | undefined;
+
+  function atSceneSize(draw: () => void) {
+    canvas.save();
+    canvas.scale(scale, scale);
+    draw();
+    canvas.restore();
+  }
+
+  function startFrame(view: View) {
+    if (held?.view === view) return canvas.drawImage(held.backdrop, 0, 0);
+    atSceneSize(() => drawBackdrop(canvas, scene, view));
+    held?.backdrop.dispose();
+    if (scene.scenery) held = { view, backdrop: surface.makeImageSnapshot() };
+  }
+
+  return {
+    segment,
+
+    draw(tMs: number) {
+      const view = viewAt(shots, tMs);
+      const poses = tMs < range.endMs + litPauseMs ? stepPoseAt(score, tMs, litPauseMs) : [];
+      startFrame(view);
+      atSceneSize(() => {
+        drawForeground(skia, canvas, scene, { view, poses, range, tMs });
+        if (watermark) drawSprite(canvas, watermark);
+      });
+    },
+
+    dispose() {
+      held?.backdrop.dispose();
+      if (watermark) watermark.image.dispose();
+      disposeScene(scene);
     },
   };
 }

@@ -1,14 +1,14 @@
 import { join } from 'node:path';
 
-import { watchForeground } from './foreground';
-import { makeVideo } from './makeVideo';
-import { createPacer } from './pacer';
-import { createFakeSystem } from '../../test/support/fakeSystem';
+import { BadPictureError } from './checkPicture';
+import { framesIn } from './format';
+import { FRAMES_PER_CLIP, makeVideo } from './makeVideo';
+import { showStep } from './steps';
 import { flashTimesMs, probeVideo, soundTimesMs } from '../../test/support/probeVideo';
+import { createTestServices } from '../../test/support/services';
 import { tempFolder } from '../../test/support/tempFolder';
 import { plainJpeg, TINY } from '../../test/support/tinyFrames';
-import { createNodeEncoder } from '../../tools/node/encoder';
-import { createNodeFiles } from '../../tools/node/files';
+import { unpaced } from '../../tools/node/unpaced';
 
 const FRAME_MS = 1000 / 30;
 const BEEP_MS = 50;
@@ -33,20 +33,32 @@ function beepingSong(timesMs, { durationMs, sampleRate, channels = 1 }) {
   return { durationMs, sampleRate, channels, read };
 }
 
-/** Makes a tiny video that flashes for one frame at each of its song's beeps. */
-async function film(timesMs, sound, range = { startMs: 0, endMs: sound.durationMs }) {
+/** `make` makes a tiny video of a song's range, white unless its order says otherwise. */
+function openMaker(sound, range = { startMs: 0, endMs: sound.durationMs }) {
   const root = tempFolder();
-  const flashes = (tMs) => timesMs.some((ms) => Math.abs(tMs - ms) < FRAME_MS / 2);
-  await makeVideo(createNodeFiles(root), createNodeEncoder(root), {
-    drawer: { frameAt: (tMs) => (flashes(tMs) ? WHITE : BLACK) },
-    song: beepingSong(timesMs, sound),
-    range,
-    format: TINY,
-    path: 'video.mp4',
-    pacer: createPacer(watchForeground(createFakeSystem()), new AbortController().signal),
-    onProgress: () => {},
-  });
-  return join(root, 'video.mp4');
+  const services = createTestServices(root);
+  const make = (order) =>
+    makeVideo(services, {
+      drawer: { draw: () => WHITE },
+      frameCount: framesIn(range),
+      sounds: [{ ...showStep({}, sound.durationMs, range), sound }],
+      format: TINY,
+      path: 'video.mp4',
+      folder: 'clips',
+      recipe: 'as before',
+      pacer: unpaced,
+      onProgress: () => {},
+      ...order,
+    });
+  return { services, make, file: join(root, 'video.mp4') };
+}
+
+/** Makes a video that flashes for one frame at each of its song's beeps. */
+async function film(timesMs, sound, range) {
+  const { make, file } = openMaker(beepingSong(timesMs, sound), range);
+  const flashes = timesMs.map((ms) => Math.round((ms - (range?.startMs ?? 0)) / FRAME_MS));
+  await make({ drawer: { draw: (frame) => (flashes.includes(frame) ? WHITE : BLACK) } });
+  return file;
 }
 
 function expectFlashesAndBeepsAt(file, timesMs) {
@@ -86,4 +98,44 @@ test('a song at a rate beyond AAC still makes a video', async () => {
   const file = await film([500], { durationMs: 1000, sampleRate: 192_000 });
 
   expectFlashesAndBeepsAt(file, [500]);
+});
+
+test('an encoder that writes another picture than it was given makes no video', async () => {
+  const { services, make } = openMaker(beepingSong([], { durationMs: 1000, sampleRate: 8000 }));
+  const { encoder } = services.video;
+  const { encodeClip } = encoder;
+  encoder.encodeClip = (path, format, draw) =>
+    encodeClip(path, format, (addFrame) => draw(() => addFrame(BLACK)));
+
+  await expect(make()).rejects.toThrow(BadPictureError);
+
+  expect(await services.files.list('')).toEqual([]);
+});
+
+describe('after a kill in its second clip, a video', () => {
+  async function takeUpAgain(changes) {
+    const { make, file } = openMaker(beepingSong([], { durationMs: 6000, sampleRate: 8000 }));
+    await new Promise((onKilled) => {
+      let clips = 0;
+      const inForeground = (step) =>
+        ++clips === 1 ? unpaced.inForeground(step) : new Promise(() => onKilled());
+      void make({ pacer: { ...unpaced, inForeground } });
+    });
+    const draw = jest.fn(() => WHITE);
+    await make({ drawer: { draw }, ...changes });
+    return { file, draw };
+  }
+
+  test('carries on from that clip', async () => {
+    const { file, draw } = await takeUpAgain();
+
+    expect(draw).toHaveBeenNthCalledWith(1, FRAMES_PER_CLIP);
+    expect(probeVideo(file).picture.nb_frames).toBe('180');
+  });
+
+  test('starts over if its show has changed', async () => {
+    const { draw } = await takeUpAgain({ recipe: 'changed' });
+
+    expect(draw).toHaveBeenNthCalledWith(1, 0);
+  });
 });

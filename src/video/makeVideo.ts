@@ -1,65 +1,87 @@
-import { framesIn, timeOfFrame } from './format';
+import { BadPictureError, looksAlike } from './checkPicture';
+import { clipPath, keepClipsOf } from './keptClips';
 import type { Pacer } from './pacer';
-import { writeSoundtrack } from './soundtrack';
-import type { Span } from '../lib/spans';
-import type { Files } from '../services/files';
-import { type Clip, type Encoder, FRAMES_PER_SECOND, type PictureFormat } from '../services/video';
-import type { Wav } from '../sound/wav';
-import { workPath } from '../storage/paths';
+import { type SoundPart, type SoundServices, writeSoundtrack } from './soundtrack';
+import { type Clip, FRAMES_PER_SECOND, type PictureFormat, type Video } from '../services/video';
 
 /**
  * The encoder reports no progress and can't be stopped, and frames take far more room before it
- * than after. Short clips make up for all three.
+ * than after. Short clips make up for all three, and let an interrupted video carry on.
  */
 export const FRAMES_PER_CLIP = 5 * FRAMES_PER_SECOND;
 
-const FOLDER = workPath('video');
-const SOUNDTRACK = `${FOLDER}/sound.wav`;
-const JOINED = `${FOLDER}/joined.mp4`;
+/** Asked for the frame in the middle of this many, iOS may give any of them. */
+const FRAMES_TO_MATCH = 7;
 
-export interface VideoOrder {
-  drawer: { frameAt(tMs: number): Uint8Array | Promise<Uint8Array> };
-  song: Wav;
-  range: Span;
-  format: PictureFormat;
-  path: string;
-  pacer: Pacer;
-  /** The share of the frames that are drawn. It falls back when a clip starts over. */
-  onProgress(fraction: number): void;
+export interface VideoServices extends SoundServices {
+  video: Pick<Video, 'skia' | 'encoder'>;
 }
 
-/** Makes one video at a time. However it ends, it leaves no temporary file. */
-export async function makeVideo(files: Files, encoder: Encoder, order: VideoOrder): Promise<void> {
-  const { drawer, song, range, format, pacer, onProgress } = order;
-  const frameCount = framesIn(range);
+export interface VideoOrder {
+  drawer: { draw(frame: number): Uint8Array | Promise<Uint8Array> };
+  frameCount: number;
+  sounds: SoundPart[];
+  format: PictureFormat;
+  path: string;
+  /** For the clips. What a killed run left there is used, if `recipe` is the same as JSON. */
+  folder: string;
+  recipe: unknown;
+  pacer: Pacer;
+  /** The share of the frames that are drawn, and the latest. It falls back if a clip starts over. */
+  onProgress(fraction: number, jpeg?: Uint8Array): void;
+}
 
-  async function filmClip(first: number): Promise<Clip> {
-    const path = `${FOLDER}/clip-${first}.mp4`;
-    const end = Math.min(first + FRAMES_PER_CLIP, frameCount);
-    await pacer.inForeground((checkpoint) =>
-      encoder.encodeClip(path, format, async (addFrame) => {
-        for (let frame = first; frame < end; frame++) {
-          onProgress(frame / frameCount);
+/** Makes one video at a time. Unless it is killed, it leaves no temporary file. */
+export async function makeVideo(services: VideoServices, order: VideoOrder): Promise<void> {
+  const { files } = services;
+  const { skia, encoder } = services.video;
+  const { drawer, frameCount, format, folder, pacer, onProgress } = order;
+  const soundPath = `${folder}/sound.wav`;
+  const newestPath = `${folder}/newest.mp4`;
+  let isEncoderChecked = false;
+
+  async function checkEncoder(clipFrames: number, lastFrames: Uint8Array[]) {
+    const middle = clipFrames - Math.ceil(lastFrames.length / 2);
+    const result = await encoder.readFrame(newestPath, middle);
+    if (!lastFrames.some((source) => looksAlike(skia, source, result))) throw new BadPictureError();
+    isEncoderChecked = true;
+  }
+
+  async function makeClip(first: number, clip: Clip) {
+    await pacer.inForeground(async (checkpoint) => {
+      let lastFrames: Uint8Array[] = [];
+      await encoder.encodeClip(newestPath, format, async (addFrame) => {
+        for (let frame = first; frame < first + clip.frameCount; frame++) {
           await checkpoint();
-          await addFrame(await drawer.frameAt(timeOfFrame(range, frame)));
+          const jpeg = await drawer.draw(frame);
+          lastFrames = [...lastFrames, jpeg].slice(-FRAMES_TO_MATCH);
+          onProgress(frame / frameCount, jpeg);
+          await addFrame(jpeg);
         }
-      }),
-    );
-    return { path, frameCount: end - first };
+      });
+      if (!isEncoderChecked) await checkEncoder(clip.frameCount, lastFrames);
+    });
+    await files.move(newestPath, clip.path);
   }
 
   try {
-    await writeSoundtrack(files, SOUNDTRACK, song, range, pacer.checkpoint);
+    await keepClipsOf(files, folder, order.recipe);
+    if (!(await files.sizeOf(soundPath))) {
+      await writeSoundtrack(services, soundPath, order, pacer.checkpoint);
+    }
     const clips: Clip[] = [];
     for (let first = 0; first < frameCount; first += FRAMES_PER_CLIP) {
-      clips.push(await filmClip(first));
+      const path = clipPath(folder, first);
+      const clip = { path, frameCount: Math.min(FRAMES_PER_CLIP, frameCount - first) };
+      if (!(await files.sizeOf(path))) await makeClip(first, clip);
+      clips.push(clip);
     }
     onProgress(1);
     await pacer.checkpoint();
-    await encoder.join(clips, SOUNDTRACK, JOINED);
+    await encoder.join(clips, soundPath, newestPath);
     await pacer.checkpoint();
-    await files.move(JOINED, order.path);
+    await files.move(newestPath, order.path);
   } finally {
-    await files.remove(FOLDER);
+    await files.remove(folder);
   }
 }

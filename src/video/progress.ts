@@ -7,6 +7,8 @@ export interface RenderProgress {
   percent: number;
   /** Null until the pace is known. */
   secondsLeft: number | null;
+  /** The frame at this percent, as a JPEG. */
+  jpeg?: Uint8Array;
 }
 
 /** How far the running job has come. It changes too often to be stored with the job. */
@@ -23,14 +25,22 @@ export function createProgress(now = () => performance.now()) {
   }
 
   return {
-    report(fraction: number) {
+    /** For a new job, whose first report may be far along if it was resumed. */
+    reset() {
+      lastFraction = Infinity;
+      progress = { percent: 0, secondsLeft: null };
+      notify();
+    },
+
+    report(fraction: number, jpeg?: Uint8Array) {
       // A new job, or one that is back from the background, is timed afresh.
       if (fraction <= lastFraction) timedFrom = { fraction, atMs: now() };
       lastFraction = fraction;
 
       const next = { percent: Math.floor(fraction * 100), secondsLeft: secondsLeftAt(fraction) };
-      if (next.percent === progress.percent && next.secondsLeft === progress.secondsLeft) return;
-      progress = next;
+      const keepsFrame = next.percent === progress.percent && progress.jpeg;
+      if (keepsFrame && next.secondsLeft === progress.secondsLeft) return;
+      progress = { ...next, jpeg: keepsFrame ? progress.jpeg : (jpeg ?? progress.jpeg) };
       notify();
     },
     get: () => progress,

@@ -1,29 +1,43 @@
+import { CLIPS_FOLDER, clipsFolder, countClips } from './keptClips';
+import { videoPath } from './videoFiles';
 import type { Services } from '../services';
-import { videoPath } from './format';
 import type { Library } from '../storage/library';
-import { VIDEOS_FOLDER } from '../storage/paths';
+import { photoPath, videoFolder, VIDEOS_FOLDER } from '../storage/paths';
 
-const idOf = (path: string) => path.replace(/^.*\/|\.mp4$/g, '');
-
-/** Brings videos and their records back into agreement, after a run that may have been killed. */
+/**
+ * Brings videos and their records back into agreement, after a run that may have been killed.
+ * Those that should carry on are left queued.
+ */
 export async function recoverRenders(
   { files, video }: Pick<Services, 'files' | 'video'>,
   { renders }: Library,
 ): Promise<void> {
-  const unclaimed = new Set(await files.list(VIDEOS_FOLDER));
   for (const job of renders.all()) {
     // A video is moved into place only when it is whole.
-    const hasVideo = unclaimed.delete(videoPath(job));
+    const hasVideo = (await files.sizeOf(videoPath(job))) !== null;
     if (job.state === 'done') {
       if (!hasVideo) renders.remove(job.id);
     } else if (hasVideo) {
       renders.update(job.id, { state: 'done', failure: null });
     } else if (job.state !== 'failed') {
-      renders.update(job.id, { state: 'failed', failure: 'interrupted' });
+      // One that got no further may be what ended the app, so it waits to be retried.
+      const clipsAtLaunch = await countClips(files, clipsFolder(job.id));
+      if (clipsAtLaunch > job.clipsAtLaunch)
+        renders.update(job.id, { state: 'queued', clipsAtLaunch });
+      else renders.update(job.id, { state: 'failed', failure: 'interrupted', clipsAtLaunch });
     }
   }
-  for (const path of unclaimed) {
-    if (!renders.has(idOf(path))) await files.remove(path);
+
+  for (const id of await files.namesIn(CLIPS_FOLDER)) {
+    const job = renders.get(id);
+    if (!job || job.state === 'done') await files.remove(clipsFolder(id));
+  }
+  for (const owner of await files.namesIn(VIDEOS_FOLDER)) {
+    for (const name of await files.namesIn(videoFolder(owner))) {
+      const path = `${videoFolder(owner)}/${name}`;
+      const isWanted = path === photoPath(owner) || renders.has(name.replace('.mp4', ''));
+      if (!isWanted) await files.remove(path);
+    }
   }
   await video.encoder.removeLeftovers();
 }

@@ -1,11 +1,17 @@
+import { BadPictureError } from './checkPicture';
 import { watchForeground } from './foreground';
-import { videoPath } from './format';
+import { bytesIn, clipsFolder } from './keptClips';
 import { createPacer } from './pacer';
 import { createProgress } from './progress';
 import { recoverRenders } from './recoverRenders';
 import { type RenderContext, renderJob } from './renderJob';
 import { bytesNeeded, type Refusal, refusalOf, type RenderRequest, withinLimits } from './request';
+import { nightSteps, showStep } from './steps';
+import { NIGHT_NAME, videoEntry } from './videoFiles';
+import { createListeners } from '../lib/listeners';
 import { oneAtATime } from '../lib/oneAtATime';
+import { lengthOf, type Step } from '../playback/night/plan';
+import { fileNameOf } from '../show/names';
 import type { RenderFailure, RenderJob } from '../show/render';
 import { SongMissingError } from '../songs/songErrors';
 import type { Checkout } from '../unlock/checkout';
@@ -20,80 +26,123 @@ export async function openRenders(context: RenderContext, unlock: Pick<Checkout,
   const inTurn = oneAtATime();
   const foreground = watchForeground(system);
   const progress = createProgress();
+  const endings = createListeners<RenderJob>();
   const unfinished = new Map<string, AbortController>();
-
-  // A file that won't go must not keep the app from opening. The next launch tries again.
-  await recoverRenders(context.services, library).catch(console.warn);
 
   async function failureOf(job: RenderJob, error: unknown): Promise<RenderFailure> {
     if (error instanceof SongMissingError) return 'songMissing';
+    if (error instanceof BadPictureError) return 'badPicture';
     // Each platform words a full disk differently, so the disk is asked.
     if ((await files.freeBytes()) < bytesNeeded(job)) return 'noSpace';
     console.warn(error);
     return 'other';
   }
 
-  async function run(job: RenderJob, signal: AbortSignal) {
-    if (signal.aborted) return;
+  function end({ id }: RenderJob, failure: RenderFailure | null) {
+    library.renders.update(id, { state: failure ? 'failed' : 'done', failure });
+    const ended = library.renders.get(id);
+    if (ended) endings.notify(ended);
+  }
+
+  async function removeFiles(job: RenderJob) {
+    await files.remove(videoEntry(job));
+    await files.remove(clipsFolder(job.id));
+  }
+
+  async function run(job: RenderJob, steps: Step[], signal: AbortSignal) {
     const letSleep = system.keepAwake();
     const pacer = createPacer(foreground, signal);
     try {
-      progress.report(0);
+      await pacer.checkpoint();
+      progress.reset();
       library.renders.update(job.id, { state: 'rendering' });
       await library.saved();
-      await renderJob(context, job, { pacer, onProgress: progress.report });
+      await renderJob(context, job, steps, { pacer, onProgress: progress.report });
       await pacer.checkpoint();
-      library.renders.update(job.id, { state: 'done' });
+      end(job, null);
     } catch (error) {
-      if (signal.aborted) {
-        await files.remove(videoPath(job));
-      } else {
-        library.renders.update(job.id, { state: 'failed', failure: await failureOf(job, error) });
-      }
+      if (signal.aborted) await removeFiles(job);
+      else end(job, await failureOf(job, error));
     } finally {
       letSleep();
     }
   }
 
-  async function enqueue(request: RenderRequest, id: string): Promise<Started> {
+  /** What a request would film, with the shows as they are now. */
+  function planOf(request: RenderRequest) {
+    const { playlist, showId } = request;
+    if (playlist) {
+      const steps = nightSteps({
+        playlist,
+        shows: library.shows.all(),
+        songs: library.songs.all(),
+      });
+      const endMs = lengthOf(steps);
+      return { steps, name: NIGHT_NAME, songMs: endMs, range: { startMs: 0, endMs } };
+    }
+    const show = showId ? library.shows.get(showId) : undefined;
+    const songMs = (show && library.songs.get(show.songId)?.durationMs) ?? 0;
+    const steps = show ? [showStep(show, songMs, request)] : [];
+    return { steps, name: show?.name ?? '', songMs, range: request };
+  }
+
+  /** `earlier` is the record of a job that is being taken up again. */
+  async function enqueue(request: RenderRequest, earlier?: RenderJob): Promise<Started> {
+    const id = earlier?.id ?? system.newId();
     await unlock.checkBriefly();
-    const freeBytes = await files.freeBytes();
-    if (unfinished.has(id)) return { id };
+    const freeBytes = (await files.freeBytes()) + (await bytesIn(files, clipsFolder(id)));
+    const wasDeleted = earlier && !library.renders.has(id);
+    if (wasDeleted || unfinished.has(id)) return { id };
 
     const limits = videoLimits(library.entitlement.get().fullUnlocked);
+    const { steps, name, songMs, range } = planOf(request);
     const job: RenderJob = {
-      ...withinLimits(request, limits),
+      ...withinLimits({ ...request, ...range }, limits),
       id,
+      fileName: fileNameOf(name, 'mp4'),
       state: 'queued',
       failure: null,
+      clipsAtLaunch: earlier?.clipsAtLaunch ?? 0,
       createdAt: Date.now(),
     };
-    const show = library.shows.get(job.showId);
-    const song = show && library.songs.get(show.songId);
-    const refusal = refusalOf(job, { songMs: song?.durationMs ?? 0, limits, freeBytes });
+    const refusal = refusalOf(job, { songMs, limits, freeBytes });
     if (refusal) return { refusal };
 
     const controller = new AbortController();
     library.renders.put(job);
     unfinished.set(id, controller);
-    inTurn(() => run(job, controller.signal))
+    inTurn(() => run(job, steps, controller.signal))
       .finally(() => unfinished.delete(id))
       .catch(console.warn);
     return { id };
   }
 
+  async function resume(job: RenderJob) {
+    if ('refusal' in (await enqueue(job, job))) end(job, 'interrupted');
+  }
+
+  // A file that won't go must not keep the app from opening. The next launch tries again.
+  await recoverRenders(context.services, library).catch(console.warn);
+  for (const job of library.renders.all()) {
+    if (job.state === 'queued') resume(job).catch(console.warn);
+  }
+
   return {
     progress: { get: progress.get, subscribe: progress.subscribe },
 
-    start: (request: RenderRequest) => enqueue(request, system.newId()),
+    /** Reports each job that is done or has failed, until the returned function is called. */
+    onEnded: endings.subscribe,
+
+    start: (request: RenderRequest) => enqueue(request),
 
     /** Queues a failed job again, under the limits that hold now. */
-    retry: (job: RenderJob) => enqueue(job, job.id),
+    retry: (job: RenderJob) => enqueue(job, job),
 
     /** Deletes a video, or cancels it. The file goes before the save, which may need the room. */
     async remove(job: RenderJob) {
-      unfinished.get(job.id)?.abort();
-      await files.remove(videoPath(job));
+      const running = unfinished.get(job.id);
+      running?.abort();
+      await (running ? files.remove(videoEntry(job)) : removeFiles(job));
       library.renders.remove(job.id);
     },
 

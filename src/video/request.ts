@@ -1,38 +1,36 @@
 import { framesIn, pictureFormat } from './format';
 import { FRAMES_PER_CLIP } from './makeVideo';
-import type { Analysis } from '../analysis/types';
-import type { Span } from '../lib/spans';
-import type { RenderJob } from '../show/render';
+import { formatBytes } from '../lib/formatBytes';
+import type { RenderJob, VideoStyle } from '../show/render';
 import { SPARE_BYTES } from '../songs/space';
 import type { VideoLimits } from '../unlock/limits';
 
-export type RenderRequest = Pick<
-  RenderJob,
-  'showId' | 'look' | 'aspect' | 'resolution' | 'startMs' | 'endMs'
->;
+export type RenderRequest = VideoStyle &
+  Pick<RenderJob, 'showId' | 'playlist' | 'delayMs' | 'resolution' | 'startMs' | 'endMs'>;
 
 /** Why a video won't be started. */
 export interface Refusal {
-  reason: 'badRange' | 'tooLong' | 'noSpace';
+  reason: 'badRange' | 'tooLong' | 'tooLarge' | 'noSpace';
   /** Written for the user. */
   message: string;
 }
 
-/** Mouths move before the sound, and a breath comes before the first word. */
-const LEAD_IN_MS = 200;
-
 /** A song's record and its analysis can round its length differently. */
 const SONG_END_SLACK_MS = 1000;
 
-// Generous sizes: a porch frame as a JPEG, and a second of sound at 48 kHz in stereo, raw and as AAC.
+// Generous sizes: a scenic frame as a JPEG, and a second of sound at 48 kHz in stereo, raw and as AAC.
 const JPEG_BYTES_PER_PIXEL = 0.25;
 const SOUND_BYTES_PER_SECOND = 210_000;
 
-/** From the whole second before the first singing, for as long as is allowed. */
-export function suggestedRange({ phrases, durationMs }: Analysis, limits: VideoLimits): Span {
-  const firstSingingMs = phrases[0]?.startMs ?? 0;
-  const startMs = Math.max(0, Math.floor((firstSingingMs - LEAD_IN_MS) / 1000) * 1000);
-  return { startMs, endMs: Math.min(durationMs, startMs + limits.maxDurationMs) };
+const AAC_BITS_PER_SECOND = 128_000;
+
+/** The largest file on a FAT32 drive, which is what projectors read. */
+const MAX_VIDEO_BYTES = 4e9;
+
+/** The finished video's size, if the encoder uses every bit that it is allowed. */
+export function videoBytes(request: RenderRequest): number {
+  const seconds = (request.endMs - request.startMs) / 1000;
+  return (seconds * (pictureFormat(request).bitsPerSecond + AAC_BITS_PER_SECOND)) / 8;
 }
 
 /** The most room that a video takes while it is made: the clips and the whole exist together. */
@@ -45,6 +43,7 @@ export function bytesNeeded(request: RenderRequest): number {
 }
 
 interface Circumstances {
+  /** The length of the song, or of the night. */
   songMs: number;
   limits: VideoLimits;
   freeBytes: number;
@@ -65,15 +64,21 @@ export function refusalOf(
   if (!isInSong)
     return { reason: 'badRange', message: 'Choose a start and an end within the song.' };
 
+  const shorten = request.playlist ? 'shorten the playlist' : 'choose a shorter part';
   if (endMs - startMs > limits.maxDurationMs) {
     const seconds = limits.maxDurationMs / 1000;
-    const message = `Free videos can be up to ${seconds} seconds long. Choose a shorter part, or unlock whole songs.`;
+    const message = `Free videos can be up to ${seconds} seconds long. Unlock any length, or ${shorten}.`;
     return { reason: 'tooLong', message };
+  }
+
+  if (videoBytes(request) > MAX_VIDEO_BYTES) {
+    const message = `A projector's USB drive takes files of up to ${formatBytes(MAX_VIDEO_BYTES)}. Use 720p, or ${shorten}.`;
+    return { reason: 'tooLarge', message };
   }
 
   const missingMegabytes = Math.ceil((bytesNeeded(request) - freeBytes) / 1e6);
   if (missingMegabytes > 0) {
-    const message = `This video needs ${missingMegabytes} MB more free space. Free some up, or choose a shorter part.`;
+    const message = `This video needs ${missingMegabytes} MB more free space. Free some up, or ${shorten}.`;
     return { reason: 'noSpace', message };
   }
   return null;

@@ -7,6 +7,9 @@ import { press } from '../support/press';
 import { hasWatermark, probeVideo } from '../support/probeVideo';
 import { holdNextClip, SMALL_FACE } from '../support/rendering';
 
+/** With no lines to fit, the range starts as the first 45 seconds. */
+const UNSUNG = { durationMs: 70_000, phrases: [] };
+
 /** The song is three frames long, unless a test needs more. */
 async function openRender(options) {
   const { services } = await openShow({ durationMs: 100, porch: SMALL_FACE, ...options });
@@ -36,10 +39,38 @@ function tap(label, times) {
   for (let count = 0; count < times; count++) fireEvent.press(screen.getByLabelText(label));
 }
 
-test('the range starts at the first singing', async () => {
+test('the range starts just before the first singing', async () => {
   await openRender({ durationMs: 30_000, phrases: [{ startMs: 12_500, endMs: 15_000 }] });
 
-  expect(screen.getByLabelText('Start: 0:12')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Start: 0:11')).toBeOnTheScreen();
+});
+
+test('a range that ends with the song plays again from its own start', async () => {
+  const services = await openRender({
+    durationMs: 9000,
+    phrases: [{ startMs: 7500, endMs: 8500 }],
+  });
+  await press('Play');
+  await listenFor(services, 4000);
+
+  await press('Play');
+
+  expect(
+    await screen.findByRole('adjustable', { name: 'Timeline', value: { text: '0:06' } }),
+  ).toBeOnTheScreen();
+});
+
+test('a title is remembered with its show', async () => {
+  await openShow();
+  await press('Render');
+  await press('Title, None');
+  fireEvent.changeText(await screen.findByLabelText('Your words'), 'Boo, Grandma!');
+  await press('Done');
+  await press('Back');
+
+  await press('Render');
+
+  expect(await screen.findByLabelText('Title, Boo, Grandma!')).toBeOnTheScreen();
 });
 
 test('the preview stops at the end of the range', async () => {
@@ -53,7 +84,7 @@ test('the preview stops at the end of the range', async () => {
 });
 
 test('the free version refuses a 60-second video', async () => {
-  await openRender({ durationMs: 70_000 });
+  await openRender(UNSUNG);
   tap('Increase End', 15);
   expect(screen.getByText('1:00 long')).toBeOnTheScreen();
 
@@ -64,7 +95,7 @@ test('the free version refuses a 60-second video', async () => {
 });
 
 test('a free 40-second video is 720p with a watermark', async () => {
-  await openRender({ durationMs: 70_000 });
+  await openRender(UNSUNG);
   tap('Decrease End', 5);
 
   await press('Make video');
@@ -85,6 +116,41 @@ test('after buying, a 1080p video has no watermark', async () => {
   const file = await previewedFile();
   expect(probeVideo(file).picture).toMatchObject({ width: 1920, height: 1080 });
   expect(hasWatermark(file)).toBe(false);
+});
+
+test('unlocking from the prompt about length also brings 1080p', async () => {
+  await openRender(UNSUNG);
+  tap('Increase End', 1);
+  await press('Make video');
+
+  await press('Unlock');
+  await press('Buy');
+  await press('Done');
+
+  expect(await screen.findByRole('radio', { name: '1080p' })).toBeChecked();
+});
+
+test('a video that finishes behind another screen says so', async () => {
+  const { encoder } = await startHeldVideo();
+  await press('Back');
+
+  encoder.release();
+
+  expect(await screen.findByText(/Your video of Test Show is ready/)).toBeOnTheScreen();
+});
+
+test('the night says how long and how large it is before it is made', async () => {
+  await openShow({ durationMs: 50_000 });
+  await press('Back');
+  await press('Playlist');
+  await press('Add shows');
+  await press('Test Show', 'checkbox');
+  await press('Add');
+
+  await press('Save the night as one video');
+
+  expect(await screen.findByText(/^One song, about 3\d MB$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^1:\d\d long$/)).toBeOnTheScreen();
 });
 
 test('deleting a show that has a video removes its stems and the video from storage', async () => {

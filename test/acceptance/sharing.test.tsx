@@ -7,13 +7,13 @@ import { seedShow } from '../support/seedShow';
 import { seedVideo } from '../support/seedVideo';
 import { createTestServices } from '../support/services';
 
+/** From the Library, and with its song missing. */
 async function openEarlierVideo() {
   const services = createTestServices();
-  const { showId } = await seedShow(services);
+  const { showId, song } = await seedShow(services);
   const { path } = await seedVideo(await openLibrary(services), services.files, showId);
+  await services.files.remove(song.localPath);
   await launchApp(services);
-  await press('Open Test Show');
-  await press('Render');
   await press('Videos (1)');
   await press(/^Porch · 720p/);
   return { ...services, path };
@@ -23,6 +23,7 @@ test('an earlier video can be saved to Photos', async () => {
   const { sharing, path } = await openEarlierVideo();
 
   await press('Save to Photos');
+  await press('Continue');
 
   expect(await screen.findByText('Saved to Photos')).toBeOnTheScreen();
   expect(sharing.saveVideoToPhotos).toHaveBeenCalledWith(path);
@@ -33,6 +34,7 @@ test('denied Photos access leads to the system settings', async () => {
   sharing.saveVideoToPhotos.mockResolvedValue('denied');
 
   await press('Save to Photos');
+  await press('Continue');
   await press('Open settings');
 
   expect(system.openSettings).toHaveBeenCalled();
@@ -45,6 +47,15 @@ test('the rights reminder comes before the first share', async () => {
 
   expect(screen.getByText(/music that you hold the rights to/)).toBeOnTheScreen();
   expect(sharing.shareFile).not.toHaveBeenCalled();
+});
+
+test('the rights reminder comes before the first Save to Photos too', async () => {
+  const { sharing } = await openEarlierVideo();
+
+  await press('Save to Photos');
+
+  expect(screen.getByText(/music that you hold the rights to/)).toBeOnTheScreen();
+  expect(sharing.saveVideoToPhotos).not.toHaveBeenCalled();
 });
 
 test('the second share goes straight to the share sheet', async () => {

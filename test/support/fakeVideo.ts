@@ -9,6 +9,7 @@ export function createFakeVideo(root) {
     root,
     skia: JsiSkApi(globalThis.CanvasKit),
     encoder: createNodeEncoder(root),
+    pickPhoto: jest.fn(async () => null),
     Player: ({ path }) =>
       createElement('View', { testID: 'video-player', file: `${root}/${path}` }),
   };

@@ -2,7 +2,8 @@ import { withFault } from './faultyServices';
 import { createTestServices } from './services';
 import { openApp } from '../../src/openApp';
 import * as paths from '../../src/storage/paths';
-import { videoPath } from '../../src/video/format';
+import { clipsFolder } from '../../src/video/keptClips';
+import { videoPath } from '../../src/video/videoFiles';
 
 const OPTIONAL_FILES = [
   paths.trackPath,
@@ -47,12 +48,18 @@ export async function flawsIn({ library, services }) {
   const stored = await services.files.list('');
   const needed = songs.all().flatMap(neededFiles);
   const allowed = songs.all().flatMap(({ id }) => OPTIONAL_FILES.map((pathOf) => pathOf(id)));
+  const photos = shows.all().map(({ id }) => paths.photoPath(id));
   const videos = renders
     .all()
     .filter(({ state }) => state === 'done')
     .map(videoPath);
   const flaws = (what, items) => items.map((item) => `${what}: ${item.id ?? item}`);
-  const isExpected = (path) => [...needed, ...allowed, ...videos].includes(path);
+  const isKeptClip = (path) =>
+    renders
+      .all()
+      .some(({ id, failure }) => failure === 'interrupted' && path.startsWith(clipsFolder(id)));
+  const isExpected = (path) =>
+    [...needed, ...allowed, ...photos, ...videos].includes(path) || isKeptClip(path);
   const hasShow = (song) => shows.all().some(({ songId }) => songId === song.id);
 
   return [

@@ -6,14 +6,14 @@ import { createTestServices } from './services';
 import { tempFolder } from './tempFolder';
 import { until } from './until';
 import { openApp } from '../../src/openApp';
-import { videoPath } from '../../src/video/format';
+import { plainStyle } from '../../src/show/render';
+import { videoPath } from '../../src/video/videoFiles';
 
 /** A porch of one small face in the top left quarter, which is quick to draw without a GPU. */
 export const SMALL_FACE = porchAt([{ x: 480, y: 270, size: 120 }], { glow: 0 });
 
 export const THREE_FRAMES = {
-  look: 'projector',
-  aspect: 'landscape',
+  ...plainStyle('projector', 'landscape'),
   resolution: 720,
   startMs: 1000,
   endMs: 1100,

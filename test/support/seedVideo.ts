@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { writeWhole } from '../../src/lib/writeWhole';
-import { videoPath } from '../../src/video/format';
+import { plainStyle } from '../../src/show/render';
+import { videoPath } from '../../src/video/videoFiles';
 
 /** Stores the record of a finished video, and a few bytes in place of its file. */
 export async function seedVideo(library, files, showId) {
@@ -11,8 +12,7 @@ export async function seedVideo(library, files, showId) {
   library.renders.put({
     id,
     showId,
-    look: 'porch',
-    aspect: 'landscape',
+    ...plainStyle('porch', 'landscape'),
     resolution: 720,
     startMs: 0,
     endMs: 1000,

@@ -19,23 +19,25 @@ export function createNodeEncoder(root: string, files: Files = createNodeFiles(r
 export function createNodeVideoTrim(root: string): VideoTrim {
   const cache = join(root, 'cache');
 
-  async function run(...args: string[][]) {
+  async function run(extension: string, ...args: string[][]) {
     await mkdir(cache, { recursive: true });
-    const outputPath = join(cache, `trimmedVideo_${Math.floor(Date.now() / 1000)}.mp4`);
+    const outputPath = join(cache, `trimmedVideo_${Math.floor(Date.now() / 1000)}.${extension}`);
     await ffmpeg([...args.flat(), outputPath]);
     return { outputPath };
   }
 
   return {
     compress: (uri, { bitrate }) =>
-      run(['-i', uri], H264, ['-b:v', String(bitrate), '-an', '-fps_mode', 'vfr']),
+      run('mp4', ['-i', uri], H264, ['-b:v', String(bitrate), '-an', '-fps_mode', 'vfr']),
     mixAudio: (videoUri, soundUri) =>
       run(
+        'mp4',
         ['-i', videoUri, '-i', soundUri],
         ['-filter_complex', '[1:a]aresample=async=1,volume=1.0[aout]'],
         ['-map', '0:v', '-c:v', 'copy'],
         ['-map', '[aout]', '-c:a', 'aac', '-shortest'],
       ),
+    getFrameAt: (uri, { time }) => run('jpg', ['-ss', `${time}ms`, '-i', uri, '-frames:v', '1']),
     listFiles: () => createNodeFiles(root).namesIn('cache'),
   };
 }

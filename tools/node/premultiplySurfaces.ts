@@ -10,12 +10,15 @@ export function premultiplySurfaces(kit: CanvasKit): void {
     colorSpace: kit.ColorSpace.SRGB,
   };
   kit.MakeSurface = (width, height) => {
-    // Never freed: a command makes only a few surfaces.
     const pixels = kit.Malloc(Uint8Array, width * height * BYTES_PER_PIXEL);
-    return kit.MakeRasterDirectSurface(
-      { ...format, width, height },
-      pixels,
-      width * BYTES_PER_PIXEL,
-    );
+    pixels.toTypedArray().fill(0);
+    const size = { ...format, width, height };
+    const surface = kit.MakeRasterDirectSurface(size, pixels, width * BYTES_PER_PIXEL);
+    if (!surface) throw new Error(`Skia couldn't make a ${width} by ${height} surface`);
+    surface.dispose = () => {
+      surface.delete();
+      kit.Free(pixels);
+    };
+    return surface;
   };
 }

@@ -1,8 +1,11 @@
-// One of the crew's processes. It answers each message with that frame, as a JPEG.
-import type { Shot } from './parallelFrameDrawer';
+// Is sent a film once, and then answers each frame's number with that frame, as a JPEG.
+import type { Size } from '../../src/stage/layout';
+import type { Film } from '../../src/video/film';
 import { type FrameDrawer, openFrameDrawer } from '../../src/video/frameDrawer';
 import { premultiplySurfaces } from '../node/premultiplySurfaces';
 import { loadSkia } from '../node/skia';
+
+export type Message = { film: Film; size: Size } | number;
 
 const loading = loadSkia().then((skia) => {
   premultiplySurfaces(CanvasKit);
@@ -10,9 +13,10 @@ const loading = loadSkia().then((skia) => {
 });
 let drawer: FrameDrawer | undefined;
 
-async function film({ subject, size, tMs }: Shot) {
-  drawer ??= openFrameDrawer(await loading, subject, size);
-  process.send?.(drawer.frameAt(tMs));
+async function answer(message: Message) {
+  const skia = await loading;
+  if (typeof message === 'number') process.send?.(drawer?.draw(message));
+  else drawer = openFrameDrawer(skia, message.film, message.size);
 }
 
-process.on('message', (shot: Shot) => void film(shot));
+process.on('message', (message: Message) => void answer(message));

@@ -3,14 +3,9 @@ import { on } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
+import type { Message } from './frameDrawerProcess';
 import type { Size } from '../../src/stage/layout';
-import type { Subject } from '../../src/video/frameDrawer';
-
-export interface Shot {
-  subject: Subject;
-  size: Size;
-  tMs: number;
-}
+import type { Film } from '../../src/video/film';
 
 /** A process takes nearly as long to start as to draw this many frames. */
 const FRAMES_WORTH_A_PROCESS = 30;
@@ -18,45 +13,37 @@ const FRAMES_WORTH_A_PROCESS = 30;
 /** With more, the encoder would set the pace. */
 const MAX_PROCESSES = 8;
 
-/** Draws the frames at `timesMs`, keeping one ahead of the caller. */
-function startProcess(subject: Subject, size: Size, timesMs: number[]) {
+function startProcess(film: Film, size: Size) {
   const child = fork(join(__dirname, 'frameDrawerProcess.ts'), { serialization: 'advanced' });
   const answers = on(child, 'message', { close: ['exit'] });
-
-  function askForNext() {
-    const tMs = timesMs.shift();
-    if (tMs !== undefined) child.send({ subject, size, tMs } satisfies Shot);
-  }
-  askForNext();
-
+  const send = (message: Message) => child.send(message);
+  send({ film, size });
   return {
-    async nextFrame(): Promise<Uint8Array> {
-      const answer = await answers.next();
-      if (answer.done) throw new Error('A process stopped while drawing');
-      askForNext();
-      return answer.value[0];
+    ask(frame: number): Promise<IteratorResult<Uint8Array[]>> {
+      send(frame);
+      return answers.next();
     },
     stop: () => child.kill(),
   };
 }
 
-/** Draws on every core, since Node has no GPU. Ask for the frames in the order of `timesMs`. */
-export function openParallelFrameDrawer(subject: Subject, size: Size, timesMs: number[]) {
-  const wanted = Math.ceil(timesMs.length / FRAMES_WORTH_A_PROCESS);
-  const count = Math.min(wanted, availableParallelism(), MAX_PROCESSES);
-  const processes = Array.from({ length: count }, (_, turn) =>
-    startProcess(
-      subject,
-      size,
-      timesMs.filter((_, frame) => frame % count === turn),
-    ),
-  );
+/** Draws on every core, since Node has no GPU, by keeping a few frames ahead of the caller. */
+export function openParallelFrameDrawer(film: Film, size: Size, frameCount: number) {
+  const wanted = Math.ceil(frameCount / FRAMES_WORTH_A_PROCESS);
+  const length = Math.min(wanted, availableParallelism(), MAX_PROCESSES);
+  const processes = Array.from({ length }, () => startProcess(film, size));
+  const asked = new Map<number, Promise<IteratorResult<Uint8Array[]>> | undefined>();
 
   return {
-    frameAt(tMs: number): Promise<Uint8Array> {
-      const drawer = processes[timesMs.indexOf(tMs) % count];
-      if (!drawer) throw new Error(`No frame was planned at ${tMs} ms`);
-      return drawer.nextFrame();
+    async draw(frame: number): Promise<Uint8Array> {
+      for (let next = frame; next < Math.min(frame + 2 * length, frameCount); next++) {
+        if (!asked.has(next)) asked.set(next, processes[next % length]?.ask(next));
+      }
+      const answer = await asked.get(frame);
+      asked.delete(frame);
+      const jpeg = answer?.done ? undefined : answer?.value[0];
+      if (!jpeg) throw new Error('A process stopped while drawing');
+      return jpeg;
     },
     dispose: () => processes.forEach(({ stop }) => stop()),
   };

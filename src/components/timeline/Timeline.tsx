@@ -55,11 +55,10 @@ export function Timeline({ playback, analysis, cues, range }: TimelineProps) {
     .activeOffsetX(DRAG_SLOP)
     .onStart(({ x }) => {
       handles.grabNear(x * msPerPoint, (TOUCH_SIZE / 2) * msPerPoint);
-      if (!handles.heldEdge()) scrubbing.hold();
+      if (!handles.isHeld()) scrubbing.hold();
     })
     .onUpdate(({ x }) => {
-      const edge = handles.heldEdge();
-      if (edge) handles.drag(edge, x * msPerPoint);
+      if (handles.isHeld()) handles.drag(x * msPerPoint);
       else scrubbing.moveTo(x * msPerPoint);
     })
     .onEnd(({ x }) => {

@@ -1,4 +1,4 @@
-import { edgeNear, moveEdge } from './range';
+import { moveEdge, moveWhole, partNear } from './range';
 
 const RANGE = { startMs: 10_000, endMs: 20_000 };
 const DURATION_MS = 30_400;
@@ -15,9 +15,17 @@ test.each([
 });
 
 test('a finger within reach of both edges takes the nearer', () => {
-  expect(edgeNear(RANGE, 16_000, 8000)).toBe('endMs');
+  expect(partNear(RANGE, 18_000, 9000)).toBe('endMs');
 });
 
-test('a finger far from both edges takes neither', () => {
-  expect(edgeNear(RANGE, 15_000, 2000)).toBeNull();
+test('a finger in the middle of a narrow range takes all of it', () => {
+  expect(partNear(RANGE, 15_000, 9000)).toBe('whole');
+});
+
+test('a finger far outside the range takes nothing', () => {
+  expect(partNear(RANGE, 25_000, 2000)).toBeNull();
+});
+
+test('a range dragged past the end of the song keeps its length', () => {
+  expect(moveWhole(RANGE, 60_000, DURATION_MS)).toEqual({ startMs: 20_400, endMs: DURATION_MS });
 });

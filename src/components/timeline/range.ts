@@ -1,3 +1,4 @@
+import { clamp } from '../../lib/curves';
 import type { Span } from '../../lib/spans';
 
 export interface Range extends Span {
@@ -24,8 +25,17 @@ export function moveEdge(
   return { startMs, endMs: Math.min(durationMs, Math.max(tMs, startMs + RANGE_STEP_MS)) };
 }
 
-/** The nearer edge, if it is within reach. */
-export function edgeNear(range: Span, tMs: number, reachMs: number): Edge | null {
-  const edge = tMs < (range.startMs + range.endMs) / 2 ? 'startMs' : 'endMs';
-  return Math.abs(tMs - range[edge]) <= reachMs ? edge : null;
+/** The same length of the song, some whole seconds earlier or later. */
+export function moveWhole({ startMs, endMs }: Span, byMs: number, durationMs: number): Span {
+  const steppedMs = Math.round(byMs / RANGE_STEP_MS) * RANGE_STEP_MS;
+  const movedMs = clamp(steppedMs, -startMs, durationMs - endMs);
+  return { startMs: startMs + movedMs, endMs: endMs + movedMs };
+}
+
+/** What a finger takes hold of. The edges leave the middle half of even a narrow range free. */
+export function partNear({ startMs, endMs }: Span, tMs: number, reachMs: number) {
+  const inwardMs = Math.min(reachMs, (endMs - startMs) / 4);
+  if (tMs < startMs - reachMs || tMs > endMs + reachMs) return null;
+  if (tMs <= startMs + inwardMs) return 'startMs';
+  return tMs >= endMs - inwardMs ? 'endMs' : 'whole';
 }

@@ -2,6 +2,7 @@ import { CAST_HELP } from '../../components/cast/help';
 import { LIVE_HELP } from '../../components/live/help';
 import { PROJECTOR_HELP } from '../../components/projector/help';
 import { TIMELINE_HELP } from '../../components/timeline/help';
+import { MAKING_HELP } from '../../components/video/help';
 import type { HelpTopic } from '../../ui/HelpButton';
 import { ANALYSIS_HELP } from '../analysis/help';
 import { CALIBRATION_HELP } from '../calibration/help';
@@ -11,6 +12,7 @@ import { KARAOKE_HELP } from '../karaoke/help';
 import { LIBRARY_HELP } from '../library/help';
 import { LYRICS_HELP } from '../lyrics/help';
 import { NIGHT_OPTIONS_HELP } from '../nightOptions/help';
+import { NIGHT_VIDEO_HELP } from '../nightVideo/help';
 import { PLAYLIST_HELP } from '../playlist/help';
 import { RENDER_HELP } from '../render/help';
 import { SETTINGS_HELP } from '../settings/help';
@@ -37,7 +39,7 @@ export const HELP_INDEX = [
   chapter('Projecting', 'projector', PROJECTOR_HELP, CALIBRATION_HELP),
   chapter('The playlist', 'playlist-music', PLAYLIST_HELP, NIGHT_OPTIONS_HELP),
   chapter('Karaoke and greetings', 'microphone-variant', KARAOKE_HELP, GREETING_HELP, LIVE_HELP),
-  chapter('Videos', 'movie-open-outline', RENDER_HELP, VIDEO_HELP),
+  chapter('Videos', 'movie-open-outline', RENDER_HELP, MAKING_HELP, NIGHT_VIDEO_HELP, VIDEO_HELP),
   chapter('The full version', 'lock-open-variant-outline', UNLOCK_HELP),
   chapter('Settings', 'cog-outline', SETTINGS_HELP),
 ];

@@ -8,6 +8,7 @@ import { useSongImport } from './useSongImport';
 import { Welcome } from './Welcome';
 import { useApp } from '../../components/app/useApp';
 import { useRecords } from '../../components/app/useStored';
+import { VideosButton } from '../../components/video/VideosButton';
 import { ActionButton } from '../../ui/ActionButton';
 import { HelpButton } from '../../ui/HelpButton';
 import { RoundButton } from '../../ui/RoundButton';
@@ -30,6 +31,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
       actions={
         <>
           <HelpButton topic={LIBRARY_HELP.shortcuts} />
+          <VideosButton />
           <RoundButton
             icon="cog-outline"
             label="Settings"

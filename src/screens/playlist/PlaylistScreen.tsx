@@ -82,6 +82,7 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
   const belowShows = (
     <View style={styles.below}>
       {addButton('filled')}
+      <ActionRow help={PLAYLIST_HELP.video} onPress={() => navigation.navigate('NightVideo')} />
       <Chapter
         title="Before you start"
         icon="projector"

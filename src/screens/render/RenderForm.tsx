@@ -1,92 +1,99 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 
-import { EarlierVideos } from './EarlierVideos';
 import { RENDER_HELP } from './help';
-import { MakeVideoButton } from './MakeVideoButton';
+import { RangeWords } from './RangeWords';
 import { RenderStage } from './RenderStage';
+import { StyleFields } from './StyleFields';
+import { useRangePlayback } from './useRangePlayback';
 import { useApp } from '../../components/app/useApp';
-import { useSingle } from '../../components/app/useStored';
+import { useRecord, useSingle } from '../../components/app/useStored';
+import { useEyes } from '../../components/stage/useEyes';
+import { usePorchPumpkins } from '../../components/stage/useStaging';
 import { RangeFields } from '../../components/timeline/RangeFields';
-import { LOOK_NAMES, ASPECT_NAMES } from '../../components/video/videoNames';
+import { Transport } from '../../components/timeline/Transport';
+import { MakeVideoButton } from '../../components/video/MakeVideoButton';
+import { ResolutionField } from '../../components/video/ResolutionField';
+import { VideosButton } from '../../components/video/VideosButton';
+import type { Span } from '../../lib/spans';
+import { timedLines } from '../../lyrics/timedLines';
 import type { ScoredShow } from '../../playback/showOnStage';
-import {
-  type Look,
-  LOOKS,
-  type Resolution,
-  RESOLUTIONS,
-  type Aspect,
-  ASPECTS,
-} from '../../show/render';
-import { ChoiceField } from '../../ui/ChoiceField';
+import { DEFAULT_VIDEO_CHOICES } from '../../show/render';
+import { ActionRow } from '../../ui/ActionRow';
 import { Screen } from '../../ui/Screen';
 import { videoLimits } from '../../unlock/limits';
-import { suggestedRange } from '../../video/request';
-import type { Navigation } from '../routes';
+import { requestFor, suggestedRange } from '../../video/choices';
 
-const LOOK_CHOICES = LOOKS.map((value) => ({ value, label: LOOK_NAMES[value] }));
-const ASPECT_CHOICES = ASPECTS.map((value) => ({ value, label: ASPECT_NAMES[value] }));
+export function RenderForm({ show, analysis, cues, staging }: ScoredShow) {
+  const { library, videoChoices } = useApp();
+  const limits = videoLimits(useSingle(library.entitlement).fullUnlocked);
+  const choices = useRecord(library.videoChoices, show.id) ?? {
+    ...DEFAULT_VIDEO_CHOICES,
+    id: show.id,
+  };
+  const direction = useRecord(library.directions, show.id);
+  const porchPumpkins = usePorchPumpkins();
+  const eyes = useEyes();
+  const subject = useMemo(
+    () => ({ show, analysis, direction, porchPumpkins, eyes }),
+    [analysis, direction, eyes, porchPumpkins, show],
+  );
 
-export function RenderForm(scored: ScoredShow) {
-  const { show, analysis } = scored;
-  const { navigate } = useNavigation<Navigation>();
-  const limits = videoLimits(useSingle(useApp().library.entitlement).fullUnlocked);
-  const [look, setLook] = useState<Look>('porch');
-  const [aspect, setAspect] = useState<Aspect>('landscape');
-  const [range, setRange] = useState(() => suggestedRange(analysis, limits));
-  // A locked choice is remembered, and takes effect after a purchase.
-  const [wanted, setWanted] = useState<Resolution>(limits.maxResolution);
+  const lyrics = direction?.lyrics;
+  const lines = useMemo(() => lyrics && timedLines(lyrics, analysis), [analysis, lyrics]);
+  const suggested = useMemo(() => {
+    const sung = lines ?? cues.filter(({ singers }) => singers.length > 0);
+    return suggestedRange(show, analysis, sung, limits.maxDurationMs);
+  }, [analysis, cues, limits.maxDurationMs, lines, show]);
+  const request = requestFor(choices, choices.range ?? suggested, limits);
+  const playback = useRangePlayback(request);
+  // A new range casts the song again, so the preview waits for the finger to lift.
+  const [dragged, setDragged] = useState<Span | null>(null);
+  const range = dragged ?? choices.range ?? suggested;
 
-  const isLocked = (value: Resolution) => value > limits.maxResolution;
-  const resolution = isLocked(wanted) ? limits.maxResolution : wanted;
-  const resolutionChoices = RESOLUTIONS.map((value) => ({
-    value,
-    label: `${value}p`,
-    icon: isLocked(value) ? 'lock-outline' : undefined,
-  }));
-
-  function chooseResolution(value: Resolution) {
-    setWanted(value);
-    if (isLocked(value)) navigate('Unlock', { limit: 'video' });
+  function setRange(chosen: Span | null) {
+    setDragged(null);
+    videoChoices.choose(show.id, { range: chosen });
   }
 
   return (
     <Screen
       title="Render"
-      actions={<EarlierVideos showId={show.id} />}
+      actions={<VideosButton showId={show.id} />}
       stage={
+        // A new photo is read afresh.
         <RenderStage
-          {...scored}
-          look={look}
-          aspect={aspect}
-          range={{ ...range, onChange: setRange }}
+          key={choices.photoPickedAt}
+          subject={subject}
+          request={request}
+          playback={playback}
         />
       }
-      footer={
-        <MakeVideoButton
-          request={{ showId: show.id, look, aspect, resolution, ...range }}
-          limits={limits}
-        />
-      }
+      footer={<MakeVideoButton request={requestFor(choices, range, limits)} limits={limits} />}
     >
-      <ChoiceField help={RENDER_HELP.look} choices={LOOK_CHOICES} value={look} onChange={setLook} />
-      <ChoiceField
-        help={RENDER_HELP.aspect}
-        choices={ASPECT_CHOICES}
-        value={aspect}
-        onChange={setAspect}
-      />
+      <View>
+        <Transport
+          playback={playback}
+          analysis={analysis}
+          cues={cues}
+          range={{ ...range, onChange: setRange, onDrag: setDragged }}
+        />
+        {lines && <RangeWords lines={lines} range={range} />}
+      </View>
+      <StyleFields choices={choices} pumpkinCount={staging.faces.length} hasLyrics={!!lines} />
       <RangeFields
         help={RENDER_HELP}
         range={range}
         songMs={analysis.durationMs}
         onChange={setRange}
       />
-      <ChoiceField
-        help={RENDER_HELP.resolution}
-        choices={resolutionChoices}
-        value={resolution}
-        onChange={chooseResolution}
+      {choices.range && (
+        <ActionRow help={RENDER_HELP.bestPart} icon="restore" onPress={() => setRange(null)} />
+      )}
+      <ResolutionField
+        wanted={choices.resolution}
+        limits={limits}
+        onChange={(resolution) => videoChoices.choose(show.id, { resolution })}
       />
     </Screen>
   );

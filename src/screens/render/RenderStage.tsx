@@ -1,55 +1,47 @@
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { useApp } from '../../components/app/useApp';
-import { usePlayback } from '../../components/playback/usePlayback';
-import type { Range } from '../../components/timeline/range';
-import { Transport } from '../../components/timeline/Transport';
-import { useAtPlayhead, usePlayhead } from '../../components/timeline/usePlayhead';
+import { VideoPreview } from './VideoPreview';
+import type { Playback } from '../../components/playback/usePlayback';
 import { VideoFrame } from '../../components/video/VideoFrame';
-import { VideoPreview } from '../../components/video/VideoPreview';
-import type { ScoredShow } from '../../playback/showOnStage';
-import type { Look, Aspect } from '../../show/render';
-import { colors, radius } from '../../ui/theme';
+import { SCENE_SIZES } from '../../stage/scenery/seating';
+import { ignoringDoubleTaps } from '../../ui/doubleTaps';
+import { space } from '../../ui/theme';
+import { useSideways } from '../../ui/useSideways';
+import type { RenderRequest } from '../../video/request';
+import type { Subject } from '../../video/subject';
 
-interface Props extends ScoredShow {
-  look: Look;
-  aspect: Aspect;
-  range: Range;
+/** Of an upright phone's height. The rest leaves room for a choice or two and the main action. */
+const TALLEST_SHARE = 0.5;
+
+interface Props {
+  subject: Subject;
+  request: RenderRequest;
+  playback: Playback;
 }
 
-/** Plays the chosen range as the video will show it, over the timeline that chooses it. */
-export function RenderStage({ range, analysis, cues, ...video }: Props) {
-  const playback = usePlayback(useApp().performance);
-  const tMs = usePlayhead(playback);
-
-  const { playing, pause, seek } = playback;
-  const { startMs, endMs } = range;
-  const hasPlayedOut = useAtPlayhead(playback, (positionMs) => playing && positionMs >= endMs);
-  useEffect(() => seek(startMs), [seek, startMs]);
-  useEffect(() => {
-    if (!hasPlayedOut) return;
-    pause();
-    seek(startMs);
-  }, [hasPlayedOut, pause, seek, startMs]);
+/** The preview, as large as the screen allows. A tap plays or pauses it. */
+export function RenderStage({ subject, request, playback }: Props) {
+  const window = useWindowDimensions();
+  const sideways = useSideways();
+  const size = SCENE_SIZES[request.aspect];
+  const heightAtFullWidth = ((window.width - 2 * space.l) * size.height) / size.width;
+  const height = Math.min(heightAtFullWidth, TALLEST_SHARE * window.height);
 
   return (
-    <>
-      <View style={styles.preview}>
-        <VideoFrame aspect={video.aspect}>
-          {(width) => <VideoPreview {...video} tMs={tMs} width={width} />}
-        </VideoFrame>
-      </View>
-      <Transport playback={playback} analysis={analysis} cues={cues} range={range} />
-    </>
+    <Pressable
+      accessible={false}
+      onPress={ignoringDoubleTaps(playback.playing ? playback.pause : playback.play)}
+      style={sideways ? styles.beside : { height }}
+    >
+      <VideoFrame aspect={request.aspect}>
+        {(width) => (
+          <VideoPreview subject={subject} request={request} playback={playback} width={width} />
+        )}
+      </VideoFrame>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: {
-    width: '100%',
-    aspectRatio: 16 / 9,
-    borderRadius: radius.large,
-    backgroundColor: colors.porch,
-  },
+  beside: { flex: 1 },
 });

@@ -9,7 +9,9 @@ import { Screen } from '../../ui/Screen';
 const MESSAGES: Record<RenderFailure, string> = {
   interrupted: 'The app was closed before the video was done.',
   noSpace: 'This phone ran out of space. Free some up, then try again.',
-  songMissing: 'The song file is missing. Relink it from its card in the Library, then try again.',
+  songMissing: 'A song file is missing. Relink it from its card in the Library, then try again.',
+  badPicture:
+    'This phone garbled the picture at this size, so the video was thrown away. Make it again in another shape or resolution.',
   other: 'Something went wrong. Close any app that uses the camera or plays video, then try again.',
 };
 

@@ -10,10 +10,11 @@ import { useApp } from '../../components/app/useApp';
 import { describeVideo } from '../../components/video/videoNames';
 import type { RenderJob } from '../../show/render';
 import { HelpButton } from '../../ui/HelpButton';
+import { Note } from '../../ui/Note';
 import { Prompt } from '../../ui/Prompt';
 import { RoundButton } from '../../ui/RoundButton';
 import { colors, space } from '../../ui/theme';
-import { videoPath } from '../../video/format';
+import { videoPath } from '../../video/videoFiles';
 
 export function FinishedVideo({ job, onDelete }: { job: RenderJob; onDelete: () => void }) {
   const { Player } = useApp().services.video;
@@ -41,6 +42,11 @@ export function FinishedVideo({ job, onDelete }: { job: RenderJob; onDelete: () 
       <Text variant="bodyMedium" style={styles.facts}>
         {describeVideo(job)}
       </Text>
+      {job.playlist && (
+        <Note icon="usb-flash-drive-outline">
+          Share it to a USB drive, and set the projector to repeat it.
+        </Note>
+      )}
       <SaveButton path={path} />
       <ShareButton path={path} />
       {asking && (

@@ -2,14 +2,18 @@ import { useState } from 'react';
 
 import { VIDEO_HELP } from './help';
 import { useApp } from '../../components/app/useApp';
+import { RightsReminder } from '../../components/sharing/RightsReminder';
 import { ActionButton } from '../../ui/ActionButton';
 import { useNotify } from '../../ui/Notices';
 import { Prompt } from '../../ui/Prompt';
 
 export function SaveButton({ path }: { path: string }) {
-  const { sharing, system } = useApp().services;
+  const { services, library } = useApp();
+  const { sharing, system } = services;
   const notify = useNotify();
-  const [state, setState] = useState<'ready' | 'saving' | 'saved' | 'denied'>('ready');
+  const [state, setState] = useState<'ready' | 'reminding' | 'saving' | 'saved' | 'denied'>(
+    'ready',
+  );
 
   async function save() {
     setState('saving');
@@ -19,6 +23,11 @@ export function SaveButton({ path }: { path: string }) {
       setState('ready');
       notify("Couldn't save to Photos. Check that the phone has free space.");
     }
+  }
+
+  function saveOrRemind() {
+    if (library.settings.get().rightsReminderSeen) void save();
+    else setState('reminding');
   }
 
   function openSettings() {
@@ -34,8 +43,11 @@ export function SaveButton({ path }: { path: string }) {
         help={VIDEO_HELP.save}
         loading={state === 'saving'}
         disabled={state !== 'ready'}
-        onPress={() => void save()}
+        onPress={saveOrRemind}
       />
+      {state === 'reminding' && (
+        <RightsReminder onContinue={() => void save()} onDismiss={() => setState('ready')} />
+      )}
       {state === 'denied' && (
         <Prompt
           title="Photos access is off"

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
-import { RIGHTS_REMINDER, VIDEO_HELP } from './help';
+import { VIDEO_HELP } from './help';
 import { useApp } from '../../components/app/useApp';
+import { RightsReminder } from '../../components/sharing/RightsReminder';
 import { ActionButton } from '../../ui/ActionButton';
 import { useNotify } from '../../ui/Notices';
-import { Prompt } from '../../ui/Prompt';
 
 /** Opens the share sheet. The first time, a reminder about music rights comes before it. */
 export function ShareButton({ path }: { path: string }) {
-  const { services, library, settings } = useApp();
+  const { services, library } = useApp();
   const notify = useNotify();
   const [state, setState] = useState<'ready' | 'reminding' | 'sharing'>('ready');
 
@@ -26,11 +26,6 @@ export function ShareButton({ path }: { path: string }) {
     else setState('reminding');
   }
 
-  function acceptReminder() {
-    settings.acceptRightsReminder();
-    share();
-  }
-
   return (
     <>
       <ActionButton
@@ -42,12 +37,7 @@ export function ShareButton({ path }: { path: string }) {
         onPress={shareOrRemind}
       />
       {state === 'reminding' && (
-        <Prompt
-          title="Before you share"
-          message={RIGHTS_REMINDER}
-          confirm={{ label: 'Continue', onPress: acceptReminder }}
-          onDismiss={() => setState('ready')}
-        />
+        <RightsReminder onContinue={share} onDismiss={() => setState('ready')} />
       )}
     </>
   );

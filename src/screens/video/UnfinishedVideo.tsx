@@ -1,47 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useDerivedValue } from 'react-native-reanimated';
 
 import { VIDEO_HELP } from './help';
+import { LatestFrame } from './LatestFrame';
 import { Showing } from './Showing';
 import { timeLeft } from './timeLeft';
-import type { Score } from '../../choreography/score';
 import { useApp } from '../../components/app/useApp';
 import { useSingle } from '../../components/app/useStored';
-import { VideoPreview } from '../../components/video/VideoPreview';
-import { mix } from '../../lib/curves';
 import type { RenderJob } from '../../show/render';
-import type { Show } from '../../show/show';
 import { ActionButton } from '../../ui/ActionButton';
 import { ProgressLine } from '../../ui/ProgressLine';
 import { colors, space } from '../../ui/theme';
 
 interface Props {
   job: RenderJob;
-  show: Show;
-  score: Score;
   onCancel: () => void;
 }
 
 /** Shows the frame that the job has come to, and how long the rest will take. */
-export function UnfinishedVideo({ job, show, score, onCancel }: Props) {
+export function UnfinishedVideo({ job, onCancel }: Props) {
   const progress = useSingle(useApp().renders.progress);
   const isWaiting = job.state === 'queued';
   const percent = isWaiting ? 0 : progress.percent;
 
-  const reachedMs = mix(job.startMs, job.endMs, percent / 100);
-  const tMs = useDerivedValue(() => reachedMs);
-
-  const picture = (width: number) => (
-    <VideoPreview
-      show={show}
-      score={score}
-      look={job.look}
-      aspect={job.aspect}
-      tMs={tMs}
-      width={width}
-    />
-  );
+  const picture = (width: number) =>
+    !isWaiting && progress.jpeg && <LatestFrame jpeg={progress.jpeg} width={width} />;
 
   return (
     <Showing aspect={job.aspect} picture={picture}>

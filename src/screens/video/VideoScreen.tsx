@@ -3,7 +3,6 @@ import { FinishedVideo } from './FinishedVideo';
 import { UnfinishedVideo } from './UnfinishedVideo';
 import { useApp } from '../../components/app/useApp';
 import { useRecord } from '../../components/app/useStored';
-import { ReadyShow } from '../../components/show/ReadyShow';
 import { useNotify } from '../../ui/Notices';
 import type { ScreenProps } from '../routes';
 
@@ -26,11 +25,5 @@ export function VideoScreen({ route, navigation }: ScreenProps<'Video'>) {
 
   if (job.state === 'done') return <FinishedVideo job={job} onDelete={onDelete} />;
   if (job.state === 'failed') return <FailedVideo job={job} onDelete={onDelete} />;
-  return (
-    <ReadyShow whole showId={job.showId} title="Video">
-      {({ show, score }) => (
-        <UnfinishedVideo job={job} show={show} score={score} onCancel={onCancel} />
-      )}
-    </ReadyShow>
-  );
+  return <UnfinishedVideo job={job} onCancel={onCancel} />;
 }

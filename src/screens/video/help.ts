@@ -1,14 +1,13 @@
-export const RIGHTS_REMINDER =
-  'Use music that you hold the rights to, and check before you share publicly. Sites may mute or remove a video with a song that belongs to someone else.';
+import { RIGHTS_ADVICE } from '../../components/sharing/rightsAdvice';
 
 export const VIDEO_HELP = {
   cancel: {
     title: 'Cancel a video',
-    body: 'Stops making the video and throws away the part that is done. To let it finish while you use the rest of the app, just go back.',
+    body: 'Stops making the video and throws away the part that is done. To let it finish while you use the rest of the app, just go back: it says when it is ready.',
   },
   retry: {
     title: 'Retry a video',
-    body: 'Makes the video again from its start, with the same choices and the show as it is now.',
+    body: 'Takes the video up again, with the same choices and the show as it is now.',
   },
   remove: {
     title: 'Delete a video',
@@ -16,10 +15,10 @@ export const VIDEO_HELP = {
   },
   save: {
     title: 'Save to Photos',
-    body: 'Puts a copy of the video in your photo library. The app can only add to it, and never sees your photos.',
+    body: 'Puts a copy of the video in your photo library. The app can only add to it, and sees no photo but one that you pick.',
   },
   share: {
     title: 'Share',
-    body: `Sends the video with any app on your phone, or saves it to Files or a USB drive.\n\n${RIGHTS_REMINDER}`,
+    body: `Sends the video with any app on your phone, or saves it to Files or a USB drive.\n\n${RIGHTS_ADVICE}`,
   },
 };

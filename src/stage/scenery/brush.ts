@@ -9,7 +9,7 @@ const SOURCE_ATOP: BlendMode.SrcATop = 9;
 type Point = [x: number, y: number];
 
 /** Colors by how far along they lie, in percent. */
-type Stops = Record<number, string>;
+export type Stops = Record<number, string>;
 
 /** A CSS color, or a straight or round gradient. */
 export type Ink =

@@ -53,7 +53,11 @@ export function textureOf(skia: SkiaApi, { image, pixels, bounds }: Sprite): SkP
   return paint;
 }
 
-export function drawSprite(canvas: SkCanvas, { image, pixels, bounds }: Sprite): void {
+export function drawSprite(
+  canvas: SkCanvas,
+  { image, pixels, bounds }: Sprite,
+  paint?: SkPaint,
+): void {
   'worklet';
-  canvas.drawImageRectOptions(image, pixels, bounds, SMOOTH, NO_MIPMAPS);
+  canvas.drawImageRectOptions(image, pixels, bounds, SMOOTH, NO_MIPMAPS, paint ?? null);
 }

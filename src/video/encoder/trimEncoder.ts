@@ -13,6 +13,7 @@ interface NativeResult {
 export interface VideoTrim {
   compress(uri: string, options: { bitrate: number; removeAudio: true }): Promise<NativeResult>;
   mixAudio(videoUri: string, soundUri: string): Promise<NativeResult>;
+  getFrameAt(uri: string, options: { time: number }): Promise<NativeResult>;
   listFiles(): Promise<string[]>;
 }
 
@@ -40,8 +41,8 @@ export function createTrimEncoder(
 
   async function removeLeftovers() {
     // The library's other files are songs that it is decoding.
-    const videos = (await native.listFiles()).filter((path) => path.endsWith('.mp4'));
-    for (const video of videos) await files.remove(inCache(video));
+    const ours = (await native.listFiles()).filter((path) => /\.(mp4|jpg)$/.test(path));
+    for (const path of ours) await files.remove(inCache(path));
   }
 
   // Android falls back to another codec whenever H.264 fails, even for one clip.
@@ -63,6 +64,17 @@ export function createTrimEncoder(
         await collect(native.compress(uriOf(aviPath), options), path);
       } finally {
         await files.remove(aviPath);
+      }
+    },
+
+    // This is the system's own decoder, and so sees what a viewer would.
+    async readFrame(clipPath, frame) {
+      try {
+        const time = Math.floor((frame * 1000) / FRAMES_PER_SECOND);
+        const { outputPath } = await native.getFrameAt(uriOf(clipPath), { time });
+        return await files.read(inCache(outputPath));
+      } finally {
+        await removeLeftovers();
       }
     },
 

@@ -3,19 +3,20 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { useApp } from '../../components/app/useApp';
+import { MAKING_HELP } from './help';
 import { formatTime } from '../../lib/formatTime';
+import type { Navigation } from '../../screens/routes';
 import { ActionButton } from '../../ui/ActionButton';
 import { Prompt } from '../../ui/Prompt';
 import { colors, space } from '../../ui/theme';
 import type { VideoLimits } from '../../unlock/limits';
 import type { Refusal, RenderRequest } from '../../video/request';
-import type { Navigation } from '../routes';
-import { RENDER_HELP } from './help';
+import { useApp } from '../app/useApp';
 
 const REFUSAL_TITLES: Record<Refusal['reason'], string> = {
   badRange: 'Nothing to render',
   tooLong: 'Too long for a free video',
+  tooLarge: 'Too large for one file',
   noSpace: 'Not enough space',
 };
 
@@ -62,7 +63,7 @@ export function MakeVideoButton({ request, limits }: Props) {
         <ActionButton
           emphasis="main"
           label="Make video"
-          help={RENDER_HELP.make}
+          help={MAKING_HELP.make}
           // A second tap, as the next screen slides in, would make the video twice.
           disabled={starting || !focused}
           loading={starting}

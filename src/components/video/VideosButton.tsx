@@ -3,17 +3,18 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
-import { RENDER_HELP } from './help';
-import { useApp } from '../../components/app/useApp';
-import { useRecords } from '../../components/app/useStored';
-import { describeVideo, ASPECT_NAMES } from '../../components/video/videoNames';
+import { MAKING_HELP } from './help';
+import { describeVideo, ASPECT_NAMES, nameOfVideo } from './videoNames';
+import type { Navigation } from '../../screens/routes';
 import type { RenderJob } from '../../show/render';
 import { ActionButton } from '../../ui/ActionButton';
 import { HelpButton } from '../../ui/HelpButton';
 import { Prompt } from '../../ui/Prompt';
+import { RoundButton } from '../../ui/RoundButton';
 import { Tappable } from '../../ui/Tappable';
 import { colors, radius, space } from '../../ui/theme';
-import type { Navigation } from '../routes';
+import { useApp } from '../app/useApp';
+import { useRecords } from '../app/useStored';
 
 const WHEN = { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' } as const;
 
@@ -22,12 +23,12 @@ function statusOf({ state, createdAt }: RenderJob): string {
   return state === 'failed' ? "Didn't finish" : 'Being made…';
 }
 
-/** A button that lists the show's videos, newest first. It appears with the first one. */
-export function EarlierVideos({ showId }: { showId: string }) {
+/** A button that lists a show's videos, or else all, newest first. It appears with the first one. */
+export function VideosButton({ showId }: { showId?: string }) {
   const { navigate } = useNavigation<Navigation>();
   const [open, setOpen] = useState(false);
   const jobs = useRecords(useApp().library.renders)
-    .filter((job) => job.showId === showId)
+    .filter((job) => !showId || job.showId === showId)
     .sort((a, b) => b.createdAt - a.createdAt);
   if (jobs.length === 0) return null;
 
@@ -36,18 +37,19 @@ export function EarlierVideos({ showId }: { showId: string }) {
     navigate('Video', { renderId });
   }
 
+  const button = {
+    icon: 'play-box-multiple-outline',
+    label: `Videos (${jobs.length})`,
+    onPress: () => setOpen(true),
+  };
+
   return (
     <>
-      <ActionButton
-        emphasis="plain"
-        icon="play-box-multiple-outline"
-        label={`Videos (${jobs.length})`}
-        onPress={() => setOpen(true)}
-      />
-      <HelpButton topic={RENDER_HELP.videos} />
+      {showId ? <ActionButton emphasis="plain" {...button} /> : <RoundButton {...button} />}
+      {showId && <HelpButton topic={MAKING_HELP.videos} />}
       {open && (
         <Prompt
-          title={RENDER_HELP.videos.title}
+          title={MAKING_HELP.videos.title}
           dismissLabel="Close"
           onDismiss={() => setOpen(false)}
         >
@@ -61,20 +63,26 @@ export function EarlierVideos({ showId }: { showId: string }) {
 }
 
 function VideoRow({ job, onPress }: { job: RenderJob; onPress: () => void }) {
+  const name = nameOfVideo(useApp().library.shows, job);
   const title = describeVideo(job);
   const status = statusOf(job);
   return (
     <Tappable
       borderless
       role="button"
-      aria-label={`${title}, ${ASPECT_NAMES[job.aspect]}, ${status}`}
+      aria-label={`${title}, ${ASPECT_NAMES[job.aspect]}, ${name}, ${status}`}
       onPress={onPress}
       style={styles.card}
     >
       <View style={styles.row}>
         <Icon source={`crop-${job.aspect}`} size={28} color={colors.lantern} />
         <View style={styles.words}>
-          <Text variant="bodyLarge">{title}</Text>
+          <Text variant="bodyLarge" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="bodyMedium" style={styles.status}>
+            {title}
+          </Text>
           <Text variant="bodyMedium" style={job.state === 'failed' ? styles.failed : styles.status}>
             {status}
           </Text>

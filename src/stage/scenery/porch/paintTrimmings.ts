@@ -1,4 +1,4 @@
-import type { Brush } from './brush';
+import type { Brush } from '../brush';
 
 const SWAG_WIDTH = 600;
 const SWAG_DROP = 76;
@@ -38,4 +38,20 @@ export function paintCobweb(brush: Brush, width: number): void {
     ),
   );
   brush.stroke([...spokes, ...rings].join(' '), 1.6, '#C5CEFF50');
+}
+
+const SPIDER_LEGS =
+  'M14 -8 Q38 -38 50 -10 M18 0 Q46 -16 56 12 M18 8 Q44 4 48 34 M12 16 Q32 22 32 46';
+
+/** A spider on its thread, which hangs from the top. */
+export function paintSpider(brush: Brush, x: number, y: number): void {
+  brush.stroke(`M${x} 0 V${y}`, 1.6, '#C5CEFF70');
+  for (const side of [1, -1]) {
+    brush.at([x, y], [side, 1], () => brush.stroke(SPIDER_LEGS, 4.5, '#07081A'));
+  }
+  brush.oval([x, y], [25, 27], { 60: '#07081A', 100: '#262448' });
+  for (const side of [1, -1]) {
+    brush.oval([x + 9 * side, y + 4], [7, 8], '#F4EFE1');
+    brush.oval([x + 9 * side + 2, y + 7], [3.2, 3.6], '#07081A');
+  }
 }

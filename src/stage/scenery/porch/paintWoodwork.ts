@@ -1,16 +1,12 @@
-import { chance } from '../../lib/curves';
-import type { Size } from '../layout';
-import { type Brush, downward } from './brush';
-import type { Step } from './seating';
+import { chance } from '../../../lib/curves';
+import type { Size } from '../../layout';
+import { type Brush, downward } from '../brush';
+import { paintFallenLeaves } from '../paintProps';
+import type { Step } from '../seating';
 
 const BALUSTER_PITCH = 67.5;
 const BOARD_WIDTH = 120;
 const GRAIN_LINES_PER_BOARD = 5;
-const FLOOR_PER_LEAF = 34_000;
-
-const LEAF =
-  'M0 -20 L5 -9 L12 -13 L10 -3 L20 -4 L13 6 L15 11 L2 10 L1 20 H-1 L-2 10 L-15 11 L-13 6 L-20 -4 L-10 -3 L-12 -13 L-5 -9Z';
-const LEAF_COLORS = ['#8A3C1A', '#9A6220', '#6C261C'] as const;
 
 export function paintRailing(brush: Brush, width: number, top: number, floorY: number): void {
   const rail = (y: number, height: number) =>
@@ -90,32 +86,39 @@ function paintRiser(brush: Brush, width: number, top: number, bottom: number) {
   );
 }
 
-function paintLeaves(brush: Brush, width: number, { backY, frontY }: Step) {
-  const depth = frontY - backY;
-  const leaves = Math.ceil((width * depth) / FLOOR_PER_LEAF);
-  for (let leaf = 0; leaf < leaves; leaf++) {
-    const id = Math.round(backY) + leaf;
-    const nearness = 0.25 + 0.6 * chance(31, id);
-    const size = 1.1 + (nearness * depth) / 220;
-    brush.at(
-      [(width * (leaf + chance(32, id))) / leaves, backY + nearness * depth],
-      [size, 0.5 * size],
-      () => {
-        brush.canvas.rotate(360 * chance(33, id), 0, 0);
-        brush.fill(LEAF, '#08040CB0', 3);
-        brush.fill(LEAF, LEAF_COLORS[leaf % LEAF_COLORS.length] ?? LEAF_COLORS[0]);
-        brush.stroke('M0 10 V-14 M0 8 L14 -1 M0 8 L-14 -1', 0.8, '#2A0E0890');
-      },
-    );
-  }
-}
-
 export function paintSteps(brush: Brush, { width }: Size, steps: Step[]): void {
   steps.forEach((step, index) => {
     // Lower steps are seen from more nearly above.
     paintTread(brush, width, step, step.backY - 360 - 160 * index);
-    paintLeaves(brush, width, step);
+    paintFallenLeaves(brush, width, step);
     const below = steps[index + 1];
     if (below) paintRiser(brush, width, step.frontY, below.backY);
   });
+}
+
+const POST_WIDTH = 46;
+const SCALLOP = 54;
+/** From the corner where the left post meets the roof. */
+const BRACKET = 'M0 150 Q18 18 150 0 M46 24 a22 22 0 1 0 0.1 0';
+
+/** The edge of the roof, down to `eaveY`, on a post at each side. */
+export function paintRoof(brush: Brush, width: number, eaveY: number, floorY: number): void {
+  for (const side of [1, -1]) {
+    brush.at([side > 0 ? 0 : width, eaveY], [side, 1], () => {
+      brush.at([POST_WIDTH - 14, -14], [1, 1], () => brush.stroke(BRACKET, 11, '#26254A'));
+      brush.box(0, 0, POST_WIDTH, floorY - eaveY, {
+        from: [0, 0],
+        to: [POST_WIDTH, 0],
+        stops: { 0: '#121126', 78: '#24234A', 100: '#6A6490' },
+      });
+    });
+  }
+  const scallops = `a${SCALLOP / 2} 22 0 0 0 ${SCALLOP} 0 `.repeat(Math.ceil(width / SCALLOP));
+  brush.fill(
+    `M0 0 V${eaveY} ${scallops} V0Z`,
+    downward(0, eaveY + 22, { 0: '#0C0A1A', 60: '#221C38', 100: '#5A4252' }),
+  );
+  for (const y of [0.3 * eaveY, 0.6 * eaveY, 0.9 * eaveY]) {
+    brush.stroke(`M0 ${y} H${width}`, 3, '#06040C90');
+  }
 }

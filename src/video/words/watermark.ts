@@ -1,7 +1,7 @@
-import type { Size } from '../stage/layout';
-import { paintOf } from '../stage/scenery/brush';
-import { paintSprite, type Sprite } from '../stage/scenery/sprite';
-import type { SkiaApi } from '../stage/skia';
+import type { Size } from '../../stage/layout';
+import { paintOf } from '../../stage/scenery/brush';
+import { paintSprite, type Sprite } from '../../stage/scenery/sprite';
+import type { SkiaApi } from '../../stage/skia';
 
 const APP_NAME = 'Singing Pumpkin Video';
 const FONT_SIZE = 32;

@@ -1,0 +1,31 @@
+import { writeWhole } from '../lib/writeWhole';
+import type { Files } from '../services/files';
+
+/** A folder for each unfinished video. Unlike other scratch files, these outlast a launch. */
+export const CLIPS_FOLDER = 'cache/clips';
+
+export const clipsFolder = (jobId: string) => `${CLIPS_FOLDER}/${jobId}`;
+
+export const clipPath = (folder: string, firstFrame: number) => `${folder}/clip-${firstFrame}.mp4`;
+
+export async function countClips(files: Files, folder: string): Promise<number> {
+  return (await files.namesIn(folder)).filter((name) => name.startsWith('clip-')).length;
+}
+
+export async function bytesIn(files: Files, folder: string): Promise<number> {
+  let bytes = 0;
+  for (const path of await files.list(folder)) bytes += (await files.sizeOf(path)) ?? 0;
+  return bytes;
+}
+
+/** Empties the folder, unless what an earlier run left there was made from the same `recipe`. */
+export async function keepClipsOf(files: Files, folder: string, recipe: unknown): Promise<void> {
+  const path = `${folder}/recipe.json`;
+  const wanted = new TextEncoder().encode(JSON.stringify(recipe));
+  if ((await files.sizeOf(path)) === wanted.length) {
+    const kept = await files.read(path);
+    if (kept.every((byte, index) => byte === wanted[index])) return;
+  }
+  await files.remove(folder);
+  await writeWhole(files, path, (writer) => writer.append(wanted));
+}

@@ -1,0 +1,65 @@
+import { planShots } from './camera/planShots';
+import { type FramedShot, frameShots } from './camera/views';
+import { compose, type SceneOptions } from './composition';
+import type { Analysis } from '../analysis/types';
+import type { EyeSettings } from '../choreography/eyes';
+import type { Score } from '../choreography/score';
+import { scoreFor } from '../choreography/scoreFor';
+import type { Span } from '../lib/spans';
+import { timedLines } from '../lyrics/timedLines';
+import type { Direction } from '../show/direction';
+import { type Cast, castOf } from '../show/newShow';
+import type { PorchPumpkins } from '../show/porch';
+import type { VideoStyle } from '../show/render';
+
+/** Who performs what. A video and its preview are both made from this, so they match. */
+export interface Subject {
+  show: Cast;
+  analysis: Analysis;
+  direction: Direction | undefined;
+  porchPumpkins: PorchPumpkins | null;
+  eyes: EyeSettings;
+}
+
+/** How the pumpkins and the camera move through a part of the song. */
+export interface Motion {
+  range: Span;
+  score: Score;
+  shots: FramedShot[];
+}
+
+/** A chat shows a video's first frame, so the pumpkins wake before it where the song has room. */
+const AWAKE_BEFORE_MS = 5000;
+
+export function sceneOf(subject: Subject, style: Omit<VideoStyle, 'camera'>): SceneOptions {
+  const { show, porchPumpkins, direction, analysis } = subject;
+  const { look, aspect, title, names, captions } = style;
+  const { pumpkins, pumpkinCount } = porchPumpkins ? castOf(porchPumpkins) : show;
+  return {
+    look,
+    aspect,
+    title,
+    names,
+    pumpkins: pumpkins.slice(0, pumpkinCount),
+    aligned: porchPumpkins?.layout ?? null,
+    lines: captions && direction?.lyrics ? timedLines(direction.lyrics, analysis) : [],
+  };
+}
+
+export function motionOf(
+  { show, analysis, direction, eyes }: Subject,
+  scene: SceneOptions,
+  { camera, startMs, endMs }: Span & Pick<VideoStyle, 'camera'>,
+): Motion {
+  const range = { startMs, endMs };
+  const faces = scene.pumpkins.map(({ face }) => face);
+  const cast = { ...show, pumpkinCount: Math.min(show.pumpkinCount, faces.length) };
+  const isScenic = scene.look !== 'projector';
+  const acted = isScenic ? { startMs: Math.max(0, startMs - AWAKE_BEFORE_MS), endMs } : range;
+  const { cues, score } = scoreFor({ show: cast, analysis, direction, eyes, faces, range: acted });
+  if (!camera || !isScenic) return { range, score, shots: [] };
+
+  const { size, setting, closeUpBand } = compose(scene);
+  const shots = planShots({ cues, beatsMs: analysis.beatsMs, range, pumpkinCount: faces.length });
+  return { range, score, shots: frameShots(shots, size, setting.seats, closeUpBand) };
+}
