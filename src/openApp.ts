@@ -8,6 +8,7 @@ import { createSettingsEdits } from './show/settingsEdits';
 import type { Show } from './show/show';
 import { createShowEdits } from './show/showEdits';
 import { startAnalyses } from './songs/analyses';
+import { startImports } from './songs/imports';
 import { type Replacement, replaceSong } from './songs/replaceSong';
 import { createSongImporter } from './songs/songImporter';
 import { createSongReader } from './songs/songReader';
@@ -47,6 +48,7 @@ export async function openApp(services: Services) {
     library,
     songs,
     analyses,
+    imports: startImports({ services, library, songs, analyses }),
     jokes,
     renders,
     videoChoices: createVideoChoiceEdits(services, library),

@@ -3,11 +3,14 @@ import { z } from 'zod';
 export const songRecord = z.object({
   id: z.string(),
   title: z.string(),
-  /** The user's own file, copied into app storage. */
+  artist: z.string().optional(),
+  /** The user's own file in app storage, or the sound of their video. */
   localPath: z.string(),
   /** The singer alone, where they were recorded apart. The mouths then follow this. */
   voicePath: z.string().nullable(),
   durationMs: z.number(),
+  /** Its file broke off before the song's end. */
+  isCutShort: z.boolean().optional(),
   analysisState: z.enum(['pending', 'ready', 'failed']),
   /** As its track has it, so that a launch finds the songs to renew without reading one. */
   modelVersion: z.number().default(1),

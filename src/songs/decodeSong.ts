@@ -1,52 +1,43 @@
-import type { Services } from '../services';
-import { ImportError, MAX_SONG_MINUTES } from './songErrors';
+import { type Codecs, type FileFacts, inspectFile } from './inspectFile';
+import { ImportError, MAX_SONG_MS } from './songErrors';
 import { requireSpaceFor } from './space';
 import type { Files } from '../services/files';
 import { openWav, type Wav } from '../sound/wav';
 
-type Codecs = Pick<Services, 'decoder' | 'files'>;
+/** More than any encoder's padding. */
+const LEAST_MISSING_MS = 500;
 
-/** The extra second is for encoders, which pad a song of exactly the limit past it. */
-const MAX_SONG_MS = MAX_SONG_MINUTES * 60_000 + 1000;
-
-/** The longest song at 512 kbit/s, which is more than mp3 or stereo AAC carries. */
-const MAX_STREAM_BYTES = (MAX_SONG_MS * 512) / 8;
-
-/**
- * Decodes a file that the user brought. If it isn't a song that the app can take, this throws an
- * `ImportError` and leaves nothing at `wavPath`.
- */
-export async function decodeSong(codecs: Codecs, path: string, wavPath: string): Promise<Wav> {
-  const { decoder, files } = codecs;
-  const sizeBytes = await files.sizeOf(path);
-  if (!sizeBytes) throw new ImportError('empty');
-
-  const statedMs = (await decoder.statedDurationMs(path)) ?? 0;
-  const seemsTooLong = statedMs > MAX_SONG_MS;
-  if (seemsTooLong && (sizeBytes > MAX_STREAM_BYTES || (await statesExactLength(files, path)))) {
-    throw new ImportError('tooLong');
-  }
-  await requireSpaceFor(files, Math.min(statedMs, MAX_SONG_MS));
-
-  try {
-    await decoder.decodeToWav(path, wavPath);
-  } catch (cause) {
-    if (seemsTooLong) throw new ImportError('tooLong', { cause });
-    await requireSpaceFor(files, statedMs);
-    throw new ImportError('notAudio', { cause });
-  }
-
-  const wav = await openWav(files, wavPath);
-  if (wav.durationMs > 0 && wav.durationMs <= MAX_SONG_MS) return wav;
-  await files.remove(wavPath);
-  throw new ImportError(wav.durationMs === 0 ? 'empty' : 'tooLong');
+/** Throws the `ImportError` that names the likely cause of the decoder's failure. */
+export async function explainFailure(
+  files: Files,
+  facts: FileFacts,
+  cause: unknown,
+): Promise<never> {
+  await requireSpaceFor(files, facts.statedMs);
+  throw new ImportError(facts.endsEarly ? 'cutShort' : 'notAudio', { cause });
 }
 
-/**
- * WAV and MP4 do, whatever they are named. The length of mp3 or raw AAC may be a guess from its
- * first frames, and a quiet opening makes that many times too long.
- */
-async function statesExactLength(files: Files, path: string): Promise<boolean> {
-  const start = String.fromCharCode(...(await files.read(path, { offset: 0, length: 8 })));
-  return start.startsWith('RIFF') || start.endsWith('ftyp');
+/** Decodes a file that the user brought. Throws an `ImportError` if the app can't take it. */
+export async function decodeSong(
+  codecs: Codecs,
+  path: string,
+  wavPath: string,
+  inspected?: FileFacts,
+): Promise<Wav> {
+  const { decoder, files } = codecs;
+  const facts = inspected ?? (await inspectFile(codecs, path));
+  await decoder
+    .decodeToWav(path, wavPath)
+    .catch((cause: unknown) => explainFailure(files, facts, cause));
+
+  const wav = await openWav(files, wavPath);
+  if (wav.durationMs === 0) throw new ImportError(facts.endsEarly ? 'cutShort' : 'empty');
+  if (wav.durationMs > MAX_SONG_MS) throw new ImportError('tooLong');
+  return wav;
+}
+
+export function isCutShort({ endsEarly, extension, statedMs }: FileFacts, decodedMs: number) {
+  // An m4a or a video that was trimmed still states its old length.
+  const statesOwnLength = extension === 'mp3' || extension === 'flac';
+  return endsEarly || (statesOwnLength && statedMs - decodedMs >= LEAST_MISSING_MS);
 }

@@ -1,9 +1,18 @@
 export const MAX_SONG_MINUTES = 15;
 
+/** The extra second is for encoders, which pad a song of exactly the limit past it. */
+export const MAX_SONG_MS = MAX_SONG_MINUTES * 60_000 + 1000;
+
 const MESSAGES = {
-  empty: 'This file is empty. Pick an mp3, m4a, wav or aac file with sound in it.',
+  canceled: 'The import was canceled.',
+  unreachable:
+    "This file couldn't be opened. If it is in the cloud or a chat, download it there first, then try again.",
+  cutShort:
+    'This file is cut short, and too little of it is there to play. Download it again, or ask for it to be sent again.',
+  silentVideo: 'This video has no sound. Pick one in which somebody sings or speaks.',
+  empty: 'This file is empty. Pick a song or a video with sound in it.',
   notAudio:
-    "This file isn't audio that the app can read. Pick an mp3, m4a, wav or aac file without copy protection.",
+    "This file isn't audio that the app can read. Pick a video, or a song without copy protection, such as an mp3, m4a or wav.",
   tooLong: `This song is longer than ${MAX_SONG_MINUTES} minutes. Pick a shorter one.`,
   noSpace: "There isn't enough free space on this phone. Free some up and try again.",
 };
@@ -16,6 +25,10 @@ export class ImportError extends Error {
   ) {
     super(MESSAGES[reason], options);
   }
+}
+
+export function stopIfCanceled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new ImportError('canceled');
 }
 
 export class SongMissingError extends Error {

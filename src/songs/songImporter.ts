@@ -1,12 +1,16 @@
 import { writeWhole } from '../lib/writeWhole';
 import type { Services } from '../services';
-import { decodeSong } from './decodeSong';
-import { ImportError } from './songErrors';
+import { COPIED } from './copyIn';
+import { decodeSong, explainFailure, isCutShort } from './decodeSong';
+import type { ImportJob } from './importQueue';
+import { type FileFacts, inspectFile } from './inspectFile';
+import { ImportError, stopIfCanceled } from './songErrors';
+import { namesOf } from './songNames';
 import { requireSpaceFor } from './space';
 import { MODEL_VERSION } from '../analysis/types';
 import type { PickedFile } from '../services/picker';
 import { type Direction, emptyDirection } from '../show/direction';
-import { extensionOf, titleOf } from '../show/names';
+import { extensionOf } from '../show/names';
 import { type Cast, castOf, newShow } from '../show/newShow';
 import type { Show } from '../show/show';
 import type { Song } from '../show/song';
@@ -14,20 +18,30 @@ import type { Library } from '../storage/library';
 import { decodedPath, sourcePath, voicePath } from '../storage/paths';
 import { removeSongFiles } from '../storage/songFiles';
 
-const DEMO_TITLE = 'Pumpkins on the Porch';
+export const DEMO_TITLE = 'Pumpkins on the Porch';
 const DEMO_CAST: Partial<Cast> = { pumpkinCount: 3, shareMode: 'auto' };
+
+/** An import's progress once only decoding is left. */
+const STORED = 0.75;
+
+export const isDemo = ({ title }: Song) => title === DEMO_TITLE;
+
+export type SongImporter = ReturnType<typeof createSongImporter>;
 
 type WriteTo = (path: string) => Promise<void>;
 
 interface Source {
   title: string;
+  artist?: string;
   extension: string;
+  /** Of the file that the sound came from, if it has been inspected. */
+  facts?: FileFacts;
   writeSound: WriteTo;
   /** The singer alone. If it is given, the mouths follow it and not the sound. */
   writeVoice?: WriteTo;
 }
 
-export interface Recording extends Omit<Source, 'extension'> {
+export interface Recording extends Pick<Source, 'title' | 'writeSound' | 'writeVoice'> {
   cast?: Partial<Cast>;
   direction?: Partial<Omit<Direction, 'id'>>;
 }
@@ -40,7 +54,7 @@ export function createSongImporter(
   services: Pick<Services, 'assets' | 'decoder' | 'files' | 'system'>,
   library: Library,
 ) {
-  const { assets, files, system } = services;
+  const { assets, decoder, files, system } = services;
 
   async function orLeaveNothing<Result>(songId: string, step: () => Promise<Result>) {
     try {
@@ -55,7 +69,8 @@ export function createSongImporter(
     }
   }
 
-  function storeFiles({ title, extension, writeSound, writeVoice }: Source): Promise<Song> {
+  function storeFiles(source: Source, job?: ImportJob): Promise<Song> {
+    const { title, artist, extension, facts, writeSound, writeVoice } = source;
     const id = system.newId();
     const localPath = sourcePath(id, extension);
     return orLeaveNothing<Song>(id, async () => {
@@ -63,25 +78,43 @@ export function createSongImporter(
       await library.saved();
       await writeSound(localPath);
       await writeVoice?.(voicePath(id));
-      const { durationMs } = await decodeSong(services, localPath, decodedPath(id));
+      stopIfCanceled(job?.signal);
+      job?.report('Reading the sound…', STORED);
+      const { durationMs } = await decodeSong(services, localPath, decodedPath(id), facts);
+      stopIfCanceled(job?.signal);
       return {
         id,
         title,
+        artist,
         localPath,
         voicePath: writeVoice ? voicePath(id) : null,
         durationMs,
+        isCutShort: facts && isCutShort(facts, durationMs),
         analysisState: 'pending',
         modelVersion: MODEL_VERSION,
       };
     });
   }
 
-  async function storePickedFile({ name, path }: PickedFile): Promise<Song> {
+  async function sourceOf({ name, path }: PickedFile): Promise<Source> {
+    const facts = await inspectFile(services, path);
+    const takenTitles = library.songs.all().map(({ title }) => title);
+    const known = { ...namesOf(name, facts, takenTitles), facts };
+    if (facts.isSoundOnly) {
+      const extension = facts.extension ?? extensionOf(name);
+      return { ...known, extension, writeSound: (to) => files.move(path, to) };
+    }
+    const writeSound: WriteTo = (to) =>
+      decoder.extractSound(path, to).catch((cause: unknown) => explainFailure(files, facts, cause));
+    return { ...known, extension: 'm4a', writeSound };
+  }
+
+  async function storePickedFile(picked: PickedFile, job?: ImportJob): Promise<Song> {
     try {
-      const writeSound: WriteTo = (to) => files.move(path, to);
-      return await storeFiles({ title: titleOf(name), extension: extensionOf(name), writeSound });
+      job?.report('Finding the sound…', COPIED);
+      return await storeFiles(await sourceOf(picked), job);
     } finally {
-      await files.remove(path);
+      await files.remove(picked.path);
     }
   }
 
@@ -117,8 +150,11 @@ export function createSongImporter(
   }
 
   return {
-    /** Stores a song's files but not its record: the first step of replacing a show's song. */
+    /** Stores a song's files but not its record. */
     storePickedFile,
+
+    /** Stores the record of a song whose files are stored, and a new show of it. */
+    addWithShow,
 
     /** Undoes `storePickedFile`. */
     discard: (song: Song) => removeSongFiles(files, song.id),

@@ -7,12 +7,12 @@ const BYTES_PER_MS = 2 * (48 * 2 + 16 * 2);
 /** Left for the database, and for the phone itself. */
 export const SPARE_BYTES = 20_000_000;
 
-/**
- * Throws unless there is room to decode and analyze a song this long. It is also how a failed
- * write is traced to a full disk, which each platform words differently.
- */
-export async function requireSpaceFor(files: Files, durationMs: number): Promise<void> {
-  if ((await files.freeBytes()) < SPARE_BYTES + durationMs * BYTES_PER_MS) {
-    throw new ImportError('noSpace');
-  }
+/** It is also how a failed write is traced to a full disk, which each platform words differently. */
+export async function requireFreeBytes(files: Files, bytes: number): Promise<void> {
+  if ((await files.freeBytes()) < SPARE_BYTES + bytes) throw new ImportError('noSpace');
+}
+
+/** Throws unless there is room to decode and analyze a song this long. */
+export function requireSpaceFor(files: Files, durationMs: number): Promise<void> {
+  return requireFreeBytes(files, durationMs * BYTES_PER_MS);
 }

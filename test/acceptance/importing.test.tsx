@@ -1,9 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 
+import { App } from '../../src/App';
 import { encodeSound } from '../support/encodeSound';
 import { createFakeSystem } from '../support/fakeSystem';
 import { launchApp } from '../support/launchApp';
 import { press } from '../support/press';
+import { openProjector, pressControl } from '../support/projector';
 import { seedShow } from '../support/seedShow';
 import { createTestServices } from '../support/services';
 
@@ -70,6 +72,56 @@ test('the demo song is analyzed and opens with three pumpkins', async () => {
   await press('Try the demo song');
 
   expect(await screen.findByRole('button', { name: 'Edit pumpkin 3' })).toBeOnTheScreen();
+});
+
+test('the demo song is no longer offered once the library has it', async () => {
+  await launchApp(withHeldModel().services);
+
+  await press('Try the demo song');
+  await press('Hide');
+
+  expect(screen.queryByRole('button', { name: 'Try the demo song' })).toBeNull();
+});
+
+test('a file that is slow to arrive can be canceled', async () => {
+  const { picker } = await launchApp();
+  picker.willPick('In the cloud.mp3', new Promise(() => {}));
+  await press('New Show');
+  await screen.findByText('In the cloud.mp3');
+
+  await press('Cancel');
+
+  expect(screen.getByRole('button', { name: 'New Show' })).toBeOnTheScreen();
+});
+
+test('a song whose sharing launched the app opens in the editor', async () => {
+  const services = createTestServices();
+  services.picker.shareFiles({ 'Boo.wav': oneSecond });
+
+  render(<App services={services} />);
+
+  expect(await theEditor()).toBeOnTheScreen();
+});
+
+test('a song that is shared in leaves the projector playing, without a word', async () => {
+  const { services } = await openProjector();
+  await pressControl('Play');
+
+  await act(async () => services.picker.shareFiles({ 'Boo.wav': oneSecond }));
+  await waitFor(() => expect(services.database.text.match(/ready/g)).toHaveLength(2));
+
+  expect(screen.queryByText(/Boo/)).toBeNull();
+  await pressControl('Pause');
+});
+
+test('the explanation of a shared link waits until the projector is left', async () => {
+  const { services } = await openProjector();
+
+  await act(async () => services.picker.shareText());
+  expect(screen.queryByText('The pumpkins need a file')).toBeNull();
+  await pressControl('Exit');
+
+  expect(await screen.findByText('The pumpkins need a file')).toBeOnTheScreen();
 });
 
 test('a file that is not audio is refused in plain words', async () => {

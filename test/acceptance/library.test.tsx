@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openLibrary } from '../../src/storage/library';
 import { launchApp } from '../support/launchApp';
+import { porchAt } from '../support/porch';
 import { press } from '../support/press';
 import { seedShow } from '../support/seedShow';
 import { seedVideo } from '../support/seedVideo';
@@ -30,8 +31,41 @@ test('a card gives the name, song, length and number of pumpkins', async () => {
   await launchWithShow({ name: 'Porch', title: 'Boo', durationMs: 65_000, pumpkinCount: 4 });
 
   expect(screen.getByRole('button', { name: 'Open Porch' })).toHaveTextContent(
-    'PorchBoo · 1:05 · 4 pumpkins',
+    'PorchBoo1:05 · 4 pumpkins',
   );
+});
+
+test("a card doesn't repeat a song's title that is the show's name", async () => {
+  await launchWithShow({ name: 'Boo', title: 'Boo' });
+
+  expect(screen.getByRole('button', { name: 'Open Boo' })).toHaveTextContent('Boo0:10 · 1 pumpkin');
+});
+
+test('a card shows the faces in their places on the porch', async () => {
+  await launchWithShow({
+    porch: porchAt([
+      { x: 1500, y: 300 },
+      { x: 400, y: 800 },
+    ]),
+  });
+
+  const [first, second] = screen.getAllByTestId('posterFace').map(({ props }) => props.style);
+
+  expect(first.left).toBeGreaterThan(second.left);
+  expect(first.top).toBeLessThan(second.top);
+});
+
+test('a search leaves only the shows that match', async () => {
+  const services = createTestServices();
+  for (const name of ['Bats', 'Cats', 'Ghosts', 'Owls', 'Witches']) {
+    await seedShow(services, { name, durationMs: 1000 });
+  }
+  await launchApp(services);
+
+  await press('Search');
+  fireEvent.changeText(screen.getByLabelText('Name, song or artist'), 'gho');
+
+  expect(screen.getByRole('button', { name: /^Open / })).toHaveTextContent(/^Ghosts/);
 });
 
 test('the demo song and greetings are still offered once there are shows', async () => {

@@ -1,15 +1,18 @@
+import { useEffect, useState } from 'react';
+
+import { DemoButton } from './DemoButton';
 import { LIBRARY_HELP } from './help';
 import { ImportPrompt } from './ImportPrompt';
+import { NewShowFooter } from './NewShowFooter';
 import { PorchPicture } from './PorchPicture';
 import { Shortcuts } from './Shortcuts';
 import { ShowList } from './ShowList';
 import { UnreadableNote } from './UnreadableNote';
-import { useSongImport } from './useSongImport';
+import { useImportEndings } from './useImports';
 import { Welcome } from './Welcome';
 import { useApp } from '../../components/app/useApp';
 import { useRecords } from '../../components/app/useStored';
 import { VideosButton } from '../../components/video/VideosButton';
-import { ActionButton } from '../../ui/ActionButton';
 import { HelpButton } from '../../ui/HelpButton';
 import { RoundButton } from '../../ui/RoundButton';
 import { Screen } from '../../ui/Screen';
@@ -17,11 +20,16 @@ import { useSideways } from '../../ui/useSideways';
 import type { ScreenProps } from '../routes';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
-  const shows = useRecords(useApp().library.shows);
-  const { state, actions } = useSongImport();
+  const { imports, library } = useApp();
+  const shows = useRecords(library.shows);
+  const [search, setSearch] = useState<string | null>(null);
   const sideways = useSideways();
   const isEmpty = shows.length === 0;
-  const isOpening = state.step === 'opening';
+  if (isEmpty && search !== null) setSearch(null);
+
+  useImportEndings();
+  // A search would hide a song that is shared in, and its progress.
+  useEffect(() => imports.onProgress(() => setSearch(null)), [imports]);
 
   return (
     <Screen
@@ -39,32 +47,25 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
           />
         </>
       }
-      stage={isEmpty ? <PorchPicture /> : sideways && <Shortcuts roomy onDemo={actions.demo} />}
-      footer={
-        <ActionButton
-          emphasis="main"
-          icon="plus"
-          label={isOpening ? 'Opening the song…' : 'New Show'}
-          loading={isOpening}
-          help={LIBRARY_HELP.newShow}
-          onPress={actions.newShow}
-        />
-      }
+      stage={isEmpty ? <PorchPicture /> : sideways && <Shortcuts roomy />}
+      footer={search === null && <NewShowFooter />}
     >
       {isEmpty ? (
         <>
           <UnreadableNote />
           <Welcome />
-          <Shortcuts roomy={!sideways} onDemo={actions.demo} />
+          <DemoButton />
+          <Shortcuts />
         </>
       ) : (
         <ShowList
           shows={shows}
-          header={!sideways && <Shortcuts onDemo={actions.demo} />}
-          onChangeSong={actions.pickReplacement}
+          header={!sideways && <Shortcuts />}
+          search={search}
+          onSearch={setSearch}
         />
       )}
-      <ImportPrompt state={state} actions={actions} />
+      <ImportPrompt />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import square from './pictures/porch-square.jpg';
 import { radius, space } from '../../ui/theme';
 
 /** The height that the rest of the empty Library needs, at the usual text size. */
-const OTHER_CONTENT_HEIGHT = 430;
+const OTHER_CONTENT_HEIGHT = 445;
 
 /** The square picture can be cropped this much before a pumpkin loses its foot. */
 const WIDEST_CROP = 1.22;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
+import { useApp } from '../../components/app/useApp';
 import { Tappable } from '../../ui/Tappable';
 import { colors, MAX_LABEL_SCALE, radius, space } from '../../ui/theme';
 import type { Navigation } from '../routes';
@@ -12,15 +13,19 @@ const MAX_FONT_SCALE_IN_ONE_ROW = 1.2;
 interface Props {
   /** Two rows of wide tiles, in place of one row of small ones. */
   roomy?: boolean;
-  onDemo: () => void;
 }
 
-export function Shortcuts({ roomy = false, onDemo }: Props) {
+export function Shortcuts({ roomy = false }: Props) {
+  const { imports } = useApp();
   const { navigate } = useNavigation<Navigation>();
   const { fontScale } = useWindowDimensions();
   const wide = roomy || fontScale > MAX_FONT_SCALE_IN_ONE_ROW;
   const shortcuts = [
-    { icon: 'music-note', label: 'Try the demo song', onPress: onDemo },
+    {
+      icon: 'movie-open-outline',
+      label: 'Video from Photos',
+      onPress: () => imports.pickSongs('photos'),
+    },
     { icon: 'account-voice', label: 'Record a greeting', onPress: () => navigate('Greeting') },
     { icon: 'microphone-variant', label: 'Karaoke', onPress: () => navigate('Karaoke') },
     { icon: 'playlist-music', label: 'Playlist', onPress: () => navigate('Playlist') },

@@ -3,46 +3,48 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { describeAnalysis } from '../../components/show/describeAnalysis';
-import { useSongStatus } from '../../components/show/useSongStatus';
-import { useStaging } from '../../components/stage/useStaging';
-import { formatTime } from '../../lib/formatTime';
-import type { Show } from '../../show/show';
-import { ActionButton } from '../../ui/ActionButton';
-import { RoundButton } from '../../ui/RoundButton';
-import { colors, space, TOUCH_SIZE } from '../../ui/theme';
-import type { Navigation } from '../routes';
-import { LIBRARY_HELP } from './help';
+import { cardColor } from './cardColor';
+import { CardStatus } from './CardStatus';
 import { ShowPoster } from './ShowPoster';
 import { SwipeActions } from './SwipeActions';
 import { useApp } from '../../components/app/useApp';
-import { useAnalysisStatus } from '../../components/show/useAnalysisStatus';
-import { isUnderWay } from '../../songs/analysisQueue';
-import { ProgressLine } from '../../ui/ProgressLine';
+import { useSongStatus } from '../../components/show/useSongStatus';
+import { useStaging } from '../../components/stage/useStaging';
+import { formatTime } from '../../lib/formatTime';
+import { showName } from '../../show/names';
+import type { Show } from '../../show/show';
+import type { Song } from '../../show/song';
+import { RoundButton } from '../../ui/RoundButton';
 import { Tappable } from '../../ui/Tappable';
+import { colors, space, TOUCH_SIZE } from '../../ui/theme';
+import type { Navigation } from '../routes';
 
 export type ShowAction = 'options' | 'sing' | 'rename' | 'duplicate' | 'delete' | 'changeSong';
-
-const PROBLEMS = {
-  missing: { message: 'Song file missing', remedy: 'Relink', color: colors.danger },
-  failed: { message: 'Analysis failed', remedy: 'Analyze again', color: colors.danger },
-  unfinished: { message: 'Analysis not finished', remedy: 'Analyze', color: colors.mist },
-};
 
 interface Props {
   show: Show;
   onAction: (action: ShowAction, show: Show) => void;
 }
 
+/** The lines under a show's name. They give the song's title only where the name doesn't. */
+function detailsOf(show: Show, song: Song | undefined, partCount: number): string[] {
+  const pumpkins = partCount === 1 ? '1 pumpkin' : `${partCount} pumpkins`;
+  if (!song) return [pumpkins];
+  const title = show.name.startsWith(showName(song.title)) ? '' : song.title;
+  return [
+    [title, song.artist].filter(Boolean).join(' · '),
+    `${formatTime(song.durationMs)} · ${pumpkins}`,
+    song.isCutShort ? 'File cut short' : '',
+  ].filter(Boolean);
+}
+
 export const ShowCard = memo(function ShowCard({ show, onAction }: Props) {
   const navigation = useNavigation<Navigation>();
   const { song, problem } = useSongStatus(show.songId);
   const { analyses } = useApp();
-  const analysis = useAnalysisStatus(show.songId);
   const [swiped, setSwiped] = useState(false);
-  const { partCount } = useStaging(show);
-  const pumpkins = partCount === 1 ? '1 pumpkin' : `${partCount} pumpkins`;
-  const facts = song ? ` · ${formatTime(song.durationMs)} · ${pumpkins}` : pumpkins;
+  const staging = useStaging(show);
+  const details = detailsOf(show, song, staging.partCount);
 
   function analyze() {
     void analyses.analyze(show.songId);
@@ -61,84 +63,54 @@ export const ShowCard = memo(function ShowCard({ show, onAction }: Props) {
       onDelete={() => onAction('delete', show)}
       onSwipedChange={setSwiped}
     >
-      <View style={styles.card}>
-        <Tappable
-          role="button"
-          aria-label={`Open ${show.name}`}
-          accessibilityHint={`${song?.title ?? ''}${facts}`}
-          disabled={swiped}
-          onPress={open}
-        >
-          <View>
-            <ShowPoster show={show} lit={!problem} />
-            <View style={styles.words}>
-              <Text variant="titleMedium" numberOfLines={2}>
-                {show.name}
-              </Text>
-              <View style={styles.facts}>
-                <Text variant="bodyMedium" numberOfLines={1} style={[styles.quiet, styles.title]}>
-                  {song?.title}
+      <View style={{ backgroundColor: cardColor(show) }}>
+        <View style={styles.main}>
+          <Tappable
+            role="button"
+            aria-label={`Open ${show.name}`}
+            accessibilityHint={details.join(', ')}
+            disabled={swiped}
+            onPress={open}
+          >
+            <View style={styles.row}>
+              <ShowPoster staging={staging} lit={!problem} />
+              <View style={styles.words}>
+                <Text variant="titleMedium" numberOfLines={2} style={styles.name}>
+                  {show.name}
                 </Text>
-                <Text variant="bodyMedium" style={styles.quiet}>
-                  {facts}
-                </Text>
+                {details.map((line, index) => (
+                  <Text key={index} variant="bodySmall" numberOfLines={1} style={styles.detail}>
+                    {line}
+                  </Text>
+                ))}
               </View>
             </View>
+          </Tappable>
+          <View style={styles.options}>
+            <RoundButton
+              icon="dots-vertical"
+              label={`Options for ${show.name}`}
+              onPress={() => onAction('options', show)}
+            />
           </View>
-        </Tappable>
-        <View style={styles.options}>
-          <RoundButton
-            icon="dots-vertical"
-            label={`Options for ${show.name}`}
-            onPress={() => onAction('options', show)}
-          />
         </View>
+        {problem && <CardStatus songId={show.songId} problem={problem} onRemedy={open} />}
       </View>
-      {problem && isUnderWay(analysis) && <AnalysisLine {...describeAnalysis(analysis)} />}
-      {problem && !isUnderWay(analysis) && (
-        <View style={[styles.card, styles.problem]}>
-          <Text variant="labelLarge" style={{ color: PROBLEMS[problem].color }}>
-            {PROBLEMS[problem].message}
-          </Text>
-          <ActionButton
-            label={PROBLEMS[problem].remedy}
-            help={problem === 'missing' ? LIBRARY_HELP.relink : undefined}
-            onPress={open}
-          />
-        </View>
-      )}
     </SwipeActions>
   );
 });
 
-function AnalysisLine({ label, done }: { label: string; done: number }) {
-  return (
-    <View style={[styles.card, styles.analysis]}>
-      <Text variant="labelLarge" style={styles.quiet}>
-        {label}
-      </Text>
-      <ProgressLine label={label} progress={done} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  card: { backgroundColor: colors.porch },
-  words: { gap: 2, paddingVertical: space.m, paddingLeft: space.l, paddingRight: TOUCH_SIZE },
-  facts: { flexDirection: 'row' },
-  quiet: { color: colors.mist, flexShrink: 0, maxWidth: '100%' },
-  title: { flexShrink: 1 },
-  options: { position: 'absolute', right: 0, bottom: space.m },
-  analysis: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.l },
-  problem: {
+  main: { justifyContent: 'center' },
+  row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.s,
+    gap: space.m,
     padding: space.s,
-    paddingLeft: space.l,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.line,
+    paddingRight: TOUCH_SIZE - space.m,
   },
+  words: { flex: 1, gap: 2 },
+  name: { fontSize: 16, lineHeight: 20 },
+  detail: { color: colors.mist },
+  options: { position: 'absolute', right: 0 },
 });

@@ -1,36 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import { DeletePrompt } from './DeletePrompt';
+import { DemoButton } from './DemoButton';
 import { LIBRARY_HELP } from './help';
+import { SearchField } from './SearchField';
 import { type ShowAction, ShowCard } from './ShowCard';
 import { ShowOptions } from './ShowOptions';
 import { UnreadableNote } from './UnreadableNote';
 import { useApp } from '../../components/app/useApp';
 import { RenamePrompt } from '../../components/show/RenamePrompt';
+import { searchShows } from '../../show/searchShows';
 import type { Show } from '../../show/show';
 import { newestFirst } from '../../show/showEdits';
 import { Field } from '../../ui/Field';
+import { Note } from '../../ui/Note';
+import { RoundButton } from '../../ui/RoundButton';
 import { space } from '../../ui/theme';
 import type { Navigation } from '../routes';
 
 /** As many as the tallest phone shows. */
-const CARDS_PER_SCREEN = 4;
+const CARDS_PER_SCREEN = 8;
+
+/** Fewer than this are all in view. */
+const LEAST_SHOWS_TO_SEARCH = 5;
 
 interface Props {
   shows: readonly Show[];
   /** Scrolls away above the cards. */
   header: ReactNode;
-  onChangeSong: (show: Show) => void;
+  /** Null unless the user is searching. */
+  search: string | null;
+  onSearch: (search: string | null) => void;
 }
 
-export function ShowList({ shows, header, onChangeSong }: Props) {
+export function ShowList({ shows, header, search, onSearch }: Props) {
   const app = useApp();
   const navigation = useNavigation<Navigation>();
   const list = useRef<FlatList<Show>>(null);
   const [asking, setAsking] = useState<{ action: ShowAction; show: Show }>();
-  const ordered = useMemo(() => newestFirst(shows), [shows]);
+  const ordered = useMemo(
+    () => newestFirst(searchShows(shows, app.library.songs.get, search ?? '')),
+    [app, search, shows],
+  );
   const dismiss = () => setAsking(undefined);
 
   const newestId = ordered[0]?.id;
@@ -40,31 +53,49 @@ export function ShowList({ shows, header, onChangeSong }: Props) {
 
   const onAction = useCallback(
     (action: ShowAction, show: Show) => {
+      Keyboard.dismiss();
       setAsking(undefined);
       if (action === 'duplicate') app.shows.duplicate(show);
       else if (action === 'sing') navigation.navigate('Karaoke', { showId: show.id });
-      else if (action === 'changeSong') onChangeSong(show);
+      else if (action === 'changeSong') app.imports.pickReplacement(show);
       else setAsking({ action, show });
     },
-    [app, navigation, onChangeSong],
+    [app, navigation],
+  );
+
+  const heading = (
+    <View style={styles.header}>
+      {header}
+      <UnreadableNote />
+      <Field
+        help={LIBRARY_HELP.shows}
+        trailing={
+          shows.length >= LEAST_SHOWS_TO_SEARCH && (
+            <RoundButton icon="magnify" label="Search" onPress={() => onSearch('')} />
+          )
+        }
+      />
+    </View>
   );
 
   return (
     <>
+      {search !== null && (
+        <SearchField search={search} onChange={onSearch} onClose={() => onSearch(null)} />
+      )}
       <FlatList
         ref={list}
         data={ordered}
         renderItem={({ item }) => <ShowCard show={item} onAction={onAction} />}
         ItemSeparatorComponent={Gap}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {header}
-            <UnreadableNote />
-            <Field help={LIBRARY_HELP.shows} />
-          </View>
-        }
+        ListHeaderComponent={search === null ? heading : null}
+        ListFooterComponent={search === null ? DemoButton : null}
+        ListFooterComponentStyle={styles.footer}
+        ListEmptyComponent={<Note icon="magnify">No show matches that. Try fewer letters.</Note>}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         initialNumToRender={CARDS_PER_SCREEN}
-        maxToRenderPerBatch={2}
+        maxToRenderPerBatch={CARDS_PER_SCREEN / 2}
         windowSize={3}
         contentContainerStyle={styles.content}
       />
@@ -84,5 +115,6 @@ function Gap() {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.l, paddingBottom: space.s },
   header: { gap: space.s },
-  gap: { height: space.m },
+  footer: { paddingTop: space.m },
+  gap: { height: space.s },
 });

@@ -4,7 +4,8 @@ export const LIBRARY_HELP = {
   newShow: {
     title: 'New Show',
     body: [
-      `Pick an mp3, m4a, wav or aac file of up to ${MAX_SONG_MINUTES} minutes. The app finds the singer right on this phone, and nothing is uploaded.`,
+      `Pick songs, videos or voice messages of up to ${MAX_SONG_MINUTES} minutes each. The app finds the singer right on this phone, and nothing is uploaded.`,
+      'For a file in a chat or another app, tap Share or Open in there, and choose this app.',
       "Songs inside streaming apps are locked and can't be picked. Use music that you hold the rights to.",
     ].join('\n\n'),
   },
@@ -12,6 +13,7 @@ export const LIBRARY_HELP = {
     title: 'More ways to play',
     body: [
       'Try the demo song: makes a show from a short Halloween song that comes with the app.',
+      'Video from Photos: makes a show from the sound of a video. The app keeps only the sound.',
       'Record a greeting: turns your own voice into a show.',
       'Karaoke: the pumpkins mouth along as you sing.',
       'Playlist: plays your shows one after another, all night.',
