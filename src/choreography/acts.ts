@@ -11,6 +11,8 @@ export interface Act extends Span {
   size?: number;
   /** -1 mirrors the move. */
   side?: number;
+  /** 0.5 makes a loop and its fades take twice as long. */
+  speed?: number;
 }
 
 /** Acts in order of their starts, as columns, so that the UI thread gets each column in one copy. */
@@ -26,6 +28,7 @@ export interface ActTrack {
   toward: Uint8Array;
   size: Float32Array;
   side: Int8Array;
+  speed: Float32Array;
 }
 
 const MOVE_INDEXES = new Map(MOVE_NAMES.map((name, index) => [name, index]));
@@ -55,6 +58,7 @@ export function trackOf(acts: readonly Act[]): ActTrack {
     toward: new Uint8Array(length),
     size: new Float32Array(length),
     side: new Int8Array(length),
+    speed: new Float32Array(length),
   };
   let allOverMs = -Infinity;
   [...acts]
@@ -69,6 +73,7 @@ export function trackOf(acts: readonly Act[]): ActTrack {
       track.toward[index] = act.toward ? bitsOf(act.toward) : 0;
       track.size[index] = act.size ?? 1;
       track.side[index] = act.side ?? 1;
+      track.speed[index] = act.speed ?? 1;
     });
   return track;
 }

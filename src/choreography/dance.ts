@@ -7,8 +7,8 @@ import { easeInOut, mix } from '../lib/curves';
 const SWAY_DEG = 4;
 
 /** How big a dance is in the softest music, and in the fullest. */
-const SOFTEST = 0.35;
-const FULLEST = 1.15;
+const SOFTEST = 0.45;
+const FULLEST = 1.2;
 
 /** How much higher a candle burns in the fullest music than in the softest. */
 const CANDLE_SWELL = 1.6;
@@ -21,10 +21,10 @@ export function danceSizeAt(swell: number): number {
 /** Adds what the music does to everyone. It comes after the gestures, which may hold a dancer still. */
 export function dance(cast: Acting[], dances: ActTrack, now: MusicNow): void {
   'worklet';
-  const { beats, steps, swell, playing } = now;
+  const { beats, swell, playing } = now;
   const size = playing * danceSizeAt(swell);
   const sizes = cast.map(({ expression }) => size * (1 - easeInOut(expression.still)));
-  playActs(cast, dances, steps * BEAT, sizes);
+  playActs(cast, dances, beats * BEAT, sizes);
 
   // Furthest over on each beat, to the right and left by turns.
   const swayDeg = SWAY_DEG * playing * Math.cos(Math.PI * beats);

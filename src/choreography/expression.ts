@@ -43,6 +43,8 @@ export const NEUTRAL = {
   smile: 0,
   /** The right corner rises. */
   smirk: 0,
+  /** The mouth draws in, small and tight. */
+  purse: 0,
   /** The mouth opens wide, as in a laugh. */
   gape: 0,
   /** The mouth opens round, as in a yawn. */
@@ -84,6 +86,6 @@ export const ASLEEP: Expression = {
   chin: -0.5,
   stretch: -0.3,
   lids: 1,
-  smile: -0.25,
+  purse: 0.5,
   dim: 0.6,
 };

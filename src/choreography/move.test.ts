@@ -2,7 +2,7 @@ import { NEUTRAL } from './expression';
 import { addMove, moveFrom } from './move';
 import { MOVES } from './moves';
 import { DANCES } from './moves/dances';
-import { LISTENING, REACTIONS } from './moves/listening';
+import { LISTENING, MANNERS, REACTIONS } from './moves/listening';
 
 function played(sheet, sinceMs, side = 1) {
   const expression = { ...NEUTRAL };
@@ -32,5 +32,7 @@ test('a mirrored move turns the other way, and still lifts the chin', () => {
 test("no listener's move opens the mouth", () => {
   const opensMouth = (name) =>
     MOVES[name].curves.some(({ channel }) => ['gape', 'round', 'tongue'].includes(channel));
-  expect(Object.keys({ ...REACTIONS, ...LISTENING, ...DANCES }).filter(opensMouth)).toEqual([]);
+  expect(
+    Object.keys({ ...MANNERS, ...REACTIONS, ...LISTENING, ...DANCES }).filter(opensMouth),
+  ).toEqual([]);
 });

@@ -1,12 +1,10 @@
-import { beatsAt, tempoOf } from '../analysis/beatTimes';
+import { beatsAt } from '../analysis/beatTimes';
 import { type Analysis, FULL_INTENSITY, INTENSITY_RATE_HZ } from '../analysis/types';
 import { clamp, easeInOut, mix } from '../lib/curves';
 
 /** The band, as a dancer hears it. Its tracks run from 0 to 1, a value each `STEP_MS`. */
 export interface Music {
   beatsMs: Uint32Array;
-  /** 2 in a song so fast that a dance takes every other beat. */
-  beatsPerStep: number;
   /** How full the music is, over a bar or so. */
   swell: Float32Array;
   /** 0 in a break, and in speech. */
@@ -14,17 +12,13 @@ export interface Music {
 }
 
 export interface MusicNow {
-  /** How many beats have gone by, and how many of those that dances count. */
+  /** How many beats have gone by. */
   beats: number;
-  steps: number;
   swell: number;
   playing: number;
 }
 
 export const STEP_MS = 1000 / INTENSITY_RATE_HZ;
-
-/** A head that bobs faster than this seems to shake. */
-const FASTEST_DANCE_BPM = 148;
 
 /** With no known tempo, pumpkins sway at a ballad's. */
 const EASY_BEAT_MS = 830;
@@ -64,7 +58,6 @@ export function musicOf({ beatsMs, intensity }: Pick<Analysis, 'beatsMs' | 'inte
   );
   return {
     beatsMs: Uint32Array.from(beatsMs),
-    beatsPerStep: tempoOf(beatsMs) > FASTEST_DANCE_BPM ? 2 : 1,
     swell: meanAround(levels, SWELL_REACH_MS),
     playing: meanAround(playing, STOPPING_REACH_MS),
   };
@@ -80,17 +73,15 @@ export function levelAt(track: Float32Array, tMs: number): number {
 
 export function musicAt(music: Music, tMs: number): MusicNow {
   'worklet';
-  const beats = beatsAt(music.beatsMs, tMs);
   return {
-    beats,
-    steps: beats / music.beatsPerStep,
+    beats: beatsAt(music.beatsMs, tMs),
     swell: levelAt(music.swell, tMs),
     playing: levelAt(music.playing, tMs),
   };
 }
 
-/** Music that can't be heard in advance is swayed to, and no dance is ever due in it. */
+/** Music that can't be heard in advance can still be swayed to. */
 export function unknownMusicAt(tMs: number): MusicNow {
   'worklet';
-  return { beats: tMs / EASY_BEAT_MS, steps: -Infinity, swell: 0.5, playing: 1 };
+  return { beats: tMs / EASY_BEAT_MS, swell: 0.5, playing: 1 };
 }

@@ -81,11 +81,12 @@ export function playActs(cast: Acting[], track: ActTrack, tMs: number, sizes?: n
 
     const who = track.who[act] ?? 0;
     const toward = track.toward[act] ?? 0;
-    const lengthMs = endMs - startMs;
+    const speed = track.speed[act] ?? 1;
+    const lengthMs = speed * (endMs - startMs);
     for (let index = 0; index < cast.length; index++) {
       const acting = cast[index];
       if (!acting || !(who & bitOf(index + 1))) continue;
-      const sinceMs = tMs - acting.actor.lagMs - startMs;
+      const sinceMs = speed * (tMs - acting.actor.lagMs - startMs);
       const size = (track.size[act] ?? 1) * (sizes?.[index] ?? 1);
       addMove(acting.expression, MOVES[name], sinceMs, lengthMs, size, track.side[act] ?? 1);
       if (toward) addLook(acting, toward, sinceMs, lengthMs - sinceMs);

@@ -17,7 +17,7 @@ export interface Company extends Omit<Cast, 'pumpkins'> {
 const ENERGY_LEVELS: Record<Energy, { size: number; playfulness: number }> = {
   calm: { size: 0.5, playfulness: 0.35 },
   lively: { size: 1, playfulness: 0.75 },
-  wild: { size: 1.55, playfulness: 1 },
+  wild: { size: 1.45, playfulness: 1 },
 };
 
 /** The company as frames need it, and as planning does. */

@@ -27,8 +27,8 @@ const FIT = { scale: 0.93, shiftY: -1 };
 const TURN = { x: 30, y: 19 };
 /** How far a head turns to someone that it faces. */
 const FACING = { x: 0.6, y: 0.5 };
-const SLIDE = 8;
-const BOB = 8;
+const SLIDE = 10;
+const BOB = 10;
 const STRETCH = 0.07;
 
 /** The turn alone, for a face on a drawn pumpkin whose whole body makes the other moves. */

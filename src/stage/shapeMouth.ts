@@ -15,6 +15,9 @@ const SMILE = 11;
 const FROWN = 32;
 const SMIRK = { lift: 11, pull: 10 };
 
+/** The share by which a pursed mouth shrinks. */
+const PURSE = 0.5;
+
 /** A tooth stops just short of the other lip, so the outline never crosses itself. */
 const LONGEST_BITE = 0.92;
 
@@ -60,12 +63,14 @@ export function shapeMouth(style: MouthStyle, mouth: Mouth, expression: Expressi
   // A round mouth has no corners to show a feeling with.
   const smile = mouth.grin * Math.tanh(1.2 * expression.smile);
   const smirk = mouth.grin * Math.tanh(1.2 * expression.smirk);
+  const purse = mouth.grin * Math.tanh(1.2 * expression.purse);
   const frown = Math.max(0, -smile);
   // Left as far open as a grin, a frown would look like a sung note.
-  const drop = FULL_JAW_DROP * mouth.jaw * (1 - 0.55 * frown * frown);
-  const grin = mix(style.grin * mouth.grin, -FROWN, frown * frown) + SMILE * smile;
+  const drop = FULL_JAW_DROP * mouth.jaw * (1 - 0.35 * frown * frown - 0.12 * purse);
+  const curve = mix(style.grin * mouth.grin, -FROWN, frown * frown) + SMILE * smile;
+  const grin = curve * (1 - PURSE * purse);
   const narrowing = 0.1 * smile - 0.2 * frown * frown - 0.2 * smirk * smirk;
-  const halfWidth = style.halfWidth * mouth.width * (1 + narrowing);
+  const halfWidth = style.halfWidth * mouth.width * (1 + narrowing) * (1 - PURSE * purse);
   const height = arch + drop;
   // As in a skull, the upper lip rises only a little, and the jaw does the rest.
   const top = MOUTH_Y + 0.25 * Math.max(0, grin) - 0.28 * height;

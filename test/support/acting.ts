@@ -35,7 +35,7 @@ const MOST_IN_A_FRAME = {
   ...{ turn: 0.25, chin: 0.3, tiltDeg: 2.5, slide: 0.3, bob: 0.4, stretch: 0.45 },
   ...{ swayDeg: 0.8, stemDeg: 7, flare: 0.35, dim: 0.06 },
   ...{ lookX: 0.5, lookY: 0.4, lids: 0.6, wink: 0.25, brows: 0.3, worry: 0.25, squint: 0.25 },
-  ...{ smile: 0.2, smirk: 0.2, gape: 0.2, round: 0.15 },
+  ...{ smile: 0.2, smirk: 0.2, purse: 0.15, gape: 0.2, round: 0.15 },
 };
 
 /** The parts of a pose that jump, given each frame's poses. */

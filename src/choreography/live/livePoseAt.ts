@@ -2,6 +2,7 @@ import { actSinging } from './actSinging';
 import type { Singing } from './hearSinging';
 import { IDLING_LOOP_MS, type LiveScore } from './liveScoreFor';
 import { mix } from '../../lib/curves';
+import { trackOf } from '../acts';
 import { dance } from '../dance';
 import type { Mouth } from '../mouth';
 import { musicAt, unknownMusicAt } from '../music';
@@ -16,6 +17,8 @@ export interface LiveVoice {
   singing: Singing;
 }
 
+const NO_DANCES = trackOf([]);
+
 /** The pose of each pumpkin at `nowMs`. Give `backingMs` while the score's band is playing. */
 export function livePoseAt(
   score: LiveScore,
@@ -28,7 +31,7 @@ export function livePoseAt(
   const free = actSinging(cast, score, singing, nowMs);
   playActs(cast, score.idling, nowMs % IDLING_LOOP_MS, free);
   if (backingMs === undefined) {
-    dance(cast, score.dances, unknownMusicAt(nowMs));
+    dance(cast, NO_DANCES, unknownMusicAt(nowMs));
   } else {
     playActs(cast, score.withBand, backingMs, free);
     dance(cast, score.dances, musicAt(score.music, backingMs));

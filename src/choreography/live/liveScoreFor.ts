@@ -3,7 +3,7 @@ import { type ActTrack, trackOf } from '../acts';
 import { singersFor } from '../casting';
 import { type Music, musicOf } from '../music';
 import { planDances } from '../plan/planDances';
-import { momentsOf, planReactions, planSharedLooks } from '../plan/planListening';
+import { momentsOf, planManners, planReactions, planSharedLooks } from '../plan/planListening';
 import { planEnd } from '../plan/planStartAndEnd';
 import { planFreezes } from '../plan/planSurprises';
 import type { Player } from '../plan/script';
@@ -52,7 +52,9 @@ export function liveScoreFor(company: Company, band = NO_BAND): LiveScore {
     singersByTurn: Array.from({ length: pumpkinCount }, (_, turn) =>
       singersFor(shareMode, pumpkinCount, turn, 1),
     ),
-    idling: trackOf([...planReactions(loop, moments), ...planSharedLooks(loop, moments)]),
+    idling: trackOf(
+      [planManners, planReactions, planSharedLooks].flatMap((plan) => plan(loop, moments)),
+    ),
     music,
     dances: trackOf(planDances(song)),
     withBand: trackOf([...planFreezes(song), ...planEnd(song)]),

@@ -1,6 +1,6 @@
 import { type Move, moveFrom } from '../move';
 import { DANCES } from './dances';
-import { LISTENING, REACTIONS } from './listening';
+import { LISTENING, MANNERS, REACTIONS } from './listening';
 import { FUNNY_FACES, RESTING } from './resting';
 import { ACCENTS, MOODS, SINGING } from './singing';
 import { ENDINGS, START_AND_END, WAKINGS } from './startAndEnd';
@@ -10,6 +10,7 @@ const SHEETS = {
   ...MOODS,
   ...ACCENTS,
   ...SINGING,
+  ...MANNERS,
   ...REACTIONS,
   ...LISTENING,
   ...WAKINGS,

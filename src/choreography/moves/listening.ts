@@ -1,6 +1,19 @@
 import type { MoveSheet } from '../move';
 
-/** What a listener makes of a line. None opens the mouth, which would look like singing. */
+// None of these opens the mouth, which would look like singing.
+
+/** The face that a listener wears through a line. Each comes on slowly, under any reaction. */
+export const MANNERS = {
+  content: { fadeMs: 700, purse: 0.55, smile: 0.4, lids: 0.25, tiltDeg: 4 },
+  rapt: { fadeMs: 700, purse: 1, lids: -0.35, pupils: 0.5, brows: 0.35, stretch: 0.3 },
+  amused: { fadeMs: 700, purse: 0.3, smirk: 0.8, squint: 0.45, tiltDeg: -3 },
+  touched: { fadeMs: 800, purse: 0.7, worry: 0.8, pupils: 0.6, tiltDeg: 6 },
+  doubtful: { fadeMs: 700, purse: 0.6, smile: -0.55, smirk: -0.5, oneBrow: 0.9, tiltDeg: -4 },
+  bored: { fadeMs: 900, purse: 0.45, smile: -0.6, lids: 0.3, stretch: -0.4, tiltDeg: 3 },
+  smug: { fadeMs: 700, purse: 0.5, smile: 0.6, lids: 0.3, brows: 0.5, chin: 0.35 },
+} satisfies Record<string, MoveSheet>;
+
+/** What a listener makes of a line. */
 export const REACTIONS = {
   smirk: { ms: 1900, fadeMs: 420, smirk: 1, oneBrow: 0.7, lids: 0.25, tiltDeg: -2 },
   wink: {
@@ -80,7 +93,8 @@ export const LISTENING = {
     lids: { 6: 0.3, 17: -1.2, 62: -0.9 },
     brows: { 18: 1, 62: 0.8 },
     pupils: { 18: -0.8, 62: -0.7 },
-    smile: { 24: -0.8, 62: -0.7 },
+    smile: { 24: -0.7, 62: -0.6 },
+    purse: { 24: 0.7, 62: 0.6 },
     still: { 18: 1, 60: 1 },
   },
   /** When the band stops, only the eyes move. */
@@ -91,5 +105,6 @@ export const LISTENING = {
     lids: -0.5,
     brows: 0.5,
     smile: -0.45,
+    purse: 0.8,
   },
 } satisfies Record<string, MoveSheet>;

@@ -46,8 +46,8 @@ export const ACCENTS = {
     ms: 560,
     brows: { 22: 0.45 },
     worry: { 40: -0.35 },
-    chin: { 16: 0.12, 42: -0.35 },
-    stretch: { 16: 0.15, 42: -0.4 },
+    chin: { 38: -0.4 },
+    stretch: { 40: -0.45 },
   },
   toss: {
     ms: 680,

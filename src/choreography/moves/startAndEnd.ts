@@ -5,6 +5,7 @@ const CATCH = {
   asleep: { 0: 1, 14: 0 },
   dim: { 0: 0.6, 9: 0.35, 15: 0.42, 30: 0 },
   flare: { 15: 0, 32: 1.3, 60: 0 },
+  purse: { 0: 0.5, 40: 0.5, 75: 0 },
   still: { 0: 1, 72: 1 },
 };
 
@@ -92,15 +93,19 @@ export const START_AND_END = {
   sleep: { asleep: 1 },
   /** For a song that leaves no time to wake in. */
   wakeAtOnce: { ms: 450, asleep: { 0: 1, 80: 0 }, brows: { 55: 0.5 } },
+  /** Crouches, springs up into the note, and holds it. */
   lastNote: {
-    fadeMs: 350,
-    chin: 0.5,
-    stretch: { 0: 0.5, 100: 1.1 },
-    bob: 0.4,
-    tiltDeg: 5,
-    brows: 0.8,
-    smile: 0.8,
-    flare: 1,
-    still: 1,
+    ms: 2100,
+    stretch: { 20: -1.1, 33: 1.3, 46: 0.7, 84: 1.2 },
+    bob: { 20: -0.5, 35: 1.1, 50: 0.2, 84: 0.3 },
+    chin: { 20: -0.55, 37: 0.6, 84: 0.8 },
+    tiltDeg: { 20: -2, 40: 7, 84: 9 },
+    turn: { 20: 0, 40: 0.3, 84: 0.35 },
+    lids: { 18: 0.4, 32: -0.7, 84: -0.6 },
+    brows: { 18: -0.3, 34: 1, 84: 1 },
+    smile: { 34: 1, 84: 1 },
+    flare: { 20: -0.3, 42: 1.2, 84: 1.2 },
+    still: { 20: 1, 84: 1 },
+    stare: { 20: 1, 84: 1 },
   },
 } satisfies Record<string, MoveSheet>;

@@ -22,10 +22,10 @@ const RISE_FRAMES = 6;
 /** Accents any closer than this look like a twitch. */
 export const STRESSES_APART_MS = 750;
 
-export const HELD_NOTE_MS = 550;
+export const HELD_NOTE_MS = 600;
 
 /** A note has ended when it falls to this share of its loudest. */
-export const NOTE_FADED = 0.5;
+export const NOTE_FADED = 0.45;
 
 /** Nothing that is looked for here is shorter than this, so the frames between are skipped. */
 const STRIDE = 3;
@@ -47,27 +47,33 @@ export function stressesIn({ openness }: Sound, line: Span): Stress[] {
   return stresses;
 }
 
-/** The stretches of a line that stay on one vowel without a dip. */
-export function heldNotesIn({ visemes, openness }: Sound, line: Span): HeldNote[] {
+/** The note that starts at a frame. It lasts until the voice dips, and may glide to one more vowel. */
+function noteFrom({ visemes, openness }: Sound, start: number, limit: number) {
+  let loudest = 0;
+  let glides = 0;
+  let end = start;
+  for (; end < limit && IS_VOWEL[visemes[end] ?? 0]; end += STRIDE) {
+    const level = openness[end] ?? 0;
+    if (end > start && visemes[end] !== visemes[end - STRIDE]) glides++;
+    if (glides > 1 || level <= NOTE_FADED * loudest) break;
+    if (level > loudest) loudest = level;
+  }
+  return { end, loudest };
+}
+
+export function heldNotesIn(sound: Sound, line: Span): HeldNote[] {
   const notes: HeldNote[] = [];
-  const end = frameAt(line.endMs);
-  let frame = frameAt(line.startMs);
-  while (frame < end) {
-    const start = frame;
-    const viseme = visemes[start] ?? 0;
-    let loudest = 0;
-    do {
-      loudest = Math.max(loudest, openness[frame] ?? 0);
-      frame += STRIDE;
-    } while (
-      frame < end &&
-      visemes[frame] === viseme &&
-      (openness[frame] ?? 0) > NOTE_FADED * loudest
-    );
-    if (IS_VOWEL[viseme] && (frame - start) * FRAME_MS >= HELD_NOTE_MS) {
-      const loudness = loudest / FULLY_OPEN;
-      notes.push({ startMs: start * FRAME_MS, endMs: frame * FRAME_MS, loudness });
+  const limit = frameAt(line.endMs);
+  for (let start = frameAt(line.startMs); start < limit;) {
+    const { end, loudest } = noteFrom(sound, start, limit);
+    if ((end - start) * FRAME_MS >= HELD_NOTE_MS) {
+      notes.push({
+        startMs: start * FRAME_MS,
+        endMs: end * FRAME_MS,
+        loudness: loudest / FULLY_OPEN,
+      });
     }
+    start = end > start ? end : start + STRIDE;
   }
   return notes;
 }

@@ -4,9 +4,9 @@ import { levelAt } from '../music';
 
 /** A few bars that get one dance. */
 export interface Passage {
-  /** Counted in the beats that dances count. */
-  firstStep: number;
-  endStep: number;
+  firstBeat: number;
+  endBeat: number;
+  tempoBpm: number;
   /** How full the music is, from 0 to 1. */
   swell: number;
   instrumental: boolean;
@@ -26,38 +26,41 @@ const MOSTLY_UNSUNG = 0.25;
 
 /** Cuts the song every two or four bars, or sooner where a new section starts. */
 export function passagesOf({ music, lines, range }: Script): Passage[] {
-  const stepsMs = music.beatsMs.filter((_, beat) => beat % music.beatsPerStep === 0);
-  const lastStep = stepsMs.length - 1;
-  const msAt = (step: number) => stepsMs[Math.min(step, lastStep)] ?? 0;
-  const swellAt = (step: number) => levelAt(music.swell, msAt(step));
+  const { beatsMs } = music;
+  const lastBeat = beatsMs.length - 1;
+  const msAt = (beat: number) => beatsMs[Math.min(beat, lastBeat)] ?? 0;
+  const swells = Array.from(beatsMs, (beatMs) => levelAt(music.swell, beatMs));
 
-  function endAfter(firstStep: number): number {
-    const bars = msAt(firstStep + 4 * BAR) - msAt(firstStep) <= LONGEST_MS ? 4 : 2;
-    let endStep = firstStep + bars * BAR;
+  function endAfter(firstBeat: number): number {
+    const bars = msAt(firstBeat + 4 * BAR) - msAt(firstBeat) <= LONGEST_MS ? 4 : 2;
+    let endBeat = firstBeat + bars * BAR;
+    const latest = Math.min(endBeat + BAR, lastBeat - BAR);
     let sharpest = NEW_SECTION;
-    for (let step = firstStep + BAR; step < firstStep + (bars + 1) * BAR; step++) {
-      const change = Math.abs(swellAt(step + BAR / 2) - swellAt(step - BAR / 2));
-      if (change > sharpest) [endStep, sharpest] = [step, change];
+    for (let beat = firstBeat + 2 * BAR; beat < latest; beat++) {
+      const change = Math.abs((swells[beat + BAR / 2] ?? 0) - (swells[beat - BAR / 2] ?? 0));
+      if (change > sharpest) [endBeat, sharpest] = [beat, change];
     }
-    return endStep;
+    return endBeat;
   }
 
   const passages: Passage[] = [];
-  for (let firstStep = 0; firstStep < lastStep;) {
-    const endStep = endAfter(firstStep);
-    const [startMs, endMs] = [msAt(firstStep), msAt(endStep)];
+  for (let firstBeat = 0; firstBeat < lastBeat;) {
+    const endBeat = endAfter(firstBeat);
+    const [startMs, endMs] = [msAt(firstBeat), msAt(endBeat)];
     const sungMs = overlapping(lines, { startMs, endMs }).reduce(
       (sum, line) => sum + Math.min(endMs, line.endMs) - Math.max(startMs, line.startMs),
       0,
     );
+    const heard = swells.slice(firstBeat, endBeat);
     passages.push({
-      firstStep,
-      endStep,
-      swell: levelAt(music.swell, (startMs + endMs) / 2),
+      firstBeat,
+      endBeat,
+      tempoBpm: (60_000 * (Math.min(endBeat, lastBeat) - firstBeat)) / (endMs - startMs),
+      swell: heard.reduce((sum, swell) => sum + swell) / heard.length,
       instrumental: sungMs < MOSTLY_UNSUNG * (endMs - startMs),
       progress: (endMs - range.startMs) / (range.endMs - range.startMs),
     });
-    firstStep = endStep;
+    firstBeat = endBeat;
   }
   return passages;
 }

@@ -14,7 +14,7 @@ function unisonsIn(script) {
 
 test('a new passage starts on the beat where the chorus comes in', () => {
   const script = scriptOf(SUNG_THROUGH, { band: (tMs) => (tMs < 13_000 ? 0.4 : 0.9) });
-  expect(passagesOf(script).map(({ firstStep }) => firstStep)).toContain(26);
+  expect(passagesOf(script).map(({ firstBeat }) => firstBeat)).toContain(26);
 });
 
 test('no dance lasts ten seconds', () => {
@@ -39,4 +39,11 @@ test('full music is danced in unison now and then', () => {
 
 test('the finale is danced in unison', () => {
   expect(unisonsIn(scriptOf(SUNG_THROUGH)).at(-1)).toBe(true);
+});
+
+test('a fast song is danced in half time until its music is at its fullest', () => {
+  const script = scriptOf(SUNG_THROUGH, { band: (tMs) => (tMs < 30_000 ? 0.5 : 0.95) });
+  script.music.beatsMs = Uint32Array.from({ length: 160 }, (_, beat) => 375 * beat);
+  const speeds = dancesOf(script, 1).map(({ speed }) => speed);
+  expect([speeds[0], speeds.at(-1)]).toEqual([0.5, 1]);
 });

@@ -1,5 +1,11 @@
 import type { Sound } from './notes';
-import { momentsOf, planReactions, planSharedLooks, planWatching } from './planListening';
+import {
+  momentsOf,
+  planManners,
+  planReactions,
+  planSharedLooks,
+  planWatching,
+} from './planListening';
 import { planAccents, planBreaths, planHeldNotes, planMoods } from './planSinging';
 import { planFreezes, planStartles } from './planSurprises';
 import type { Script } from './script';
@@ -9,14 +15,15 @@ import type { Act } from '../acts';
 export function planGestures(script: Script, sound: Sound): Act[] {
   const moments = momentsOf(script);
   return [
-    planBreaths(script),
-    planMoods(script),
-    planAccents(script, sound),
-    planHeldNotes(script, sound),
-    planWatching(script),
-    planSharedLooks(script, moments),
-    planReactions(script, moments),
-    planStartles(script, sound),
-    planFreezes(script),
-  ].flat();
+    ...planBreaths(script),
+    ...planMoods(script),
+    ...planAccents(script, sound),
+    ...planHeldNotes(script, sound),
+    ...planWatching(script),
+    ...planManners(script, moments),
+    ...planSharedLooks(script, moments),
+    ...planReactions(script, moments),
+    ...planStartles(script, sound),
+    ...planFreezes(script),
+  ];
 }

@@ -1,4 +1,10 @@
-import { momentsOf, planReactions, planSharedLooks, planWatching } from './planListening';
+import {
+  momentsOf,
+  planManners,
+  planReactions,
+  planSharedLooks,
+  planWatching,
+} from './planListening';
 import { line, scriptOf } from '../../../test/support/acting';
 import { PERSONALITIES } from '../personalities';
 
@@ -12,6 +18,13 @@ test('listeners turn to a new singer, each in its own time', () => {
   const [second, third] = planWatching(scriptOf([line(2000, 4000, 1)]));
   expect([second.toward, third.toward]).toEqual([[1], [1]]);
   expect(second.startMs).not.toBe(third.startMs);
+});
+
+test('a listener never wears the same face for two lines running', () => {
+  const pips = planManners(SCRIPT, momentsOf(SCRIPT)).filter(({ who }) => who.includes(2));
+  expect(pips.map(({ move }, turn) => move === pips[turn - 1]?.move).slice(0, 9)).toEqual(
+    Array(9).fill(false),
+  );
 });
 
 test('only listeners react to a line', () => {

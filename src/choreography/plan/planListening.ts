@@ -1,3 +1,4 @@
+import { finishOf } from './planStartAndEnd';
 import { createTurns, inTurn, listenersOf, type Script, sideBy } from './script';
 import { chance, mix } from '../../lib/curves';
 import { type Act, actOf } from '../acts';
@@ -12,6 +13,11 @@ const WATCH_AFTER_MS = 700;
 /** How likely a listener is to look again at a singer who has just sung the line before. */
 const LOOKS_AGAIN = 0.55;
 
+/** The rest of the time a listener wears its carved grin. */
+const MANNER_CHANCE = 0.8;
+const MANNER_LATEST_MS = 600;
+const MANNER_AFTER_MS = 200;
+
 const SHARED_LOOK_MS = 1900;
 const ANSWER_MS = 220;
 
@@ -19,8 +25,8 @@ const ANSWER_MS = 220;
 const SHORTEST_MOMENT_MS = 1200;
 /** With nobody singing, there is a chance to react about this often. */
 const IDLE_MOMENT_MS = 4000;
-/** Waking, and the ending, have this long to themselves. */
-const EDGE_MS = 3500;
+/** Waking, and the last note, have this long to themselves. */
+const EDGE_MS = 3000;
 
 /** These are meant for the audience, or need the eyes for themselves. */
 const TO_THE_AUDIENCE: readonly string[] = ['wink', 'eyeRoll', 'waggleBrows'];
@@ -42,7 +48,8 @@ export function planWatching({ lines, players, eyes, seed }: Script): Act[] {
 }
 
 /** The lines, and between them stretches of about a line's length that nobody sings. */
-export function momentsOf({ lines, range }: Script): Cue[] {
+export function momentsOf(script: Script): Cue[] {
+  const { lines, range } = script;
   const moments: Cue[] = [];
   let startMs = range.startMs + EDGE_MS;
   const idleUntil = (endMs: number) => {
@@ -55,8 +62,25 @@ export function momentsOf({ lines, range }: Script): Cue[] {
     if (line.endMs - line.startMs >= SHORTEST_MOMENT_MS) moments.push(line);
     startMs = line.endMs;
   }
-  idleUntil(range.endMs - EDGE_MS);
-  return moments;
+  const lastMs = (finishOf(script) ?? range.endMs) - EDGE_MS;
+  idleUntil(lastMs);
+  return moments.filter(({ endMs }) => endMs <= lastMs);
+}
+
+/** Listeners wear a new face for each line, and not all at the same instant. */
+export function planManners({ players, seed }: Script, moments: Cue[]): Act[] {
+  const turnOf = createTurns(seed);
+  return moments.flatMap((moment, index) =>
+    listenersOf(players, moment)
+      .filter(({ pumpkin }) => chance(index, seed + pumpkin) < MANNER_CHANCE)
+      .map(({ pumpkin, manners }) => ({
+        move: inTurn(manners, turnOf(pumpkin)),
+        who: [pumpkin],
+        startMs: moment.startMs + MANNER_LATEST_MS * chance(pumpkin, index),
+        endMs: moment.endMs + MANNER_AFTER_MS,
+        side: sideBy(seed - index, pumpkin),
+      })),
+  );
 }
 
 /** One listener at a time reacts, or two in a crowd, so that the singer isn't upstaged. */

@@ -55,3 +55,9 @@ test('the head lifts into a loud note', () => {
 test('a long note shuts the eyes and shakes the jaw, however soft', () => {
   expect(movesOn(noteOf(1500, 0.4))).toEqual(['longNote', 'vibrato']);
 });
+
+test('in a song with no long note, the eyes shut on its longest', () => {
+  const lines = Array.from({ length: 8 }, (_, count) => line(4000 * count, 4000 * count + 3500, 1));
+  const moves = planHeldNotes(scriptOf(lines), noteOf(700, 0.4)).map(({ move }) => move);
+  expect(moves).toContain('longNote');
+});

@@ -1,6 +1,6 @@
 import { type HeldNote, heldNotesIn, type Sound, type Stress, stressesIn } from './notes';
 import { createTurns, inTurn, type Player, type Script, sideBy, singersOf } from './script';
-import { type Act } from '../acts';
+import type { Act } from '../acts';
 import type { Cue } from '../casting';
 import { MOVES } from '../moves';
 import { ACCENT_PEAK, BREATH_PEAK } from '../moves/singing';
@@ -15,7 +15,9 @@ const NOTE_BEFORE_MS = 150;
 const NOTE_AFTER_MS = 250;
 
 const BIG_NOTE_LOUDNESS = 0.7;
-export const LONG_NOTE_MS = 900;
+export const LONG_NOTE_MS = 1050;
+/** In a song of short notes the longest count as long, up to one in this many lines. */
+const LINES_PER_LONG_NOTE = 7;
 /** A note is struck with open eyes, and they close as it goes on. */
 const EYES_SHUT_AFTER_MS = 200;
 
@@ -44,7 +46,7 @@ export function planMoods({ lines, players, seed }: Script): Act[] {
   });
 }
 
-export function accentOn(stress: Stress, line: Cue, { accents }: Player, turn: number): Act {
+function accentOn(stress: Stress, line: Cue, { accents }: Player, turn: number): Act {
   const move = inTurn(accents, turn);
   const { ms } = MOVES[move];
   const startMs = stress.atMs - ACCENT_PEAK * ms;
@@ -60,14 +62,16 @@ export function planAccents({ lines, players }: Script, sound: Sound): Act[] {
   });
 }
 
-export function actsOnNote(note: HeldNote, who: readonly number[]): Act[] {
+const lengthOf = ({ startMs, endMs }: HeldNote) => endMs - startMs;
+
+function actsOnNote(note: HeldNote, who: readonly number[], longMs: number): Act[] {
   const acts: Act[] = [];
   const endMs = note.endMs + NOTE_AFTER_MS;
   if (note.loudness >= BIG_NOTE_LOUDNESS) {
     const startMs = note.startMs - NOTE_BEFORE_MS;
     acts.push({ move: 'bigNote', who, startMs, endMs, size: note.loudness });
   }
-  if (note.endMs - note.startMs >= LONG_NOTE_MS) {
+  if (lengthOf(note) >= longMs) {
     const startMs = note.startMs + EYES_SHUT_AFTER_MS;
     acts.push({ move: 'longNote', who, startMs, endMs, side: sideBy(0, Math.round(startMs)) });
     acts.push({ move: 'vibrato', who, startMs, endMs });
@@ -77,7 +81,11 @@ export function actsOnNote(note: HeldNote, who: readonly number[]): Act[] {
 
 /** The head lifts into a loud note. On a long one the eyes shut and the jaw trembles. */
 export function planHeldNotes({ lines }: Script, sound: Sound): Act[] {
-  return lines.flatMap((line) =>
-    heldNotesIn(sound, line).flatMap((note) => actsOnNote(note, line.singers)),
+  const sung = lines.flatMap((line) => heldNotesIn(sound, line).map((note) => ({ note, line })));
+  const longestFirst = sung.map(({ note }) => lengthOf(note)).sort((a, b) => b - a);
+  const longMs = Math.min(
+    LONG_NOTE_MS,
+    ...longestFirst.slice(0, lines.length / LINES_PER_LONG_NOTE),
   );
+  return sung.flatMap(({ note, line }) => actsOnNote(note, line.singers, longMs));
 }

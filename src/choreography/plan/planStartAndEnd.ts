@@ -12,9 +12,9 @@ const MOST_HURRIED = 0.6;
 /** Longer than any wait for a speaker. */
 const ASLEEP_BEFORE_MS = 60_000;
 
-const LAST_NOTE_MS = 1300;
-/** The last pose is held into the silence. */
+// The last pose is held into the silence, and the laugh or bow grows out of it.
 const HOLD_MS = 450;
+const OVERLAP_MS = 350;
 const ENDINGS_APART_MS = 70;
 /** What the hold and the longest laugh need. */
 const ENDING_MS = 2800;
@@ -77,14 +77,22 @@ function planPunchLine({ players, lines }: Script): Act[] {
   ];
 }
 
-/** All hit the last note, and then each laughs or bows. No ending cuts into the singing. */
-export function planEnd(script: Script): Act[] {
-  const { players, lines, range } = script;
+/** When the last note ends, or null for speech. It leaves time for a bow, unless the singing doesn't. */
+export function finishOf(script: Script): number | null {
+  const { lines, range } = script;
   const bandEndMs = musicEndMs(script);
-  if (bandEndMs === null) return planPunchLine(script);
-  const sungMs = lines.at(-1)?.endMs ?? range.startMs + LAST_NOTE_MS;
+  if (bandEndMs === null) return null;
+  const sungMs = lines.at(-1)?.endMs ?? range.startMs + MOVES.lastNote.ms;
   const lastChordMs = Math.min(bandEndMs, range.endMs - ENDING_MS);
-  const finishMs = lastChordMs - sungMs < SHORTEST_OUTRO_MS ? sungMs : lastChordMs;
+  return lastChordMs - sungMs < SHORTEST_OUTRO_MS ? sungMs : lastChordMs;
+}
+
+/** All hit the last note, and then each laughs or bows. */
+export function planEnd(script: Script): Act[] {
+  const { players } = script;
+  const finishMs = finishOf(script);
+  if (finishMs === null) return planPunchLine(script);
+  const startMs = finishMs + HOLD_MS - MOVES.lastNote.ms;
 
   return players.flatMap(({ pumpkin, ending }, index) => {
     // They fan out from the middle of the row.
@@ -92,8 +100,8 @@ export function planEnd(script: Script): Act[] {
     const toward = [pumpkin];
     const heldMs = finishMs + HOLD_MS + index * ENDINGS_APART_MS;
     return [
-      actOf('lastNote', pumpkin, finishMs - LAST_NOTE_MS, { endMs: heldMs, side, toward }),
-      actOf(ending, pumpkin, heldMs - MOVES.lastNote.fadeMs, { side, toward }),
+      actOf('lastNote', pumpkin, startMs, { endMs: heldMs, side, toward }),
+      actOf(ending, pumpkin, heldMs - OVERLAP_MS, { side, toward }),
     ];
   });
 }

@@ -17,7 +17,7 @@ const REFLEX_MS = { least: 40, spread: 160 };
 const SHORTEST_BREAK_MS = 700;
 const LONGEST_FREEZE_MS = 3000;
 
-export function startlesAt(line: Cue, { players, seed }: Script): Act[] {
+function startlesAt(line: Cue, { players, seed }: Script): Act[] {
   return listenersOf(players, line).map(({ pumpkin }) => {
     const luck = chance(seed + pumpkin, Math.round(line.startMs));
     const startMs = line.startMs + REFLEX_MS.least + REFLEX_MS.spread * luck;

@@ -40,8 +40,10 @@ export function inTurn<Item>(items: readonly Item[], turn: number): Item {
   return item;
 }
 
+export type Turns = (pumpkin: number) => number;
+
 /** Counts each pumpkin's own turns, so that it repeats no move before it has made them all. */
-export function createTurns(seed: number): (pumpkin: number) => number {
+export function createTurns(seed: number): Turns {
   const turns: number[] = [];
   return (pumpkin) => (turns[pumpkin] = (turns[pumpkin] ?? seed) + 1);
 }

@@ -11,12 +11,12 @@ export interface Posture {
   scaleY: number;
 }
 
-const SLIDE = 12;
+const SLIDE = 9;
 const HOP = 25;
 const STRETCH = 0.075;
 
 /** A pumpkin rolls on its base as it leans, by this much a degree. */
-const ROLL = 1.1;
+const ROLL = 0.7;
 
 /** A small bob only stretches it. It leaves the ground from about here. */
 const TAKE_OFF = 0.15;
