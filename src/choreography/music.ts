@@ -57,7 +57,8 @@ export function musicOf({ beatsMs, intensity }: Pick<Analysis, 'beatsMs' | 'inte
     easeInOut((levels[step] ?? 0) / Math.max(SILENT, BREAK_SHARE * passage) - 1),
   );
   return {
-    beatsMs: Uint32Array.from(beatsMs),
+    // A MIDI file can put two beats at one time.
+    beatsMs: Uint32Array.from(new Set(beatsMs)),
     swell: meanAround(levels, SWELL_REACH_MS),
     playing: meanAround(playing, STOPPING_REACH_MS),
   };

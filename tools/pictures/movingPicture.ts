@@ -12,7 +12,7 @@ import { ffmpeg } from '../node/ffmpeg';
 import { withTempFolder } from '../node/withTempFolder';
 
 const PUMPKINS = 3;
-const WIDTH = 560;
+const WIDTH = 512;
 const FRAMES_PER_SECOND = 15;
 
 /** Time to wake in, and to laugh in. */
@@ -44,6 +44,7 @@ export async function writeMovingPicture(
       await writeFile(join(folder, `${frame}.jpg`), jpeg, 'base64');
     }
     const frames = ['-framerate', `${FRAMES_PER_SECOND}`, '-i', join(folder, '%d.jpg')];
-    await ffmpeg([...frames, '-c:v', 'libwebp_anim', '-quality', '45', '-loop', '0', path]);
+    // libwebp_anim would be smaller, but leaves stale blocks where the light changes slowly.
+    await ffmpeg([...frames, '-c:v', 'libwebp', '-quality', '45', '-loop', '0', path]);
   });
 }

@@ -33,7 +33,7 @@ const FULL_MUSIC = 0.68;
 /** Any faster and they dance in half time, since a head that bobs that fast seems to shake. */
 const FASTEST_BPM = { usually: 138, atFullest: 170 };
 const FULLEST_MUSIC = 0.85;
-/** Quicker steps are smaller ones. */
+/** Quicker steps are smaller ones, as they are for a body of the same strength. */
 const FULL_SIZE_UP_TO_BPM = 120;
 
 /** Of the passages with big dances, one in this many is danced in unison. */
@@ -61,7 +61,7 @@ function sizeOf(passage: Passage): number {
   const felt = instrumental ? Math.min(1, swell + INSTRUMENTAL_SWELL) : swell;
   const growth = mix(SIZE.atStart, SIZE.atEnd, clamp(progress, 0, 1));
   const haste = Math.max(1, (speedOf(passage) * tempoBpm) / FULL_SIZE_UP_TO_BPM);
-  return (growth * danceSizeAt(felt)) / (haste * danceSizeAt(swell));
+  return (growth * danceSizeAt(felt)) / (haste ** 2 * danceSizeAt(swell));
 }
 
 function danceAct(passage: Passage, move: Dance, pumpkin: number, side: number, late = 0): Act {

@@ -28,6 +28,11 @@ test('a line that runs on from the last gets no breath', () => {
   expect(planBreaths(scriptOf([line(2000, 4000, 1), line(4050, 6000, 1)]))).toHaveLength(1);
 });
 
+test('a singer who takes over without a gap draws breath while the other finishes', () => {
+  const breaths = planBreaths(scriptOf([line(2000, 4000, 1), line(4000, 6000, 2)]));
+  expect(breaths.map(({ who }) => who)).toEqual([[1], [2]]);
+});
+
 test('a singer delivers each of four lines in a different mood', () => {
   const lines = [1, 2, 3, 4].map((count) => line(3000 * count, 3000 * count + 2000, 1));
   const moods = planMoods(scriptOf(lines)).filter(({ move }) => move !== 'lead');

@@ -23,12 +23,13 @@ const EYES_SHUT_AFTER_MS = 200;
 
 export function planBreaths({ lines }: Script): Act[] {
   const { ms } = MOVES.breath;
-  return lines
-    .filter((line, index) => line.startMs - (lines[index - 1]?.endMs ?? 0) >= BREATH_NEEDS_MS)
-    .map((line) => {
-      const startMs = line.startMs - BREATH_PEAK * ms;
-      return { move: 'breath', who: line.singers, startMs, endMs: startMs + ms };
-    });
+  return lines.flatMap((line, index): Act[] => {
+    const last = lines[index - 1];
+    const runningOn = last && line.startMs - last.endMs < BREATH_NEEDS_MS ? last.singers : [];
+    const who = line.singers.filter((pumpkin) => !runningOn.includes(pumpkin));
+    const startMs = line.startMs - BREATH_PEAK * ms;
+    return who.length > 0 ? [{ move: 'breath', who, startMs, endMs: startMs + ms }] : [];
+  });
 }
 
 /** Each singer takes the next of its own moods for each line. */

@@ -4,7 +4,7 @@ const PLACING =
 export const FACE_HELP = {
   character: {
     title: 'Character',
-    body: 'A ready-made face: eyes, nose, mouth and glow that go together. Start from one, then change any part.',
+    body: 'A ready-made face: eyes, nose, mouth and glow that go together. Start from one, then change any part. A pumpkin moves like the character that it looks most like.',
   },
   eyes: {
     title: 'Eyes',

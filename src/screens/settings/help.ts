@@ -6,7 +6,7 @@ export const SETTINGS_HELP = {
   blink: { title: 'Blink', body: 'Each pumpkin blinks every two to six seconds.' },
   glance: {
     title: 'Glance',
-    body: 'Pumpkins look around now and then, as if watching the street.',
+    body: 'Pumpkins look around now and then, at the street and at each other.',
   },
   followSinger: {
     title: 'Follow the singer',
