@@ -47,6 +47,11 @@ test('a title on top is not sung', async () => {
   expect(textsOf(await time(stanzas(['Porch Song', ...VERSE]), VERSE))).toEqual(VERSE);
 });
 
+test.each([0, 1, 2])('a single line too faint to hear is kept, also as line %i', async (place) => {
+  const written = [...VERSE.slice(0, place), BRIDGE.join(' '), ...VERSE.slice(place)];
+  expect(textsOf(await time(stanzas(written), VERSE))).toEqual(written);
+});
+
 test('a line that sounds like other words is marked as unsure', async () => {
   const { lines } = await time(stanzas([VERSE[0], 'Who knew', VERSE[1]]), [
     VERSE[0],

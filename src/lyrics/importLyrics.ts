@@ -1,3 +1,5 @@
+import { hearLine } from './hearLine';
+import { sungLines } from './lines';
 import { CannotTimeError } from './LyricsError';
 import { type LyricsSource, readTimedLyrics } from './lyricsFile';
 import { type Pronounce, pronouncerFor } from './pronouncing/pronounce';
@@ -29,7 +31,17 @@ export async function importLyrics(source: LyricsSource, context: Context): Prom
   const work = timed
     ? addPronunciations(timed, pronounce)
     : listen(source.name, stanzas, pronounce, context.analysis.phones);
-  return runInSlices(work, context);
+  return runInSlices(hearingEachLine(work, context.analysis.phones), context);
+}
+
+/** The show's score will ask for every line at once. Heard now, with rests, they are ready by then. */
+function* hearingEachLine(work: Work<Lyrics>, track: PhoneTrack): Work<Lyrics> {
+  const lyrics = yield* work;
+  for (const { lead, endMs } of sungLines(lyrics)) {
+    if (lead) hearLine(lead, endMs, track);
+    yield 1;
+  }
+  return lyrics;
 }
 
 /** Pronounces words in the language of these lines. */

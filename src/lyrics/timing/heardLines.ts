@@ -8,6 +8,8 @@ export type SungWord = HeardWord & PlacedWord;
 
 /** Recordings leave out whole verses. A line or two that seem to be missing are only faint. */
 const MOST_FAINT_LINES = 2;
+/** So few words that are missing from the very top are a title, however they are written. */
+const MOST_WORDS_OF_PLAIN_TITLE = 5;
 
 const LEAST_REPEAT_FIT = 0.33;
 
@@ -27,16 +29,19 @@ export function withFaintLines(heard: HeardWord[], written: WrittenWord[]): Hear
     if (firstHeard.has(word)) {
       previous = firstHeard.get(word);
       missing = [];
-    } else {
+    } else if (!word.looksLikeTitle) {
       missing.push(word);
       const isLast = !next || firstHeard.has(next);
       if (isLast && isFaint(missing, next)) faintAfter.set(previous, missing);
     }
   });
-  return heard.flatMap((hearing) => [
-    hearing,
-    ...(faintAfter.get(hearing) ?? []).map((word) => ({ word, step: hearing.step })),
-  ]);
+  const faint = (after: HeardWord | undefined, step = 0) =>
+    (faintAfter.get(after) ?? []).map((word) => ({ word, step }));
+  const opening = faint(undefined, heard[0]?.step);
+  return [
+    ...(opening.length > MOST_WORDS_OF_PLAIN_TITLE ? opening : []),
+    ...heard.flatMap((hearing) => [hearing, ...faint(hearing, hearing.step)]),
+  ];
 }
 
 /** Lines of "oh" and "ah" don't count, since they are often far back in the mix. */
