@@ -15,11 +15,11 @@ const LRC_TYPE = 'application/octet-stream';
 export async function shareLyrics(
   { files, sharing }: Pick<Services, 'files' | 'sharing'>,
   lyrics: Lyrics,
-  song: { title: string; analysis: Analysis },
+  song: { title: string; artist?: string; analysis: Analysis },
 ): Promise<void> {
   const file = writeLrc(withHeardWords(shiftedLines(lyrics), song.analysis.phones), {
     title: lyrics.title ?? song.title,
-    artist: lyrics.artist,
+    artist: lyrics.artist ?? song.artist,
   });
   // Android's apps may read it long after the share sheet closes, so it stays until the next launch.
   const path = workPath(`lyrics/${fileNameOf(song.title, 'lrc')}`);

@@ -28,8 +28,8 @@ export function LyricsOptions({ scored, lyrics, onShift, onType, onPick, onRemov
 
   function share() {
     const { show, analysis } = scored;
-    const title = library.songs.get(show.songId)?.title ?? show.name;
-    shareLyrics(services, lyrics, { title, analysis }).catch(() =>
+    const { title = show.name, artist } = library.songs.get(show.songId) ?? {};
+    shareLyrics(services, lyrics, { title, artist, analysis }).catch(() =>
       notify("Couldn't share the lyrics. Check your free space and try again."),
     );
   }
