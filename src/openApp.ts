@@ -1,3 +1,5 @@
+import { createBackups } from './backup/backups';
+import { createExporter } from './backup/exporter';
 import { createJokeReader } from './jokes/jokes';
 import { createParty } from './karaoke/party/party';
 import { createPerformance } from './playback/performance';
@@ -42,13 +44,16 @@ export async function openApp(services: Services) {
   const { freeMinutes } = performance;
   freeMinutes.onNearlyUsedUp(unlock.check);
   const shows = createShowEdits(library, system.newId);
+  const backups = createBackups(services, library);
 
   return {
     services,
     library,
     songs,
     analyses,
-    imports: startImports({ services, library, songs, analyses }),
+    imports: startImports({ services, library, songs, analyses, backups }),
+    backups,
+    exporter: createExporter({ services, library, songs, analyses }),
     jokes,
     renders,
     videoChoices: createVideoChoiceEdits(services, library),

@@ -13,9 +13,11 @@ const MIME_TYPES: Record<PickKind, string[]> = {
   backing: ['*/*'],
 };
 
-async function pickDocuments(kind: PickKind, multiple = false) {
+const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed'];
+
+async function pickDocuments(type: string[], multiple = false) {
   // Android's picker would make its copy on the main thread.
-  const options = { type: MIME_TYPES[kind], multiple, copyToCacheDirectory: false };
+  const options = { type, multiple, copyToCacheDirectory: false };
   const { assets } = await getDocumentAsync(options);
   return (assets ?? []).map(({ uri, name, size }) => incomingFile(uri, name, size));
 }
@@ -31,15 +33,19 @@ async function pickVideos() {
 
 export const phonePicker: Picker = {
   async pick(kind) {
-    const [file] = await pickDocuments(kind);
+    const [file] = await pickDocuments(MIME_TYPES[kind]);
     if (!file) return null;
     await file.copy();
     // Android's providers may not state a size, so it is read from the copy.
     return { name: file.name, path: file.path, sizeBytes: fileAt(file.path).size };
   },
 
-  pickSongs: (source) =>
-    source === 'photos' ? pickVideos() : pickDocuments('song', source === 'files'),
+  pickSongs(source) {
+    if (source === 'photos') return pickVideos();
+    if (source === 'oneFile') return pickDocuments(MIME_TYPES.song);
+    if (source === 'backups') return pickDocuments(ZIP_TYPES, true);
+    return pickDocuments([...MIME_TYPES.song, ...ZIP_TYPES], true);
+  },
 
   onShared,
 };

@@ -3,8 +3,8 @@ export const PICKED_FOLDER = 'cache/picked';
 
 export type PickKind = 'song' | 'lyrics' | 'backing';
 
-/** Files offers sound and video, and Photos only video. */
-export type SongSource = 'files' | 'oneFile' | 'photos';
+/** Files offers sound, video and backups, and Photos only video. */
+export type SongSource = 'files' | 'oneFile' | 'photos' | 'backups';
 
 export interface PickedFile {
   /** The name the user knows it by. It is their text: never build a path from it. */

@@ -26,6 +26,11 @@ interface Parts {
   songs: SongImporter &
     Pick<SongReader, 'isMissing'> & { replace(replacement: Replacement): Promise<void> };
   analyses: Pick<Analyses, 'analyze'>;
+  backups: {
+    isZip(picked: PickedFile): Promise<boolean>;
+    open: Take;
+    bringBackOldLibrary(job: ImportJob): Promise<ImportResult>;
+  };
 }
 
 export interface ImportsState {
@@ -40,7 +45,7 @@ export interface ImportsState {
 type Take = (picked: PickedFile, job: ImportJob) => Promise<ImportResult>;
 
 /** Every way in which a file joins the library. It works whatever screen is open. */
-export function startImports({ services, library, songs, analyses }: Parts) {
+export function startImports({ services, library, songs, analyses, backups }: Parts) {
   const { files, picker, system } = services;
   const changes = createListeners();
   const finishes = createListeners<NamedResult[]>();
@@ -94,6 +99,7 @@ export function startImports({ services, library, songs, analyses }: Parts) {
     job: ImportJob,
     wasShared = false,
   ): Promise<ImportResult> {
+    if (await backups.isZip(picked)) return backups.open(picked, job);
     const song = await songs.storePickedFile(picked, job);
     // Android hands a share over again when it brings back an app that it had closed.
     const twin = wasShared && (await showWithSame(song));
@@ -141,6 +147,8 @@ export function startImports({ services, library, songs, analyses }: Parts) {
 
   return {
     pickSongs: (source: SongSource) => void pick(source, takeFile),
+    pickBackups: () => void pick('backups', takeFile),
+    bringBackOldLibrary: () => queue.add('Your old library', backups.bringBackOldLibrary),
 
     addDemo() {
       queue.add(DEMO_TITLE, async ({ signal }) =>

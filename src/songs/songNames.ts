@@ -25,7 +25,7 @@ function titleWithoutTags(fileName: string, isSoundOnly: boolean, taken: string[
 /** From a file's tags, or else its name, or else a number that no other song has. */
 export function namesOf(
   fileName: string,
-  { title = '', artist = '', isSoundOnly }: FileFacts,
+  { title = '', artist = '', isSoundOnly }: Pick<FileFacts, 'title' | 'artist' | 'isSoundOnly'>,
   takenTitles: string[],
 ) {
   return {

@@ -1,4 +1,5 @@
 import { SONG_CACHE_FOLDER } from './paths';
+import { sizeOfFolder } from './sizeOfFolder';
 import type { Files } from '../services/files';
 
 /** Decoded songs and their stems. What is needed again is made again. */
@@ -7,12 +8,7 @@ export function createCache(
   betweenAnalyses: (work: () => Promise<void>) => Promise<void>,
 ) {
   return {
-    async sizeBytes(): Promise<number> {
-      let total = 0;
-      for (const path of await files.list(SONG_CACHE_FOLDER))
-        total += (await files.sizeOf(path)) ?? 0;
-      return total;
-    },
+    sizeBytes: () => sizeOfFolder(files, SONG_CACHE_FOLDER),
     clear: () => betweenAnalyses(() => files.remove(SONG_CACHE_FOLDER)),
   };
 }

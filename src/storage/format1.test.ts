@@ -1,23 +1,14 @@
-import { cpSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
-import { createFakeDatabase } from '../../test/support/fakeDatabase';
 import { flawsIn } from '../../test/support/faults';
-import { createTestServices } from '../../test/support/services';
-import { tempFolder } from '../../test/support/tempFolder';
+import { savedLibrary } from '../../test/support/savedLibrary';
 import { VISEMES } from '../analysis/types';
 import { openApp } from '../openApp';
 
-// What the first release saved. If a test here fails, write a migration: never edit these files.
-const SAVED = join(__dirname, '../../test/fixtures/library-format-1');
+// What the first release saved. If a test here fails, write a migration: never edit the fixture.
 
 let app, library, show, filesBefore;
 
 beforeAll(async () => {
-  const root = tempFolder();
-  cpSync(join(SAVED, 'files'), root, { recursive: true });
-  const database = createFakeDatabase(readFileSync(join(SAVED, 'store.json'), 'utf8'));
-  const services = { ...createTestServices(root), database };
+  const services = savedLibrary(1);
   filesBefore = await services.files.list('');
   app = await openApp(services);
   app.analyses.holdRenewals();

@@ -5,7 +5,8 @@ import { migrateFromFormat1 } from './fromFormat1';
 import { SONGS_FOLDER } from './paths';
 import { persistenceFor } from './persistence';
 import { openTables } from './table';
-import type { Services } from '../services';
+import type { Database } from '../services/database';
+import type { Files } from '../services/files';
 import { directionRecord } from '../show/direction';
 import { EMPTY_PLAYLIST, playlistRecord } from '../show/playlist';
 import { EMPTY_PORCH, porchRecord } from '../show/porch';
@@ -16,7 +17,7 @@ import { songRecord } from '../show/song';
 import { entitlementRecord, FREE_TIER } from '../unlock/entitlement';
 
 /** Raise this, and migrate in `openLibrary`, when older releases could no longer read a record. */
-const FORMAT = 2;
+export const FORMAT = 2;
 
 export class UnreadableLibraryError extends Error {
   constructor(
@@ -29,7 +30,10 @@ export class UnreadableLibraryError extends Error {
 
 export type Library = Awaited<ReturnType<typeof openLibrary>>;
 
-type StorageServices = Pick<Services, 'database' | 'files'>;
+interface StorageServices {
+  database: Pick<Database, 'isEmpty' | 'persisterFor'>;
+  files: Files;
+}
 
 /** Throws an `UnreadableLibraryError`, having written nothing, if the library can't be read. */
 export async function openLibrary(services: StorageServices) {
@@ -48,6 +52,15 @@ export async function openLibrary(services: StorageServices) {
   const autosave = startAutosave(store, save);
   store.setValue('format', FORMAT);
 
+  return {
+    ...tablesOf(store),
+    ...autosave,
+    /** Makes several changes that are saved together or not at all. */
+    transaction: (change: () => void) => store.transaction(change),
+  };
+}
+
+export function tablesOf(store: Store) {
   const { collection, single, countUnreadable } = openTables(store);
   return {
     shows: collection('shows', showRecord),
@@ -59,9 +72,6 @@ export async function openLibrary(services: StorageServices) {
     playlist: single('playlist', playlistRecord, EMPTY_PLAYLIST),
     settings: single('settings', settingsRecord, DEFAULT_SETTINGS),
     entitlement: single('entitlement', entitlementRecord, FREE_TIER),
-    ...autosave,
-    /** Makes several changes that are saved together or not at all. */
-    transaction: (change: () => void) => store.transaction(change),
     /** Of the records that failed their check at launch. They stay in the store as they were. */
     unreadableCount: countUnreadable(),
   };

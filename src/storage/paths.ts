@@ -8,13 +8,14 @@ export const NIGHT_VIDEOS = 'night';
 export const SONG_CACHE_FOLDER = 'cache/songs';
 /** Scratch files of a running job. Emptied at launch. */
 export const WORK_FOLDER = 'cache/work';
-/** The files of libraries that could not be read. Nothing here is ever removed. */
+/** The files of unreadable libraries, until the user brings them back or deletes them. */
 export const KEPT_FOLDER = 'kept';
 
 export const songFolder = (songId: string) => `${SONGS_FOLDER}/${songId}`;
 export const songCacheFolder = (songId: string) => `${SONG_CACHE_FOLDER}/${songId}`;
 export const videoFolder = (showId: string) => `${VIDEOS_FOLDER}/${showId}`;
 export const workPath = (name: string) => `${WORK_FOLDER}/${name}`;
+export const keptPath = (path: string) => `${KEPT_FOLDER}/${path}`;
 
 export const sourcePath = (songId: string, extension: string) =>
   `${songFolder(songId)}/source.${extension}`;

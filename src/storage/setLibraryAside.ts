@@ -1,5 +1,5 @@
 import type { Services } from '../services';
-import { KEPT_FOLDER, SONGS_FOLDER, VIDEOS_FOLDER } from './paths';
+import { keptPath, SONGS_FOLDER, VIDEOS_FOLDER } from './paths';
 
 /** Makes way for a new library, and keeps the unreadable one with its songs and videos. */
 export async function setLibraryAside({
@@ -7,7 +7,7 @@ export async function setLibraryAside({
   files,
 }: Pick<Services, 'database' | 'files'>): Promise<void> {
   for (const folder of [VIDEOS_FOLDER, SONGS_FOLDER]) {
-    for (const path of await files.list(folder)) await files.move(path, `${KEPT_FOLDER}/${path}`);
+    for (const path of await files.list(folder)) await files.move(path, keptPath(path));
     await files.remove(folder);
   }
   // Last, since a new library would sweep away any file not yet moved.

@@ -15,6 +15,7 @@ import { NIGHT_OPTIONS_HELP } from '../nightOptions/help';
 import { NIGHT_VIDEO_HELP } from '../nightVideo/help';
 import { PLAYLIST_HELP } from '../playlist/help';
 import { RENDER_HELP } from '../render/help';
+import { BACKUP_HELP } from '../settings/backup/help';
 import { SETTINGS_HELP } from '../settings/help';
 import { EDITOR_HELP } from '../showEditor/help';
 import { TRIM_HELP } from '../trim/help';
@@ -41,6 +42,7 @@ export const HELP_INDEX = [
   chapter('Karaoke and greetings', 'microphone-variant', KARAOKE_HELP, GREETING_HELP, LIVE_HELP),
   chapter('Videos', 'movie-open-outline', RENDER_HELP, MAKING_HELP, NIGHT_VIDEO_HELP, VIDEO_HELP),
   chapter('The full version', 'lock-open-variant-outline', UNLOCK_HELP),
+  chapter('Backups and old libraries', 'tray-arrow-up', BACKUP_HELP),
   chapter('Settings', 'cog-outline', SETTINGS_HELP),
 ];
 

@@ -41,7 +41,7 @@ export function UnreadableLibrary({ error, onRetry, onStartNew }: Props) {
       {asking && (
         <Prompt
           title="Start a new library?"
-          message="Your old shows, songs and videos stay on this phone, but the app will no longer show them. If you bought the full version, restore it in Settings."
+          message="Your old library is set aside on this phone. In Settings you can bring its songs back, open a backup, and restore the full version if you bought it."
           confirm={{ label: 'Start new', destructive: true, onPress: onStartNew }}
           onDismiss={() => setAsking(false)}
         />

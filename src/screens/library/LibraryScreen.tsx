@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { DemoButton } from './DemoButton';
+import { ExportPrompt } from './ExportPrompt';
 import { LIBRARY_HELP } from './help';
 import { ImportPrompt } from './ImportPrompt';
 import { NewShowFooter } from './NewShowFooter';
@@ -66,6 +67,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
         />
       )}
       <ImportPrompt />
+      <ExportPrompt />
     </Screen>
   );
 }

@@ -19,7 +19,8 @@ import { Tappable } from '../../ui/Tappable';
 import { colors, space, TOUCH_SIZE } from '../../ui/theme';
 import type { Navigation } from '../routes';
 
-export type ShowAction = 'options' | 'sing' | 'rename' | 'duplicate' | 'delete' | 'changeSong';
+export type ShowAction =
+  'options' | 'sing' | 'rename' | 'duplicate' | 'send' | 'delete' | 'changeSong';
 
 interface Props {
   show: Show;

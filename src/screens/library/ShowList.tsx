@@ -6,6 +6,7 @@ import { DeletePrompt } from './DeletePrompt';
 import { DemoButton } from './DemoButton';
 import { LIBRARY_HELP } from './help';
 import { SearchField } from './SearchField';
+import { SendPrompt } from './SendPrompt';
 import { type ShowAction, ShowCard } from './ShowCard';
 import { ShowOptions } from './ShowOptions';
 import { UnreadableNote } from './UnreadableNote';
@@ -103,6 +104,7 @@ export function ShowList({ shows, header, search, onSearch }: Props) {
         <ShowOptions show={asking.show} onAction={onAction} onDismiss={dismiss} />
       )}
       {asking?.action === 'rename' && <RenamePrompt show={asking.show} onDismiss={dismiss} />}
+      {asking?.action === 'send' && <SendPrompt show={asking.show} onDismiss={dismiss} />}
       {asking?.action === 'delete' && <DeletePrompt show={asking.show} onDismiss={dismiss} />}
     </>
   );

@@ -9,6 +9,7 @@ import { colors } from '../../ui/theme';
 
 const OPTIONS = [
   { action: 'sing', label: 'Sing this', icon: 'microphone', color: colors.moon },
+  { action: 'send', label: 'Send', icon: 'share-variant', color: colors.moon },
   { action: 'rename', label: 'Rename', icon: 'pencil-outline', color: colors.moon },
   { action: 'duplicate', label: 'Duplicate', icon: 'content-copy', color: colors.moon },
   { action: 'changeSong', label: 'Change song', icon: 'swap-horizontal', color: colors.moon },

@@ -23,6 +23,10 @@ export const LIBRARY_HELP = {
     title: 'Your shows',
     body: 'Tap a show to open it. Its ⋮ button renames it, changes its song, duplicates it or deletes it, and swiping it left does the last two. A duplicate shares the song, so it takes almost no space.',
   },
+  send: {
+    title: 'Send a show',
+    body: "Send, under a show's ⋮ button, shares one file with its song, faces and lyrics. Anyone with this app can open it. Your porch, photos and videos stay with you.",
+  },
   relink: {
     title: 'Relink',
     body: "The app's copy of this song is gone. Pick the song again and the mouths are worked out afresh. Your faces, layout and lyrics are kept.",

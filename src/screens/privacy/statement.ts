@@ -2,7 +2,7 @@ export const PRIVACY_STATEMENT = [
   {
     icon: 'cellphone-lock',
     title: 'It all happens on your phone',
-    body: "Your songs, lyrics, shows and videos are kept in the app's own storage, and the app never uploads them. A video leaves only when you save or share it.",
+    body: "Your songs, lyrics, shows and videos are kept in the app's own storage, and the app never uploads them. They leave only when you save, share, send or back them up.",
   },
   {
     icon: 'eye-off-outline',
@@ -32,6 +32,14 @@ export const PRIVACY_STATEMENT = [
     ].join('\n\n'),
   },
   {
+    icon: 'tray-arrow-up',
+    title: 'Back up and Send',
+    body: [
+      'Back up makes a file of your songs, recordings, shows, lyrics, porch and playlist, and any photos that you chose for videos. Send makes a file of one show, with its song or recording and its lyrics.',
+      'Neither holds your purchase ID. The file goes only where you share it. It has no password, so anyone who gets it can open it.',
+    ].join('\n\n'),
+  },
+  {
     icon: 'cloud-outline',
     title: 'Phone backups',
     body: [
@@ -42,6 +50,6 @@ export const PRIVACY_STATEMENT = [
   {
     icon: 'trash-can-outline',
     title: 'Deleting',
-    body: 'Deleting a show removes its videos, and its song too unless another show uses it. Deleting the app removes everything that it stored. Videos that you saved or shared stay where you put them.',
+    body: 'Deleting a show removes its videos, and its song too unless another show uses it. Deleting the app removes everything that it stored. Videos, shows and backups that you saved or shared stay where you put them.',
   },
 ];

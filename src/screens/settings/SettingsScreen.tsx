@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { BackupSection } from './backup/BackupSection';
+import { OldLibrarySection } from './backup/OldLibrarySection';
 import { ClearCacheRow } from './ClearCacheRow';
 import { SETTINGS_HELP } from './help';
 import { useApp } from '../../components/app/useApp';
@@ -33,6 +35,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         />
         <ActionRow help={UNLOCK_HELP.restore} onPress={() => setRestoring(true)} />
       </Section>
+
+      <BackupSection />
+      <OldLibrarySection />
 
       <Section title="Eyes">
         {EYE_SETTINGS.map((name) => (

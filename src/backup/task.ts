@@ -1,0 +1,39 @@
+import { stopIfCanceled } from '../songs/songErrors';
+
+/** With one more piece of a file, still inside the 50 ms after which a tap feels late. */
+const LONGEST_BUSY_MS = 20;
+
+/** Each report draws the progress bar again. */
+const LEAST_REPORTED_STEP = 0.01;
+
+export type Task = ReturnType<typeof createTask>;
+
+/** Paces long work on the JavaScript thread, and tells how far it is, from 0 to 1. */
+export function createTask(signal?: AbortSignal, report?: (done: number) => void) {
+  let restedAt = Date.now();
+  let total = Infinity;
+  let count = 0;
+  let reported = 0;
+
+  return {
+    /** Starts the count, once the amount of work is known. */
+    expect(amount: number) {
+      total = amount;
+      count = 0;
+    },
+
+    /** Call it between pieces of work. It lets the UI run, and throws if the user has canceled. */
+    async advance(amount = 0): Promise<void> {
+      count += amount;
+      if (count / total - reported >= LEAST_REPORTED_STEP) {
+        reported = count / total;
+        report?.(reported);
+      }
+      if (Date.now() - restedAt >= LONGEST_BUSY_MS) {
+        await new Promise((resume) => setTimeout(resume, 0));
+        restedAt = Date.now();
+      }
+      stopIfCanceled(signal);
+    },
+  };
+}
