@@ -43,7 +43,7 @@ export function Chapter({ title, icon, topics }: Props) {
 }
 
 const styles = StyleSheet.create({
-  chapter: { overflow: 'hidden', borderRadius: radius.large, backgroundColor: colors.porch },
+  chapter: { overflow: 'hidden', borderRadius: radius.large, backgroundColor: colors.card },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.l, padding: space.l },
   title: { flex: 1 },
   openTitle: { color: colors.lantern },

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: TOUCH_SIZE / 2,
-    backgroundColor: colors.porch,
+    backgroundColor: colors.card,
   },
   choice: { flexGrow: 1, borderRadius: radius.round, borderWidth: 1, borderColor: 'transparent' },
   chosen: { backgroundColor: colors.lanternShade, borderColor: colors.lantern },

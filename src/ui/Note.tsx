@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     gap: space.m,
     padding: space.m,
     borderRadius: radius.small,
-    backgroundColor: colors.porch,
+    backgroundColor: colors.card,
   },
   text: { flex: 1 },
 });

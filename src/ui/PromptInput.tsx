@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
   input: {
     borderTopLeftRadius: radius.small,
     borderTopRightRadius: radius.small,
-    backgroundColor: colors.porch,
+    backgroundColor: colors.card,
   },
 });

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.round,
-    backgroundColor: colors.porch,
+    backgroundColor: colors.card,
   },
   // Wide enough for a time, so that the buttons hold still under a thumb.
   value: { minWidth: 44, textAlign: 'center', fontVariant: ['lining-nums'] },

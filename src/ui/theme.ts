@@ -3,7 +3,7 @@ import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper'
 
 export const colors = {
   night: '#0B1020',
-  porch: '#151C33',
+  card: '#151C33',
   raised: '#202948',
   line: '#36416A',
   edge: '#7580A8',
@@ -86,7 +86,7 @@ export const paperTheme: MD3Theme = {
     backdrop: colors.scrim,
     elevation: {
       level0: 'transparent',
-      level1: colors.porch,
+      level1: colors.card,
       level2: colors.raised,
       level3: colors.raised,
       level4: colors.raised,

@@ -18,10 +18,16 @@ export async function bytesIn(files: Files, folder: string): Promise<number> {
   return bytes;
 }
 
+/** A record's fields come in another order once it has been stored and read back. */
+function withSortedKeys(_key: string, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
+}
+
 /** Empties the folder, unless what an earlier run left there was made from the same `recipe`. */
 export async function keepClipsOf(files: Files, folder: string, recipe: unknown): Promise<void> {
   const path = `${folder}/recipe.json`;
-  const wanted = new TextEncoder().encode(JSON.stringify(recipe));
+  const wanted = new TextEncoder().encode(JSON.stringify(recipe, withSortedKeys));
   if ((await files.sizeOf(path)) === wanted.length) {
     const kept = await files.read(path);
     if (kept.every((byte, index) => byte === wanted[index])) return;

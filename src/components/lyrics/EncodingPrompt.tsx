@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
     paddingVertical: space.s,
     borderRadius: radius.small,
-    backgroundColor: colors.porch,
+    backgroundColor: colors.card,
   },
   name: { color: colors.mist },
 });

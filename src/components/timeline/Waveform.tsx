@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     height: TOUCH_SIZE,
     overflow: 'hidden',
     borderRadius: radius.small,
-    backgroundColor: colors.porch,
+    backgroundColor: colors.card,
     pointerEvents: 'none',
   },
   canvas: { flex: 1 },

@@ -75,7 +75,7 @@ function VideoRow({ job, onPress }: { job: RenderJob; onPress: () => void }) {
       style={styles.card}
     >
       <View style={styles.row}>
-        <Icon source={`crop-${job.aspect}`} size={28} color={colors.lantern} />
+        <Icon source="play-circle-outline" size={28} color={colors.lantern} />
         <View style={styles.words}>
           <Text variant="bodyLarge" numberOfLines={1}>
             {name}
@@ -84,7 +84,7 @@ function VideoRow({ job, onPress }: { job: RenderJob; onPress: () => void }) {
             {title}
           </Text>
           <Text variant="bodyMedium" style={job.state === 'failed' ? styles.failed : styles.status}>
-            {status}
+            {ASPECT_NAMES[job.aspect]} · {status}
           </Text>
         </View>
       </View>
@@ -93,7 +93,7 @@ function VideoRow({ job, onPress }: { job: RenderJob; onPress: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.small, backgroundColor: colors.porch },
+  card: { borderRadius: radius.small, backgroundColor: colors.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.m },
   words: { flex: 1 },
   status: { color: colors.mist },

@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     borderTopLeftRadius: radius.large,
     borderTopRightRadius: radius.large,
-    backgroundColor: colors.porch,
+    backgroundColor: colors.card,
   },
   content: { padding: space.l, gap: space.l },
 });

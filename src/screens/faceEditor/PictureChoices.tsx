@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.small,
     borderWidth: 2,
-    borderColor: colors.porch,
+    borderColor: colors.card,
     backgroundColor: colors.stage,
   },
   chosenFrame: { borderColor: colors.lantern },

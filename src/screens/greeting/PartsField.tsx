@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   part: {
     borderRadius: radius.small,
     borderWidth: 2,
-    borderColor: colors.porch,
+    borderColor: colors.card,
     backgroundColor: colors.stage,
   },
   chosen: { borderColor: colors.lantern },

@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     marginTop: space.s,
     paddingLeft: space.l,
     borderRadius: radius.round,
-    backgroundColor: colors.porch,
+    backgroundColor: colors.card,
   },
   on: { backgroundColor: colors.lanternShade },
   title: { flex: 1, marginHorizontal: space.m },

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '20%',
     borderRadius: radius.large,
-    backgroundColor: colors.porch,
+    backgroundColor: colors.card,
   },
   wideTile: { flexBasis: '40%', justifyContent: 'center', minHeight: 64 },
   content: {

@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.small,
     borderColor: 'transparent',
   },
-  current: { backgroundColor: colors.porch },
+  current: { backgroundColor: colors.card },
   selected: { borderColor: colors.edge },
   // The toggles drop under the words when they would leave them less than their basis.
   parts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },

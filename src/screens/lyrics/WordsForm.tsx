@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.large,
     textAlignVertical: 'top',
     color: colors.moon,
-    backgroundColor: colors.porch,
+    backgroundColor: colors.card,
   },
 });

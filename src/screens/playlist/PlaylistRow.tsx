@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginBottom: space.s,
     borderRadius: radius.large,
-    backgroundColor: colors.porch,
+    backgroundColor: colors.card,
   },
   handle: {
     alignSelf: 'stretch',

@@ -45,11 +45,14 @@ export function RenderForm({ show, analysis, cues, staging }: ScoredShow) {
     const sung = lines ?? cues.filter(({ singers }) => singers.length > 0);
     return suggestedRange(show, analysis, sung, limits.maxDurationMs);
   }, [analysis, cues, limits.maxDurationMs, lines, show]);
-  const request = requestFor(choices, choices.range ?? suggested, limits);
+  // The show may have been given a shorter song since its range was chosen.
+  const settled =
+    choices.range && choices.range.endMs <= analysis.durationMs ? choices.range : suggested;
+  const request = requestFor(choices, settled, limits);
   const playback = useRangePlayback(request);
   // A new range casts the song again, so the preview waits for the finger to lift.
   const [dragged, setDragged] = useState<Span | null>(null);
-  const range = dragged ?? choices.range ?? suggested;
+  const range = dragged ?? settled;
 
   function setRange(chosen: Span | null) {
     setDragged(null);

@@ -33,7 +33,8 @@ export function RenderStage({ subject, request, playback }: Props) {
       onPress={ignoringDoubleTaps(playback.playing ? playback.pause : playback.play)}
       style={sideways ? styles.beside : { height }}
     >
-      <VideoFrame aspect={request.aspect}>
+      {/* Each shape is measured afresh, so that no scene is painted at the last one's size. */}
+      <VideoFrame key={request.aspect} aspect={request.aspect}>
         {(width) => (
           <VideoPreview subject={subject} request={request} playback={playback} width={width} />
         )}

@@ -9,7 +9,8 @@ import type { HelpTopic } from '../../ui/HelpButton';
 import { Prompt } from '../../ui/Prompt';
 import { PromptInput } from '../../ui/PromptInput';
 
-const LONGEST_SUMMARY = 24;
+/** What fits beside a row's label on a small phone. */
+const LONGEST_SUMMARY = 15;
 
 interface Props {
   choices: VideoChoices;

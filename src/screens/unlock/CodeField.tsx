@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     gap: space.m,
     padding: space.m,
     borderRadius: radius.large,
-    backgroundColor: colors.porch,
+    backgroundColor: colors.card,
   },
   code: {
     marginVertical: space.xs,

@@ -47,6 +47,6 @@ export function EmailField({ ref, value, isWrong, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  input: { height: TOUCH_SIZE, backgroundColor: colors.porch },
+  input: { height: TOUCH_SIZE, backgroundColor: colors.card },
   outline: { borderRadius: TOUCH_SIZE / 2 },
 });

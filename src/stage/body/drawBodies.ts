@@ -38,7 +38,7 @@ function drawSpill(canvas: SkCanvas, { seat, spill }: Body, pose: Pose, posture:
   'worklet';
   const open = Math.max(pose.mouth.openness, pose.gape);
   const reach = seat.width * (0.52 + 0.12 * open);
-  const depth = Math.min(0.3 * reach, 0.62 * seat.boardsInFront);
+  const depth = Math.min(0.3 * reach, 0.62 * seat.groundInFront);
   const aside = posture.x / PUMPKIN.width + 0.12 * pose.turn - 0.02 * pose.flameLean;
   spill.setAlphaf(Math.min(1, 0.52 + 0.08 * pose.flare + 0.4 * open) * Math.max(0, 1 - pose.dim));
   drawBall(canvas, spill, seat.x + aside * seat.width, seat.y + 0.7 * depth, reach, depth);

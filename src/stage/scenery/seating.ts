@@ -20,7 +20,7 @@ export interface Seat {
   y: number;
   width: number;
   /** How far its step reaches in front of it. */
-  boardsInFront: number;
+  groundInFront: number;
 }
 
 /** The flat top of a step, a tomb or a row of bales, from its back to its front. */
@@ -95,7 +95,7 @@ export function seatPumpkins(aspect: Aspect, scales: number[], band: Band): Seat
     x: width / 2 + column * pitch,
     y: rowY(row),
     width: unit * Math.sqrt((scales[index] ?? largest) / largest),
-    boardsInFront: frontY(row) - rowY(row),
+    groundInFront: frontY(row) - rowY(row),
   }));
   return { unit, seats, steps };
 }
