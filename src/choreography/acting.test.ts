@@ -57,6 +57,13 @@ test("a listener's mouth stays as shut as a resting one", () => {
   expect(new Set(heights)).toEqual(new Set([RESTING_MOUTH.jaw]));
 });
 
+test("on a long note a singer's eyes are shut and its jaw trembles", () => {
+  const singer = watch([26_000, 26_600], { shareMode: 'solo' }).map(([first]) => first);
+  const jaws = singer.map(({ mouth }) => mouth.jaw);
+  expect(singer.filter(({ lids }) => lids < 1)).toEqual([]);
+  expect(Math.max(...jaws) / Math.min(...jaws)).toBeGreaterThan(1.1);
+});
+
 test('they move more in the chorus than in the verse', () => {
   expect(motionIn(watch(CHORUS))).toBeGreaterThan(1.3 * motionIn(watch(VERSE)));
 });

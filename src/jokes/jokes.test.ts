@@ -76,3 +76,9 @@ test('each speaker keeps a pumpkin of their own', () => {
 test('two pumpkins take turns at a joke for three', () => {
   expect(pumpkinsFor([1, 2, 2, 1, 3], 2)).toEqual([1, 2, 2, 1, 2]);
 });
+
+test('no joke is heard as music, so nobody dances to it', () => {
+  expect(
+    jokes.filter(({ analysis }) => analysis.intensity.some((level) => level > 0)),
+  ).toHaveLength(0);
+});
