@@ -48,6 +48,7 @@ class BeatNet(nn.Module):
             )
             for dilation in DILATIONS
         )
+        # The bars' starts only teach it the meter. They are too unsure for the app to use.
         self.last = nn.Conv1d(WIDTH, 2, 1)
 
     def forward(self, power: Tensor) -> Tensor:

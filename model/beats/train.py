@@ -14,6 +14,9 @@ FRAMES = 8 * FRAME_RATE
 BATCH = 12
 MOST_SPEED = 1.25
 SLOWEST_BPM, FASTEST_BPM = 62, 190
+LATER = torch.arange(FRAMES) - torch.arange(FRAMES)[:, None]
+# [frame, later frame]: how much of the one still rings in the other.
+ROOMS = [(-LATER.clamp(0, 60) / fade).exp() * (LATER > 0) * (LATER < 60) for fade in (3, 6, 10, 15)]
 
 Piece = dict[str, Tensor]
 
@@ -57,9 +60,7 @@ def roughen(power: Tensor, voices: Tensor) -> Tensor:
     power = power / (power.mean() + 1e-9)
     start = random.randrange(voices.shape[1] - FRAMES)
     power = power + voices[:, start : start + FRAMES] * 10 ** random.uniform(-3.5, 0)
-    later = torch.arange(FRAMES) - torch.arange(FRAMES)[:, None]
-    room = (-later.clamp(0, 100) / random.uniform(3, 15)).exp() * (later > 0)
-    power = power + power @ room * 10 ** random.uniform(-3.5, -1)
+    power = power + power @ random.choice(ROOMS) * 10 ** random.uniform(-3.5, -1)
     tone = wander(8, BANDS)[:, None]
     return power * (tone + random.uniform(0, 0.5) * torch.randn_like(power)).exp()
 
@@ -70,14 +71,18 @@ def main() -> None:
     parser.add_argument("voices", type=Path, nargs="+", help="recordings of singers alone")
     parser.add_argument("--out", type=Path, default=Path("checkpoints/beats.pt"))
     parser.add_argument("--steps", type=int, default=3000)
+    parser.add_argument("--start", type=Path, help="a checkpoint to carry on from")
     args = parser.parse_args()
-    random.seed(1)
-    torch.manual_seed(1)
+    random.seed(args.steps)
+    torch.manual_seed(args.steps)
+    torch.set_flush_denormal(True)
 
     pieces = list(filter(is_usable, map(torch.load, sorted(args.pieces.glob("*.pt")))))
     weights = [len(piece["beats"]) ** 0.5 for piece in pieces]
     voices = torch.cat([voice / voice.mean() for voice in map(spectrum_of, args.voices)], 1)
     net = BeatNet()
+    if args.start:
+        net.load_state_dict(torch.load(args.start))
     optimizer = torch.optim.AdamW(net.parameters(), weight_decay=0.1)
     schedule = torch.optim.lr_scheduler.OneCycleLR(optimizer, 5e-3, args.steps, pct_start=0.1)
     for step in range(1, args.steps + 1):

@@ -8,27 +8,22 @@ import { copyWav, type Wav } from '../sound/wav';
 const WAKING_MS = 500;
 const LAUGHING_MS = 2000;
 
-/** How a greeting is written into the library: its voices, the sound for the mouths, and who speaks when. */
+/** How a greeting is written into the library: its sound, and who speaks when. */
 export function greetingRecording(
   { files, soundGraphs }: Pick<Services, 'files' | 'soundGraphs'>,
   parts: readonly Part[],
   { signal, onProgress }: { signal: AbortSignal; onProgress(fraction: number): void },
 ): Omit<Recording, 'title'> {
   const timed = timeParts(parts, WAKING_MS);
-
-  function write(path: string, withEffects: boolean, doneBefore: number) {
-    const sound = greetingSound(soundGraphs, timed, { withEffects, silenceAfterMs: LAUGHING_MS });
-    const read: Wav['read'] = (from, wanted) => {
-      if (signal.aborted) throw new Error('Saving was canceled');
-      onProgress(doneBefore + from / sound.frameCount / 2);
-      return sound.read(from, wanted);
-    };
-    return copyWav(files, path, { ...sound, read });
-  }
+  const sound = greetingSound(soundGraphs, timed, LAUGHING_MS);
+  const read: Wav['read'] = (from, wanted) => {
+    if (signal.aborted) throw new Error('Saving was canceled');
+    onProgress(from / sound.frameCount);
+    return sound.read(from, wanted);
+  };
 
   return {
-    writeSound: (path) => write(path, true, 0),
-    writeVoice: (path) => write(path, false, 0.5),
+    writeSound: (path) => copyWav(files, path, { ...sound, read }),
     direction: {
       phraseEdits: timed.map(({ startMs, endMs, pumpkin }) => ({
         startMs,

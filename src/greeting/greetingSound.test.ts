@@ -5,9 +5,9 @@ import { peakOf, pitchOf, rmsOf } from '../../test/support/measureSound';
 import { spokenPart } from '../../test/support/spokenPart';
 import { MICROPHONE_RATE } from '../services/microphone';
 
-async function hear(parts, options) {
+async function hear(parts) {
   const timed = timeParts(await Promise.all(parts.map(spokenPart)));
-  const samples = await greetingSound(createFakeSoundGraphs(), timed, options).read(0, Infinity);
+  const samples = await greetingSound(createFakeSoundGraphs(), timed).read(0, Infinity);
   const frameAt = (ms) => (ms * MICROPHONE_RATE) / 1000;
   return (fromMs, toMs = Infinity) => samples.subarray(frameAt(fromMs), frameAt(toMs));
 }
@@ -33,11 +33,6 @@ test("the witch's pitch quavers", async () => {
 test('the ghost echoes after its words end', async () => {
   const between = await hear([{ voice: 'Ghost' }]);
   expect(peakOf(between(1600))).toBeGreaterThan(100);
-});
-
-test("the sound that the ghost's mouth follows has no echo", async () => {
-  const between = await hear([{ voice: 'Ghost' }], { withEffects: false });
-  expect(peakOf(between(1150))).toBe(0);
 });
 
 test('a murmured part comes out as loud as a shouted one', async () => {

@@ -1,6 +1,6 @@
 import { changeVoice } from './changeVoice';
 import type { TimedPart } from './parts';
-import { VOICES, withoutEffects } from './voices';
+import { VOICES } from './voices';
 import { MICROPHONE_RATE } from '../services/microphone';
 import type { SoundGraphs } from '../services/soundGraphs';
 import { soundFramesIn } from '../sound/soundFramesIn';
@@ -13,7 +13,7 @@ const framesIn = (ms: number) => soundFramesIn(ms, MICROPHONE_RATE);
 export function greetingSound(
   soundGraphs: SoundGraphs,
   parts: readonly TimedPart[],
-  { withEffects = true, silenceAfterMs = 0 } = {},
+  silenceAfterMs = 0,
 ): Wav {
   const durationMs = (parts.at(-1)?.endMs ?? 0) + silenceAfterMs;
   const frameCount = framesIn(durationMs);
@@ -21,8 +21,7 @@ export function greetingSound(
 
   function render(part: TimedPart) {
     if (latest?.part !== part) {
-      const voice = withEffects ? VOICES[part.voice] : withoutEffects(VOICES[part.voice]);
-      latest = { part, samples: changeVoice(soundGraphs, part.speech, voice) };
+      latest = { part, samples: changeVoice(soundGraphs, part.speech, VOICES[part.voice]) };
     }
     return latest.samples;
   }

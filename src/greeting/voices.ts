@@ -68,8 +68,3 @@ const VOICE_TABLE = {
 export type VoiceName = keyof typeof VOICE_TABLE;
 export const VOICES: Record<VoiceName, Voice> = VOICE_TABLE;
 export const VOICE_NAMES = Object.keys(VOICES) as VoiceName[];
-
-/** In step with a voice, but without the echo and roughness that would confuse its mouth. */
-export function withoutEffects({ speed }: Voice): Voice {
-  return { ...VOICES.Mine, speed };
-}

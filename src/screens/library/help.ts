@@ -14,7 +14,7 @@ export const LIBRARY_HELP = {
     body: [
       'Try the demo song: makes a show from a short Halloween song that comes with the app.',
       'Video from Photos: makes a show from the sound of a video. The app keeps only the sound.',
-      'Record a greeting: turns your own voice into a show.',
+      'Record a greeting: turns your voice into a show, as it is or as a monster, a witch or a ghost.',
       'Karaoke: the pumpkins mouth along as you sing.',
       'Playlist: plays your shows one after another, all night.',
     ].join('\n\n'),
