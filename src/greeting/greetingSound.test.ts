@@ -42,5 +42,5 @@ test('a murmured part comes out as loud as a shouted one', async () => {
 
 test('a part starts in its own voice when the slower one before it has ended', async () => {
   const between = await hear([{ voice: 'Monster' }, { voice: 'Squeaky' }]);
-  expect([between(1150, 1350), between(1370, 1570)].map(semitonesUp)).toEqual([-5, 6]);
+  expect([between(1100, 1300), between(1330, 1530)].map(semitonesUp)).toEqual([-5, 6]);
 });

@@ -4,7 +4,7 @@ export interface Swing {
   depth: number;
 }
 
-/** One playing of the recording. Several make an echo, or a thicker voice. */
+/** One playing of the recording. Several make an echo. */
 export interface Layer {
   delayMs: number;
   gain: number;
@@ -28,12 +28,9 @@ const VOICE_TABLE = {
     filters: [],
   },
   Monster: {
-    speed: 0.74,
-    layers: [
-      { delayMs: 0, gain: 0.78 },
-      { delayMs: 16, gain: 0.3, vibrato: { hz: 0.8, depth: 0.02 } },
-    ],
-    roughness: { hz: 31, depth: 0.4 },
+    speed: 0.76,
+    layers: [{ delayMs: 0, gain: 0.85 }],
+    roughness: { hz: 45, depth: 0.3 },
     // Slowing dulls the consonants, and this brings them back.
     filters: [{ type: 'peaking', hz: 2400, db: 6 }],
   },
@@ -49,11 +46,10 @@ const VOICE_TABLE = {
   Ghost: {
     speed: 0.9,
     layers: [
-      { delayMs: 0, gain: 0.95, vibrato: { hz: 4.5, depth: 0.06 } },
-      { delayMs: 30, gain: 0.35, vibrato: { hz: 1.1, depth: 0.03 } },
-      { delayMs: 190, gain: 0.22, vibrato: { hz: 3.7, depth: 0.06 } },
-      { delayMs: 430, gain: 0.12, vibrato: { hz: 3.1, depth: 0.06 } },
-      { delayMs: 700, gain: 0.06, vibrato: { hz: 2.3, depth: 0.06 } },
+      { delayMs: 0, gain: 1, vibrato: { hz: 4.5, depth: 0.05 } },
+      { delayMs: 230, gain: 0.16, vibrato: { hz: 3.7, depth: 0.06 } },
+      { delayMs: 460, gain: 0.08, vibrato: { hz: 3.1, depth: 0.06 } },
+      { delayMs: 700, gain: 0.04, vibrato: { hz: 2.3, depth: 0.06 } },
     ],
     filters: [{ type: 'highpass', hz: 180 }],
   },
