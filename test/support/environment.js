@@ -7,14 +7,13 @@ const canvasKit = loadCanvasKit();
 Object.defineProperty(Array, Symbol.hasInstance, { value: Array.isArray, configurable: true });
 
 module.exports = class extends TestEnvironment {
-  intervals = [];
+  timers = [];
+  isOver = false;
 
   async setup() {
     await super.setup();
-    this.global.setInterval = (...args) => {
-      this.intervals.push(setInterval(...args));
-      return this.intervals.at(-1);
-    };
+    this.global.setTimeout = (...args) => this.track(setTimeout(...args));
+    this.global.setInterval = (...args) => this.track(setInterval(...args));
     // Native add-ons reject the sandbox's own typed arrays.
     Object.assign(this.global, {
       ArrayBuffer,
@@ -27,9 +26,19 @@ module.exports = class extends TestEnvironment {
     });
   }
 
-  /** An app is never closed, so a night that a test leaves playing would keep Jest running. */
+  track(timer) {
+    if (this.isOver) clearTimeout(timer);
+    else this.timers.push(timer);
+    return timer;
+  }
+
+  /**
+   * An app has no way to close, since a phone just kills it. This does the same, or a night, a
+   * microphone or a render that a test leaves running would keep Jest's worker alive.
+   */
   async teardown() {
-    this.intervals.forEach(clearInterval);
+    this.isOver = true;
+    this.timers.forEach(clearTimeout);
     await super.teardown();
   }
 };
