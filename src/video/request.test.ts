@@ -13,6 +13,10 @@ test('a free video of exactly 45 seconds is allowed', () => {
   expect(refusalOfRange(5000, 50_000)).toBeNull();
 });
 
+test('a free video of 46 seconds is refused', () => {
+  expect(refusalOfRange(5000, 51_000).reason).toBe('tooLong');
+});
+
 test.each([
   [-1000, 1000],
   [2000, 2000],
