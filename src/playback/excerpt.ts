@@ -8,7 +8,6 @@ const FADE_OUT_MS = 2000;
 
 /** The part of a sound that is played, and how loud. */
 export interface Excerpt extends Span {
-  /** At most 1, so that nothing clips. */
   gain: number;
   fadeInMs: number;
   fadeOutMs: number;

@@ -29,8 +29,12 @@ test('loud songs are turned down to the quietest', () => {
   expect(playedLufs(-8.6, -16, -19)).toEqual([-19, -19, -19]);
 });
 
-test('a faint recording is not turned up, and does not silence the rest', () => {
-  expect(playedLufs(-9, -40)).toEqual([-23, -40]);
+test('a faint recording meets the rest at broadcast loudness', () => {
+  expect(playedLufs(-9, -40)).toEqual([-23, -23]);
+});
+
+test('near silence is raised by no more than 20 dB', () => {
+  expect(playedLufs(-65)).toEqual([-45]);
 });
 
 test('a joke comes after every other song', () => {

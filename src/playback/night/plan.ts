@@ -5,8 +5,11 @@ import type { Show } from '../../show/show';
 import type { Song } from '../../show/song';
 import { type Excerpt, excerptOf } from '../excerpt';
 
-/** Broadcast loudness. One faint recording must not turn the whole night down below it. */
+/** Broadcast loudness, which leaves room for a recording's peaks. A fainter one is raised to it. */
 const QUIETEST_LEVEL_LUFS = -23;
+
+/** Any more would make hiss of a recording that is all but silent. */
+const MOST_GAIN_DB = 20;
 
 /** Stands in until a song's loudness has been measured. */
 const USUAL_LUFS = -12;
@@ -67,7 +70,7 @@ export function planRound({ playlist, shows, songs }: NightSources, seed: number
     return pieces.map(({ sound, ...piece }) => ({
       ...piece,
       ...excerptOf(sound.durationMs, piece.kind === 'joke' ? null : piece.show.range),
-      gain: Math.min(1, 10 ** ((levelLufs - loudnessOf(sound)) / 20)),
+      gain: 10 ** (Math.min(levelLufs - loudnessOf(sound), MOST_GAIN_DB) / 20),
       pauseMs,
     }));
   });
@@ -79,7 +82,7 @@ export function lengthOf(steps: readonly Step[]): number {
 
 const loudnessOf = (sound: Sound) => sound.loudnessLufs ?? USUAL_LUFS;
 
-/** Turning a song up could clip it, so all are turned down to the quietest. */
+/** Turning a song up to a louder one could clip it, so the quietest sets the level. */
 function levelFor(sounds: readonly Sound[]): number {
   return Math.max(QUIETEST_LEVEL_LUFS, Math.min(...sounds.map(loudnessOf)));
 }
