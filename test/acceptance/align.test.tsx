@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { porchOf } from '../support/porch';
-import { press } from '../support/press';
+import { press, tapAgain } from '../support/press';
 import { openProjector, pressControl } from '../support/projector';
 import { seedShow } from '../support/seedShow';
 import { createTestServices } from '../support/services';
@@ -82,6 +82,15 @@ test('a pumpkin added while the song plays is lit at once', async () => {
   await pressEach('Porch', 'Add');
 
   expect(stagePoses()).toHaveLength(2);
+});
+
+test('a double tap on Remove removes one pumpkin', async () => {
+  await openAlign({ porch: porchOf(3) });
+  await pressEach('Porch', 'Remove');
+
+  await tapAgain(screen.getByRole('button', { name: 'Remove' }));
+
+  expect(places()).toEqual([500, 800]);
 });
 
 test('a Stage nudge from a show of three moves a whole porch of six', async () => {

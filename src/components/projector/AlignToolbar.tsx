@@ -46,10 +46,10 @@ export function AlignToolbar({ alignment, align, porchActions, onCancel, onDone 
     ? [
         { icon: 'chevron-left', label: 'Back', main: true, onPress: () => setTool(undefined) },
         ...always,
-        ...tool.steps.map(({ icon, label, apply, isPossible = () => true }) => ({
+        ...tool.steps.map(({ icon, label, apply, repeats = true, isPossible = () => true }) => ({
           icon,
           label,
-          repeats: true,
+          repeats,
           disabled: !isPossible(alignment),
           // Quick taps can outrun the render that disables the button.
           onPress: () => align((now) => (isPossible(now) ? apply(now) : now)),

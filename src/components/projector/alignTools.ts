@@ -19,6 +19,8 @@ interface Step {
   label: string;
   apply: (alignment: Alignment) => Alignment;
   isPossible?: (alignment: Alignment) => boolean;
+  /** Whether a double tap takes the step twice, as it does by default. */
+  repeats?: boolean;
 }
 
 /** A button of Align that opens a set of its own. */
@@ -63,6 +65,7 @@ export const PORCH_TOOL: AlignTool = {
     {
       icon: 'minus',
       label: 'Remove',
+      repeats: false,
       apply: removePumpkin,
       isPossible: ({ faces }) => faces.length > 1,
     },
@@ -107,6 +110,7 @@ export const ALIGN_TOOLS: AlignTool[] = [
       {
         icon: 'flip-horizontal',
         label: 'Mirror',
+        repeats: false,
         apply: (now) => change(now, { mirrored: !now.layout.mirrored }),
       },
       { icon: 'backup-restore', label: 'Reset', apply: lineUpAgain },

@@ -25,7 +25,8 @@ export function PorchPumpkinFields({
   const move = (changes: Partial<Placing>) => {
     const next = { ...placing, ...changes };
     setPlacing(next);
-    porch.place(number, movedFrom(spot, next));
+    const offsetX = pumpkins.layout.mirrored ? -next.offsetX : next.offsetX;
+    porch.place(number, movedFrom(spot, { ...next, offsetX }));
   };
 
   return (
