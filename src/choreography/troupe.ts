@@ -8,7 +8,7 @@ import type { Face } from '../show/pumpkin';
 import type { Energy } from '../show/show';
 
 /** Who is on stage, and how they are asked to perform. Faces beyond the count only listen. */
-export interface Company extends Omit<Cast, 'pumpkins'> {
+export interface Company extends Pick<Cast, 'pumpkinCount' | 'shareMode' | 'energy'> {
   faces: readonly Face[];
   eyes: EyeSettings;
 }

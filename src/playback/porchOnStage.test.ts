@@ -56,6 +56,20 @@ test('a show has its own faces again once the porch is forgotten', async () => {
   expect(staging().faces).toEqual([CHARACTERS.Jack]);
 });
 
+test('a show with its own faces has all six, whatever the porch', async () => {
+  const { staging } = await putOn({ pumpkinCount: 6, ownFaces: true, porch: porchOf(3) });
+
+  expect(staging().faces).toEqual(Object.values(CHARACTERS));
+});
+
+test('a show with its own faces is projected on the porch, and no phrase goes unsung', async () => {
+  const { performance } = await putOn({ pumpkinCount: 6, ownFaces: true, porch: porchOf(2) });
+
+  const poses = poseAt(performance.onStage.projected().score, 8000);
+
+  expect(poses.map(({ singing }) => singing)).toEqual([true, false]);
+});
+
 test("a new show starts with the porch's cast", async () => {
   const { services, songs } = await appWithShow({ porch: porchOf(4) });
 

@@ -9,6 +9,7 @@ import { scoreFor } from '../choreography/scoreFor';
 import { directJoke, type Joke } from '../jokes/jokes';
 import { createListeners } from '../lib/listeners';
 import type { Direction } from '../show/direction';
+import type { PorchPumpkins } from '../show/porch';
 import type { Face } from '../show/pumpkin';
 import type { Energy, ShareMode, Show } from '../show/show';
 import type { Song } from '../show/song';
@@ -75,6 +76,42 @@ export function createShowOnStage(library: Library, songs: Pick<SongReader, 'ana
     records.subscribe(() => show && open(show.id));
   }
 
+  // One each, since the editor can ask for a show's own faces while the projector asks for the porch.
+  const scoreOnPorch = createScorer(library);
+  const scoreInLineUp = createScorer(library);
+
+  function scoredOn(porch: PorchPumpkins | null): ScoredShow | 'loading' | 'failed' {
+    if (!show || !reading) return 'loading';
+    if (typeof reading.result === 'string') return reading.result;
+    const joke = typeof material === 'object' ? material : undefined;
+    const score = porch ? scoreOnPorch : scoreInLineUp;
+    return score({ show, analysis: reading.result, range: range(), joke }, porch);
+  }
+
+  return {
+    open,
+    showId: () => show?.id,
+    material: () => material,
+    range,
+    /** Rejects if the open show's analysis can't be read. */
+    whenRead: async () => reading?.done,
+
+    get: () => scoredOn(show?.ownFaces ? null : library.porch.get().pumpkins),
+    projected: () => scoredOn(library.porch.get().pumpkins),
+    subscribe,
+  };
+}
+
+interface Piece {
+  show: Show;
+  analysis: Analysis;
+  range: Show['range'];
+  /** Told in place of the show's song. */
+  joke: Joke | undefined;
+}
+
+/** Scores a piece as the library now directs it, and gives the same result until that changes. */
+function createScorer({ directions, settings }: Library) {
   // Given the show's fields one by one, so that a new name or size doesn't cast the song again.
   const cast = memoizeOne(
     (
@@ -113,38 +150,20 @@ export function createShowOnStage(library: Library, songs: Pick<SongReader, 'ana
     }),
   );
 
-  return {
-    open,
-    showId: () => show?.id,
-    material: () => material,
-    range,
-    /** Rejects if the open show's analysis can't be read. */
-    whenRead: async () => reading?.done,
-
-    get(): ScoredShow | 'loading' | 'failed' {
-      if (!show || !reading) return 'loading';
-      if (typeof reading.result === 'string') return reading.result;
-      const { id, shareMode, energy } = show;
-      const { directions, settings, porch } = library;
-      const staging = stage(show, porch.get().pumpkins);
-      const { blink, glance, followSinger } = settings.get();
-      const joke = typeof material === 'object' ? material : undefined;
-      const partCount = joke ? staging.faces.length : staging.partCount;
-      return withShow(
-        show,
-        staging,
-        cast(
-          joke?.analysis ?? reading.result,
-          partCount,
-          shareMode,
-          energy,
-          eyesOf(blink, glance, followSinger),
-          range(),
-          joke ? direct(joke, partCount) : directions.get(id),
-          ...staging.faces,
-        ),
-      );
-    },
-    subscribe,
+  return ({ show, analysis, range, joke }: Piece, porch: PorchPumpkins | null): ScoredShow => {
+    const staging = stage(show, porch);
+    const { blink, glance, followSinger } = settings.get();
+    const partCount = joke ? staging.faces.length : staging.partCount;
+    const scored = cast(
+      joke?.analysis ?? analysis,
+      partCount,
+      show.shareMode,
+      show.energy,
+      eyesOf(blink, glance, followSinger),
+      range,
+      joke ? direct(joke, partCount) : directions.get(show.id),
+      ...staging.faces,
+    );
+    return withShow(show, staging, scored);
   };
 }

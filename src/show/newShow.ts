@@ -4,11 +4,12 @@ import type { PorchPumpkins } from './porch';
 import type { Show } from './show';
 import type { Song } from './song';
 
-export type Cast = Pick<Show, 'pumpkins' | 'pumpkinCount' | 'shareMode' | 'energy'>;
+export type Cast = Pick<Show, 'pumpkins' | 'pumpkinCount' | 'ownFaces' | 'shareMode' | 'energy'>;
 
 export const DEFAULT_CAST: Cast = {
   pumpkins: DEFAULT_PUMPKINS,
   pumpkinCount: 1,
+  ownFaces: false,
   shareMode: 'auto',
   energy: 'lively',
 };

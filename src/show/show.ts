@@ -19,8 +19,10 @@ export const showRecord = z.object({
   pumpkinCount: z.int().min(1).max(MAX_PUMPKINS),
   shareMode: z.enum(SHARE_MODES),
   energy: z.enum(ENERGIES).default('lively'),
-  /** On stage while there is no porch. All six are kept, so lowering the count loses no carving. */
+  /** All six are kept, so lowering the count loses no carving. */
   pumpkins: z.array(pumpkinRecord).length(MAX_PUMPKINS),
+  /** A porch takes the place of `pumpkins` everywhere or, with this, only where they are projected. */
+  ownFaces: z.boolean().default(false),
   /** In format 1 a show could be aligned apart from the porch. Align offers to bring that back. */
   oldAlignment: porchPumpkinsRecord.optional(),
   /** The part of the song that is performed. Null is all of it. */

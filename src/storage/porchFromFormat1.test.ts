@@ -69,6 +69,15 @@ test('a show keeps its own alignment, carvings, offsets and scales', async () =>
   expect(library.shows.get('0')).toMatchObject({ pumpkins: CARVED, oldAlignment: porchOf(2) });
 });
 
+test.each([
+  ['other carvings than the porch', { pumpkins: DEFAULT_PUMPKINS }],
+  ['more pumpkins than the porch', { pumpkins: CARVED, pumpkinCount: 6 }],
+])('a show with %s keeps its own faces for videos', async (_, show) => {
+  const library = await openFormat1([show, { pumpkins: CARVED }], porchOf(3).layout);
+
+  expect(library.shows.all().map(({ ownFaces }) => ownFaces)).toEqual([true, false]);
+});
+
 test('a porch layout that cannot be read is reported, and not replaced', async () => {
   expect((await openFormat1([{}], { placements: 'turnips' })).unreadableCount).toBe(1);
 });

@@ -11,42 +11,56 @@ const oldPorch = z.looseObject({ layout: layoutRecord.nullable() });
 const oldShow = z.looseObject({
   id: z.string(),
   pumpkins: z.array(pumpkinRecord),
+  pumpkinCount: z.number(),
   stageLayout: layoutRecord.nullable(),
   updatedAt: z.number(),
 });
+type OldShow = z.infer<typeof oldShow>;
 
 function onPorch(pumpkins: Pumpkin[], layout: Layout): PorchPumpkins {
   return { faces: pumpkins.slice(0, layout.placements.length).map(({ face }) => face), layout };
 }
 
-function isCarved({ pumpkins }: { pumpkins: Pumpkin[] }): boolean {
+function isCarved({ pumpkins }: OldShow): boolean {
   return DEFAULT_PUMPKINS.some(
     ({ face }, index) => !isSameFace(face, pumpkins[index]?.face ?? face),
   );
 }
 
-/**
- * In format 1 the porch had places but no carvings, and a show could have an alignment of its own.
- * The porch takes the carvings last worked on. Without one, the fullest alignment becomes the porch.
- */
+function alignmentOf({ pumpkins, stageLayout }: OldShow): PorchPumpkins | undefined {
+  return stageLayout ? onPorch(pumpkins, stageLayout) : undefined;
+}
+
+function hasOtherFaces({ pumpkins, pumpkinCount }: OldShow, { faces }: PorchPumpkins): boolean {
+  return pumpkins.slice(0, pumpkinCount).some(({ face }, index) => {
+    const porchFace = faces[index];
+    return !porchFace || !isSameFace(face, porchFace);
+  });
+}
+
+/** The porch layout in the carvings last worked on, or else the fullest of the shows' alignments. */
+function porchOf(layout: Layout | null | undefined, latestFirst: OldShow[]): PorchPumpkins | null {
+  if (layout) return onPorch(latestFirst.find(isCarved)?.pumpkins ?? DEFAULT_PUMPKINS, layout);
+  const alignments = latestFirst.flatMap((show) => alignmentOf(show) ?? []);
+  const most = Math.max(...alignments.map(({ faces }) => faces.length));
+  return alignments.find(({ faces }) => faces.length === most) ?? null;
+}
+
+/** In format 1 the porch had places but no carvings, and a show could have an alignment of its own. */
 export function migratePorch(store: Store): void {
   const shows = store
     .getRowIds('shows')
     .flatMap((id) => readRecord(store, 'shows', id, oldShow) ?? [])
     .sort((a, b) => b.updatedAt - a.updatedAt);
 
-  let fullest: PorchPumpkins | null = null;
-  for (const { stageLayout, ...show } of shows) {
-    if (!stageLayout) continue;
-    const oldAlignment = onPorch(show.pumpkins, stageLayout);
-    writeRecord(store, 'shows', show.id, { ...show, oldAlignment });
-    if (oldAlignment.faces.length > (fullest?.faces.length ?? 0)) fullest = oldAlignment;
-  }
+  const old = readRecord(store, 'porch', 'porch', oldPorch);
+  const isUnreadable = !old && store.hasRow('porch', 'porch');
+  const pumpkins = porchOf(old?.layout, shows);
+  if (!isUnreadable) writeRecord(store, 'porch', 'porch', { pumpkins });
 
-  const porch = readRecord(store, 'porch', 'porch', oldPorch);
-  const isUnreadable = !porch && store.hasRow('porch', 'porch');
-  if (isUnreadable) return;
-  const carvings = shows.find(isCarved)?.pumpkins ?? DEFAULT_PUMPKINS;
-  const pumpkins = porch?.layout ? onPorch(carvings, porch.layout) : fullest;
-  writeRecord(store, 'porch', 'porch', { pumpkins });
+  for (const show of shows) {
+    const ownFaces = pumpkins !== null && hasOtherFaces(show, pumpkins);
+    const changes = { ownFaces, oldAlignment: alignmentOf(show), stageLayout: undefined };
+    writeRecord(store, 'shows', show.id, { ...show, ...changes });
+  }
 }

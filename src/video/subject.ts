@@ -34,14 +34,16 @@ const AWAKE_BEFORE_MS = 5000;
 export function sceneOf(subject: Subject, style: Omit<VideoStyle, 'camera'>): SceneOptions {
   const { show, porchPumpkins, direction, analysis } = subject;
   const { look, aspect, title, names, captions } = style;
-  const { pumpkins, pumpkinCount } = porchPumpkins ? castOf(porchPumpkins) : show;
+  const isForProjector = look === 'projector' && aspect === 'landscape';
+  const porch = isForProjector || !show.ownFaces ? porchPumpkins : null;
+  const { pumpkins, pumpkinCount } = porch ? castOf(porch) : show;
   return {
     look,
     aspect,
     title,
     names,
     pumpkins: pumpkins.slice(0, pumpkinCount),
-    aligned: porchPumpkins?.layout ?? null,
+    aligned: porch?.layout ?? null,
     lines: captions && direction?.lyrics ? timedLines(direction.lyrics, analysis) : [],
   };
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { CHARACTERS, GLOW_COLORS } from '../../src/show/characters';
 import { openShow } from '../support/openShow';
@@ -111,6 +111,27 @@ describe('with a porch', () => {
     await project();
 
     expect(stageScene().faces[1]).toEqual(CHARACTERS.Pip);
+  });
+
+  test('on a mirrored porch, left is left as it is seen', async () => {
+    await editSecondPumpkin(porchOf(3, { mirrored: true }));
+
+    slide('Left and right', 0.25);
+
+    expect(secondPlacement().x).toBe(500 + 480);
+  });
+
+  test("carving a show's own faces leaves the projected porch as it is", async () => {
+    await openShow({ pumpkinCount: 6, porch: porchOf(3) });
+    const ownFaces = await screen.findByRole('switch', { name: 'Own faces for videos' });
+    await act(async () => fireEvent(ownFaces, 'valueChange', true));
+
+    await press('Edit pumpkin 6');
+    await press('Edit pumpkin 1');
+    await press('Character: Pip', 'radio');
+    await project();
+
+    expect(stageScene()).toMatchObject(porchOf(3));
   });
 
   test('reset goes back to where the pumpkin was aligned', async () => {

@@ -3,9 +3,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { openLibrary } from '../../src/storage/library';
 import { launchApp } from '../support/launchApp';
 import { openListening, sing } from '../support/liveVoice';
+import { porchOf } from '../support/porch';
 import { press } from '../support/press';
 import { pressControl } from '../support/projector';
-import { stagePoses } from '../support/stagePoses';
+import { seedShow } from '../support/seedShow';
+import { createTestServices } from '../support/services';
+import { stagePoses, stageScene } from '../support/stagePoses';
 
 const openKaraoke = () => openListening('Karaoke');
 const openMouths = () => stagePoses().map(({ mouth }) => mouth.viseme !== 'rest');
@@ -63,6 +66,21 @@ test('the projected pumpkins follow the voice too', async () => {
   expect(openMouths()).toEqual([true, true, true]);
 });
 
+test('karaoke lights the whole porch, and a pumpkin with no part listens', async () => {
+  const services = createTestServices();
+  await seedShow(services, { durationMs: 500, porch: porchOf(4) });
+  await launchApp(services);
+  await press('Karaoke');
+  await press('Together', 'radio');
+  await press('Decrease Singers');
+  await press('Projector');
+
+  await sing(services);
+
+  expect(stageScene()).toMatchObject(porchOf(4));
+  expect(openMouths()).toEqual([true, true, true, false]);
+});
+
 test('a take that is started on the projector carries on after leaving it', async () => {
   const services = await openKaraoke();
   await press('Projector');
@@ -75,13 +93,14 @@ test('a take that is started on the projector carries on after leaving it', asyn
   expect(screen.getByLabelText('0:02 recorded')).toBeOnTheScreen();
 });
 
-test('singing to the projector without a take uses up the free minute too', async () => {
+test('singing to the projector without a take stops at the free minute too', async () => {
   const services = await openKaraoke();
   await press('Projector');
 
   for (let note = 0; note < 42; note++) await sing(services, 2000);
 
   expect(screen.getByText(/That was the free minute/)).toBeOnTheScreen();
+  expect(openMouths()).toEqual([false, false, false]);
 });
 
 test('leaving Karaoke releases the microphone', async () => {

@@ -2,9 +2,10 @@ import { CAST_HELP } from './help';
 import { type Energy, MAX_PUMPKINS, type ShareMode, type Show } from '../../show/show';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
 import { StepperField } from '../../ui/StepperField';
-import { usePorchPumpkins } from '../stage/useStaging';
+import { SwitchField } from '../../ui/SwitchField';
+import { usePorchFor, usePorchPumpkins } from '../stage/useStaging';
 
-type Cast = Pick<Show, 'pumpkinCount' | 'shareMode' | 'energy'>;
+type Cast = Pick<Show, 'pumpkinCount' | 'ownFaces' | 'shareMode' | 'energy'>;
 
 const MODES: Choice<ShareMode>[] = [
   { value: 'auto', label: 'Auto' },
@@ -26,7 +27,8 @@ interface Props {
 
 /** How many pumpkins sing, how they share the song, and how much they move. */
 export function CastFields({ cast, onChange }: Props) {
-  const onPorch = usePorchPumpkins()?.faces.length;
+  const hasPorch = usePorchPumpkins() !== null;
+  const onPorch = usePorchFor(cast)?.faces.length;
   const most = onPorch ?? MAX_PUMPKINS;
   return (
     <>
@@ -50,6 +52,13 @@ export function CastFields({ cast, onChange }: Props) {
         value={cast.energy}
         onChange={(energy) => onChange({ energy })}
       />
+      {hasPorch && (
+        <SwitchField
+          help={CAST_HELP.ownFaces}
+          value={cast.ownFaces}
+          onChange={(ownFaces) => onChange({ ownFaces })}
+        />
+      )}
     </>
   );
 }

@@ -20,4 +20,8 @@ export const CAST_HELP = {
     title: 'Energy',
     body: 'How much the pumpkins dance and clown. Calm suits a ballad, and Wild a party. However much a face moves, its light stays on its pumpkin.',
   },
+  ownFaces: {
+    title: 'Own faces for videos',
+    body: "Gives this show up to six pumpkins of its own in place of your porch's, here and in the videos that you share. The projector always lights your porch.",
+  },
 };

@@ -1,22 +1,20 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useState, useSyncExternalStore } from 'react';
 
 import { idlePoseAt } from '../../choreography/plainPoseAt';
 import { sleepPoseAt } from '../../choreography/restPoseAt';
 import type { Score } from '../../choreography/score';
 import { positionAt } from '../../playback/clock';
 import { stepPoseAt } from '../../playback/stepPoseAt';
-import type { Staging } from '../../stage/staging';
+import type { PorchPumpkins } from '../../show/porch';
 import { useApp } from '../app/useApp';
-import { useSingle } from '../app/useStored';
 import type { Playback } from '../playback/usePlayback';
 import { Stage } from '../stage/Stage';
 import { useEyes } from '../stage/useEyes';
 
 interface Props {
-  staging: Staging;
-  clock: Playback['clock'];
-  /** When false the faces idle, and never freeze mid-word. */
-  playing: boolean;
+  pumpkins: PorchPumpkins;
+  /** Unless it is playing, the faces look around, and never freeze mid-word. */
+  playback?: Playback;
   dark?: boolean;
   asleep?: boolean;
   /** How long they sleep, or rest after the song. */
@@ -25,7 +23,8 @@ interface Props {
 
 /** The last score stands in while the next is read, since every song starts in the same pose. */
 function useLatestScore(): Score | undefined {
-  const scored = useSingle(useApp().performance.onStage);
+  const { onStage } = useApp().performance;
+  const scored = useSyncExternalStore(onStage.subscribe, onStage.projected);
   const [kept, setKept] = useState<Score>();
   const latest = typeof scored === 'object' ? scored.score : kept;
   if (latest !== kept) setKept(latest);
@@ -33,24 +32,18 @@ function useLatestScore(): Score | undefined {
 }
 
 /** One canvas for song after song. */
-export function ProjectedStage({
-  staging,
-  clock,
-  playing,
-  dark,
-  asleep,
-  silenceMs = Infinity,
-}: Props) {
-  const { faces, layout } = staging;
+export function ProjectedStage({ pumpkins, playback, dark, asleep, silenceMs = Infinity }: Props) {
+  const { faces, layout } = pumpkins;
+  const clock = playback?.clock;
   const latestScore = useLatestScore();
-  const score = playing ? latestScore : undefined;
+  const score = playback?.playing ? latestScore : undefined;
   const eyes = useEyes();
   const pumpkinCount = faces.length;
 
   const posesAt = useCallback(
     (nowMs: number) => {
       'worklet';
-      if (!score) return idlePoseAt(pumpkinCount, eyes, nowMs);
+      if (!score || !clock) return idlePoseAt(pumpkinCount, eyes, nowMs);
       const tMs = positionAt(clock.get(), nowMs);
       return asleep ? sleepPoseAt(score, tMs, silenceMs - tMs) : stepPoseAt(score, tMs, silenceMs);
     },

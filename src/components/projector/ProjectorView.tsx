@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Align, type Alignment, startAligning } from './alignment';
 import { AlignMode } from './AlignMode';
 import { Controls } from './Controls';
-import { IdleStage } from './IdleStage';
+import { ProjectedStage } from './ProjectedStage';
 import { type Question, QuestionBar } from './QuestionBar';
 import { SyncMode } from './SyncMode';
 import type { ProjectorAction } from './ToolButton';
@@ -34,14 +34,14 @@ interface Props {
   onTap?: () => void;
   onExit: () => void;
   /** Draws the full-screen stage. */
-  children: (staging: Staging, aligning: boolean) => ReactNode;
+  children: (staging: Staging, state: { aligning: boolean; atFreeLimit: boolean }) => ReactNode;
 }
 
 /** Black but for the faces. Whatever else it shows lands on the porch, so that is dim and brief. */
 export function ProjectorView(props: Props) {
   const { cast, playing = true, awake = true, children } = props;
   const { system } = useApp().services;
-  const staging = useStaging(cast);
+  const staging = useStaging({ ...cast, ownFaces: false });
   const unlockQuestion = useUnlockQuestion();
   const [syncing, setSyncing] = useState(false);
   const [alignment, setAlignment] = useState<Alignment>();
@@ -53,11 +53,12 @@ export function ProjectorView(props: Props) {
 
   function stage() {
     if (syncing) return null;
-    if (!alignment) return children(staging, false);
+    const atFreeLimit = unlockQuestion !== undefined;
+    if (!alignment) return children(staging, { aligning: false, atFreeLimit });
     const { faces, layout } = alignment;
     // What is playing has no poses for a pumpkin that hasn't been saved yet.
-    if (faces.length !== staging.faces.length) return <IdleStage faces={faces} layout={layout} />;
-    return children({ ...staging, faces, layout }, true);
+    if (faces.length !== staging.faces.length) return <ProjectedStage pumpkins={alignment} />;
+    return children({ ...staging, faces, layout }, { aligning: true, atFreeLimit });
   }
 
   function controls() {

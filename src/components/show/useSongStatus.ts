@@ -8,7 +8,6 @@ type ShowProblem = 'missing' | 'unfinished' | 'failed';
 
 const PROBLEMS = {
   pending: 'unfinished',
-  analyzing: 'unfinished',
   failed: 'failed',
   ready: null,
 } as const;

@@ -10,11 +10,15 @@ export function usePorchPumpkins(): PorchPumpkins | null {
   return useSingle(useApp().library.porch).pumpkins;
 }
 
-export function useStaging({
-  pumpkins,
-  pumpkinCount,
-}: Pick<Show, 'pumpkins' | 'pumpkinCount'>): Staging {
+/** The porch, if this cast has its pumpkins away from the projector too. */
+export function usePorchFor({ ownFaces }: Pick<Show, 'ownFaces'>): PorchPumpkins | null {
   const porch = usePorchPumpkins();
+  return ownFaces ? null : porch;
+}
+
+export function useStaging(cast: Pick<Show, 'pumpkins' | 'pumpkinCount' | 'ownFaces'>): Staging {
+  const { pumpkins, pumpkinCount } = cast;
+  const porch = usePorchFor(cast);
   return useMemo(
     () => stagingOf({ pumpkins, pumpkinCount }, porch),
     [porch, pumpkinCount, pumpkins],

@@ -77,9 +77,9 @@ export function createParty(context: Context) {
     current = { id: song?.id, controller: new AbortController() };
     if (song?.kind !== 'show') return startOver(song?.backing ?? null, READY);
 
-    const { songId, pumpkins, pumpkinCount, shareMode, energy } = song.show;
+    const { songId, pumpkins, pumpkinCount, ownFaces, shareMode, energy } = song.show;
     const { signal } = current.controller;
-    update({ cast: { pumpkins, pumpkinCount, shareMode, energy } });
+    update({ cast: { pumpkins, pumpkinCount, ownFaces, shareMode, energy } });
     startOver(null, { state: 'preparing', fraction: 0 });
     prepare(songId, signal).catch((error: unknown) => {
       if (!signal.aborted) fail(describeImportError(error));

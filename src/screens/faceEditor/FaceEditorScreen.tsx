@@ -4,36 +4,51 @@ import { PorchPumpkinFields } from './PorchPumpkinFields';
 import { RehearsalStage } from './RehearsalStage';
 import { useApp } from '../../components/app/useApp';
 import { useRecord } from '../../components/app/useStored';
-import { usePorchPumpkins } from '../../components/stage/useStaging';
+import { usePorchFor, usePorchPumpkins, useStaging } from '../../components/stage/useStaging';
 import type { Pumpkin } from '../../show/pumpkin';
-import { stagingOf } from '../../stage/staging';
+import type { Show } from '../../show/show';
+import { Note } from '../../ui/Note';
 import { Screen } from '../../ui/Screen';
 import type { ScreenProps } from '../routes';
 
-/** Edits the pumpkin that is on stage: the porch's if there is a porch, or else the show's own. */
 export function FaceEditorScreen({ navigation, route }: ScreenProps<'FaceEditor'>) {
-  const { showId, pumpkin: number } = route.params;
-  const { library, shows } = useApp();
-  const show = useRecord(library.shows, showId);
-  const porch = usePorchPumpkins();
-  const pumpkin = show?.pumpkins[number - 1];
-  if (!show || !pumpkin) return null;
+  const { showId, pumpkin } = route.params;
+  const show = useRecord(useApp().library.shows, showId);
+  const choose = (other: number) => navigation.setParams({ pumpkin: other });
+  return show && <FaceEditor show={show} number={pumpkin} onPressFace={choose} />;
+}
+
+interface Props {
+  show: Show;
+  number: number;
+  onPressFace: (pumpkin: number) => void;
+}
+
+/** Edits the pumpkin that is on stage: the porch's, or the show's own. */
+function FaceEditor({ show, number, onPressFace }: Props) {
+  const { shows } = useApp();
+  const hasPorch = usePorchPumpkins() !== null;
+  const porch = usePorchFor(show);
+  const staging = useStaging(show);
+  const pumpkin = show.pumpkins[number - 1];
+  if (!pumpkin) return null;
 
   const edit = (changes: Partial<Pumpkin>) => shows.changePumpkin(show, number, changes);
 
-  const stage = (
-    <RehearsalStage
-      staging={stagingOf(show, porch)}
-      singer={number}
-      onPressFace={(other) => navigation.setParams({ pumpkin: other })}
-    />
-  );
   return (
-    <Screen title={`Carve pumpkin ${number}`} stage={stage}>
+    <Screen
+      title={`Carve pumpkin ${number}`}
+      stage={<RehearsalStage staging={staging} singer={number} onPressFace={onPressFace} />}
+    >
       {porch ? (
         <PorchPumpkinFields key={number} pumpkins={porch} number={number} />
       ) : (
         <>
+          {hasPorch && (
+            <Note icon="movie-open-outline">
+              This face is only for videos. To carve your porch, turn off “Own faces for videos”.
+            </Note>
+          )}
           <CarvingFields face={pumpkin.face} onChange={(face) => edit({ face })} />
           <PlacingFields placing={pumpkin} onChange={edit} />
         </>

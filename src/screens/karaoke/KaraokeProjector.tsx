@@ -10,6 +10,7 @@ import { useApp } from '../../components/app/useApp';
 import { useSingle } from '../../components/app/useStored';
 import { LiveStage } from '../../components/live/LiveStage';
 import { describeMicrophone } from '../../components/live/MicrophoneProblems';
+import { ProjectedStage } from '../../components/projector/ProjectedStage';
 import { ProjectorView } from '../../components/projector/ProjectorView';
 import type { Question } from '../../components/projector/QuestionBar';
 import { useClearSpot, useFaceBoxes } from '../../components/projector/useClearSpot';
@@ -70,9 +71,13 @@ export function KaraokeProjector({ question, onExit, ...view }: Props) {
       actions={actions}
       onExit={onExit}
     >
-      {(staging, aligning) => (
+      {(staging, { aligning, atFreeLimit }) => (
         <>
-          <LiveStage fill cast={cast} face={face} singAlong={singAlong} staging={staging} />
+          {atFreeLimit ? (
+            <ProjectedStage pumpkins={staging} />
+          ) : (
+            <LiveStage fill cast={cast} face={face} singAlong={singAlong} staging={staging} />
+          )}
           {projectsWords && !aligning && (
             <ClearOfFaces layout={staging.layout}>
               <Teleprompter lines={lines} singAlong={singAlong} />

@@ -50,13 +50,12 @@ function NightShow({ night, onExit }: { night: Night; onExit: () => void }) {
       onTap={asleep && playback.playing ? night.wake : undefined}
       onExit={onExit}
     >
-      {(staging, aligning) => (
+      {(staging, { aligning }) => (
         <ProjectedStage
-          staging={staging}
-          clock={playback.clock}
+          pumpkins={staging}
           // Faces that are being aligned stay lit and awake.
           dark={dark && !aligning}
-          playing={playback.playing && (phase === 'performing' || !aligning)}
+          playback={phase === 'performing' || !aligning ? playback : undefined}
           asleep={asleep}
           silenceMs={pausesInDark && !asleep ? SHORTEST_PAUSE_MS : state.silenceMs}
         />

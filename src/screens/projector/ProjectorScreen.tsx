@@ -14,17 +14,16 @@ export function ProjectorScreen({ navigation, route }: ScreenProps<'Projector'>)
 
 function Projector({ show, onExit }: { show: Show; onExit: () => void }) {
   const playback = usePlayback(useApp().performance);
-  const { clock, playing } = playback;
   return (
     <ProjectorView
       sync
       cast={show}
       minuteId={show.id}
-      playing={playing}
+      playing={playback.playing}
       actions={transportActions(playback)}
       onExit={onExit}
     >
-      {(staging) => <ProjectedStage staging={staging} clock={clock} playing={playing} />}
+      {(staging) => <ProjectedStage pumpkins={staging} playback={playback} />}
     </ProjectorView>
   );
 }
