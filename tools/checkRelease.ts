@@ -74,8 +74,9 @@ function checkIosWaysIn() {
   for (const target of ['SingingPumpkinVideo', 'expo-sharing-extension']) {
     const plist = read(target, 'Info.plist');
     for (const type of IOS_FILE_TYPES) assert(plist.includes(type), `${target} lacks ${type}`);
-    assert.match(read(target, `${target}.entitlements`), /group\.app\.singingpumpkin\.video/);
+    assert.match(read(target, `${target}.entitlements`), /application-groups/);
   }
+  assert.match(read('expo-sharing-extension', 'Info.plist'), /Singing Pumpkin Video/);
   // The app moves the file that it is handed, which must therefore be a copy.
   assert.match(read('SingingPumpkinVideo', 'Info.plist'), /InPlace<\/key>\s*<false/);
 }

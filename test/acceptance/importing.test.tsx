@@ -49,12 +49,13 @@ async function pickOneSecond({ picker }, button = 'New Show') {
 async function phoneKilledInAnalysis() {
   const phone = createTestServices();
   // A killed app's analysis never moves again.
+  const freeze = jest.fn(() => new Promise(() => {}));
   const files = {
     ...phone.files,
-    create: (path) => (path.includes('vocals') ? new Promise(() => {}) : phone.files.create(path)),
+    create: (path) => (path.includes('vocals') ? freeze() : phone.files.create(path)),
   };
   await pickOneSecond(await launchApp({ ...phone, files, system: createFakeSystem() }));
-  await screen.findByRole('button', { name: 'Hide' });
+  await waitFor(() => expect(freeze).toHaveBeenCalled());
   screen.unmount();
   return phone;
 }
