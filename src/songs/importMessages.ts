@@ -3,7 +3,7 @@ import type { Show } from '../show/show';
 import type { Song } from '../show/song';
 
 export const LINK_MESSAGE = {
-  title: 'The pumpkins need a file',
+  title: 'No song came with it',
   text: [
     "That was a link or a message, with no sound in it. Streaming apps keep their songs locked, so the pumpkins can't hear them.",
     'These work instead: a video from Photos, a voice message, a song that you bought as a file, or your own voice in a greeting or karaoke.',

@@ -119,10 +119,10 @@ test('the explanation of a shared link waits until the projector is left', async
   const { services } = await openProjector();
 
   await act(async () => services.picker.shareText());
-  expect(screen.queryByText('The pumpkins need a file')).toBeNull();
+  expect(screen.queryByText('No song came with it')).toBeNull();
   await pressControl('Exit');
 
-  expect(await screen.findByText('The pumpkins need a file')).toBeOnTheScreen();
+  expect(await screen.findByText('No song came with it')).toBeOnTheScreen();
 });
 
 test('a file that is not audio is refused in plain words', async () => {

@@ -39,7 +39,8 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
       scrolls={isEmpty}
       actions={
         <>
-          <HelpButton topic={LIBRARY_HELP.shortcuts} />
+          {/* A small phone's bar has room for two buttons beside the title. */}
+          {isEmpty && <HelpButton topic={LIBRARY_HELP.shortcuts} />}
           <VideosButton />
           <RoundButton
             icon="cog-outline"

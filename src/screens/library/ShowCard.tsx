@@ -3,7 +3,6 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { cardColor } from './cardColor';
 import { CardStatus } from './CardStatus';
 import { ShowPoster } from './ShowPoster';
 import { SwipeActions } from './SwipeActions';
@@ -24,6 +23,7 @@ export type ShowAction =
 
 interface Props {
   show: Show;
+  color?: string;
   onAction: (action: ShowAction, show: Show) => void;
 }
 
@@ -39,12 +39,14 @@ function detailsOf(show: Show, song: Song | undefined, partCount: number): strin
   ].filter(Boolean);
 }
 
-export const ShowCard = memo(function ShowCard({ show, onAction }: Props) {
+export const ShowCard = memo(function ShowCard({ show, color, onAction }: Props) {
   const navigation = useNavigation<Navigation>();
   const { song, problem } = useSongStatus(show.songId);
   const { analyses } = useApp();
   const [swiped, setSwiped] = useState(false);
   const staging = useStaging(show);
+  // A name that was cut from a long title would stop in the middle of a word.
+  const name = song && show.name === showName(song.title) ? song.title : show.name;
   const details = detailsOf(show, song, staging.partCount);
 
   function analyze() {
@@ -64,7 +66,7 @@ export const ShowCard = memo(function ShowCard({ show, onAction }: Props) {
       onDelete={() => onAction('delete', show)}
       onSwipedChange={setSwiped}
     >
-      <View style={{ backgroundColor: cardColor(show) }}>
+      <View style={{ backgroundColor: color }}>
         <View style={styles.main}>
           <Tappable
             role="button"
@@ -77,7 +79,7 @@ export const ShowCard = memo(function ShowCard({ show, onAction }: Props) {
               <ShowPoster staging={staging} lit={!problem} />
               <View style={styles.words}>
                 <Text variant="titleMedium" numberOfLines={2} style={styles.name}>
-                  {show.name}
+                  {name}
                 </Text>
                 {details.map((line, index) => (
                   <Text key={index} variant="bodySmall" numberOfLines={1} style={styles.detail}>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
+import { cardColors } from './cardColors';
 import { DeletePrompt } from './DeletePrompt';
 import { DemoButton } from './DemoButton';
 import { LIBRARY_HELP } from './help';
@@ -41,16 +42,15 @@ export function ShowList({ shows, header, search, onSearch }: Props) {
   const navigation = useNavigation<Navigation>();
   const list = useRef<FlatList<Show>>(null);
   const [asking, setAsking] = useState<{ action: ShowAction; show: Show }>();
-  const ordered = useMemo(
-    () => newestFirst(searchShows(shows, app.library.songs.get, search ?? '')),
-    [app, search, shows],
-  );
+  const ordered = useMemo(() => newestFirst(shows), [shows]);
+  const colors = useMemo(() => cardColors(ordered), [ordered]);
+  const listed = searchShows(ordered, app.library.songs.get, search ?? '');
   const dismiss = () => setAsking(undefined);
 
   const newestId = ordered[0]?.id;
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0 });
-  }, [newestId]);
+  }, [newestId, search]);
 
   const onAction = useCallback(
     (action: ShowAction, show: Show) => {
@@ -86,8 +86,10 @@ export function ShowList({ shows, header, search, onSearch }: Props) {
       )}
       <FlatList
         ref={list}
-        data={ordered}
-        renderItem={({ item }) => <ShowCard show={item} onAction={onAction} />}
+        data={listed}
+        renderItem={({ item }) => (
+          <ShowCard show={item} color={colors.get(item.id)} onAction={onAction} />
+        )}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={search === null ? heading : null}
         ListFooterComponent={search === null ? DemoButton : null}
