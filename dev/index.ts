@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 async function loadDeviceServices() {
   return Platform.OS === 'web'
     ? (await import('./preview/services')).loadPreviewServices()
-    : (await import('./phone')).createPhoneServices();
+    : (await import('../src/phone/services')).createPhoneServices();
 }
 
 // In a browser, Skia must be loaded before any module that draws is imported.
