@@ -108,6 +108,14 @@ describe('a sent show', () => {
     expect(friend.library.shows.get(phone.show.id).pumpkins[0].face).toEqual(PORCH_FACES[0]);
   });
 
+  test('keeps its own faces if its sender chose those', async () => {
+    const show = { ...phone.show, ownFaces: true };
+
+    const friend = await phoneThatOpens(await exportFrom(phone, show));
+
+    expect(friend.library.shows.get(show.id).pumpkins).toEqual(show.pumpkins);
+  });
+
   test("brings no porch, playlist or photo of its sender's", async () => {
     const { library, services } = await phoneThatOpens(await exportFrom(phone, phone.show));
 

@@ -21,7 +21,7 @@ export function everythingIn(library: Library): Contents {
 
 /** A show for someone else: with the faces that its sender sees, and nothing of their home. */
 export function showAlone(library: Library, show: Show): Contents {
-  const porchFaces = library.porch.get().pumpkins?.faces;
+  const porchFaces = show.ownFaces ? undefined : library.porch.get().pumpkins?.faces;
   const pumpkins = show.pumpkins.map((pumpkin, index) => ({
     ...pumpkin,
     face: porchFaces?.[index] ?? pumpkin.face,
