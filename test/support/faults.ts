@@ -85,7 +85,7 @@ export async function flawsIn({ library, services }) {
     ),
     ...flaws(
       'video without a show',
-      renders.all().filter(({ showId }) => !shows.get(showId)),
+      renders.all().filter(({ showId }) => showId !== null && !shows.get(showId)),
     ),
     ...(unreadableCount > 0 ? ['unreadable records'] : []),
   ];
