@@ -1,5 +1,6 @@
-// Holds the release to the privacy statement. Run after `expo export --source-maps` and `expo prebuild`.
+// Checks the bundles and native projects. Run after `expo export --source-maps` and `expo prebuild`.
 import assert from 'node:assert/strict';
+import { execSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -24,6 +25,19 @@ const ANDROID_FILE_TYPES = [
   'video/*',
 ];
 const IOS_FILE_TYPES = ['public.audio', 'public.movie', 'public.zip-archive'];
+
+/** What a remote, a keyboard, a display or a setting changes. Each would otherwise end the show. */
+const ANDROID_CONFIG_CHANGES = [
+  'colorMode',
+  'density',
+  'fontScale',
+  'keyboard',
+  'layoutDirection',
+  'locale',
+  'navigation',
+  'orientation',
+  'touchscreen',
+];
 
 const matches = (text: string, pattern: RegExp) =>
   [...text.matchAll(pattern)].map((match) => match[1]).sort();
@@ -81,10 +95,47 @@ function checkIosWaysIn() {
   assert.match(read('SingingPumpkinVideo', 'Info.plist'), /InPlace<\/key>\s*<false/);
 }
 
+function checkAndroidConfigChanges() {
+  const manifest = readFileSync('android/app/src/main/AndroidManifest.xml', 'utf8');
+  const handled = /android:configChanges="(.+?)"/.exec(manifest)?.[1]?.split('|');
+  for (const change of ANDROID_CONFIG_CHANGES) {
+    assert(handled?.includes(change), `A change of ${change} would restart the activity`);
+  }
+}
+
+function checkAndroidBuild() {
+  const properties = readFileSync('android/gradle.properties', 'utf8');
+  // The video library's FFmpeg is built for no others.
+  assert.match(properties, /^reactNativeArchitectures=armeabi-v7a,arm64-v8a$/m);
+  assert.match(properties, /^disableAudioapiFFmpeg=true$/m);
+  assert.match(properties, /^disableAudioapiStaticExternalLibs=true$/m);
+}
+
+function checkIosBuild() {
+  const podfile = readFileSync('ios/Podfile', 'utf8');
+  assert.match(podfile, /^ENV\['DISABLE_AUDIOAPI_FFMPEG'\] = '1'$/m);
+  assert.match(podfile, /^ENV\['DISABLE_AUDIOAPI_STATIC_EXTERNAL_LIBS'\] = '1'$/m);
+}
+
+function checkIosMirroring() {
+  // A scene for the external display would take the place of mirroring.
+  const plist = readFileSync('ios/SingingPumpkinVideo/Info.plist', 'utf8');
+  assert.deepEqual(matches(plist, /<key>UIWindowSceneSessionRole(\w+)</g), ['Application']);
+  // Or Expo links its own build of the library, without our patch.
+  const linking = execSync('npx expo-modules-autolinking resolve --platform apple --json');
+  assert.deepEqual(JSON.parse(String(linking)).configuration?.buildFromSource, [
+    'react-native-screens',
+  ]);
+}
+
 checkBundle('ios');
 checkBundle('android');
 checkAndroidManifest();
 checkInfoPlist();
 checkAndroidWaysIn();
 checkIosWaysIn();
+checkAndroidConfigChanges();
+checkAndroidBuild();
+checkIosBuild();
+checkIosMirroring();
 console.log('The release holds only the app, and asks only for what it uses.');
