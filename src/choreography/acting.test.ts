@@ -1,4 +1,5 @@
 import { RESTING_MOUTH } from './mouth';
+import { MOVE_NAMES } from './moves';
 import { poseAt } from './poseAt';
 import { scoreFor } from './scoreFor';
 import { framesOf, popsIn, withBand } from '../../test/support/acting';
@@ -29,7 +30,7 @@ function madeUpSong() {
 
 function watch(part, show = {}, analysis = madeUpSong()) {
   const cast = { pumpkinCount: 3, shareMode: 'turns', ...show };
-  const { score } = scoreFor({ show: cast, analysis, eyes: DEFAULT_SETTINGS });
+  const { score } = scoreFor({ show: cast, analysis, eyes: DEFAULT_SETTINGS, hasBodies: true });
   return framesOf((tMs) => poseAt(score, tMs), ...part);
 }
 
@@ -72,13 +73,29 @@ test('they dance through the intro, and go still at the break', () => {
   expect(motionIn(watch([21_800, 23_500]))).toBeLessThan(0.2 * motionIn(watch(INTRO)));
 });
 
-test('nobody dances to speech', () => {
-  const speech = withBand(madeUpSong(), () => 0);
-  expect(
-    watch(VERSE, {}, speech)
-      .flat()
-      .filter(({ slide }) => slide !== 0),
-  ).toEqual([]);
+describe('without a band', () => {
+  const speech = withBand(madeUpAnalysis(WHOLE[1]), () => 0);
+  const song = withBand(madeUpSong(), () => 0);
+  const scoreOf = (analysis, shareMode = 'turns') =>
+    scoreFor({ show: { pumpkinCount: 3, shareMode }, analysis, eyes: DEFAULT_SETTINGS }).score;
+  const movesIn = (track) => Array.from(track.move, (index) => MOVE_NAMES[index]);
+
+  test('nobody dances to speech', () => {
+    expect(movesIn(scoreOf(speech).dances)).toEqual([]);
+  });
+
+  test('they dance to a voice that holds its notes', () => {
+    expect(motionIn(watch(INTRO, {}, song))).toBeGreaterThan(0.5 * motionIn(watch(INTRO)));
+  });
+
+  test('a song still ends on its last note', () => {
+    expect(movesIn(scoreOf(song).startAndEnd)).toContain('lastNote');
+  });
+
+  test.each(Object.entries({ speech, song }))("a solo's backing sways to %s", (_, analysis) => {
+    const poses = poseAt(scoreOf(analysis, 'solo'), 11_000);
+    expect(poses.map(({ swayDeg }) => swayDeg)).toEqual([0, 4, 4]);
+  });
 });
 
 test('each step of energy moves them more', () => {

@@ -7,7 +7,7 @@ export interface Music {
   beatsMs: Uint32Array;
   /** How full the music is, over a bar or so. */
   swell: Float32Array;
-  /** 0 in a break, and in speech. */
+  /** 0 in a break. */
   playing: Float32Array;
 }
 
@@ -32,6 +32,15 @@ const STOPPING_REACH_MS = 200;
 const BREAK_SHARE = 0.3;
 /** Below this intensity there is no band at all. */
 const SILENT = 0.03;
+/** A voice alone may have a stray noise in it, but a band plays for more than this share of the time. */
+const LEAST_BAND_SHARE = 0.2;
+/** A voice alone is moved to as a soft verse would be. */
+const WITHOUT_BAND = 0.35;
+
+export function hasBand({ intensity }: Pick<Analysis, 'intensity'>): boolean {
+  const heard = intensity.filter((level) => level > SILENT * FULL_INTENSITY);
+  return heard.length > LEAST_BAND_SHARE * intensity.length;
+}
 
 /** Beyond the ends, the first and last values are taken to go on. */
 function meanAround(values: Float32Array, reachMs: number): Float32Array {
@@ -53,6 +62,7 @@ function meanAround(values: Float32Array, reachMs: number): Float32Array {
 
 export function musicOf({ beatsMs, intensity }: Pick<Analysis, 'beatsMs' | 'intensity'>): Music {
   const levels = new Float32Array(intensity).map((level) => level / FULL_INTENSITY);
+  if (!hasBand({ intensity })) levels.fill(WITHOUT_BAND);
   const playing = meanAround(levels, PASSAGE_REACH_MS).map((passage, step) =>
     easeInOut((levels[step] ?? 0) / Math.max(SILENT, BREAK_SHARE * passage) - 1),
   );

@@ -29,7 +29,7 @@ export function actingAt(score: Score, tMs: number, paused: boolean): Acting[] {
 export function poseAt(score: Score, tMs: number, pausedNowMs?: number): Pose[] {
   'worklet';
   const paused = pausedNowMs !== undefined;
-  return withStems((atMs) => actingAt(score, atMs, paused), tMs).map((acting, index) =>
+  return withStems(score, (atMs) => actingAt(score, atMs, paused), tMs).map((acting, index) =>
     strikePose(score, index, acting, voiceAt(score, index, tMs), pausedNowMs ?? tMs),
   );
 }

@@ -13,6 +13,7 @@ const scoreOf = (pumpkinCount, durationMs, range?) =>
     analysis: madeUpAnalysis(durationMs),
     eyes: DEFAULT_SETTINGS,
     range,
+    hasBodies: true,
   }).score;
 
 const TRIO = scoreOf(3, 20_000);

@@ -25,11 +25,15 @@ const SNORE_APART_MS = 1300;
 export function restPoseAt(score: Score, sinceMs: number, untilMs: number): Pose[] {
   'worklet';
   const tMs = score.endMs + sinceMs;
-  const cast = withStems((atMs) => {
-    const resting = actingAt(score, atMs, false);
-    playActs(resting, score.rest, (atMs - score.endMs) % REST_LOOP_MS);
-    return resting;
-  }, tMs);
+  const cast = withStems(
+    score,
+    (atMs) => {
+      const resting = actingAt(score, atMs, false);
+      playActs(resting, score.rest, (atMs - score.endMs) % REST_LOOP_MS);
+      return resting;
+    },
+    tMs,
+  );
   const nodOffMs = Math.min(NOD_OFF_MS, sinceMs + untilMs);
   return cast.map((acting, index) => {
     acting.expression.asleep += untilMs > 0 ? 1 - easeInOut(untilMs / nodOffMs) : 1;

@@ -42,4 +42,8 @@ export interface Score extends Troupe {
   /** What they do after the song, timed from `endMs`. */
   rest: ActTrack;
   endMs: number;
+  /** How far past `endMs` the last laugh or bow runs, where the singing leaves it no room. */
+  overrunMs: number;
+  /** Whether whole pumpkins are drawn, and so have stems to move. */
+  hasBodies: boolean;
 }

@@ -3,6 +3,7 @@ import { castSong, type Cue } from './casting';
 import type { EyeSettings } from './eyes';
 import { closeLipsEarly, frameAt, holdShapes } from './mouthTiming';
 import { musicOf } from './music';
+import { isSpeech } from './plan/isSpeech';
 import { cuesWithin, linesOf } from './plan/lines';
 import { planDances } from './plan/planDances';
 import { planGestures } from './plan/planGestures';
@@ -27,11 +28,13 @@ interface Production {
   faces?: readonly Face[];
   /** The part of the song that is performed, if not all. They wake at its start and bow at its end. */
   range?: Span;
+  /** True where whole pumpkins are drawn, and not only their faces. */
+  hasBodies?: boolean;
 }
 
 /** A show's cues and score. The editor, the projector and videos all ask here, so they all match. */
 export function scoreFor(production: Production): { cues: Cue[]; score: Score } {
-  const { show, analysis, direction, eyes } = production;
+  const { show, analysis, direction, eyes, hasBodies = false } = production;
   const { pumpkinCount, shareMode, pumpkins, energy } = { ...DEFAULT_CAST, ...show };
   const { mouth, phrases, durationMs } = analysis;
   const faces = production.faces ?? pumpkins.slice(0, pumpkinCount).map(({ face }) => face);
@@ -42,9 +45,19 @@ export function scoreFor(production: Production): { cues: Cue[]; score: Score } 
   const cues = castSong({ phrases, shareMode, pumpkinCount, direction });
   const sung = cuesWithin(cues, range);
   const shapes = shapesWithWords(analysis, direction?.lyrics);
-  const sound = { visemes: holdShapes(closeLipsEarly(shapes)), openness: mouth.openness };
+  // A view of the track file would take the whole file with it to the UI thread.
+  const sound = { visemes: holdShapes(closeLipsEarly(shapes)), openness: mouth.openness.slice() };
   const music = musicOf(analysis);
-  const script: Script = { ...troupe, players, playfulness, lines: linesOf(sung), music, range };
+  const script: Script = {
+    ...troupe,
+    players,
+    playfulness,
+    lines: linesOf(sung),
+    music,
+    isSpeech: isSpeech(analysis, sound),
+    range,
+  };
+  const ending = planEnd(script);
 
   const score = {
     ...troupe,
@@ -53,9 +66,11 @@ export function scoreFor(production: Production): { cues: Cue[]; score: Score } 
     music,
     gestures: trackOf(planGestures(script, sound)),
     dances: trackOf(planDances(script)),
-    startAndEnd: trackOf([...planStart(script), ...planEnd(script)]),
+    startAndEnd: trackOf([...planStart(script), ...ending]),
     rest: trackOf(planRest(script)),
     endMs: range.endMs,
+    overrunMs: Math.max(0, ...ending.map(({ endMs }) => endMs - range.endMs)),
+    hasBodies,
   };
   return { cues, score };
 }

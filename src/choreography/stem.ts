@@ -1,4 +1,5 @@
 import type { Acting } from './playActs';
+import type { Score } from './score';
 
 /** Half of one swing of a stem. */
 const SWING_MS = 120;
@@ -19,10 +20,15 @@ function pushDeg({ actor, expression, swayDeg }: Acting): number {
   return Math.sqrt(actor.size) * (1.5 * leanDeg + 10 * slide + 7 * turn - 4 * bob - 3 * stretch);
 }
 
-/** The acting at `tMs`, with stems that wobble. Looking back saves keeping a spring's state. */
-export function withStems(actingAt: (tMs: number) => Acting[], tMs: number): Acting[] {
+/** The acting at `tMs`, with any stems wobbling. Looking back saves keeping a spring's state. */
+export function withStems(
+  score: Score,
+  actingAt: (tMs: number) => Acting[],
+  tMs: number,
+): Acting[] {
   'worklet';
   const cast = actingAt(tMs);
+  if (!score.hasBodies) return cast;
   SPRING.forEach((share, swings) => {
     const earlier = swings === 0 ? cast : actingAt(tMs - swings * SWING_MS);
     cast.forEach((acting, index) => (acting.stemDeg += share * pushDeg(earlier[index] ?? acting)));

@@ -71,6 +71,19 @@ test.each([
   expect(performance.reading().positionMs).toBe(ms);
 });
 
+test.each([
+  ['takes its bow', 11_000, 'playing'],
+  ['then stops', 12_000, 'paused'],
+])('a song that is sung to its last instant %s', async (_, ms, status) => {
+  const { performance, services, showId } = await appWithShow({ durationMs: 9000 });
+  performance.openShow(showId);
+
+  performance.play();
+  await services.audio.advance(ms);
+
+  expect(performance.status()).toBe(status);
+});
+
 test('a joke is shared among the pumpkins of the show before it', async () => {
   const { performance, services, shows, show } = await nightOfOneShow({ betweenSongs: 'jokes' });
   shows.changeCast(show, { pumpkinCount: 2, shareMode: 'solo' });

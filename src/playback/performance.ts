@@ -10,7 +10,6 @@ import { createSpeakerName } from './speakerName';
 import type { JokeReader } from '../jokes/jokes';
 import { createSwitch } from '../lib/createSwitch';
 import { createListeners } from '../lib/listeners';
-import { SHORTEST_PAUSE_MS } from '../show/playlist';
 import { offsetFor } from '../show/settings';
 import type { Show } from '../show/show';
 import type { Analyses } from '../songs/analyses';
@@ -91,8 +90,11 @@ export function createPerformance({ services, library, songs, analyses, jokes }:
     const player = createPlayer(services, {
       openSound: () => openSong(show, onStage.material()),
       excerpt,
-      // A show that ends before its song does still takes its bow.
-      silenceMs: () => Math.min(SHORTEST_PAUSE_MS, songMs() - excerpt().endMs),
+      // A show that is sung to its last instant still takes its bow.
+      silenceMs() {
+        const scored = onStage.get();
+        return typeof scored === 'object' ? scored.score.overrunMs : 0;
+      },
       offsetMs,
       onPlayed: (ms) => charge(show.id, ms),
       onSpeakerBusy() {

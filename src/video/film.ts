@@ -42,7 +42,8 @@ export async function openSteps(
   async function openJoke(show: Show, index: number) {
     const joke = await jokes.open(index);
     const pumpkinCount = stagingOf(show, porchPumpkins).faces.length;
-    return { ...joke, show: { ...show, pumpkinCount }, direction: directJoke(joke, pumpkinCount) };
+    const cast = { ...show, pumpkinCount, shareMode: 'turns' } as const;
+    return { ...joke, show: cast, direction: directJoke(joke, pumpkinCount) };
   }
 
   const goesDark = style.playlist?.betweenSongs === 'dark';

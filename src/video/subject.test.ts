@@ -1,8 +1,11 @@
-import { sceneOf } from './subject';
+import { motionOf, sceneOf } from './subject';
 import { porchOf } from '../../test/support/porch';
+import { madeUpAnalysis } from '../../tools/node/madeUpAnalysis';
+import { poseAt } from '../choreography/poseAt';
 import { CHARACTERS } from '../show/characters';
 import { DEFAULT_CAST } from '../show/newShow';
 import { plainStyle } from '../show/render';
+import { DEFAULT_SETTINGS } from '../show/settings';
 
 function facesIn(look, ownFaces) {
   const show = { ...DEFAULT_CAST, pumpkinCount: 6, ownFaces };
@@ -20,4 +23,13 @@ test("a video to share can have a show's own six faces", () => {
 
 test("a video for the projector has the porch's pumpkins all the same", () => {
   expect(facesIn('projector', true)).toEqual(porchOf(3).faces);
+});
+
+test("a whole pumpkin's stem moves", () => {
+  const subject = { show: DEFAULT_CAST, analysis: madeUpAnalysis(9000), eyes: DEFAULT_SETTINGS };
+  const scene = sceneOf(subject, plainStyle('graveyard', 'landscape'));
+
+  const { score } = motionOf(subject, scene, { camera: false, startMs: 0, endMs: 9000 });
+
+  expect(poseAt(score, 5000)[0].stemDeg).not.toBe(0);
 });

@@ -58,7 +58,15 @@ export function motionOf(
   const cast = { ...show, pumpkinCount: Math.min(show.pumpkinCount, faces.length) };
   const isScenic = scene.look !== 'projector';
   const acted = isScenic ? { startMs: Math.max(0, startMs - AWAKE_BEFORE_MS), endMs } : range;
-  const { cues, score } = scoreFor({ show: cast, analysis, direction, eyes, faces, range: acted });
+  const { cues, score } = scoreFor({
+    show: cast,
+    analysis,
+    direction,
+    eyes,
+    faces,
+    range: acted,
+    hasBodies: isScenic,
+  });
   if (!camera || !isScenic) return { range, score, shots: [] };
 
   const { size, setting, closeUpBand } = compose(scene);

@@ -24,7 +24,8 @@ export function scriptOf(lines, { band = () => 0.5, durationMs = 60_000, ...chan
     durationMs,
   );
   const music = musicOf(withBand(madeUpAnalysis(durationMs, []), band));
-  return { ...troupe, ...cast, lines, music, range: { startMs: 0, endMs: durationMs }, ...changes };
+  const range = { startMs: 0, endMs: durationMs };
+  return { ...troupe, ...cast, lines, music, isSpeech: false, range, ...changes };
 }
 
 export const whoMakes = (acts, ...moves) =>

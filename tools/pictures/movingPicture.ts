@@ -33,6 +33,7 @@ export async function writeMovingPicture(
     analysis: { ...song, phrases },
     eyes: DEFAULT_SETTINGS,
     range: { startMs, endMs },
+    hasBodies: true,
   });
   const porch = onThePorch(PUMPKINS, 'landscape', WIDTH);
   const draw = porch.open(skia);

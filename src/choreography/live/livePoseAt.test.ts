@@ -1,6 +1,6 @@
 import { hearSinging, NO_SINGING } from './hearSinging';
 import { livePoseAt } from './livePoseAt';
-import { liveScoreFor } from './liveScoreFor';
+import { IDLING_LOOP_MS, liveScoreFor } from './liveScoreFor';
 import { framesOf, popsIn } from '../../../test/support/acting';
 import { onUiThread } from '../../../test/support/onUiThread';
 import { madeUpAnalysis } from '../../../tools/node/madeUpAnalysis';
@@ -64,6 +64,11 @@ test('they dance while the backing plays, and not without it', () => {
 test('the others sway behind a live solo', () => {
   const frames = singUntil(2000, { score: liveScoreFor({ ...COMPANY, shareMode: 'solo' }) });
   expect(Math.max(...frames.map((poses) => poses[1].swayDeg))).toBeCloseTo(4, 1);
+});
+
+test('listeners have something to do all through their loop, however short the backing', () => {
+  const { idling } = liveScoreFor(COMPANY, madeUpAnalysis(60_000, []));
+  expect(idling.allOverMs.at(-1)).toBeGreaterThan(0.95 * IDLING_LOOP_MS);
 });
 
 test('nothing pops in a live performance', () => {

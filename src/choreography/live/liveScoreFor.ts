@@ -33,16 +33,10 @@ export function liveScoreFor(company: Company, band = NO_BAND): LiveScore {
   const { pumpkinCount, shareMode } = company;
   const { troupe, players, playfulness } = gather(company, band.durationMs);
   const music = musicOf(band);
-  const scriptOf = (endMs: number) => ({
-    ...troupe,
-    players,
-    playfulness,
-    music,
-    lines: [],
-    range: { startMs: 0, endMs },
-  });
-  const song = scriptOf(band.durationMs);
-  const loop = scriptOf(IDLING_LOOP_MS);
+  const unsung = { ...troupe, players, playfulness, music, lines: [] };
+  const song = { ...unsung, isSpeech: false, range: { startMs: 0, endMs: band.durationMs } };
+  // Like speech, the loop has no last note to keep clear.
+  const loop = { ...unsung, isSpeech: true, range: { startMs: 0, endMs: IDLING_LOOP_MS } };
   const moments = momentsOf(loop);
 
   return {

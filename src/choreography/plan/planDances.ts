@@ -97,6 +97,7 @@ function eachItsOwn({ players }: Script, passage: Passage, before: Act[], turnOf
 
 /** Everyone's dances, timed in beats that are each `BEAT` long. */
 export function planDances(script: Script): Act[] {
+  if (script.isSpeech) return [];
   const turnOf = createTurns(script.seed);
   let acts: Act[] = [];
   let bigPassages = 0;

@@ -31,6 +31,6 @@ test('nobody laughs or bows while the last line is being sung', () => {
 });
 
 test('those who hear a punch line laugh at it', () => {
-  const acts = planEnd(scriptOf([line(700, 2000, 1), line(2500, 4000, 2)], { band: () => 0 }));
+  const acts = planEnd(scriptOf([line(700, 2000, 1), line(2500, 4000, 2)], { isSpeech: true }));
   expect(whoMakes(acts, 'laugh', 'cackle')).toEqual([1, 3]);
 });

@@ -2,7 +2,7 @@ import { listenersOf, type Script, singersOf } from './script';
 import { clamp } from '../../lib/curves';
 import { type Act, actOf } from '../acts';
 import { MOVES } from '../moves';
-import { STEP_MS } from '../music';
+import { levelAt, STEP_MS } from '../music';
 
 /** Those who wake early would otherwise have stirred by the first frame. */
 const FIRST_CANDLE_MS = 40;
@@ -25,9 +25,6 @@ const SHORTEST_OUTRO_MS = 2500;
 /** A joke takes this long to sink in. */
 const GETTING_IT_MS = 120;
 
-/** Speech may have a stray noise in it, but a band plays for more than this share of the time. */
-const LEAST_MUSIC = 0.2;
-
 /** The candles catch one after another, and everyone is awake by the first line. */
 export function planStart({ players, lines, range }: Script): Act[] {
   const firstMs = range.startMs + FIRST_CANDLE_MS;
@@ -49,17 +46,11 @@ export function planStart({ players, lines, range }: Script): Act[] {
   });
 }
 
-/** When the band is last heard within the range, or null if there is no band. */
-function musicEndMs({ music, range }: Script): number | null {
-  const playing = music.playing.subarray(range.startMs / STEP_MS, range.endMs / STEP_MS);
-  let heard = 0;
-  let lastStep = 0;
-  playing.forEach((level, step) => {
-    if (level < 0.5) return;
-    heard++;
-    lastStep = step;
-  });
-  return heard > LEAST_MUSIC * playing.length ? range.startMs + lastStep * STEP_MS : null;
+/** When the music is last heard within the range. */
+function musicEndMs({ music, range }: Script): number {
+  let endMs = range.endMs;
+  while (endMs > range.startMs && levelAt(music.playing, endMs) < 0.5) endMs -= STEP_MS;
+  return endMs;
 }
 
 /** After speech, those who heard the last line laugh, and whoever said it winks. */
@@ -79,11 +70,10 @@ function planPunchLine({ players, lines }: Script): Act[] {
 
 /** When the last note ends, or null for speech. It leaves time for a bow, unless the singing doesn't. */
 export function finishOf(script: Script): number | null {
-  const { lines, range } = script;
-  const bandEndMs = musicEndMs(script);
-  if (bandEndMs === null) return null;
+  const { lines, range, isSpeech } = script;
+  if (isSpeech) return null;
   const sungMs = lines.at(-1)?.endMs ?? range.startMs + MOVES.lastNote.ms;
-  const lastChordMs = Math.min(bandEndMs, range.endMs - ENDING_MS);
+  const lastChordMs = Math.min(musicEndMs(script), range.endMs - ENDING_MS);
   return lastChordMs - sungMs < SHORTEST_OUTRO_MS ? sungMs : lastChordMs;
 }
 

@@ -16,6 +16,8 @@ export interface Script {
   /** What is sung within the range, in order, and in pieces that each suit one mood. */
   lines: Cue[];
   music: Music;
+  /** Nobody dances to speech, and it has no last note. */
+  isSpeech: boolean;
   /** The part of the song that is performed. */
   range: Span;
   eyes: EyeSettings;

@@ -32,7 +32,7 @@ export function Transport(timeline: TimelineProps) {
 }
 
 function Readout({ playback, analysis, cues }: TimelineProps) {
-  const time = useAtPlayhead(playback, formatTime);
+  const time = useAtPlayhead(playback, (tMs) => formatTime(Math.min(tMs, analysis.durationMs)));
   const cue = useAtPlayhead(playback, (tMs) => spanAt(cues, tMs));
   return (
     <View style={styles.readout}>
