@@ -105,6 +105,7 @@ export function createAnalysisQueue(
 
     /** Of the song's latest job since launch. */
     statusOf: (songId: string) => latestJobs.get(songId)?.status,
+    outcomeOf: async (songId: string) => latestJobs.get(songId)?.outcome,
     subscribe,
     /** For work that would take a running job's files away. */
     betweenJobs: inTurn,

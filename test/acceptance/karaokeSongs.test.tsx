@@ -9,7 +9,7 @@ import { press } from '../support/press';
 import { pressControl } from '../support/projector';
 import { seedShow } from '../support/seedShow';
 import { createTestServices } from '../support/services';
-import { stagePoses } from '../support/stagePoses';
+import { posesAfter, stagePoses } from '../support/stagePoses';
 import { writeTone } from '../support/writeTone';
 
 const KAR = midiFile([[note(0, 4000)], words('text', ['\\Pump', 'kin ', 'pie', '/for me'])]);
@@ -35,7 +35,7 @@ describe('Sing this', () => {
 
   beforeEach(async () => {
     services = createTestServices();
-    const { show } = await seedShow(services, { pumpkinCount: 4 });
+    const { show } = await seedShow(services, { pumpkinCount: 4, shareMode: 'solo' });
     const library = await openLibrary(services);
     const lyrics = { sourceName: 'Boo.lrc', lines: LINES, shiftMs: 0 };
     library.directions.put({ id: show.id, lyrics, phraseEdits: [] });
@@ -57,6 +57,14 @@ describe('Sing this', () => {
 
     expect(litWords()).toHaveTextContent('Trick');
     expect(screen.queryByLabelText('Add a song')).toBeNull();
+  });
+
+  test("sways on the backing's beat", async () => {
+    await press('Sing');
+
+    const poses = await posesAfter(services, 1500);
+
+    expect(poses.map(({ swayDeg }) => Math.round(swayDeg))).toEqual([0, -4, -4, -4]);
   });
 
   test('puts the words on the projector only when asked', async () => {

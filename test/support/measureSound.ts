@@ -1,11 +1,11 @@
 import { MICROPHONE_RATE } from '../../src/services/microphone';
 
+// Jest's sandbox is slow to look up a global.
+const { sin } = Math;
+
 export function sine({ hz = 220, ms, level = 0.3, sampleRate = MICROPHONE_RATE }) {
-  const length = (ms * sampleRate) / 1000;
-  return Float32Array.from(
-    { length },
-    (_, i) => level * Math.sin((2 * Math.PI * hz * i) / sampleRate),
-  );
+  const step = (2 * Math.PI * hz) / sampleRate;
+  return new Float32Array((ms * sampleRate) / 1000).map((_, i) => level * sin(step * i));
 }
 
 export const peakOf = (samples) => samples.reduce((peak, x) => Math.max(peak, Math.abs(x)), 0);

@@ -25,7 +25,7 @@ export type MidiEvent = ChannelEvent | DataEvent;
 const HIGH_BIT = 0x80;
 const LONGEST_NUMBER_BYTES = 4;
 
-/** Reads one event at a time, which no MIDI library does, so that a long track blocks nothing. */
+/** Reads one event at a time, so that a long track blocks nothing. `midi-file` can't be paused. */
 export function* trackEvents(bytes: Uint8Array, track: number): Generator<MidiEvent, void> {
   let at = 0;
   let tick = 0;

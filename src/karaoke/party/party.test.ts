@@ -4,6 +4,7 @@ import { createTestServices } from '../../../test/support/services';
 import { until } from '../../../test/support/until';
 import { openApp } from '../../openApp';
 import { DEFAULT_CAST } from '../../show/newShow';
+import { vocalsPath } from '../../storage/paths';
 
 /** A party with a show for two pumpkins, and then one for five. */
 async function startParty(before = async (_app, _first) => {}) {
@@ -66,6 +67,28 @@ test('a backing outlasts a cache that is cleared under it', async () => {
   await cache.clear();
 
   expect(await startOf(await sound())).toHaveLength(4000);
+});
+
+test('a backing that is opened as an analysis is stopped keeps its stems', async () => {
+  const { analyses, services, first } = await startParty(async (app, { songId }) => {
+    void app.analyses.analyze(songId);
+    await new Promise(app.analyses.subscribe);
+    void app.analyses.stop(songId);
+  });
+
+  await analyses.outcomeOf(first.songId);
+
+  expect(await services.files.sizeOf(vocalsPath(first.songId))).toBeGreaterThan(0);
+});
+
+test('a kept take is separated from its mix, and not by the stems of its dry voice', async () => {
+  const separated = await startParty((app) => app.cache.clear());
+
+  const take = await startParty(({ library }, { song }) =>
+    library.songs.update(song.id, { voicePath: song.localPath }),
+  );
+
+  expect(await startOf(await take.sound())).toEqual(await startOf(await separated.sound()));
 });
 
 test('a song whose file is gone says so', async () => {

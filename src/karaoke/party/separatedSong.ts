@@ -28,6 +28,8 @@ export async function openSeparatedSong(
   watch: Watch,
 ): Promise<SeparatedSong> {
   const { files } = services;
+  // A renewal that has just been stopped takes the stems away as it ends.
+  await analyses.outcomeOf(song.id);
   const sound = await songs.soundOf(song.id);
   const paths = stemPathsOf(song);
 
