@@ -20,7 +20,7 @@ export const PRIVACY_STATEMENT = [
   {
     icon: 'image-outline',
     title: 'Your photos and files',
-    body: 'The app adds the videos you save to Photos, and never looks at your other pictures. It opens only the files that you pick or share with it, keeps only the sound of a video, and never visits a shared link.',
+    body: 'The app adds the videos you save to Photos, and never looks at your other pictures. It opens only the files that you pick or share with it, keeps only the sound of a video, and never visits a shared link. A photo that you pick for a video is kept with its show.',
   },
   {
     icon: 'web',
