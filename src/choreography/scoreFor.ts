@@ -28,6 +28,8 @@ interface Production {
   faces?: readonly Face[];
   /** The part of the song that is performed, if not all. They wake at its start and bow at its end. */
   range?: Span;
+  /** Leaves out the waking. */
+  startsAwake?: boolean;
   /** True where whole pumpkins are drawn, and not only their faces. */
   hasBodies?: boolean;
 }
@@ -66,7 +68,7 @@ export function scoreFor(production: Production): { cues: Cue[]; score: Score } 
     music,
     gestures: trackOf(planGestures(script, sound)),
     dances: trackOf(planDances(script)),
-    startAndEnd: trackOf([...planStart(script), ...ending]),
+    startAndEnd: trackOf([...(production.startsAwake ? [] : planStart(script)), ...ending]),
     rest: trackOf(planRest(script)),
     endMs: range.endMs,
     overrunMs: Math.max(0, ...ending.map(({ endMs }) => endMs - range.endMs)),

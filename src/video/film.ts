@@ -56,7 +56,12 @@ export async function openSteps(
     const scene = sceneOf(subject, style);
     segments.push({
       scene,
-      motion: motionOf(subject, scene, { camera: style.camera, startMs, endMs }),
+      motion: motionOf(subject, scene, {
+        camera: style.camera,
+        startMs,
+        endMs,
+        isInNight: pauseMs > 0,
+      }),
       lengthMs: endMs - startMs + pauseMs,
       litPauseMs: goesDark ? SHORTEST_PAUSE_MS : pauseMs,
     });

@@ -4,6 +4,7 @@ import { closestZoomOf, type View, viewAt } from './camera/views';
 import { type Film, momentAt, type Segment } from './film';
 import { buildScene, disposeScene, drawBackdrop, drawForeground } from './scene';
 import { paintWatermark } from './words/watermark';
+import { poseAt } from '../choreography/poseAt';
 import { stepPoseAt } from '../playback/stepPoseAt';
 import { FRAMES_PER_SECOND } from '../services/video';
 import type { Size } from '../stage/layout';
@@ -61,6 +62,11 @@ function openSegment(skia: SkiaApi, surface: SkSurface, film: Film, segment: Seg
   // While the camera holds, copying its backdrop costs a fraction of scaling it again.
   let held: { view: View; backdrop: SkImage } | undefined;
 
+  function posesAt(tMs: number) {
+    if (tMs < range.endMs) return poseAt(score, tMs);
+    return tMs < range.endMs + litPauseMs ? stepPoseAt(score, tMs, litPauseMs) : [];
+  }
+
   function atSceneSize(draw: () => void) {
     canvas.save();
     canvas.scale(scale, scale);
@@ -80,7 +86,7 @@ function openSegment(skia: SkiaApi, surface: SkSurface, film: Film, segment: Seg
 
     draw(tMs: number) {
       const view = viewAt(shots, tMs);
-      const poses = tMs < range.endMs + litPauseMs ? stepPoseAt(score, tMs, litPauseMs) : [];
+      const poses = posesAt(tMs);
       startFrame(view);
       atSceneSize(() => {
         drawForeground(skia, canvas, scene, { view, poses, range, tMs });

@@ -58,6 +58,14 @@ describe('a video', () => {
     expect(brightestIn(file, { x: 0.7, y: 0.1, width: 0.2, height: 0.2 })).toBeGreaterThan(128);
   });
 
+  test('of a place has its pumpkin lit in the first frame, which a chat shows', async () => {
+    const { render } = await openRenderer();
+
+    const { file } = await render({ look: 'patch', startMs: 0, endMs: 30 });
+
+    expect(brightestIn(file, { x: 0.42, y: 0.5, width: 0.16, height: 0.25 })).toBeGreaterThan(200);
+  });
+
   test('is named after its show', async () => {
     const { render } = await openRenderer({ name: '../Boo: the show?' });
 

@@ -33,3 +33,15 @@ test("a whole pumpkin's stem moves", () => {
 
   expect(poseAt(score, 5000)[0].stemDeg).not.toBe(0);
 });
+
+test.each([
+  ['moves', 'patch', true],
+  ['never moves', 'projector', false],
+])('the camera %s in the %s look', (_, look, moves) => {
+  const subject = { show: DEFAULT_CAST, analysis: madeUpAnalysis(30_000), eyes: DEFAULT_SETTINGS };
+  const scene = sceneOf(subject, plainStyle(look, 'landscape'));
+
+  const { shots } = motionOf(subject, scene, { camera: true, startMs: 0, endMs: 30_000 });
+
+  expect(shots.length > 1).toBe(moves);
+});

@@ -28,9 +28,6 @@ export interface Motion {
   shots: FramedShot[];
 }
 
-/** A chat shows a video's first frame, so the pumpkins wake before it where the song has room. */
-const AWAKE_BEFORE_MS = 5000;
-
 export function sceneOf(subject: Subject, style: Omit<VideoStyle, 'camera'>): SceneOptions {
   const { show, porchPumpkins, direction, analysis } = subject;
   const { look, aspect, title, names, captions } = style;
@@ -51,20 +48,21 @@ export function sceneOf(subject: Subject, style: Omit<VideoStyle, 'camera'>): Sc
 export function motionOf(
   { show, analysis, direction, eyes }: Subject,
   scene: SceneOptions,
-  { camera, startMs, endMs }: Span & Pick<VideoStyle, 'camera'>,
+  { camera, startMs, endMs, isInNight }: Span & { camera: boolean; isInNight?: boolean },
 ): Motion {
   const range = { startMs, endMs };
   const faces = scene.pumpkins.map(({ face }) => face);
   const cast = { ...show, pumpkinCount: Math.min(show.pumpkinCount, faces.length) };
   const isScenic = scene.look !== 'projector';
-  const acted = isScenic ? { startMs: Math.max(0, startMs - AWAKE_BEFORE_MS), endMs } : range;
   const { cues, score } = scoreFor({
     show: cast,
     analysis,
     direction,
     eyes,
     faces,
-    range: acted,
+    range,
+    // A chat shows a video's first frame. In a night, each song wakes them from the pause before.
+    startsAwake: isScenic && !isInNight,
     hasBodies: isScenic,
   });
   if (!camera || !isScenic) return { range, score, shots: [] };
