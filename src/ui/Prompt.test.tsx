@@ -30,3 +30,15 @@ test('over a sideways keyboard the title makes way for what is being typed', asy
   expect(screen.queryByText('Rename show')).toBeNull();
   expect(screen.getByLabelText('Show name')).toHaveDisplayValue('Boo');
 });
+
+test.each([
+  ['dismisses a question', false, 1],
+  ['leaves work under way alone', true, 0],
+])('a tap outside %s', (_, ignoresTapsOutside, dismissals) => {
+  const onDismiss = jest.fn();
+  render(<Prompt title="Boo" {...{ ignoresTapsOutside, onDismiss }} />, { wrapper: PaperProvider });
+
+  fireEvent.press(screen.getByTestId('modal-backdrop', { includeHiddenElements: true }));
+
+  expect(onDismiss).toHaveBeenCalledTimes(dismissals);
+});

@@ -18,6 +18,8 @@ interface Props {
   children?: ReactNode;
   confirm?: { label: string; onPress: () => void; destructive?: boolean; disabled?: boolean };
   dismissLabel?: string;
+  /** For a dialog whose dismissal would throw away work that is under way. */
+  ignoresTapsOutside?: boolean;
   onDismiss: () => void;
 }
 
@@ -28,6 +30,7 @@ export function Prompt({
   children,
   confirm,
   dismissLabel = 'Cancel',
+  ignoresTapsOutside = false,
   onDismiss,
 }: Props) {
   const width = Math.min(WIDTH_SHARE * useWindowDimensions().width, MAX_WIDTH);
@@ -42,7 +45,13 @@ export function Prompt({
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
         style={styles.fill}
       >
-        <Dialog visible onDismiss={dismiss} style={[styles.dialog, { width }]}>
+        <Dialog
+          visible
+          dismissable={!ignoresTapsOutside}
+          dismissableBackButton
+          onDismiss={dismiss}
+          style={[styles.dialog, { width }]}
+        >
           {room >= LEAST_HEIGHT_FOR_TITLE && (
             <Dialog.Title maxFontSizeMultiplier={MAX_LABEL_SCALE}>{title}</Dialog.Title>
           )}

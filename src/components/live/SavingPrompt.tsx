@@ -3,7 +3,7 @@ import { Prompt } from '../../ui/Prompt';
 
 export function SavingPrompt({ progress, onCancel }: { progress: number; onCancel: () => void }) {
   return (
-    <Prompt title="Saving your recording…" onDismiss={onCancel}>
+    <Prompt title="Saving your recording…" ignoresTapsOutside onDismiss={onCancel}>
       <ProgressLine label="Saving" progress={progress} />
     </Prompt>
   );

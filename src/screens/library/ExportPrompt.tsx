@@ -34,7 +34,7 @@ export function ExportPrompt() {
     );
   }
   return (
-    <Prompt title={working} message={next} onDismiss={exporter.dismiss}>
+    <Prompt title={working} message={next} ignoresTapsOutside onDismiss={exporter.dismiss}>
       <ProgressLine label={working} progress={status.done} />
     </Prompt>
   );
