@@ -1,7 +1,5 @@
+import { createPacer } from '../lib/createPacer';
 import { stopIfCanceled } from '../songs/songErrors';
-
-/** With one more piece of a file, still inside the 50 ms after which a tap feels late. */
-const LONGEST_BUSY_MS = 20;
 
 /** Each report draws the progress bar again. */
 const LEAST_REPORTED_STEP = 0.01;
@@ -10,7 +8,7 @@ export type Task = ReturnType<typeof createTask>;
 
 /** Paces long work on the JavaScript thread, and tells how far it is, from 0 to 1. */
 export function createTask(signal?: AbortSignal, report?: (done: number) => void) {
-  let restedAt = Date.now();
+  const pace = createPacer();
   let total = Infinity;
   let count = 0;
   let reported = 0;
@@ -29,10 +27,7 @@ export function createTask(signal?: AbortSignal, report?: (done: number) => void
         reported = count / total;
         report?.(reported);
       }
-      if (Date.now() - restedAt >= LONGEST_BUSY_MS) {
-        await new Promise((resume) => setTimeout(resume, 0));
-        restedAt = Date.now();
-      }
+      await pace();
       stopIfCanceled(signal);
     },
   };

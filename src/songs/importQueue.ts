@@ -47,7 +47,7 @@ type Batch = ReturnType<typeof newBatch>;
 const FIRST_STEP = { label: 'Opening…', done: 0 };
 
 export const refusalOf = (error: unknown): ImportResult => ({
-  message: { title: "Couldn't add this song", text: describeImportError(error) },
+  message: { title: "Couldn't add this file", text: describeImportError(error) },
 });
 
 function progressOf({ names, results, step }: Batch): ImportProgress {

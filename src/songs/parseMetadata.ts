@@ -5,6 +5,7 @@ import {
   type INormalizedReadChunkOptions,
 } from 'strtok3/core';
 
+import { createPacer } from '../lib/createPacer';
 import type { Files } from '../services/files';
 
 /** More than the longest song's frames. It ends the count of a long recording's, which has no index. */
@@ -13,6 +14,7 @@ const MAX_BYTES_READ = 64_000_000;
 /** Lets music-metadata read just the ranges that it needs. */
 class FileTokenizer extends AbstractRandomAccessTokenizer {
   private bytesRead = 0;
+  private readonly pace = createPacer();
 
   constructor(
     private readonly files: Files,
@@ -26,6 +28,7 @@ class FileTokenizer extends AbstractRandomAccessTokenizer {
     const { position: offset, length, mayBeLess } = options;
     this.bytesRead += length;
     if (this.bytesRead > MAX_BYTES_READ) throw new EndOfStreamError();
+    await this.pace();
     const bytes = await this.files.read(this.path, { offset, length });
     if (bytes.length < length && !mayBeLess) throw new EndOfStreamError();
     target.set(bytes);
@@ -33,20 +36,27 @@ class FileTokenizer extends AbstractRandomAccessTokenizer {
   }
 }
 
-/** A file's format and tags, going by its contents alone. Of a damaged file, what could be read. */
+/**
+ * A file's format and tags, going by its contents alone. After any failure it gives what could be
+ * read, since only the decoder can tell that a file won't play.
+ */
 export async function parseMetadata(
   files: Files,
   path: string,
   options: Pick<IOptions, 'estimateDuration'>,
 ): Promise<IAudioMetadata | undefined> {
-  // It is large, and most launches import nothing.
-  const { parseFromTokenizer } = await import('music-metadata');
   const tokenizer = new FileTokenizer(files, path, { size: (await files.sizeOf(path)) ?? 0 });
   let readSoFar: IAudioMetadata | undefined;
-  return parseFromTokenizer(tokenizer, {
-    ...options,
-    duration: true,
-    skipCovers: true,
-    observer: ({ metadata }) => (readSoFar = metadata),
-  }).catch(() => readSoFar);
+  try {
+    // It is large, and most launches import nothing.
+    const { parseFromTokenizer } = await import('music-metadata');
+    return await parseFromTokenizer(tokenizer, {
+      ...options,
+      duration: true,
+      skipCovers: true,
+      observer: ({ metadata }) => (readSoFar = metadata),
+    });
+  } catch {
+    return readSoFar;
+  }
 }

@@ -24,6 +24,7 @@ const DEMO_CAST: Partial<Cast> = { pumpkinCount: 3, shareMode: 'auto' };
 /** An import's progress once only decoding is left. */
 const STORED = 0.75;
 
+/** A song's title never changes, and is all that marks the demo in a library of format 1. */
 export const isDemo = ({ title }: Song) => title === DEMO_TITLE;
 
 export type SongImporter = ReturnType<typeof createSongImporter>;
