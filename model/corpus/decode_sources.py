@@ -1,20 +1,19 @@
-"""Decodes the voices, songs and instrumental music into banks."""
+"""Decodes the voices, stems and instrumental music into banks."""
 
 import argparse
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 from subprocess import CalledProcessError
 
-import numpy as np
-
 from corpus import bank
-from corpus.phones import LABEL_RATE, SILENCE, UNKNOWN, read_phones
+from corpus.phones import read_phones
 
 # Many short pieces teach more than a few long ones, and the bank must fit in memory.
 MUSIC_SECONDS = 90
 MUSIC_INTRO_SECONDS = 10
 SMALLEST_MUSIC_BYTES = 500_000
-NOT_MUSIC = {"sfx", "speech", "sound", "Sounds", "tracks"}
+# Sound effects, and the FreePD genres that are full of choirs.
+SKIPPED_FOLDERS = {"sfx", "speech", "sound", "Sounds", "tracks", "Epic", "Horror"}
 # Pieces that hold a singer or a choir.
 NOT_INSTRUMENTAL = {
     *(f"drascula-music_audio_track{number}" for number in (1, 2, 30, 31)),
@@ -35,14 +34,6 @@ def add_stem(path: Path, out: Path) -> None:
     bank.save(out / "stems", path.stem, bank.decode(path, stereo=True))
 
 
-def add_song(path: Path, out: Path) -> None:
-    audio = bank.decode(path, stereo=True)
-    labels = np.full(len(audio) // bank.LABEL_HOP, SILENCE, np.int8)
-    for start, end in np.loadtxt(path.with_suffix(".tsv")):
-        labels[round(start * LABEL_RATE) : round(end * LABEL_RATE)] = UNKNOWN
-    bank.save(out / "songs", path.stem, audio, labels)
-
-
 def add_music(path: Path, package: str, out: Path) -> None:
     name = f"{package}_{path.parent.name}_{path.stem}"
     if name in NOT_INSTRUMENTAL:
@@ -61,7 +52,7 @@ def is_music(path: Path) -> bool:
         path.suffix in {".ogg", ".opus", ".g722", ".mp3"}
         and not path.is_symlink()
         and path.stat().st_size > SMALLEST_MUSIC_BYTES
-        and NOT_MUSIC.isdisjoint(path.parts)
+        and SKIPPED_FOLDERS.isdisjoint(path.parts)
     )
 
 
@@ -72,7 +63,7 @@ def main() -> None:
     parser.add_argument("--banks", type=Path, required=True)
     args = parser.parse_args()
 
-    adders = {"speech": add_voice, "singing": add_voice, "stems": add_stem, "songs": add_song}
+    adders = {"speech": add_voice, "singing": add_voice, "stems": add_stem}
     with ThreadPoolExecutor() as pool:
         jobs = [
             pool.submit(add, path, args.banks)

@@ -1,4 +1,4 @@
-"""What half-trained models hear in a real song, for labeling it."""
+"""What the separator and the small mouth model hear in a real song, for labeling it."""
 
 from dataclasses import dataclass
 from pathlib import Path

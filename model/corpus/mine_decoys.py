@@ -1,4 +1,4 @@
-"""Collects the instrumental passages that a half-trained separator most takes for singing."""
+"""Collects the instrumental passages that the separator most takes for singing."""
 
 import argparse
 from pathlib import Path
@@ -16,6 +16,8 @@ from nets.separator import Separator, separate
 PASSAGE_SECONDS = 5
 MOST_PER_PIECE = 6
 LEAST_BELIEF = 0.2
+# A piece that scores this high may really hold a voice.
+SUSPECT_BELIEF = 0.9
 
 
 def belief_by_passage(net: Separator, recording: Recording) -> Samples:
@@ -30,13 +32,16 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--banks", type=Path, required=True)
     parser.add_argument("--separator", type=Path, required=True)
+    parser.add_argument("--pieces", default="*")
     args = parser.parse_args()
     net = trained(Separator(), args.separator)
     length = PASSAGE_SECONDS * BANK_RATE
-    for piece in bank.load(args.banks / "music"):
+    for piece in bank.load(args.banks / "music", args.pieces):
         belief = belief_by_passage(net, piece)
-        # A piece that scores very high may really hold a voice, and belongs in no bank.
-        print(f"{belief.max():.2f} {piece.name}")
+        if belief.max() >= SUSPECT_BELIEF:
+            print(f"{piece.name} may hold a voice; removing it from the bank")
+            (args.banks / "music" / f"{piece.name}.audio.npy").unlink()
+            continue
         for passage in np.argsort(-belief)[:MOST_PER_PIECE]:
             if belief[passage] >= LEAST_BELIEF:
                 audio = piece.audio[passage * length : (passage + 1) * length].astype(np.float32)

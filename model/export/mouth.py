@@ -18,7 +18,9 @@ from nets.whisper_mouth import WhisperMouth
 CONTEXT_SECONDS = 2
 PHONE_RATE = 50
 # The two networks err differently, so their logits together beat either's.
-WHISPER_SHARE = 0.6
+WHISPER_SHARE = 0.65
+# The small network is the better judge of a shape under a loud band.
+WHISPER_SHARE_OF_SHAPES = 0.4
 
 
 def _chunk(values: Tensor, rate: int) -> Tensor:
@@ -48,13 +50,14 @@ class MouthGraph(nn.Module):
         mels = self.mel(nn.functional.pad(rows, (2 * MEL_HOP - margin, margin)), 2)[None]
         (phones, singing), sung = self.small(mels), self.whisper(mels)
         chances = (phones + WHISPER_SHARE * (sung.phones - phones))[0].softmax(-1)
+        for_shapes = (phones + WHISPER_SHARE_OF_SHAPES * (sung.phones - phones))[0].softmax(-1)
         singing = (singing + WHISPER_SHARE * (sung.singing - singing))[0]
 
         def on_track(values: Tensor) -> Tensor:
             track = sound.track_frames(voice, CONTEXT_SECONDS)
             return sound.to_track_rate(values, PHONE_RATE, 0.5 / PHONE_RATE, track)
 
-        shapes = on_track(sound.smooth(chances @ self.shape_weights, 3)).argmax(1) + 1
+        shapes = on_track(sound.smooth(for_shapes @ self.shape_weights, 3)).argmax(1) + 1
         heard = on_track(torch.stack([singing, sung.line_starts[0], sung.gain[0]], 1))
         return (
             shapes.to(torch.uint8),

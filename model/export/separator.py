@@ -73,11 +73,12 @@ class SeparatorGraph(nn.Module):
         masked = (_chunk(part[0], FRAME_RATE) * mask for part in (real, imaginary))
         first_halves, second_halves = self.synthesis.inverse(*masked)
         vocals = (second_halves[:-1] + first_halves[1:]).flatten()
+        logits = torch.stack([heard.singing[0], heard.several[0]], 1)
         track = sound.track_frames(audio, CONTEXT_SECONDS)
         return (
             sound.to_pcm(vocals),
             sound.to_pcm(_chunk(audio[0], RATE) - vocals),
-            sound.to_track_rate(heard.several.T, FRAME_RATE, 0, track)[:, 0],
+            *sound.to_track_rate(logits, FRAME_RATE, 0, track).unbind(1),
             mask[-1],
             off_center(mean[::4], lean[::4], heard.mask[0, ::4]),
         )
@@ -89,4 +90,4 @@ SEPARATOR_EXAMPLES = {
     "seam": torch.zeros(BINS),
     "eitherSide": torch.zeros(1),
 }
-SEPARATOR_OUTPUTS = ["vocals", "accompaniment", "several", "nextSeam", "offCenter"]
+SEPARATOR_OUTPUTS = ["vocals", "accompaniment", "singing", "several", "nextSeam", "offCenter"]

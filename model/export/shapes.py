@@ -16,9 +16,9 @@ SHAPES = {
     "fv": ("f v", ""),
     "l": ("l", "n d dh th"),
 }
-BORROWED_WEIGHT = 0.2
+BORROWED_WEIGHT = 0.08
 # A rare or brief shape needs less evidence, or the common vowels would crowd it out.
-EAGERNESS = {"ah": 1.5, "ee": 1.1, "oh": 1.0, "oo": 3.0, "mbp": 1.6, "fv": 3.0, "l": 2.8}
+EAGERNESS = {"ah": 1.5, "ee": 0.8, "oh": 1.4, "oo": 3.6, "mbp": 3.0, "fv": 4.5, "l": 3.2}
 LIVE_EAGERNESS = {"ah": 1.1, "ee": 1.0, "oh": 1.2, "oo": 1.3, "mbp": 1.6, "fv": 2.2, "l": 2.0}
 
 

@@ -58,7 +58,6 @@ class Mixer:
             "english": Source(singing, "aidol*"),
             "labeled": Source(singing, "pjs*", "nit070*"),
             "unlabeled": Source(singing, "makam*", "vocadito*", "*excerpts*", "*csd_solo*"),
-            "arpeggios": Source(singing, "arpeggios*"),
             "vowels": Source(singing, "vocalset_*", "karoryfer*", "vocobox*"),
             "syllables": Source(singing, "utau*"),
             "sung readers": Source(banks / "sung-speech", "librispeech*"),
@@ -70,7 +69,6 @@ class Mixer:
             "stems": WetVoices(banks / "stems", "*.vocals"),
             "song voices": SongVoices(banks / "song-voices"),
             "transcribed voices": SongVoices(banks / "transcribed-voices"),
-            "amateurs": SongVoices(banks / "transcribed-voices", "vocadito*"),
             "harmony": Source(banks / "groups"),
             "choir": WetVoices(singing, "*csd_multi*"),
         }

@@ -4,6 +4,7 @@ import argparse
 import time
 from collections import defaultdict
 from collections.abc import Callable
+from copy import deepcopy
 from pathlib import Path
 
 import torch
@@ -43,7 +44,7 @@ def _moving_average(average: Tensor, newest: Tensor, steps: Tensor | int) -> Ten
 
 def _save(net: nn.Module, path: Path) -> None:
     partial = path.with_suffix(".partial")
-    torch.save(net.state_dict(), partial)
+    torch.save(deepcopy(net).half().state_dict(), partial)
     partial.replace(path)
 
 

@@ -29,7 +29,7 @@ FEWEST_BATCHES, MOST_BATCHES = 25, 250
 VOICES = {
     "english": 21.0, "sung readers": 25, "sung learners": 10, "sung vowels": 2, "ballads": 4,
     "readers": 7, "learners": 2, "labeled": 7, "syllables": 5, "vowels": 5, "harmony": 2,
-    "song voices": 3, "transcribed voices": 7, "amateurs": 3,
+    "song voices": 3, "transcribed voices": 7,
 }  # fmt: skip
 
 # These are brief, but each has a mouth shape of its own.

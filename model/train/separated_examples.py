@@ -28,7 +28,7 @@ from train.separator import BANDS
 
 HELD_VOICES = {"ballads": 5.0, "vowels": 2, "english": 2, "harmony": 2, "choir": 1, "unlabeled": 2}
 TRUST_IN_LABELS = 0.65
-UNLABELED_VOICES = {"unlabeled": 10.0, "arpeggios": 2, "choir": 1, "stems": 2}
+UNLABELED_VOICES = {"unlabeled": 10.0, "choir": 1, "stems": 2}
 
 
 class SeparatedExamples:

@@ -22,7 +22,7 @@ SAMPLES = 4 * RATE
 MIXES_PER_STEP = 8
 SONGS_PER_STEP = 1
 VOICES = {
-    "english": 17.0, "unlabeled": 17, "labeled": 4, "vowels": 5, "arpeggios": 4, "syllables": 1,
+    "english": 17.0, "unlabeled": 17, "labeled": 4, "vowels": 5, "syllables": 1,
     "ballads": 8, "sung readers": 7, "sung learners": 2, "readers": 6, "learners": 2, "stems": 5,
     "song voices": 8, "transcribed voices": 14, "harmony": 12, "choir": 4, "duet": 8,
 }  # fmt: skip

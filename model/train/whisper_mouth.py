@@ -1,9 +1,10 @@
-"""Fine-tunes Whisper's encoder and trains its head, on short mixes and long passages of songs."""
+"""Fine-tunes Whisper's encoder and trains its head, on short mixes and long passages."""
 
 from pathlib import Path
 
 import numpy as np
 from huggingface_hub import hf_hub_download
+from numpy.random import Generator
 from safetensors.torch import load_file
 from torch import Tensor
 
@@ -18,17 +19,25 @@ from train.phone_training import GAIN, LINE_STARTS, SAMPLES, Replay, phone_losse
 from train.separated_examples import SeparatedExamples
 
 MIXES = {"clean": 8.0, "unaccompanied": 3, "accompanied": 57, "distant": 16, "instrumental": 16}
-MIXES_PER_STEP = 7
+MIXES_PER_STEP = 4
 # Where a line starts can be told only from the lines around it.
-PASSAGES = {"song": 92.0, "instrumental": 8}
+PASSAGES = {"song": 45.0, "accompanied": 20, "distant": 23, "instrumental": 12}
 PASSAGE_SAMPLES = 12 * RATE
-PASSAGES_PER_STEP = 2
+PASSAGES_PER_STEP = 3
 
 
 def gain_loss(gain: Tensor, truth: Tensor, mels: Tensor) -> Tensor:
     """The error in the voice's loudness, as a share of the mix's."""
     loudness = at_mix_level(mels)[:, 0, ::2].mean(-1).sqrt()
     return (loudness * (gain - truth).abs() * (truth >= 0)).mean()
+
+
+def batch_losses(net: WhisperMouth, mels: Tensor, labels: Tensor, rng: Generator) -> Losses:
+    sung, labels = net(mels), labels[..., rng.integers(2) :: 2]
+    return phone_losses(sung.phones, sung.singing, labels) | {
+        "lines": 4 * yes_no_loss(sung.line_starts, labels[:, LINE_STARTS]),
+        "gain": 2 * gain_loss(sung.gain, labels[:, GAIN], mels),
+    }
 
 
 def main() -> None:
@@ -49,23 +58,11 @@ def main() -> None:
     published = hf_hub_download("openai/whisper-tiny", "model.safetensors")
     net.encoder.load_published(load_file(published))
 
-    def mix_losses() -> Losses:
-        mels, labels = mixes.batch()
-        sung, labels = net(mels), labels[..., rng.integers(2) :: 2]
-        losses = phone_losses(sung.phones, sung.singing, labels)
-        return losses | {"gain": 3 * gain_loss(sung.gain, labels[:, GAIN], mels)}
+    def next_losses() -> Losses:
+        short, long = (batch_losses(net, *each.batch(), rng) for each in (mixes, passages))
+        return {name: 0.6 * short[name] + 1.2 * long[name] for name in long}
 
-    def passage_losses() -> Losses:
-        mels, labels = passages.batch()
-        sung, labels = net(mels), labels[..., rng.integers(2) :: 2]
-        losses = phone_losses(sung.phones, sung.singing, labels)
-        return {
-            "song phones": 0.5 * (losses["phones"] + losses["shapes"]),
-            "song singing": losses["singing"],
-            "lines": 6 * yes_no_loss(sung.line_starts, labels[:, LINE_STARTS]),
-        }
-
-    train(net, lambda: mix_losses() | passage_losses(), args)
+    train(net, next_losses, args)
 
 
 if __name__ == "__main__":

@@ -4,7 +4,7 @@ import { hearStems } from './hearStems';
 import { buildMouthTrack } from './mouthTrack';
 import { findPhrases } from './phrases';
 import { MODEL_RATE } from './resampling';
-import { separateVoice } from './separateVoice';
+import { separateVoice, type VoiceOdds } from './separateVoice';
 import { toMs } from './series';
 import { type Analysis, FRAME_RATE_HZ, MODEL_VERSION } from './types';
 import { findSinging } from './voiceGate';
@@ -50,11 +50,11 @@ export async function analyzeSong(services: AnalysisServices, job: AnalysisJob):
 async function analyze({ files, models }: AnalysisServices, job: AnalysisJob) {
   const song = await openWav(files, job.wavPath);
   const separating = (pass: number) => watchStage(job, 'separating', pass, job.voicePath ? 2 : 1);
-  let several = await writeStems({ files, models }, song, job, separating(0));
+  let odds = await writeStems({ files, models }, song, job, separating(0));
   const accompaniment = await openWav(files, job.accompanimentPath);
   const music = await hearMusic(models, { song, accompaniment }, job.signal);
   if (job.voicePath) {
-    several = await writeStems(
+    odds = await writeStems(
       { files, models },
       await openWav(files, job.voicePath),
       job,
@@ -70,9 +70,9 @@ async function analyze({ files, models }: AnalysisServices, job: AnalysisJob) {
   const frameCount = Math.ceil((song.durationMs * FRAME_RATE_HZ) / 1000);
   const shapes = voice.shapes.subarray(0, frameCount);
   const loudness = voice.loudness.subarray(0, frameCount);
-  const singing = findSinging(voice.singing.subarray(0, frameCount));
+  const singing = findSinging(odds.singing.subarray(0, frameCount), voice.singing);
   await letUiRun(job);
-  const phrases = findPhrases(singing, { ...voice, several });
+  const phrases = findPhrases(singing, { ...voice, several: odds.several });
   const mouth = buildMouthTrack({ shapes, loudness, singing, phrases });
   await letUiRun(job);
 
@@ -96,7 +96,7 @@ export async function writeStems(
   job: Pick<AnalysisJob, 'vocalsPath' | 'accompanimentPath'>,
   watch: Watch,
 ) {
-  let several: Float32Array = new Float32Array(0);
+  let odds: VoiceOdds = { singing: new Float32Array(0), several: new Float32Array(0) };
   let samplesLeft = Math.ceil((song.frameCount * MODEL_RATE) / song.sampleRate);
   await writeWav(files, job.vocalsPath, STEM_FORMAT, (appendVocals) =>
     writeWav(files, job.accompanimentPath, STEM_FORMAT, async (appendAccompaniment) => {
@@ -105,10 +105,10 @@ export async function writeStems(
         await appendAccompaniment(accompaniment.subarray(0, samplesLeft));
         samplesLeft -= vocals.length;
       };
-      several = await separateVoice(models, song, appendStems, watch);
+      odds = await separateVoice(models, song, appendStems, watch);
     }),
   );
-  return several;
+  return odds;
 }
 
 function watchStage(

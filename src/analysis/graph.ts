@@ -9,6 +9,7 @@ interface Signatures {
     outputs: {
       vocals: Int16Array;
       accompaniment: Int16Array;
+      singing: Float32Array;
       several: Float32Array;
       nextSeam: Float32Array;
       offCenter: Float32Array;

@@ -9,24 +9,31 @@ import type { Wav } from '../sound/wav';
 const CONTEXT_SECONDS = 1;
 
 /** Past this the singer is at one side, as in 1960s stereo, and the middle holds too little. */
-const OFF_CENTER = 0.33;
+const OFF_CENTER = 0.45;
+/** Less is enough when nobody is heard in the middle. */
+const OFF_CENTER_IF_UNSUNG = 0.28;
+const SUNG_ODDS = 2;
 
 /** The mask of the spectrum that one chunk hands to the next, so that they join exactly. */
 const SEAM_BINS = 512;
 
+/** Log-odds for each frame of the mouth track. */
+export interface VoiceOdds {
+  singing: Float32Array;
+  several: Float32Array;
+}
+
 type AppendStems = (vocals: Int16Array, accompaniment: Int16Array) => Promise<void>;
 
-/**
- * Splits a song into two mono stems at `MODEL_RATE`, padded with silence to a whole second.
- * Returns the log-odds of several voices at each frame of the mouth track.
- */
+/** Splits a song into two mono stems at `MODEL_RATE`, padded with silence to a whole second. */
 export async function separateVoice(
   models: Models,
   song: Wav,
   appendStems: AppendStems,
   watch: Watch,
-): Promise<Float32Array> {
+): Promise<VoiceOdds> {
   const seconds = wholeSeconds(song);
+  const singing = new Float32Array(seconds * FRAME_RATE_HZ);
   const several = new Float32Array(seconds * FRAME_RATE_HZ);
   const resampling = planResampling(song.sampleRate);
   const filter = new models.Tensor(resampling.filter.weights, resampling.filter.dims);
@@ -53,6 +60,7 @@ export async function separateVoice(
       async ({ startSecond }, heard) => {
         seam = heard.nextSeam;
         wasOffCenter = isOffCenter(heard);
+        singing.set(heard.singing, startSecond * FRAME_RATE_HZ);
         several.set(heard.several, startSecond * FRAME_RATE_HZ);
         await appendStems(heard.vocals, heard.accompaniment);
       },
@@ -60,11 +68,12 @@ export async function separateVoice(
   } finally {
     await graph.release();
   }
-  return several;
+  return { singing, several };
 }
 
-function isOffCenter({ offCenter }: { offCenter: Float32Array }): boolean {
-  return (offCenter[0] ?? 0) > OFF_CENTER;
+function isOffCenter({ offCenter, singing }: Record<'offCenter' | 'singing', Float32Array>) {
+  const isSung = singing.some((odds) => odds > SUNG_ODDS);
+  return (offCenter[0] ?? 0) > (isSung ? OFF_CENTER : OFF_CENTER_IF_UNSUNG);
 }
 
 async function readBlocks(song: Wav, resampling: Resampling, { startSecond, seconds }: Chunk) {

@@ -13,7 +13,7 @@ const faint = stretch(-1);
 function singingIn(...stretches) {
   const odds = Float32Array.from(stretches.flat());
   const seconds = (frame) => Math.round(frame / 15) / 4;
-  return findSinging(odds).map(({ start, end }) => `${seconds(start)}-${seconds(end)}`);
+  return findSinging(odds, odds).map(({ start, end }) => `${seconds(start)}-${seconds(end)}`);
 }
 
 test('a clear line is singing from its start to its end', () => {
@@ -39,7 +39,7 @@ test("in a short pause, the next line's first sound comes before the last one's 
 test('two lines never grow so close that they become one phrase', () => {
   const odds = Float32Array.from([line(1), echo(0.5), line(1)].flat());
 
-  const [first, second] = findSinging(odds);
+  const [first, second] = findSinging(odds, odds);
 
   expect(toMs(second.start - first.end)).toBeGreaterThanOrEqual(PHRASE_GAP_MS);
 });
@@ -56,10 +56,18 @@ test('a long, loud solo that never convinces the models is not singing', () => {
   expect(singingIn(line(1), quiet(3), unsure(20))).toEqual(['0-1']);
 });
 
+test('an unclear line straight after a clear one is singing', () => {
+  expect(singingIn(line(1), quiet(0.5), unsure(2))).toEqual(['0-1', '1.5-3.5']);
+});
+
 test('a long note that fades slowly from a clear line is singing to its end', () => {
   expect(singingIn(line(1), unsure(2), faint(2), quiet(1))).toEqual(['0-5']);
 });
 
 test('one hopeful moment in an instrumental is not singing', () => {
   expect(singingIn(quiet(20), unsure(2), quiet(20))).toEqual([]);
+});
+
+test('a song in which the models are hopeful throughout is sung', () => {
+  expect(singingIn(unsure(10))).toEqual(['0-10']);
 });

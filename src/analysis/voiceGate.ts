@@ -1,11 +1,17 @@
 import { PHRASE_GAP_MS } from './phrases';
-import { type FrameRange, joinRanges, meanOver, rangesAbove, toFrames } from './series';
+import { type FrameRange, joinRanges, meanOver, percentile, rangesAbove, toFrames } from './series';
+
+const SEPARATOR_SHARE = 0.25;
 
 /** A faint or fading voice gets log-odds this low. So does a lead guitar. */
-const POSSIBLE_ODDS = -2.5;
-/** What tells them apart is that singing reaches these odds for a syllable somewhere. */
-const SURE_ODDS = 2;
+const POSSIBLE_ODDS = -1.5;
+/** What tells them apart: a sung line has a likely syllable, and its verse has a sure one. */
+const LIKELY_ODDS = 1;
+const SURE_ODDS = 2.5;
 const SYLLABLE_FRAMES = toFrames(250);
+const VERSE_GAP_FRAMES = toFrames(2000);
+/** An ordinary voice reaches these odds somewhere in its song. */
+const CLEAR_ODDS = 3.5;
 
 /** Between two clear lines an echo keeps the odds up, but this far below the lines' own. */
 const FALL_IN_ODDS_AT_A_BREAK = 4.5;
@@ -16,13 +22,26 @@ const BREAK_FRAMES = toFrames(PHRASE_GAP_MS);
 const LEAD_IN_FRAMES = toFrames(170);
 const TAIL_FRAMES = toFrames(80);
 
-/** When somebody sings, from each frame's log-odds that they do. */
-export function findSinging(odds: Float32Array): FrameRange[] {
-  const possible = joinRanges(rangesAbove(marginsOverABreak(odds), 0), BREAK_FRAMES);
-  const sure = possible.filter(({ start, end }) =>
-    syllableMeans(odds.subarray(start, end)).some((mean) => mean > SURE_ODDS),
+/** When somebody sings, from each frame's log-odds by the separator and by the mouth model. */
+export function findSinging(inMix: Float32Array, inStem: Float32Array): FrameRange[] {
+  const odds = inMix.map(
+    (mix, frame) => SEPARATOR_SHARE * mix + (1 - SEPARATOR_SHARE) * (inStem[frame] ?? 0),
   );
-  return withSoftEdges(sure, odds);
+  const reaches = (wanted: number) => (range: FrameRange) =>
+    Math.max(...syllableMeans(odds.subarray(range.start, range.end))) > wanted;
+
+  const possible = joinRanges(rangesAbove(marginsOverABreak(odds), 0), BREAK_FRAMES);
+  const lines = possible.filter(reaches(LIKELY_ODDS));
+  const verses = joinRanges(lines, VERSE_GAP_FRAMES).filter(reaches(SURE_ODDS));
+  const isInAVerse = ({ start }: FrameRange) =>
+    verses.some((verse) => verse.start <= start && start < verse.end);
+  return withSoftEdges(hasUnclearVoice(odds) ? lines : lines.filter(isInAVerse), odds);
+}
+
+/** A scream or a choir is never clear, but keeps the odds above even for most of the song. */
+function hasUnclearVoice(odds: Float32Array): boolean {
+  const syllables = syllableMeans(odds);
+  return percentile(syllables, 0.5) > 0 && Math.max(...syllables) < CLEAR_ODDS;
 }
 
 function marginsOverABreak(odds: Float32Array): Float32Array {
