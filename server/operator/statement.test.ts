@@ -5,9 +5,9 @@ import { matchStatement } from './statement';
 const ORDER = { reference: 'M4WD-9KQX-20HB', price: '$4.99' };
 const OTHER = { reference: '7Q2M-K01D-XYZ9', price: '5 €' };
 
-const match = (text) =>
+const match = (text, orders = [ORDER, OTHER]) =>
   matchStatement(text, async (references) =>
-    [ORDER, OTHER].filter(({ reference }) => references.includes(reference)),
+    orders.filter(({ reference }) => references.includes(reference)),
   );
 
 const ordersIn = async (text) => (await match(text)).matches.map(({ order }) => order);
@@ -62,6 +62,26 @@ test.each([
   ['a row with no amount', 'M4WD-9KQX-20HB'],
 ])('%s does not show the price', async (_, text) => {
   expect((await match(text)).matches).toMatchObject([{ showsPrice: false }]);
+});
+
+test.each([' ', '\n'])('one payment does not pay for two references parted by %j', async (gap) => {
+  const orders = [ORDER, { ...OTHER, price: ORDER.price }];
+
+  const { matches } = await match(['M4WD-9KQX-20HB', '7Q2M-K01D-XYZ9', '4.99'].join(gap), orders);
+
+  expect(matches).toMatchObject([{ showsPrice: false }, { showsPrice: false }]);
+});
+
+test('payments on neighboring rows each show their price', async () => {
+  const { matches } = await match('4.99,M4WD-9KQX-20HB\n5.00,7Q2M-K01D-XYZ9');
+
+  expect(matches).toMatchObject([{ showsPrice: true }, { showsPrice: true }]);
+});
+
+test('a price in thousands is not shown by a thousandth of it', async () => {
+  const { matches } = await match('M4WD-9KQX-20HB 1.20', [{ ...ORDER, price: '₹1,200' }]);
+
+  expect(matches).toMatchObject([{ showsPrice: false }]);
 });
 
 test('a row with a mistyped reference is pointed out', async () => {

@@ -11,6 +11,9 @@ const ROW_LINES = 3;
 /** `4.99`, `4,99`, `-$4.99` or `4,99-`, but no part of a date. */
 const AMOUNT = /(?<![\d.]|\d[-/])([-\u2212]\p{Sc}?)?((?:0|[1-9]\d*)[.,]\d\d)(?!\.?\d)(-)?/gu;
 
+/** As in `1,200` or `4.990`, which would otherwise be read as 1.20 and 4.99. */
+const THOUSANDS_MARK = /(?<=\d)[.,'\s](?=\d{3})/g;
+
 type FindOrders = (references: string[]) => Promise<OrderSummary[]>;
 
 /** Where the statement quotes an order's reference. */
@@ -28,13 +31,17 @@ export async function matchStatement(
   const text = pasted.normalize('NFKC').replace(/\r\n?/g, '\n');
 
   const matches = new Map<string, StatementMatch>();
-  for (const mention of await findMentions(text, findOrders)) {
+  const mentions = await findMentions(text, findOrders);
+  for (const [index, mention] of mentions.entries()) {
     const { order } = mention;
     const { row, showsPrice } = readRow(text, mention);
     const match = matches.get(order.reference) ?? { order, rows: [], showsPrice: true };
     match.rows.push(row);
+    const isShared =
+      shareAPayment(text, mentions[index - 1], mention) ||
+      shareAPayment(text, mention, mentions[index + 1]);
     // A second row may be the payment's refund.
-    match.showsPrice &&= showsPrice;
+    match.showsPrice &&= showsPrice && !isShared;
     matches.set(order.reference, match);
   }
 
@@ -76,8 +83,16 @@ async function findMentions(text: string, findOrders: FindOrders): Promise<Menti
   return mentions;
 }
 
+/** In any layout, an amount stands between the references of two payments. */
+function shareAPayment(text: string, first?: Mention, second?: Mention): boolean {
+  if (!first || !second || first.order.reference === second.order.reference) return false;
+  return amountsIn(text.slice(first.end, second.start)).length === 0;
+}
+
 function readRow(text: string, mention: Mention): { row: string; showsPrice: boolean } {
-  const price = toNumber(mention.order.price?.match(/\d+([.,]\d+)?/)?.[0]);
+  const price = toNumber(
+    mention.order.price?.replace(THOUSANDS_MARK, '').match(/\d+([.,]\d+)?/)?.[0],
+  );
   const isPrice = (amount: number) => amount === price;
   // A payer can write the price in their message and send less. Zero is only an empty column.
   const isShort = (amount: number) => amount !== 0 && amount < price;
