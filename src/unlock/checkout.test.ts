@@ -219,6 +219,20 @@ describe('an open order', () => {
   });
 });
 
+test('a late payment for a declined order unlocks, though a new order has been opened', async () => {
+  const app = await launchWithOrder(DECLINED);
+  app.leaveOrder();
+  buy.mockResolvedValueOnce(DECLINED).mockResolvedValueOnce(PENDING);
+  await app.buy();
+
+  const declinedId = buy.mock.calls[0][0].requestId;
+  const paid = { status: 'paid', id: TEST_PURCHASE_ID };
+  buy.mockImplementation(async ({ requestId }) => (requestId === declinedId ? paid : PENDING));
+  await app.check();
+
+  expect(app.entitlement()).toMatchObject(UNLOCKED);
+});
+
 describe('an order that was left', () => {
   test('is not checked', async () => {
     const app = await launchWithOrder();

@@ -86,14 +86,16 @@ export function startCheckout(
   async function buy(email: string | null): Promise<Outcome> {
     // An order that was left, even after a decline, may have been paid since.
     const earlier = entitlement.get().order;
+    const declinedRequestIds = [...entitlement.get().declinedRequestIds];
     if (earlier) {
       const reply = await askAbout(earlier, email);
       if (reply.status !== 'declined') return record(earlier, reply);
+      declinedRequestIds.push(earlier.requestId);
     }
 
     // The request id is the only way back to the order, so it is saved before the server sees it.
     const order = blankOrder(system.newId());
-    if (!(await save({ order }))) return { status: 'unsaved' };
+    if (!(await save({ order, declinedRequestIds }))) return { status: 'unsaved' };
     return record(order, await askAbout(order, email));
   }
 
@@ -102,8 +104,19 @@ export function startCheckout(
     return order ? record(order, await askAbout(order, email)) : { status: 'noOpenOrder' };
   }
 
+  async function lookForPayment(): Promise<Outcome> {
+    const outcome = await updateOpenOrder();
+    if (outcome.status !== 'pending' && outcome.status !== 'declined') return outcome;
+
+    for (const requestId of entitlement.get().declinedRequestIds) {
+      const reply = await ask(() => purchases.buy({ requestId }));
+      if (reply.status === 'paid') return grant(reply.id);
+    }
+    return outcome;
+  }
+
   function check(): Promise<Outcome> {
-    checkUnderWay ??= inTurn(() => updateOpenOrder()).finally(() => (checkUnderWay = undefined));
+    checkUnderWay ??= inTurn(lookForPayment).finally(() => (checkUnderWay = undefined));
     return checkUnderWay;
   }
 

@@ -30,6 +30,8 @@ export const entitlementRecord = z.object({
   unlockedAt: z.number().nullable(),
   /** The latest order. It is open while it has a payment or a decline to show. */
   order: orderRecord.nullable().default(null),
+  /** Of declined orders that a newer one has replaced. A late payment can still make them paid. */
+  declinedRequestIds: z.array(z.string()).default([]),
   offer: offerRecord.nullable().default(null),
 });
 export type Entitlement = z.infer<typeof entitlementRecord>;
@@ -39,6 +41,7 @@ export const FREE_TIER: Entitlement = {
   purchaseId: null,
   unlockedAt: null,
   order: null,
+  declinedRequestIds: [],
   offer: null,
 };
 
