@@ -2,6 +2,7 @@ import { createBackups } from './backup/backups';
 import { createExporter } from './backup/exporter';
 import { createJokeReader } from './jokes/jokes';
 import { createParty } from './karaoke/party/party';
+import { keepLyricsPronounced } from './lyrics/pronouncing/pronounceLyrics';
 import { createPerformance } from './playback/performance';
 import type { Services } from './services';
 import { createPlaylistEdits } from './show/playlistEdits';
@@ -29,6 +30,7 @@ export async function openApp(services: Services) {
   const { files, system } = services;
   const library = await openLibrary(services);
   await recover(services, library);
+  keepLyricsPronounced(services.assets, library);
 
   const reader = createSongReader(services, library);
   const analyses = startAnalyses(services, library, reader);

@@ -25,6 +25,7 @@ function describe({ durationMs, beatsMs, mouth, phrases }: Analysis) {
 
 async function describeWithLyrics(analysis: Analysis, lyricsFile: string) {
   const lyrics = await lyricsFromFile(userPath(lyricsFile), analysis);
+  for (const line of lyrics.unsung ?? []) console.warn(`Not sung, and left out: ${line}`);
   const mouth = { ...analysis.mouth, visemes: shapesWithWords(analysis, lyrics) };
   const words = timedLines(lyrics, analysis).flatMap((line) => line.words);
   return { ...describe({ ...analysis, mouth }), words };

@@ -185,7 +185,9 @@ describe('however a song is directed', () => {
   const shows = fc.record({
     shareMode: fc.constantFrom(...SHARE_MODES),
     lrc: seconds.map((times) =>
-      times.map((time, index) => `[00:${time}]v${(index % 3) + 1}:`).join('\n'),
+      times
+        .map((time, index) => `[00:${time}]v${(index % 3) + 1}:${index % 4 ? 'Boo' : ''}`)
+        .join('\n'),
     ),
     edits: seconds.map((times) =>
       times.map((time, index) => ({ startMs: Math.round(time * 1000), muted: index % 3 === 0 })),

@@ -1,7 +1,8 @@
 import { LONGEST_LINE_MS } from './lines';
 import { fitOf, LEAST_LINE_FIT } from './timing/fit';
+import type { State } from './timing/placeStates';
 import { type PlacedWord, placeWords, type WordToPlace } from './timing/placeWords';
-import { BREAK, FRAMES_PER_STEP, PAUSE, type Sound, soundsOfWord } from './timing/sounds';
+import { BREAK, FRAMES_PER_STEP, PAUSE, soundsOfWord } from './timing/sounds';
 import { runNow } from './timing/work';
 import {
   PHONE_FRAME_BYTES,
@@ -35,24 +36,36 @@ export function roomOf(line: LyricLine, nextMs: number): Span {
 
 /** When each sound of a timed line is sung. Null if the song doesn't sound like it there. */
 export function hearLine(line: LyricLine, nextMs: number, track: PhoneTrack): PlacedWord[] | null {
-  const { pronunciations, words } = line;
-  const trackMs = (1000 * phoneFrameCount(track)) / PHONE_RATE_HZ;
-  if (!pronunciations || line.tMs >= trackMs) return null;
+  if (!canHear(line, track)) return null;
 
   const heard = heardIn.get(track) ?? new Map<string, PlacedWord[] | null>();
   heardIn.set(track, heard);
-  const room = roomOf(line, nextMs);
-  const key = JSON.stringify([pronunciations, words ?? room]);
-  if (!heard.has(key)) {
-    const toPlace = pronunciations.map((pronunciation, index) => ({
-      ...(withSlack(words?.[index]) ?? room),
-      sounds: soundsOfWord(pronunciation),
-      vowelSteps: 1,
-      endsLine: index === pronunciations.length - 1,
-    }));
-    heard.set(key, listen(toPlace, track));
-  }
+  const key = keyOf(line, nextMs);
+  if (!heard.has(key)) heard.set(key, listen(wordsToPlace(line, nextMs), track));
   return heard.get(key) ?? null;
+}
+
+/** Whether `hearLine` can answer at once. */
+export function isHeard(line: LyricLine, nextMs: number, track: PhoneTrack): boolean {
+  return !canHear(line, track) || (heardIn.get(track)?.has(keyOf(line, nextMs)) ?? false);
+}
+
+function canHear({ pronunciations, tMs }: LyricLine, track: PhoneTrack): boolean {
+  return pronunciations !== undefined && tMs < (1000 * phoneFrameCount(track)) / PHONE_RATE_HZ;
+}
+
+function keyOf(line: LyricLine, nextMs: number): string {
+  return JSON.stringify([line.pronunciations, line.words ?? roomOf(line, nextMs)]);
+}
+
+function wordsToPlace(line: LyricLine, nextMs: number): WordToPlace[] {
+  const { pronunciations = [], words } = line;
+  return pronunciations.map((pronunciation, index) => ({
+    ...(withSlack(words?.[index]) ?? roomOf(line, nextMs)),
+    sounds: soundsOfWord(pronunciation),
+    vowelSteps: 1,
+    endsLine: index === pronunciations.length - 1,
+  }));
 }
 
 function withSlack(word?: Span): Span | undefined {
@@ -64,7 +77,7 @@ function listen(words: WordToPlace[], track: PhoneTrack): PlacedWord[] | null {
   const endMs = words.at(-1)?.endMs ?? 0;
   if (endMs - (words[0]?.startMs ?? 0) > LONGEST_HEARD_MS) return null;
 
-  function chanceOf(step: number, sound: Sound) {
+  function chanceOf(step: number, { sound }: State) {
     // Both kinds of gap sound like silence, which is a row's first byte.
     const byte = track[step * FRAMES_PER_STEP * PHONE_FRAME_BYTES + (sound < PAUSE ? sound : 0)];
     return (sound === BREAK ? BREAK_CHANCES : PHONE_CHANCES)[byte ?? 255] ?? 0;
@@ -74,6 +87,6 @@ function listen(words: WordToPlace[], track: PhoneTrack): PlacedWord[] | null {
     ...word,
     endMs: Math.max(word.endMs, words[index + 1]?.startMs ?? 0),
   }));
-  const placed = runNow(placeWords(joined, chanceOf));
+  const placed = runNow(placeWords(joined, { chanceOf, lineStartOdds: () => 1 }));
   return placed && fitOf(placed, track) >= LEAST_LINE_FIT ? placed : null;
 }

@@ -8,9 +8,9 @@ const VERSE = ['Light the candle', 'Lift the lid'];
 const CHORUS = ['Pumpkins on the porch', 'Sing to the moon'];
 const BRIDGE = ['Five ghosts are waiting', 'Outside your house'];
 
-async function time(text, sung, watch = {}) {
+async function time(text, sung, context = {}) {
   const analysis = await analysisSinging(sung);
-  return importLyrics({ name: 'words', text }, { assets: nodeAssets, analysis, ...watch });
+  return importLyrics({ name: 'words', text }, { assets: nodeAssets, analysis, ...context });
 }
 
 const stanzas = (...parts) => parts.map((lines) => lines.join('\n')).join('\n\n');
@@ -49,7 +49,40 @@ test('a title on top is not sung', async () => {
 
 test.each([0, 1, 2])('a single line too faint to hear is kept, also as line %i', async (place) => {
   const written = [...VERSE.slice(0, place), BRIDGE.join(' '), ...VERSE.slice(place)];
-  expect(textsOf(await time(stanzas(written), VERSE))).toEqual(written);
+  const sung = [...VERSE.slice(0, place), '', ...VERSE.slice(place)];
+  expect(textsOf(await time(stanzas(written), sung))).toEqual(written);
+});
+
+test('a faint line is kept though it stands between blank rows', async () => {
+  expect((await time(stanzas(VERSE, [BRIDGE[0]], CHORUS), [...VERSE, ...CHORUS])).unsung).toEqual(
+    [],
+  );
+});
+
+test.each(['five ghosts', 'Oh oh'])('the faint first line %j is no title', async (line) => {
+  expect(textsOf(await time(stanzas([line, ...VERSE]), VERSE))).toEqual([line, ...VERSE]);
+});
+
+test('the echo of a short line adds no words', async () => {
+  const lyrics = await time(stanzas(VERSE, CHORUS), [...VERSE, VERSE[1], ...CHORUS]);
+  expect(textsOf(lyrics)).toEqual([...VERSE, ...CHORUS]);
+});
+
+test('lines of "oh" that are too faint to hear fill the gap that they are sung in', async () => {
+  const silenceFrom3To25Seconds = Array(7).fill('');
+  const sung = [VERSE[0], ...silenceFrom3To25Seconds, VERSE[1], ...CHORUS];
+  const { lines } = await time(stanzas([VERSE[0], 'oh oh', 'oh oh', VERSE[1]], CHORUS), sung);
+  expect(lines[2].tMs).toBeGreaterThan(10_000);
+  expect(lines[2].tMs).toBeLessThan(19_000);
+});
+
+test.each([1800, 2200])('lines that run together part at a phrase start at %i ms', async (atMs) => {
+  const analysis = await analysisSinging(['we eat', ...VERSE]);
+  analysis.phrases.splice(0, 1, { startMs: 1000, endMs: atMs }, { startMs: atMs, endMs: 3000 });
+
+  const { lines } = await time(stanzas(['we', 'eat', ...VERSE]), [], { analysis });
+
+  expect(lines[1].tMs).toBeCloseTo(atMs, -2.5);
 });
 
 test('a line that sounds like other words is marked as unsure', async () => {

@@ -3,7 +3,7 @@ import { readLrc } from './readLrc';
 
 const lyricsOf = (file, shiftMs = 0) => ({ sourceName: 'a.lrc', lines: readLrc(file), shiftMs });
 const TIMED = lyricsOf('[00:01]Boo <00:02>hoo<00:03>\n[00:04]Two');
-const reword = (text) => rewordLine(TIMED, 1000, text, () => []).lines;
+const reword = (text) => rewordLine(TIMED, 1000, text).lines;
 
 test('assigning a line assigns its translation too', () => {
   const { lines } = assignLines(lyricsOf('[00:01]v2: Pumpkin\n[00:01]Calabaza'), [1000], [3]);

@@ -1,5 +1,4 @@
 import { SAME_TIME_MS, type SungLine, wordsOf } from './lines';
-import type { Pronounce } from './pronouncing/pronounce';
 import type { LyricLine, Lyrics } from '../show/direction';
 
 /** Each edit names a sung line by its `startMs`, which includes the shift. */
@@ -30,12 +29,7 @@ export function assignLines(lyrics: Lyrics, startsMs: number[], singers: number[
 }
 
 /** Word times are kept if there are as many words as before. No words at all remove the line. */
-export function rewordLine(
-  lyrics: Lyrics,
-  startMs: number,
-  typed: string,
-  pronounce: Pronounce,
-): Lyrics {
+export function rewordLine(lyrics: Lyrics, startMs: number, typed: string): Lyrics {
   const here = lyrics.lines.filter((line) => isAt(line, lyrics, startMs));
   const old = here.find((line) => line.text !== '') ?? here[0];
   const texts = wordsOf(typed);
@@ -46,7 +40,7 @@ export function rewordLine(
   const reworded: LyricLine = {
     ...old,
     text: texts.join(' '),
-    pronunciations: pronounce(typed),
+    pronunciations: undefined,
     words: keepsTimes
       ? old.words?.map((word, index) => ({ ...word, text: texts[index] ?? '' }))
       : undefined,

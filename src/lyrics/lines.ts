@@ -21,6 +21,10 @@ export function wordsOf(text: string): string[] {
   return text.split(/\s+/).filter((word) => word !== '');
 }
 
+export function textOf(lines: readonly Pick<LyricLine, 'text'>[]): string {
+  return lines.map((line) => line.text).join(' ');
+}
+
 /** When a line's words are over, if that is known. */
 export function statedEndMs(line: LyricLine): number | undefined {
   return line.words?.at(-1)?.endMs ?? line.endMs;

@@ -259,7 +259,10 @@ test('whatever one slip of the finger does to a stamp, its row is read or report
 });
 
 test('any scraps after a stamp give whole times, or an error written for the user', () => {
-  const scraps = fc.constantFrom(...'[]<>:.,-\n 019v&', '<01:02.3>', '<5,9>', '[offset:', 'M:');
+  const scraps = fc.oneof(
+    fc.constantFrom(...'[]<>:.,-\n 019v&', '[offset:', 'M:'),
+    fc.constantFrom('Boo ', '<01:02.3>', '<00:06.5>', '<5,9>', '\n[00:08]', '\n[offset:7000.5]'),
+  );
   const check = (text) => {
     try {
       return readLrc(`[00:07]${text}`)

@@ -8,6 +8,7 @@ import type { Score } from '../choreography/score';
 import { scoreFor } from '../choreography/scoreFor';
 import { directJoke, type Joke } from '../jokes/jokes';
 import { createListeners } from '../lib/listeners';
+import { createHearing } from '../lyrics/hearing';
 import type { Direction } from '../show/direction';
 import type { PorchPumpkins } from '../show/porch';
 import type { Face } from '../show/pumpkin';
@@ -79,13 +80,17 @@ export function createShowOnStage(library: Library, songs: Pick<SongReader, 'ana
   // One each, since the editor can ask for a show's own faces while the projector asks for the porch.
   const scoreOnPorch = createScorer(library);
   const scoreInLineUp = createScorer(library);
+  const hasHeard = createHearing(notify);
 
   function scoredOn(porch: PorchPumpkins | null): ScoredShow | 'loading' | 'failed' {
     if (!show || !reading) return 'loading';
     if (typeof reading.result === 'string') return reading.result;
     const joke = typeof material === 'object' ? material : undefined;
     const score = porch ? scoreOnPorch : scoreInLineUp;
-    return score({ show, analysis: reading.result, range: range(), joke }, porch);
+    const analysis = reading.result;
+    const lyrics = library.directions.get(show.id)?.lyrics;
+    const isHearing = !joke && !!lyrics && !hasHeard(lyrics, analysis.phones);
+    return score({ show, analysis, range: range(), joke, isHearing }, porch);
   }
 
   return {
@@ -108,6 +113,8 @@ interface Piece {
   range: Show['range'];
   /** Told in place of the show's song. */
   joke: Joke | undefined;
+  /** While its lines are being heard, the score is made without phones, and so doesn't wait for them. */
+  isHearing: boolean;
 }
 
 /** Scores a piece as the library now directs it, and gives the same result until that changes. */
@@ -116,6 +123,7 @@ function createScorer({ directions, settings }: Library) {
   const cast = memoizeOne(
     (
       analysis: Analysis,
+      isHearing: boolean,
       pumpkinCount: number,
       shareMode: ShareMode,
       energy: Energy,
@@ -127,7 +135,7 @@ function createScorer({ directions, settings }: Library) {
       analysis,
       ...scoreFor({
         show: { pumpkinCount, shareMode, energy },
-        analysis,
+        analysis: isHearing ? { ...analysis, phones: new Uint8Array(0) } : analysis,
         direction,
         eyes,
         faces,
@@ -150,12 +158,16 @@ function createScorer({ directions, settings }: Library) {
     }),
   );
 
-  return ({ show, analysis, range, joke }: Piece, porch: PorchPumpkins | null): ScoredShow => {
+  return (
+    { show, analysis, range, joke, isHearing }: Piece,
+    porch: PorchPumpkins | null,
+  ): ScoredShow => {
     const staging = stage(show, porch);
     const { blink, glance, followSinger } = settings.get();
     const partCount = joke ? staging.faces.length : staging.partCount;
     const scored = cast(
       joke?.analysis ?? analysis,
+      isHearing,
       partCount,
       show.shareMode,
       show.energy,

@@ -1,12 +1,12 @@
 import { PHONE_RATE_HZ, PHONES } from '../../src/analysis/phones';
-import { loadPronouncer } from '../../src/lyrics/importLyrics';
 import { wordsOf } from '../../src/lyrics/lines';
+import { loadPronouncer } from '../../src/lyrics/pronouncing/pronounceLyrics';
 import { nodeAssets } from '../../tools/node/assets';
 import { madeUpAnalysis } from '../../tools/node/madeUpAnalysis';
 
 const UNLIKELY = 160;
 
-/** An analysis in which these lines are sung clearly, from 1 to 3 s, 4 to 6 s and so on. */
+/** An analysis in which these lines are sung clearly, from 1 to 3 s, 4 to 6 s and so on. '' is a rest. */
 export async function analysisSinging(lines) {
   const analysis = madeUpAnalysis(3000 * lines.length + 1000);
   const pronounce = await loadPronouncer(nodeAssets, [{ text: lines.join(' ') }]);
@@ -23,5 +23,6 @@ export async function analysisSinging(lines) {
     ...PHONES.map((other) => (other === phone ? 0 : UNLIKELY)),
     phone === 'sil' ? 0 : 255,
   ]);
-  return { ...analysis, phones: Uint8Array.from(rows) };
+  const phrases = analysis.phrases.filter((_, line) => lines[line] !== '');
+  return { ...analysis, phrases, phones: Uint8Array.from(rows) };
 }

@@ -23,7 +23,7 @@ export async function wellUsedPhone(services = createTestServices()) {
   const app = await openApp(services);
   const lyrics = {
     sourceName: 'boo.lrc',
-    lines: [{ tMs: 0, text: 'Büh', singers: [2] }],
+    lines: [{ tMs: 0, text: 'Büh', pronunciations: ['b u'], singers: [2] }],
     shiftMs: 0,
   };
   app.shows.direct({ ...emptyDirection(show.id), lyrics });

@@ -2,6 +2,7 @@ import { createPickedFiles } from './pickedFiles';
 import { openSeparatedSong, type SongContext } from './separatedSong';
 import { createSongQueue } from './songQueue';
 import { createListeners } from '../../lib/listeners';
+import { hearLyrics } from '../../lyrics/hearing';
 import { KARAOKE_MINUTE } from '../../playback/freeMinutes';
 import type { PickedFile } from '../../services/picker';
 import type { Cast } from '../../show/newShow';
@@ -77,11 +78,11 @@ export function createParty(context: Context) {
     current = { id: song?.id, controller: new AbortController() };
     if (song?.kind !== 'show') return startOver(song?.backing ?? null, READY);
 
-    const { songId, pumpkins, pumpkinCount, ownFaces, shareMode, energy } = song.show;
+    const { pumpkins, pumpkinCount, ownFaces, shareMode, energy } = song.show;
     const { signal } = current.controller;
     update({ cast: { pumpkins, pumpkinCount, ownFaces, shareMode, energy } });
     startOver(null, { state: 'preparing', fraction: 0 });
-    prepare(songId, signal).catch((error: unknown) => {
+    prepare(song.show, signal).catch((error: unknown) => {
       if (!signal.aborted) fail(describeImportError(error));
     });
   }
@@ -90,7 +91,7 @@ export function createParty(context: Context) {
     update({ preparation: { state: 'failed', message } });
   }
 
-  async function prepare(songId: string, signal: AbortSignal) {
+  async function prepare({ id: showId, songId }: Show, signal: AbortSignal) {
     // A renewal would empty the song's cache.
     signal.addEventListener('abort', analyses.holdRenewals());
     const song = library.songs.get(songId);
@@ -104,6 +105,8 @@ export function createParty(context: Context) {
       if (isAwaited) update({ preparation: { state: 'preparing', fraction } });
     }
     const analysis = await songs.analysisOf(songId);
+    const lyrics = library.directions.get(showId)?.lyrics;
+    if (lyrics) await hearLyrics(lyrics, analysis.phones, { signal });
     const separated = await openSeparatedSong(context, song, { signal, onProgress });
     const fader = await openSingerFader(services.models, separated);
     if (signal.aborted || !current) return fader.release();

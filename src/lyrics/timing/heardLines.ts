@@ -8,10 +8,12 @@ export type SungWord = HeardWord & PlacedWord;
 
 /** Recordings leave out whole verses. A line or two that seem to be missing are only faint. */
 const MOST_FAINT_LINES = 2;
-/** So few words that are missing from the very top are a title, however they are written. */
+/** So few words that are missing from the very top are a title, even with only one capital. */
 const MOST_WORDS_OF_PLAIN_TITLE = 5;
 
 const LEAST_REPEAT_FIT = 0.33;
+/** Fewer words fit that well by luck, or are an echo. */
+const LEAST_REPEAT_WORDS = 5;
 
 export function groupLines<Word extends HeardWord>(words: readonly Word[]): Word[][] {
   const ends = words.flatMap(({ word }, index) => (word.endsLine ? [index + 1] : []));
@@ -39,16 +41,24 @@ export function withFaintLines(heard: HeardWord[], written: WrittenWord[]): Hear
     (faintAfter.get(after) ?? []).map((word) => ({ word, step }));
   const opening = faint(undefined, heard[0]?.step);
   return [
-    ...(opening.length > MOST_WORDS_OF_PLAIN_TITLE ? opening : []),
+    ...(isPlainTitle(opening.map(({ word }) => word)) ? [] : opening),
     ...heard.flatMap((hearing) => [hearing, ...faint(hearing, hearing.step)]),
   ];
+}
+
+function isPlainTitle(opening: WrittenWord[]): boolean {
+  const [first] = opening;
+  if (!first || first.isHeld) return false;
+  return opening.length <= MOST_WORDS_OF_PLAIN_TITLE && first.text !== first.text.toLowerCase();
 }
 
 /** Lines of "oh" and "ah" don't count, since they are often far back in the mix. */
 function isFaint(missing: WrittenWord[], next?: WrittenWord): boolean {
   const lines = missing.filter((word) => word.endsLine && !word.isHeld).length;
   const isStanza = missing[0]?.opens === 'stanza' && next?.opens !== 'line';
-  return lines <= (isStanza ? 0 : MOST_FAINT_LINES);
+  if (!isStanza) return lines <= MOST_FAINT_LINES;
+  // A line on its own is no verse, but at the very end it may be a footer.
+  return lines <= (next ? 1 : 0);
 }
 
 /**
@@ -62,7 +72,11 @@ export function withoutFalseRepeats(lines: SungWord[][], track: PhoneTrack): Sun
   const best = new Map(byFit.map(({ line }) => [line[0]?.word, line]));
   const isRepeat = (line: SungWord[]) => best.get(line[0]?.word) !== line;
   return lines.filter((line, index) => {
-    const around = lines.slice(Math.max(0, index - 1), index + 2).filter(isRepeat);
-    return !isRepeat(line) || fitOf(around.flat(), track) >= LEAST_REPEAT_FIT;
+    if (!isRepeat(line)) return true;
+    const around = lines
+      .slice(Math.max(0, index - 1), index + 2)
+      .filter(isRepeat)
+      .flat();
+    return around.length >= LEAST_REPEAT_WORDS && fitOf(around, track) >= LEAST_REPEAT_FIT;
   });
 }

@@ -1,4 +1,4 @@
-import { type ChanceOf, placeStates, type State } from './placeStates';
+import { type Evidence, placeStates, type State } from './placeStates';
 import { BREAK, isVowel, PAUSE, type Sound, STEP_MS } from './sounds';
 import type { Work } from './work';
 import type { Span } from '../../lib/spans';
@@ -9,6 +9,8 @@ export interface WordToPlace extends Span {
   /** The fewest steps that each of its vowels lasts. */
   vowelSteps: number;
   endsLine: boolean;
+  /** Whether its vowels may be too far back in the mix for the model to hear. */
+  mayBeFaint?: boolean;
 }
 
 export interface PlacedSound extends Span {
@@ -22,15 +24,17 @@ export interface PlacedWord extends Span {
 /** When each word and each of its sounds is sung, or null if there isn't time for them. */
 export function* placeWords(
   words: readonly WordToPlace[],
-  chanceOf: ChanceOf,
+  evidence: Evidence,
 ): Work<PlacedWord[] | null> {
   const states: State[] = [];
   const layouts = [];
-  for (const { sounds, vowelSteps, endsLine, startMs, endMs } of words) {
+  for (const { sounds, vowelSteps, endsLine, mayBeFaint, startMs, endMs } of words) {
     const range = { from: Math.round(startMs / STEP_MS), to: Math.round(endMs / STEP_MS) };
     const add = (sound: Sound) => {
       const first = states.length;
-      states.push(...Array<State>(isVowel(sound) ? vowelSteps : 1).fill({ sound, ...range }));
+      const state = { sound, ...range };
+      if (isVowel(sound)) states.push(...Array<State>(vowelSteps).fill({ ...state, mayBeFaint }));
+      else states.push(state);
       return { sound, first, next: states.length };
     };
     if (states.length === 0) add(BREAK);
@@ -39,7 +43,7 @@ export function* placeWords(
     yield 0;
   }
 
-  const starts = yield* placeStates(states, chanceOf);
+  const starts = yield* placeStates(states, evidence);
   if (!starts) return null;
   const msOf = (state: number) => (starts[state] ?? 0) * STEP_MS;
   return layouts.map((word) => ({

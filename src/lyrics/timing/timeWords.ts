@@ -1,24 +1,15 @@
 import { fitOf, LEAST_LINE_FIT } from './fit';
 import { followText, type HeardWord } from './followText';
 import { groupLines, type SungWord, withFaintLines, withoutFalseRepeats } from './heardLines';
-import { type PlacedWord, placeWords } from './placeWords';
-import { POINTS_PER_NAT, scoreSounds, type SoundScores } from './scoreSounds';
-import { FRAMES_PER_STEP, isVowel, STEP_MS } from './sounds';
+import { refine } from './refine';
+import { scoreSounds, type SoundScores } from './scoreSounds';
+import { FRAMES_PER_STEP, STEP_MS } from './sounds';
 import { asPart, type Work } from './work';
 import type { WrittenWord } from './writtenWords';
-import { type PhoneTrack, singingLogOdds } from '../../analysis/phones';
+import { singingLogOdds } from '../../analysis/phones';
+import type { Analysis } from '../../analysis/types';
 import type { LyricLine } from '../../show/direction';
 import { LONGEST_LINE_MS } from '../lines';
-
-/** How far the second pass may move a word from where the first put it. */
-const SLACK_MS = 5000;
-
-/** Neighboring steps say much the same, so the evidence of each counts for less than in full. */
-const EVIDENCE_WEIGHT = 0.6;
-
-/** No vowel is shorter than this share of the song's mean syllable. */
-const SHORTEST_VOWEL_SHARE = 0.25;
-const LONGEST_WORD_STEPS = 2000 / STEP_MS;
 
 /** A row with more words than this, sung for longer than a line, is several lines run together. */
 const MOST_WORDS_IN_LINE = 14;
@@ -33,10 +24,11 @@ const convincingFit = (wordCount: number) => 0.28 + 1.2 / Math.sqrt(wordCount);
 const EXCERPT_LUCK = 0.1;
 
 /** The lines in the order that they are sung, with every word timed. Null if they aren't this song's. */
-export function* timeWords(written: WrittenWord[], track: PhoneTrack): Work<LyricLine[] | null> {
+export function* timeWords(written: WrittenWord[], analysis: Analysis): Work<LyricLine[] | null> {
+  const { phones: track, phrases } = analysis;
   const scores = yield* asPart(0, 0.1, scoreSounds(track));
   const heard = withFaintLines(yield* asPart(0.1, 0.7, followText(written, scores)), written);
-  const placed = yield* asPart(0.7, 0.9, refine(heard, scores));
+  const placed = yield* asPart(0.7, 0.9, refine(heard, scores, phrases));
   if (!placed) return null;
 
   const words = heard.flatMap((word, index) => {
@@ -44,14 +36,18 @@ export function* timeWords(written: WrittenWord[], track: PhoneTrack): Work<Lyri
     return place ? [{ ...word, ...place }] : [];
   });
   const lines = withoutFalseRepeats(groupLines(words), track);
-  if (!(yield* asPart(0.9, 1, soundsRight(lines, scores, track)))) return null;
+  if (!(yield* asPart(0.9, 1, soundsRight(lines, scores, analysis)))) return null;
   return lines
     .flatMap(splitIfLong)
     .map((line) => ({ ...lyricLineOf(line), unsure: fitOf(line, track) < LEAST_LINE_FIT }));
 }
 
 /** Any words fit a little, since each goes where it fits best. Said backward, they show how much. */
-function* soundsRight(lines: SungWord[][], scores: SoundScores, track: PhoneTrack): Work<boolean> {
+function* soundsRight(
+  lines: SungWord[][],
+  scores: SoundScores,
+  { phones: track, phrases }: Analysis,
+): Work<boolean> {
   yield 0;
   const words = lines.flat();
   const wordsMs = words.reduce((total, { startMs, endMs }) => total + endMs - startMs, 0);
@@ -59,7 +55,7 @@ function* soundsRight(lines: SungWord[][], scores: SoundScores, track: PhoneTrac
   const isExcerpt = wordsMs < (singing.length * STEP_MS) / 3;
   const fit = fitOf(words, track) - (isExcerpt ? EXCERPT_LUCK : 0);
   if (fit >= convincingFit(words.length)) return true;
-  const backward = yield* refine(lines.flatMap(saidBackward), scores);
+  const backward = yield* refine(lines.flatMap(saidBackward), scores, phrases);
   return fit - fitOf(backward ?? [], track) >= LEAST_LEAD_OVER_BACKWARD;
 }
 
@@ -69,28 +65,6 @@ function saidBackward(line: readonly HeardWord[]): HeardWord[] {
     const sounds = [...(line.at(-1 - index)?.word.sounds ?? [])].reverse();
     return { word: { ...word, sounds }, step };
   });
-}
-
-function refine(heard: readonly HeardWord[], scores: SoundScores): Work<PlacedWord[] | null> {
-  const endOf = (index: number) => heard[index + 1]?.step ?? scores.length;
-  let sungSteps = 0;
-  let vowels = 1;
-  heard.forEach(({ word, step }, index) => {
-    sungSteps += Math.min(LONGEST_WORD_STEPS, endOf(index) - step);
-    vowels += word.sounds.filter(isVowel).length;
-  });
-  const vowelSteps = Math.max(1, Math.round((SHORTEST_VOWEL_SHARE * sungSteps) / vowels));
-
-  return placeWords(
-    heard.map(({ word, step }, index) => ({
-      sounds: word.sounds,
-      endsLine: word.endsLine,
-      vowelSteps: word.isHeld ? 3 * vowelSteps : vowelSteps,
-      startMs: Math.max(0, step * STEP_MS - SLACK_MS),
-      endMs: Math.min(scores.length * STEP_MS, endOf(index) * STEP_MS + SLACK_MS),
-    })),
-    (step, sound) => Math.exp(((scores[step]?.[sound] ?? 0) * EVIDENCE_WEIGHT) / POINTS_PER_NAT),
-  );
 }
 
 /** Splits at the longest pause that leaves a few words on each side. */

@@ -1,11 +1,8 @@
 import { useState } from 'react';
 
-import { useApp } from '../../components/app/useApp';
-import { loadPronouncer } from '../../lyrics/importLyrics';
 import { rewordLine } from '../../lyrics/lineEdits';
 import type { SungLine } from '../../lyrics/lines';
 import type { Lyrics } from '../../show/direction';
-import { useNotify } from '../../ui/Notices';
 import { Prompt } from '../../ui/Prompt';
 import { PromptInput } from '../../ui/PromptInput';
 
@@ -19,19 +16,12 @@ interface Props {
 }
 
 export function RewordPrompt({ lyrics, line, onChange, onDismiss }: Props) {
-  const { assets } = useApp().services;
-  const notify = useNotify();
   const [text, setText] = useState(line.texts[0] ?? '');
   const isBlank = text.trim() === '';
 
   function save() {
-    loadPronouncer(assets, lyrics.lines).then(
-      (pronounce) => {
-        onChange(rewordLine(lyrics, line.startMs, text, pronounce));
-        onDismiss();
-      },
-      () => notify("Couldn't save the words. Check your free space and try again."),
-    );
+    onChange(rewordLine(lyrics, line.startMs, text));
+    onDismiss();
   }
 
   return (
