@@ -94,11 +94,11 @@ test('the privacy statement covers iPhone backups', async () => {
   expect(screen.getByText(/back up your iPhone/)).toBeOnTheScreen();
 });
 
-test("the licenses page names FFmpeg's license", async () => {
+test("the licenses page gives the text of FFmpeg's license", async () => {
   await openSettings();
   await press('Licenses');
 
-  await press('Sound and video');
+  await press('FFmpeg and FFmpegKit');
 
-  expect(screen.getByText(/FFmpeg.*Lesser General Public License/)).toBeOnTheScreen();
+  expect(screen.getByText(/^GNU LESSER GENERAL PUBLIC LICENSE/)).toBeOnTheScreen();
 });

@@ -10,7 +10,8 @@ export function assetPath(name: AssetName): string {
     case 'demoSong':
       return join(ASSETS_FOLDER, 'demo-song.m4a');
     case 'dictionary':
-      return join(ASSETS_FOLDER, 'dictionary.txt');
+    case 'licenses':
+      return join(ASSETS_FOLDER, `${name}.txt`);
     case 'jokes':
       return join(ASSETS_FOLDER, 'jokes/jokes.m4a');
     case 'headingFont':

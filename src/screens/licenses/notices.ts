@@ -1,4 +1,3 @@
-import { SOFTWARE } from './software';
 import { TRAINING_CREDITS } from '../../analysis/credits';
 
 export const NOTICES = [
@@ -30,27 +29,5 @@ export const NOTICES = [
         body: "The jokes are our own. They are spoken by Piper's synthetic voices “john”, “cori” and “ljspeech”, which Bryce Beattie made from public-domain LibriVox recordings and Keith Ito's public-domain LJ Speech Dataset.",
       },
     ],
-  },
-  {
-    title: 'Lettering and icons',
-    icon: 'format-font',
-    topics: [
-      {
-        title: 'Young Serif',
-        body: '© 2023 The Young Serif Project Authors\nSIL Open Font License 1.1\ngithub.com/noirblancrouge/YoungSerif',
-      },
-      {
-        title: 'Material Design Icons',
-        body: '© Pictogrammers\nApache License 2.0\npictogrammers.com',
-      },
-    ],
-  },
-  {
-    title: 'Software',
-    icon: 'code-braces',
-    topics: SOFTWARE.map(({ name, maker, license, address }) => ({
-      title: name,
-      body: `© ${maker}\n${license} license\n${address}`,
-    })),
   },
 ];
