@@ -2,23 +2,21 @@ import { createLocalPersister } from 'tinybase/persisters/persister-browser';
 
 import type { Database } from '../../src/services/database';
 
-const KEY = 'library';
+export const createPreviewDatabase = (name: string): Database => ({
+  isEmpty: async () => localStorage.getItem(name) === null,
 
-export const previewDatabase: Database = {
-  isEmpty: async () => localStorage.getItem(KEY) === null,
-
-  persisterFor: (store, onError) => createLocalPersister(store, KEY, onError),
+  persisterFor: (store, onError) => createLocalPersister(store, name, onError),
 
   async setAside() {
-    localStorage.setItem(`${KEY}-${Date.now()}`, localStorage.getItem(KEY) ?? '');
-    localStorage.removeItem(KEY);
+    localStorage.setItem(`${name}-${Date.now()}`, localStorage.getItem(name) ?? '');
+    localStorage.removeItem(name);
   },
 
   listKept: async () =>
     Array.from({ length: localStorage.length }, (_, index) => localStorage.key(index) ?? '')
-      .filter((key) => key.startsWith(`${KEY}-`))
+      .filter((key) => key.startsWith(`${name}-`))
       .map((key) => ({
         persisterFor: (store, onError) => createLocalPersister(store, key, onError),
         remove: async () => localStorage.removeItem(key),
       })),
-};
+});

@@ -2,7 +2,7 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { Asset } from 'expo-asset';
 
 import { createPreviewAudio } from './audio';
-import { previewDatabase } from './database';
+import { createPreviewDatabase } from './database';
 import { previewDecoder } from './decoder';
 import { previewFiles } from './files';
 import { createPreviewMicrophone } from './microphone';
@@ -33,7 +33,7 @@ export async function loadPreviewServices(): Promise<DeviceServices> {
   return {
     assets,
     audio: createPreviewAudio(),
-    database: previewDatabase,
+    database: createPreviewDatabase('library'),
     decoder: previewDecoder,
     files: previewFiles,
     microphone: createPreviewMicrophone(),

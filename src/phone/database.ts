@@ -7,7 +7,6 @@ import type { Database } from '../services/database';
 
 /** Where expo-sqlite keeps a database and its journal, on both platforms. */
 const SQLITE_FOLDER = 'SQLite';
-const KEPT_PREFIX = `${SQLITE_FOLDER}-kept-`;
 
 const connections = new Map<string, SQLiteDatabase>();
 
@@ -29,27 +28,30 @@ function persisterIn(folder: string): Database['persisterFor'] {
     createExpoSqlitePersister(store, connect(folder), { mode: 'json' }, undefined, onError);
 }
 
-export const phoneDatabase: Database = {
-  // TinyBase makes its table in the same transaction as its first save.
-  isEmpty: async () =>
-    (await connect(SQLITE_FOLDER).getFirstAsync('SELECT 1 FROM sqlite_master')) === null,
+export function createPhoneDatabase(folder = SQLITE_FOLDER): Database {
+  const keptPrefix = `${folder}-kept-`;
+  return {
+    // TinyBase makes its table in the same transaction as its first save.
+    isEmpty: async () =>
+      (await connect(folder).getFirstAsync('SELECT 1 FROM sqlite_master')) === null,
 
-  persisterFor: persisterIn(SQLITE_FOLDER),
+    persisterFor: persisterIn(folder),
 
-  async setAside() {
-    await disconnect(SQLITE_FOLDER);
-    folderAt(SQLITE_FOLDER).rename(`${KEPT_PREFIX}${Date.now()}`);
-  },
+    async setAside() {
+      await disconnect(folder);
+      folderAt(folder).rename(`${keptPrefix}${Date.now()}`);
+    },
 
-  listKept: async () =>
-    Paths.document
-      .list()
-      .filter(({ name }) => name.startsWith(KEPT_PREFIX))
-      .map((folder) => ({
-        persisterFor: persisterIn(folder.name),
-        async remove() {
-          await disconnect(folder.name);
-          folder.delete();
-        },
-      })),
-};
+    listKept: async () =>
+      Paths.document
+        .list()
+        .filter(({ name }) => name.startsWith(keptPrefix))
+        .map((kept) => ({
+          persisterFor: persisterIn(kept.name),
+          async remove() {
+            await disconnect(kept.name);
+            kept.delete();
+          },
+        })),
+  };
+}

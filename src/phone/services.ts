@@ -2,7 +2,7 @@ import { InferenceSession, Tensor } from 'onnxruntime-react-native';
 
 import { assetPath, phoneAssets } from './assets';
 import { createPhoneAudio } from './audio';
-import { phoneDatabase } from './database';
+import { createPhoneDatabase } from './database';
 import { phoneDecoder } from './decoder';
 import { phoneFiles } from './files';
 import { createPhoneMicrophone } from './microphone';
@@ -18,7 +18,7 @@ export function createPhoneServices(): DeviceServices {
   return {
     assets: phoneAssets,
     audio: createPhoneAudio(),
-    database: phoneDatabase,
+    database: createPhoneDatabase(),
     decoder: phoneDecoder,
     files: phoneFiles,
     microphone: createPhoneMicrophone(),

@@ -1,10 +1,9 @@
 import { OfflineAudioContext } from 'node-web-audio-api';
 
+import { testContract } from './testContract';
+import { audioContract } from '../../dev/contracts/sound';
 import { createSpeaker } from '../../src/phone/speaker';
 import { createFakeAudio } from '../support/fakeAudio';
-
-const FORMAT = { sampleRate: 8000, channels: 2 };
-const ONE_SECOND = new Int16Array(FORMAT.sampleRate * FORMAT.channels);
 
 /** The speaker of the phone and the preview, on a context that keeps the time of Jest's clock. */
 function createPhoneSpeaker() {
@@ -26,35 +25,8 @@ describe.each([
   ["the tests' speaker", createFakeAudio],
   ["the phone's speaker", createPhoneSpeaker],
 ])('%s', (_, createAudio) => {
-  let audio;
-  let stream;
-  let reports;
-
-  beforeEach(async () => {
-    audio = createAudio();
-    reports = [];
-    stream = await audio.open(FORMAT, (playedFrames) => reports.push(playedFrames));
-    await stream.append(ONE_SECOND);
-  });
-
-  test('counts frames as time passes, after a tenth of a second at most', async () => {
-    await audio.advance(500);
-
-    expect(reports.at(-1)).toBeGreaterThanOrEqual(3200);
-    expect(reports.at(-1)).toBeLessThanOrEqual(4000);
-  });
-
-  test('goes on reporting the last frame once it has run dry', async () => {
-    await audio.advance(1250);
-
-    expect(reports.slice(-2)).toEqual([8000, 8000]);
-  });
-
-  test('reports nothing after it is closed', async () => {
-    stream.close();
-
-    await audio.advance(500);
-
-    expect(reports).toEqual([]);
+  testContract(audioContract, () => {
+    const audio = createAudio();
+    return { audio, wait: audio.advance, slackMs: 100 };
   });
 });

@@ -1,11 +1,15 @@
-import { databaseContract } from './databaseContract';
-import { decoderContract } from './decoderContract';
-import { filesContract } from './filesContract';
 import { openPreviewStorage } from './previewPage';
-import { previewDatabase } from '../../dev/preview/database';
-import { createFakeDatabase } from '../support/fakeDatabase';
+import { testContract } from './testContract';
+import { databaseContract } from '../../dev/contracts/database';
+import { decoderContract } from '../../dev/contracts/decoder';
+import { filesContract } from '../../dev/contracts/files';
+import { createPreviewDatabase } from '../../dev/preview/database';
+import { nodeAssets } from '../../tools/node/assets';
+import { encodeVideo } from '../support/encodeSound';
 import { launchChromium } from '../support/launchChromium';
 import { createTestServices } from '../support/services';
+
+const SAMPLES = { assets: nodeAssets, makeShortVideo: () => encodeVideo('mp4') };
 
 function emptyLocalStorage() {
   const items = new Map();
@@ -21,24 +25,26 @@ function emptyLocalStorage() {
 }
 
 describe('on Node', () => {
-  describe('files', () => filesContract(() => createTestServices().files));
-  describe('decoder', () => decoderContract(() => createTestServices()));
-  describe('database', () => databaseContract(() => createFakeDatabase()));
+  describe('files', () => testContract(filesContract, createTestServices));
+  describe('decoder', () =>
+    testContract(decoderContract, () => ({ ...createTestServices(), ...SAMPLES })));
+  describe('database', () => testContract(databaseContract, createTestServices));
 });
 
 describe('in the preview', () => {
   let browser;
+  const openPage = async () => ({ ...(await openPreviewStorage(browser)), ...SAMPLES });
   beforeAll(async () => {
     browser = await launchChromium();
   });
   afterEach(() => Promise.all(browser.contexts().map((context) => context.close())));
   afterAll(() => browser?.close());
 
-  describe('files', () => filesContract(async () => (await openPreviewStorage(browser)).files));
-  describe('decoder', () => decoderContract(() => openPreviewStorage(browser)));
+  describe('files', () => testContract(filesContract, openPage));
+  describe('decoder', () => testContract(decoderContract, openPage));
   describe('database', () =>
-    databaseContract(() => {
+    testContract(databaseContract, () => {
       globalThis.localStorage = emptyLocalStorage();
-      return previewDatabase;
+      return { database: createPreviewDatabase('library') };
     }));
 });
