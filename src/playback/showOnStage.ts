@@ -169,7 +169,7 @@ function createScorer({ directions, settings }: Library) {
       joke?.analysis ?? analysis,
       isHearing,
       partCount,
-      show.shareMode,
+      joke ? 'turns' : show.shareMode,
       show.energy,
       eyesOf(blink, glance, followSinger),
       range,
