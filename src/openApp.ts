@@ -53,7 +53,7 @@ export async function openApp(services: Services) {
     library,
     songs,
     analyses,
-    imports: startImports({ services, library, songs, analyses, backups }),
+    imports: startImports({ services, library, songs, analyses, performance, backups }),
     backups,
     exporter: createExporter({ services, library, songs, analyses }),
     jokes,

@@ -59,6 +59,17 @@ export function createPerformance({ services, library, songs, analyses, jokes }:
     onPlayerChange();
   }
 
+  /** Runs `work` at once or, if a night is on, when that is over. */
+  function afterNight(work: () => void) {
+    const isOver = () => (night()?.state().phase ?? 'over') === 'over';
+    if (isOver()) return work();
+    const unsubscribe = changes.subscribe(() => {
+      if (!isOver()) return;
+      unsubscribe();
+      work();
+    });
+  }
+
   async function openSong(show: Show, material: Material) {
     onStage.open(show.id, material);
     await onStage.whenRead(); // A song whose mouths can't be read isn't played.
@@ -135,6 +146,7 @@ export function createPerformance({ services, library, songs, analyses, jokes }:
     },
 
     night,
+    afterNight,
     onStage,
     freeMinutes,
     speakerName,

@@ -1,8 +1,10 @@
 import { startImports } from './imports';
 import { createSongImporter } from './songImporter';
+import { appWithShow } from '../../test/support/appWithShow';
 import { encodeSound } from '../../test/support/encodeSound';
 import { createTestServices } from '../../test/support/services';
 import { until } from '../../test/support/until';
+import { createBackups } from '../backup/backups';
 import { openLibrary } from '../storage/library';
 
 let low, high;
@@ -14,7 +16,14 @@ beforeAll(async () => {
 async function open(services = createTestServices()) {
   const library = await openLibrary(services);
   const songs = createSongImporter(services, library);
-  const imports = startImports({ services, library, songs, analyses: { analyze: async () => {} } });
+  const imports = startImports({
+    services,
+    library,
+    songs,
+    analyses: { analyze: async () => {} },
+    performance: { afterNight: (work) => work() },
+    backups: createBackups(services, library),
+  });
   return {
     ...services,
     imports,
@@ -125,4 +134,34 @@ test('asking for the demo twice adds it once', async () => {
   await app.finished();
 
   expect(app.showNames()).toEqual(['Pumpkins on the Porch']);
+});
+
+describe('a song that is shared during the night', () => {
+  let app, songId;
+  beforeEach(async () => {
+    app = await appWithShow();
+    app.playlist.add([app.showId]);
+    app.performance.startNight();
+    const finished = new Promise((resolve) => app.imports.onFinish(resolve));
+    app.services.picker.shareFiles({ 'Low.wav': low });
+    songId = (await finished)[0].analysis.show.songId;
+  });
+  afterEach(() => {
+    app.performance.night().exit();
+    return app.analyses.stop(songId);
+  });
+
+  test('leaves the show playing', () => {
+    expect(app.performance.status()).toBe('playing');
+  });
+
+  test('is not analyzed meanwhile', () => {
+    expect(app.analyses.statusOf(songId)).toBeUndefined();
+  });
+
+  test('is analyzed once the night is over', async () => {
+    app.performance.night().exit();
+
+    expect(await app.analyses.outcomeOf(songId)).toEqual({ state: 'ready' });
+  });
 });

@@ -26,6 +26,7 @@ interface Parts {
   songs: SongImporter &
     Pick<SongReader, 'isMissing'> & { replace(replacement: Replacement): Promise<void> };
   analyses: Pick<Analyses, 'analyze'>;
+  performance: { afterNight(work: () => void): void };
   backups: {
     isZip(picked: PickedFile): Promise<boolean>;
     open: Take;
@@ -45,7 +46,7 @@ export interface ImportsState {
 type Take = (picked: PickedFile, job: ImportJob) => Promise<ImportResult>;
 
 /** Every way in which a file joins the library. It works whatever screen is open. */
-export function startImports({ services, library, songs, analyses, backups }: Parts) {
+export function startImports({ services, library, songs, analyses, performance, backups }: Parts) {
   const { files, picker, system } = services;
   const changes = createListeners();
   const finishes = createListeners<NamedResult[]>();
@@ -85,7 +86,8 @@ export function startImports({ services, library, songs, analyses, backups }: Pa
   }
 
   function analyze(show: Show, { isNew = true } = {}): ImportResult {
-    void analyses.analyze(show.songId);
+    // An analysis takes the cores that the show on the porch needs.
+    performance.afterNight(() => void analyses.analyze(show.songId));
     return { analysis: { show, isNew } };
   }
 
