@@ -49,6 +49,19 @@ test('a backup opened from Settings fills the Library', async () => {
   expect(await screen.findByText('Boo 🎃')).toBeOnTheScreen();
 });
 
+test('a card stops asking for its song once a backup has put it back', async () => {
+  const phone = await wellUsedPhone();
+  phone.services.picker.willPick('Backup.zip', await exportFrom(phone));
+  await phone.services.files.remove(phone.song.localPath);
+  await launchApp(phone.services);
+  await screen.findByText('Song file missing');
+
+  await press('New Show');
+  await press('OK');
+
+  await waitFor(() => expect(screen.queryAllByText('Song file missing').length).toBe(0));
+});
+
 test('an old library is brought back from Settings', async () => {
   await openSettingsWithOldLibrary();
 

@@ -14,14 +14,18 @@ const PROBLEMS = {
 
 /** A show's song, and what keeps it from playing, if anything does. */
 export function useSongStatus(songId: string) {
-  const { library, songs } = useApp();
+  const { imports, library, songs } = useApp();
   const song = useRecord(library.songs, songId);
   const [missingId, setMissingId] = useState<string | null>(null);
 
   useFocusEffect(
     useCallback(() => {
-      void songs.isMissing(songId).then((missing) => setMissingId(missing ? songId : null));
-    }, [songs, songId]),
+      function check() {
+        void songs.isMissing(songId).then((missing) => setMissingId(missing ? songId : null));
+      }
+      check();
+      return imports.onFinish(check); // A backup may have put the file back.
+    }, [imports, songs, songId]),
   );
 
   const problem: ShowProblem | null =
