@@ -23,15 +23,16 @@ function versionIdOf({ id, updatedAt }: Show): string {
   return id.slice(0, -UUID_LAST_GROUP) + version;
 }
 
-/** A later version of a show that is here, as when a friend sends one back, goes in beside it. */
+/** Another version of a show that is here goes in beside it: an earlier one, too, may hold edits. */
 function showToAdd({ shows }: Library, show: Show): Show | null {
   const own = shows.get(show.id);
   if (shows.get(versionIdOf(show))) return null;
-  if (!own) return show;
-  if (own.updatedAt >= show.updatedAt) return null;
+  const arriving = { ...show, updatedAtInBackup: show.updatedAt };
+  if (!own) return arriving;
+  if ([own.updatedAt, own.updatedAtInBackup].includes(show.updatedAt)) return null;
   const names = shows.all().map(({ name }) => name);
   const name = names.includes(show.name) ? copyName(show.name, names) : show.name;
-  return { ...show, id: versionIdOf(show), name, createdAt: Date.now() };
+  return { ...arriving, id: versionIdOf(show), name, createdAt: Date.now() };
 }
 
 /** An untouched playlist gives way. Any other keeps its options, and gains the new shows at its end. */

@@ -16,9 +16,13 @@ export function openedMessage({ contents, added, fileCount }: Opened) {
       text: 'Your library has every show in this file, so nothing was added or changed.',
     };
   }
+  const idsInFile = new Set(contents.shows.map(({ show }) => show.id));
+  const besideCount = added.shows.filter(({ show }) => !idsInFile.has(show.id)).length;
   const text = sentences(
     added.shows.length === 1 && `“${first?.show.name}” was added.`,
     added.shows.length > 1 && `${added.shows.length} shows were added.`,
+    besideCount > 0 &&
+      `${wasOrWere(besideCount, 'show')} here in another version, so you now have both.`,
     hereCount > 0 && `${wasOrWere(hereCount, 'show')} here already.`,
     !first && fileCount > 0 && 'Missing song files are back.',
     added.playlist !== null && 'The playlist came along.',

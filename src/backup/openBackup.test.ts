@@ -1,13 +1,13 @@
 import { appWithShow } from '../../test/support/appWithShow';
 import {
   belongingsOf,
-  changeZip,
   exportFrom,
   newPhone,
   openFile,
   showNamesIn,
   wellUsedPhone,
 } from '../../test/support/backups';
+import { pickTone } from '../../test/support/pickTone';
 import { porchOf } from '../../test/support/porch';
 import { until } from '../../test/support/until';
 
@@ -17,8 +17,13 @@ beforeEach(async () => {
   backup = await exportFrom(phone);
 });
 
-const laterVersion = () =>
-  changeZip(backup, (entries) => void (entries[`shows/${phone.show.id}.json`].show.updatedAt += 1));
+/** The backup of a second phone, which opened the first one's and then made a change. */
+async function backupAfter(change) {
+  const other = await newPhone();
+  await openFile(other, backup);
+  await change(other);
+  return exportFrom(other);
+}
 
 test('opening a backup says what it brought', async () => {
   expect((await openFile(await newPhone(), backup)).text).toBe(
@@ -38,17 +43,39 @@ test('opening it a second time makes no doubles', async () => {
   expect(await belongingsOf(other)).toEqual(await belongingsOf(phone));
 });
 
-test('a show that was edited since is not overwritten', async () => {
-  phone.shows.rename(phone.show, 'Renamed');
+test('opening it again after an edit makes no doubles either', async () => {
+  const other = await newPhone();
+  await openFile(other, backup);
+  other.shows.rename(phone.show, 'Renamed');
 
-  await openFile(phone, backup);
+  await openFile(other, backup);
 
-  expect(showNamesIn(phone)).toEqual(['Renamed', 'Other']);
+  expect(showNamesIn(other)).toEqual(['Renamed', 'Other']);
 });
 
-test('a later version of a show goes in beside it, once', async () => {
-  await openFile(phone, laterVersion());
-  await openFile(phone, laterVersion());
+test('a show that was edited on both phones is kept in both versions', async () => {
+  const sentBack = await backupAfter((other) => other.shows.rename(phone.show, 'Theirs'));
+  phone.shows.rename(phone.show, 'Mine');
+
+  await openFile(phone, sentBack);
+
+  expect(showNamesIn(phone)).toEqual(['Mine', 'Other', 'Theirs']);
+});
+
+test('a show whose song was changed is another version', async () => {
+  const sentBack = await backupAfter(async ({ services, songs }) => {
+    const song = await songs.storePickedFile(await pickTone(services));
+    await songs.replace({ show: phone.show, song, oldIsMissing: false });
+  });
+
+  expect((await openFile(phone, sentBack)).text).toMatch('1 show was here in another version');
+});
+
+test('another version of a show goes in beside it, once', async () => {
+  phone.shows.changeCast(phone.show, { energy: 'wild' });
+
+  await openFile(phone, backup);
+  await openFile(phone, backup);
 
   expect(showNamesIn(phone)).toEqual(['Boo 🎃', 'Other', 'Boo 🎃 copy']);
 });

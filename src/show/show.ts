@@ -29,5 +29,7 @@ export const showRecord = z.object({
   range: z.object({ startMs: z.number(), endMs: z.number() }).nullable().default(null),
   createdAt: z.number(),
   updatedAt: z.number(),
+  /** Its `updatedAt` in the backup that it came from, so that an edit doesn't make that look new. */
+  updatedAtInBackup: z.number().optional(),
 });
 export type Show = z.infer<typeof showRecord>;

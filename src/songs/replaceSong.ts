@@ -24,7 +24,7 @@ export async function replaceSong(
   const changed = oldIsMissing ? shows.all().filter(({ songId }) => songId === oldId) : [show];
   library.transaction(() => {
     songs.put(song);
-    for (const { id } of changed) shows.update(id, { songId: song.id });
+    for (const { id } of changed) shows.update(id, { songId: song.id, updatedAt: Date.now() });
     if (!isSongInUse(library, oldId)) songs.remove(oldId);
   });
   await library.saved();

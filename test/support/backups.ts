@@ -74,7 +74,7 @@ export async function belongingsOf({ library, services: { files } }) {
   const stored = {};
   for (const path of paths) stored[path] = Buffer.from(await files.read(path)).toString('base64');
   return {
-    shows: library.shows.all(),
+    shows: library.shows.all().map((show) => ({ ...show, updatedAtInBackup: undefined })),
     songs: library.songs.all(),
     directions: library.directions.all(),
     videoChoices: library.videoChoices.all(),

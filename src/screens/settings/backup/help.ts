@@ -8,7 +8,7 @@ export const BACKUP_HELP = {
   },
   openBackup: {
     title: 'Open a backup',
-    body: "Adds the shows from a backup, or a show that someone sent you. Nothing of yours is overwritten, and a show that you have already isn't added again.",
+    body: "Adds the shows from a backup, or a show that someone sent you. Nothing of yours is overwritten. A show that you have already isn't added again, and another version of one goes in beside it.",
   },
   bringBack: {
     title: 'Bring it back',
