@@ -1,11 +1,11 @@
 // Renders a song, or several as one night, as the unlocked app does.
 import { createHash } from 'node:crypto';
-import { accessSync, constants, mkdirSync, rmSync, statSync } from 'node:fs';
+import { accessSync, constants, existsSync, mkdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
 import { readOptions, type RenderOptions } from './render/options';
-import { renderSongs } from './render/renderSongs';
+import { CLIPS, renderSongs } from './render/renderSongs';
 
 /** The exit code that shells expect after Ctrl-C. */
 const INTERRUPTED = 130;
@@ -30,7 +30,7 @@ async function main() {
   mkdirSync(root, { recursive: true, mode: 0o700 });
 
   process.on('exit', (code) => {
-    if (code === INTERRUPTED && options.isNight) {
+    if (code !== 0 && options.isNight && existsSync(join(root, CLIPS))) {
       console.error(`The same command carries on from here. The clips so far are in ${root}`);
     } else {
       rmSync(root, { recursive: true, force: true });

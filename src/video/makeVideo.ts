@@ -1,4 +1,5 @@
 import { BadPictureError, looksAlike } from './checkPicture';
+import type { FrameDrawer } from './frameDrawer';
 import { clipPath, keepClipsOf } from './keptClips';
 import type { Pacer } from './pacer';
 import { type SoundPart, type SoundServices, writeSoundtrack } from './soundtrack';
@@ -18,12 +19,12 @@ export interface VideoServices extends SoundServices {
 }
 
 export interface VideoOrder {
-  drawer: { draw(frame: number): Uint8Array | Promise<Uint8Array> };
+  drawer: Pick<FrameDrawer, 'draw'>;
   frameCount: number;
   sounds: SoundPart[];
   format: PictureFormat;
   path: string;
-  /** For the clips. What a killed run left there is used, if `recipe` is the same as JSON. */
+  /** For the clips. What an earlier run left there is used, if `recipe` is the same as JSON. */
   folder: string;
   recipe: unknown;
   pacer: Pacer;
@@ -31,7 +32,7 @@ export interface VideoOrder {
   onProgress(fraction: number, jpeg?: Uint8Array): void;
 }
 
-/** Makes one video at a time. Unless it is killed, it leaves no temporary file. */
+/** Makes one video at a time. If it fails, its finished clips stay in `folder` for the next try. */
 export async function makeVideo(services: VideoServices, order: VideoOrder): Promise<void> {
   const { files } = services;
   const { skia, encoder } = services.video;
@@ -82,6 +83,9 @@ export async function makeVideo(services: VideoServices, order: VideoOrder): Pro
     await pacer.checkpoint();
     await files.move(newestPath, order.path);
   } finally {
-    await files.remove(folder);
+    // These are quick to make again, and a full disk needs some room back.
+    await files.remove(soundPath);
+    await files.remove(newestPath);
   }
+  await files.remove(folder);
 }

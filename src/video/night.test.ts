@@ -29,6 +29,17 @@ test('a night over 45 seconds is refused in the free version, whatever length wa
   expect((await start({ ...night, endMs: 1000 })).refusal.reason).toBe('tooLong');
 });
 
+test('a song whose file is gone is left out of the night', async () => {
+  const { app, song, show, render, night } = await openNight(100);
+  app.library.songs.put({ ...song, id: 'gone', localPath: 'songs/gone/song.wav' });
+  app.library.shows.put({ ...show, id: 'silent', songId: 'gone' });
+  night.playlist.showIds.push('silent');
+
+  const { job } = await render(night);
+
+  expect(job).toMatchObject({ state: 'done', endMs: 2100 });
+});
+
 test('the playlist goes round until the greeting has come', () => {
   const sources = nightSources(['a'], { greetingShowId: 'hello', songsPerGreeting: 2 });
   const songs = sources.songs.map((song) => ({ ...song, analysisState: 'ready' }));

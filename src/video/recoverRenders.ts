@@ -1,8 +1,21 @@
 import { CLIPS_FOLDER, clipsFolder, countClips } from './keptClips';
 import { videoPath } from './videoFiles';
 import type { Services } from '../services';
+import type { Files } from '../services/files';
+import { fileNameOf } from '../show/names';
 import type { Library } from '../storage/library';
 import { photoPath, videoFolder, VIDEOS_FOLDER } from '../storage/paths';
+
+/** Format 1 named a video's file by its id, which is what a chat would show. */
+async function nameAfterShows(files: Files, { renders, shows }: Library) {
+  for (const job of renders.all()) {
+    const show = job.showId && shows.get(job.showId);
+    if (job.fileName || !show) continue;
+    const named = { ...job, fileName: fileNameOf(show.name, 'mp4') };
+    if (await files.sizeOf(videoPath(job))) await files.move(videoPath(job), videoPath(named));
+    renders.put(named);
+  }
+}
 
 /**
  * Brings videos and their records back into agreement, after a run that may have been killed.
@@ -10,8 +23,10 @@ import { photoPath, videoFolder, VIDEOS_FOLDER } from '../storage/paths';
  */
 export async function recoverRenders(
   { files, video }: Pick<Services, 'files' | 'video'>,
-  { renders }: Library,
+  library: Library,
 ): Promise<void> {
+  const { renders } = library;
+  await nameAfterShows(files, library);
   for (const job of renders.all()) {
     // A video is moved into place only when it is whole.
     const hasVideo = (await files.sizeOf(videoPath(job))) !== null;

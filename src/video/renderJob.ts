@@ -15,7 +15,7 @@ import type { Library } from '../storage/library';
 export interface RenderContext {
   services: Pick<Services, 'assets' | 'files' | 'soundGraphs' | 'system' | 'video'>;
   library: Library;
-  songs: Pick<SongReader, 'analysisOf' | 'soundOf'>;
+  songs: Pick<SongReader, 'analysisOf' | 'isMissing' | 'soundOf'>;
   jokes: JokeReader;
 }
 

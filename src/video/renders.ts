@@ -6,7 +6,7 @@ import { createProgress } from './progress';
 import { recoverRenders } from './recoverRenders';
 import { type RenderContext, renderJob } from './renderJob';
 import { bytesNeeded, type Refusal, refusalOf, type RenderRequest, withinLimits } from './request';
-import { nightSteps, showStep } from './steps';
+import { nightSteps, showStep, withoutMissing } from './steps';
 import { NIGHT_NAME, videoEntry } from './videoFiles';
 import { createListeners } from '../lib/listeners';
 import { oneAtATime } from '../lib/oneAtATime';
@@ -29,11 +29,16 @@ export async function openRenders(context: RenderContext, unlock: Pick<Checkout,
   const endings = createListeners<RenderJob>();
   const unfinished = new Map<string, AbortController>();
 
+  /** What a job has made already counts as room. */
+  async function roomFor(id: string) {
+    return (await files.freeBytes()) + (await bytesIn(files, clipsFolder(id)));
+  }
+
   async function failureOf(job: RenderJob, error: unknown): Promise<RenderFailure> {
     if (error instanceof SongMissingError) return 'songMissing';
     if (error instanceof BadPictureError) return 'badPicture';
     // Each platform words a full disk differently, so the disk is asked.
-    if ((await files.freeBytes()) < bytesNeeded(job)) return 'noSpace';
+    if ((await roomFor(job.id)) < bytesNeeded(job)) return 'noSpace';
     console.warn(error);
     return 'other';
   }
@@ -69,14 +74,11 @@ export async function openRenders(context: RenderContext, unlock: Pick<Checkout,
   }
 
   /** What a request would film, with the shows as they are now. */
-  function planOf(request: RenderRequest) {
+  async function planOf(request: RenderRequest) {
     const { playlist, showId } = request;
     if (playlist) {
-      const steps = nightSteps({
-        playlist,
-        shows: library.shows.all(),
-        songs: library.songs.all(),
-      });
+      const songs = await withoutMissing(library.songs.all(), context.songs);
+      const steps = nightSteps({ playlist, shows: library.shows.all(), songs });
       const endMs = lengthOf(steps);
       return { steps, name: NIGHT_NAME, songMs: endMs, range: { startMs: 0, endMs } };
     }
@@ -90,12 +92,12 @@ export async function openRenders(context: RenderContext, unlock: Pick<Checkout,
   async function enqueue(request: RenderRequest, earlier?: RenderJob): Promise<Started> {
     const id = earlier?.id ?? system.newId();
     await unlock.checkBriefly();
-    const freeBytes = (await files.freeBytes()) + (await bytesIn(files, clipsFolder(id)));
+    const freeBytes = await roomFor(id);
+    const { steps, name, songMs, range } = await planOf(request);
     const wasDeleted = earlier && !library.renders.has(id);
     if (wasDeleted || unfinished.has(id)) return { id };
 
     const limits = videoLimits(library.entitlement.get().fullUnlocked);
-    const { steps, name, songMs, range } = planOf(request);
     const job: RenderJob = {
       ...withinLimits({ ...request, ...range }, limits),
       id,
@@ -149,7 +151,10 @@ export async function openRenders(context: RenderContext, unlock: Pick<Checkout,
     /** Doesn't wait for the encoder: a canceled job removes whatever it still writes. */
     cancelForShow(showId: string) {
       for (const job of library.renders.all()) {
-        if (job.showId === showId) unfinished.get(job.id)?.abort();
+        if (job.showId !== showId) continue;
+        const running = unfinished.get(job.id);
+        if (running) running.abort();
+        else if (job.state === 'failed') files.remove(clipsFolder(job.id)).catch(console.warn);
       }
     },
   };

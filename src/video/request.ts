@@ -60,6 +60,9 @@ export function refusalOf(
   { songMs, limits, freeBytes }: Circumstances,
 ): Refusal | null {
   const { startMs, endMs } = request;
+  if (request.playlist && songMs === 0)
+    return { reason: 'badRange', message: "None of the playlist's songs can be played." };
+
   const isInSong = startMs >= 0 && startMs < endMs && endMs <= songMs + SONG_END_SLACK_MS;
   if (!isInSong)
     return { reason: 'badRange', message: 'Choose a start and an end within the song.' };

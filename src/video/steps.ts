@@ -3,6 +3,7 @@ import { excerptOf } from '../playback/excerpt';
 import { type NightSources, planRound, type Step } from '../playback/night/plan';
 import type { Show } from '../show/show';
 import type { Song } from '../show/song';
+import type { SongReader } from '../songs/songReader';
 
 /** Shorter than a live show's fades, since a video may start and end right on a word. */
 const FADE_IN_MS = 100;
@@ -19,6 +20,15 @@ export function showStep(show: Show, songMs: number, range: Span): Step {
     fadeOutMs: Math.min(excerpt.fadeOutMs, FADE_OUT_MS),
     pauseMs: 0,
   };
+}
+
+/** A video of the night passes over a song whose file is gone, as the live night does. */
+export async function withoutMissing(
+  songs: readonly Song[],
+  reader: Pick<SongReader, 'isMissing'>,
+) {
+  const missing = await Promise.all(songs.map(({ id }) => reader.isMissing(id)));
+  return songs.filter((_, index) => !missing[index]);
 }
 
 type Sources = Omit<NightSources, 'songs'> & { songs: readonly Song[] };

@@ -55,9 +55,7 @@ export async function flawsIn({ library, services }) {
     .map(videoPath);
   const flaws = (what, items) => items.map((item) => `${what}: ${item.id ?? item}`);
   const isKeptClip = (path) =>
-    renders
-      .all()
-      .some(({ id, failure }) => failure === 'interrupted' && path.startsWith(clipsFolder(id)));
+    renders.all().some(({ id, state }) => state === 'failed' && path.startsWith(clipsFolder(id)));
   const isExpected = (path) =>
     [...needed, ...allowed, ...photos, ...videos].includes(path) || isKeptClip(path);
   const hasShow = (song) => shows.all().some(({ songId }) => songId === song.id);

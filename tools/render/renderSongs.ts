@@ -29,6 +29,7 @@ import { unpaced } from '../node/unpaced';
 
 const STEMS = { vocalsPath: 'vocals.wav', accompanimentPath: 'accompaniment.wav' };
 const VIDEO = 'video.mp4';
+export const CLIPS = 'clips';
 
 async function openServices(root: string) {
   return {
@@ -128,7 +129,7 @@ export async function renderSongs(options: RenderOptions, root: string): Promise
       sounds,
       format,
       path: VIDEO,
-      folder: 'clips',
+      folder: CLIPS,
       recipe: [
         options,
         imports.map(({ song, direction, changedAt }) => [song, direction, changedAt]),

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -11,6 +11,7 @@ import { MakeVideoButton } from '../../components/video/MakeVideoButton';
 import { ResolutionField } from '../../components/video/ResolutionField';
 import { formatBytes } from '../../lib/formatBytes';
 import { lengthOf } from '../../playback/night/plan';
+import { showsOf } from '../../show/playlist';
 import { DEFAULT_VIDEO_CHOICES, plainStyle } from '../../show/render';
 import { Note } from '../../ui/Note';
 import { Screen } from '../../ui/Screen';
@@ -18,13 +19,23 @@ import { SwitchField } from '../../ui/SwitchField';
 import { colors, space } from '../../ui/theme';
 import { videoLimits } from '../../unlock/limits';
 import { videoBytes, withinLimits } from '../../video/request';
-import { nightSteps } from '../../video/steps';
+import { nightSteps, withoutMissing } from '../../video/steps';
+
+function usePresentSongs() {
+  const { library, songs: reader } = useApp();
+  const songs = useRecords(library.songs);
+  const [present, setPresent] = useState(songs);
+  useEffect(() => {
+    withoutMissing(songs, reader).then(setPresent, console.warn);
+  }, [songs, reader]);
+  return present;
+}
 
 export function NightVideoScreen() {
   const { library } = useApp();
   const playlist = useSingle(library.playlist);
   const shows = useRecords(library.shows);
-  const songs = useRecords(library.songs);
+  const songs = usePresentSongs();
   const limits = videoLimits(useSingle(library.entitlement).fullUnlocked);
   const isAligned = usePorchPumpkins() !== null;
   const { offsetMs } = useOffset();
@@ -33,6 +44,9 @@ export function NightVideoScreen() {
 
   const steps = nightSteps({ playlist, shows, songs });
   const songCount = steps.filter(({ kind }) => kind === 'song').length;
+  const leftOut = [...new Set(showsOf(playlist, shows))].filter(({ id }) =>
+    steps.every(({ show }) => show.id !== id),
+  );
   const request = {
     ...plainStyle('projector', 'landscape'),
     showId: null,
@@ -55,6 +69,11 @@ export function NightVideoScreen() {
           every song equally loud. The phone can stay in your pocket.
         </Text>
       </View>
+      {leftOut.length > 0 && (
+        <Note icon="music-off" tone="problem">
+          {`Left out: ${leftOut.map(({ name }) => name).join(', ')}. The Library says why.`}
+        </Note>
+      )}
       {!isAligned && (
         <Note icon="projector" tone="problem">
           Align the faces first: open any show on the projector, and tap Align.

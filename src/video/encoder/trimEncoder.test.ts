@@ -86,12 +86,14 @@ test('a result that was cut short is refused, though FFmpeg reported success', a
   await expect(encode('clip.mp4')).rejects.toThrow('is not a whole MP4 file');
 });
 
-test('clips are not joined if Android fell back to another codec for one', async () => {
-  const { encoder, encode } = openEncoder(async (result, uri) => {
+test('a clip for which Android fell back to another codec is thrown away, and not joined', async () => {
+  const { files, encoder, encode } = openEncoder(async (result, uri) => {
     if (uri.includes('fallback')) await ffmpeg(['-i', uri, '-c:v', 'mpeg4', result.outputPath]);
     return result;
   });
   const clips = [await encode('usual.mp4'), await encode('fallback.mp4')];
 
   await expect(encoder.join(clips, 'sound.wav', 'video.mp4')).rejects.toThrow('avc1, mp4v');
+
+  expect(await files.list('')).toEqual(['usual.mp4']);
 });

@@ -17,6 +17,8 @@ export interface VideoTrim {
   listFiles(): Promise<string[]>;
 }
 
+const H264 = 'avc1';
+
 const nameOf = (path: string) => path.slice(path.lastIndexOf('/') + 1);
 const inCache = (outputPath: string) => `cache/${nameOf(outputPath)}`;
 
@@ -48,8 +50,16 @@ export function createTrimEncoder(
   // Android falls back to another codec whenever H.264 fails, even for one clip.
   async function checkOneCodec(clips: Clip[]) {
     const codecs = new Set<string>();
-    for (const clip of clips) codecs.add(await readPictureCodec(files, clip.path));
-    if (codecs.size > 1) throw new Error(`The clips mix codecs: ${[...codecs].join(', ')}`);
+    const fallbacks: string[] = [];
+    for (const { path } of clips) {
+      const codec = await readPictureCodec(files, path);
+      codecs.add(codec);
+      if (codec !== H264) fallbacks.push(path);
+    }
+    if (codecs.size === 1) return;
+    // So that the next try makes them again.
+    for (const path of fallbacks) await files.remove(path);
+    throw new Error(`The clips mix codecs: ${[...codecs].join(', ')}`);
   }
 
   return {
