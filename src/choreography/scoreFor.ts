@@ -8,7 +8,7 @@ import { cuesWithin, linesOf } from './plan/lines';
 import { planDances } from './plan/planDances';
 import { planGestures } from './plan/planGestures';
 import { planRest } from './plan/planRest';
-import { planEnd, planStart } from './plan/planStartAndEnd';
+import { planEnd, planStart, withBowsOverBy } from './plan/planStartAndEnd';
 import type { Script } from './plan/script';
 import type { Score } from './score';
 import { gather } from './troupe';
@@ -30,6 +30,8 @@ interface Production {
   range?: Span;
   /** Leaves out the waking. */
   startsAwake?: boolean;
+  /** True if nothing is shown after the range. */
+  stopsAtEnd?: boolean;
   /** True where whole pumpkins are drawn, and not only their faces. */
   hasBodies?: boolean;
 }
@@ -59,7 +61,8 @@ export function scoreFor(production: Production): { cues: Cue[]; score: Score } 
     isSpeech: isSpeech(analysis, sound),
     range,
   };
-  const ending = planEnd(script);
+  const wholeEnding = planEnd(script);
+  const ending = production.stopsAtEnd ? withBowsOverBy(range.endMs, wholeEnding) : wholeEnding;
 
   const score = {
     ...troupe,

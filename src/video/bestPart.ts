@@ -15,8 +15,7 @@ const AFTER_MS = 2800;
 /** A line's first consonant comes a little ahead of its time. */
 const LEAST_BEFORE_MS = 200;
 
-/** A breath this long ends a verse or a chorus, which is a better place to cut than mid-verse. */
-const FULL_BREATH_MS = 1500;
+/** A breath with that much time ends a verse or a chorus, a better place to cut than mid-verse. */
 const BREATH_BONUS = 0.12;
 
 /** Speech has no band behind it, and still counts for something. */
@@ -45,7 +44,7 @@ export function bestPart(analysis: Analysis, lines: readonly Span[], longestMs: 
     restBeforeMs: line.startMs - (lines[index - 1]?.endMs ?? 0),
     restAfterMs: (lines[index + 1]?.startMs ?? durationMs) - line.endMs,
   }));
-  const breath = (restMs: number) => BREATH_BONUS * Math.min(1, restMs / FULL_BREATH_MS);
+  const breath = (restMs: number, fullMs: number) => BREATH_BONUS * Math.min(1, restMs / fullMs);
 
   // This stands if nothing is sung, or no line fits.
   let best = { startMs: firstMs, endMs: firstMs + longestMs };
@@ -60,7 +59,8 @@ export function bestPart(analysis: Analysis, lines: readonly Span[], longestMs: 
       const endMs = last.endMs + Math.min(AFTER_MS, last.restAfterMs);
       if (endMs - startMs > longestMs) break;
       liveliness += last.liveliness;
-      const worth = liveliness * (1 + breath(first.restBeforeMs) + breath(last.restAfterMs));
+      const bonus = breath(first.restBeforeMs, BEFORE_MS) + breath(last.restAfterMs, AFTER_MS);
+      const worth = liveliness * (1 + bonus);
       if (worth <= bestWorth) continue;
       best = { startMs, endMs };
       bestWorth = worth;

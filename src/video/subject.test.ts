@@ -34,6 +34,17 @@ test("a whole pumpkin's stem moves", () => {
   expect(poseAt(score, 5000)[0].stemDeg).not.toBe(0);
 });
 
+test.each([1200, 1800])('a video that ends %d ms after a line ends on no bowed head', (afterMs) => {
+  const analysis = madeUpAnalysis(30_000, [{ startMs: 4000, endMs: 20_000 }]);
+  const subject = { show: { ...DEFAULT_CAST, pumpkinCount: 6 }, analysis, eyes: DEFAULT_SETTINGS };
+  const scene = sceneOf(subject, plainStyle('porch', 'landscape'));
+  const endMs = 20_000 + afterMs;
+
+  const { score } = motionOf(subject, scene, { camera: false, startMs: 0, endMs });
+
+  expect(Math.min(...poseAt(score, endMs).map(({ chin }) => chin))).toBeGreaterThan(-0.6);
+});
+
 test.each([
   ['moves', 'patch', true],
   ['never moves', 'projector', false],

@@ -63,6 +63,7 @@ export function motionOf(
     range,
     // A chat shows a video's first frame. In a night, each song wakes them from the pause before.
     startsAwake: isScenic && !isInNight,
+    stopsAtEnd: !isInNight,
     hasBodies: isScenic,
   });
   if (!camera || !isScenic) return { range, score, shots: [] };

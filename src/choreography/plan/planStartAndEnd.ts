@@ -7,7 +7,7 @@ import { levelAt, STEP_MS } from '../music';
 /** Those who wake early would otherwise have stirred by the first frame. */
 const FIRST_CANDLE_MS = 40;
 const CANDLES_APART_MS = 380;
-/** Waking can be hurried to this share of its length, and still be read. */
+/** A move can be hurried to this share of its length, and still be read. */
 const MOST_HURRIED = 0.6;
 /** Longer than any wait for a speaker. */
 const ASLEEP_BEFORE_MS = 60_000;
@@ -93,5 +93,13 @@ export function planEnd(script: Script): Act[] {
       actOf('lastNote', pumpkin, startMs, { endMs: heldMs, side, toward }),
       actOf(ending, pumpkin, heldMs - OVERLAP_MS, { side, toward }),
     ];
+  });
+}
+
+/** A picture that stops at `endMs` must not stop on bowed heads, so a bow is hurried or left out. */
+export function withBowsOverBy(endMs: number, acts: Act[]): Act[] {
+  return acts.flatMap((act) => {
+    if (act.move !== 'bow' || act.endMs <= endMs) return act;
+    return endMs - act.startMs < MOST_HURRIED * MOVES.bow.ms ? [] : { ...act, endMs };
   });
 }
