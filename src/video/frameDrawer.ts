@@ -1,4 +1,4 @@
-import type { SkImage, SkSurface } from '@shopify/react-native-skia';
+import type { BlendMode, SkImage, SkSurface } from '@shopify/react-native-skia';
 
 import { closestZoomOf, type View, viewAt } from './camera/views';
 import { type Film, momentAt, type Segment } from './film';
@@ -14,14 +14,24 @@ import { JPEG, type SkiaApi } from '../stage/skia';
 /** High enough that H.264, and not this step, sets the video's quality. */
 const JPEG_QUALITY = 92;
 
+const REPLACE: BlendMode.Src = 1;
+
 export interface FrameDrawer {
   /** A frame of the video, counting from 0, as a JPEG. */
-  draw(frame: number): Uint8Array;
+  draw(frame: number): Uint8Array | Promise<Uint8Array>;
   dispose(): void;
 }
 
+/** It must be done with the image by the time it returns. */
+type ToJpeg = (image: SkImage, quality: number) => Uint8Array | Promise<Uint8Array>;
+
 /** Draws a film off screen, on the GPU where there is one. It holds one scene at a time. */
-export function openFrameDrawer(skia: SkiaApi, film: Film, { width, height }: Size): FrameDrawer {
+export function openFrameDrawer(
+  skia: SkiaApi,
+  film: Film,
+  { width, height }: Size,
+  toJpeg: ToJpeg = (image, quality) => image.encodeToBytes(JPEG, quality),
+): FrameDrawer {
   const surface = skia.Surface.MakeOffscreen(width, height);
   if (!surface) throw new Error(`Skia couldn't make a ${width} by ${height} frame`);
   let current: ReturnType<typeof openSegment> | undefined;
@@ -39,7 +49,7 @@ export function openFrameDrawer(skia: SkiaApi, film: Film, { width, height }: Si
       current.draw(tMs);
       surface.flush();
       const image = surface.makeImageSnapshot();
-      const jpeg = image.encodeToBytes(JPEG, JPEG_QUALITY);
+      const jpeg = toJpeg(image, JPEG_QUALITY);
       image.dispose();
       return jpeg;
     },
@@ -61,6 +71,8 @@ function openSegment(skia: SkiaApi, surface: SkSurface, film: Film, segment: Seg
   const watermark = film.watermark && paintWatermark(skia, film.files.fonts[0], scene.size, scale);
   // While the camera holds, copying its backdrop costs a fraction of scaling it again.
   let held: { view: View; backdrop: SkImage } | undefined;
+  const copying = skia.Paint();
+  copying.setBlendMode(REPLACE);
 
   function posesAt(tMs: number) {
     if (tMs < range.endMs) return poseAt(score, tMs);
@@ -75,7 +87,7 @@ function openSegment(skia: SkiaApi, surface: SkSurface, film: Film, segment: Seg
   }
 
   function startFrame(view: View) {
-    if (held?.view === view) return canvas.drawImage(held.backdrop, 0, 0);
+    if (held?.view === view) return canvas.drawImage(held.backdrop, 0, 0, copying);
     atSceneSize(() => drawBackdrop(canvas, scene, view));
     held?.backdrop.dispose();
     if (scene.scenery) held = { view, backdrop: surface.makeImageSnapshot() };
@@ -96,6 +108,7 @@ function openSegment(skia: SkiaApi, surface: SkSurface, film: Film, segment: Seg
 
     dispose() {
       held?.backdrop.dispose();
+      copying.dispose();
       if (watermark) watermark.image.dispose();
       disposeScene(scene);
     },

@@ -1,6 +1,7 @@
 import type { SkPaint } from '@shopify/react-native-skia';
 
-import { paintPumpkin, paintStem, PUMPKIN } from './paintPumpkin';
+import { type Ground, SHADOW, spillOf } from './ground';
+import { paintPumpkin, paintStem, PUMPKIN, stemBounds } from './paintPumpkin';
 import type { Placement } from '../../show/layout';
 import type { Face } from '../../show/pumpkin';
 import { FACE_SIZE } from '../outline';
@@ -10,15 +11,11 @@ import { paintSprite, type Sprite, textureOf } from '../scenery/sprite';
 import type { SkiaApi } from '../skia';
 
 /** A drawn pumpkin, with all but its face painted ahead. */
-export interface Body {
-  seat: Seat;
+export interface Body extends Ground {
   placement: Placement;
   /** Its texture, in the face's own units. */
   rind: SkPaint;
   stem: Sprite;
-  /** Its shadow, and the light that its face throws on the ground, each on a circle of radius 1. */
-  shadow: SkPaint;
-  spill: SkPaint;
 }
 
 // No two pumpkins grow alike, or sit quite straight.
@@ -50,9 +47,9 @@ export function createBody(
       skia,
       paintSprite(skia, PUMPKIN.rindBounds, sharpness, (brush) => paintPumpkin(brush, index)),
     ),
-    stem: paintSprite(skia, PUMPKIN.stemBounds, sharpness, (brush) => paintStem(brush, index)),
-    shadow: round({ 55: '#050208F0', 100: '#05020800' }),
-    spill: round({ 0: `${glowColor}D0`, 45: `${glowColor}60`, 100: `${glowColor}00` }),
+    stem: paintSprite(skia, stemBounds(index), sharpness, (brush) => paintStem(brush, index)),
+    shadow: round(SHADOW),
+    spill: round(spillOf(glowColor)),
   };
 }
 

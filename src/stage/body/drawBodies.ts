@@ -2,10 +2,10 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Body } from './body';
 import { drawRind, drawStem } from './drawRind';
+import { drawShadow, drawSpill } from './ground';
 import { PUMPKIN } from './paintPumpkin';
 import { type Posture, postureOf } from './posture';
 import type { Pose } from '../../choreography/pose';
-import { drawBall } from '../drawBall';
 import { drawFace } from '../drawFace';
 import type { FacePaint } from '../facePaints';
 import { directionOf } from '../gaze';
@@ -20,29 +20,6 @@ export interface BodiesFrame {
 
 /** A drawn pumpkin has more room for its face than an Align outline does. */
 const FACE_SCALE = 1.1;
-
-/** A shadow would be gone under a pumpkin this high. */
-const SHADOW_REACH = 90;
-
-function drawShadow(canvas: SkCanvas, { seat, shadow }: Body, { x, height, scaleX }: Posture) {
-  'worklet';
-  const nearness = 1 - height / SHADOW_REACH;
-  const size = seat.width * (0.5 + 0.5 * nearness);
-  const centerX = seat.x + (x * seat.width) / PUMPKIN.width;
-  shadow.setAlphaf(nearness);
-  drawBall(canvas, shadow, centerX, seat.y - 0.025 * size, 0.56 * size * scaleX, 0.11 * size);
-}
-
-/** The light on the ground swings with the face, and floods out as the mouth opens. */
-function drawSpill(canvas: SkCanvas, { seat, spill }: Body, pose: Pose, posture: Posture) {
-  'worklet';
-  const open = Math.max(pose.mouth.openness, pose.gape);
-  const reach = seat.width * (0.52 + 0.12 * open);
-  const depth = Math.min(0.3 * reach, 0.62 * seat.groundInFront);
-  const aside = posture.x / PUMPKIN.width + 0.12 * pose.turn - 0.02 * pose.flameLean;
-  spill.setAlphaf(Math.min(1, 0.52 + 0.08 * pose.flare + 0.4 * open) * Math.max(0, 1 - pose.dim));
-  drawBall(canvas, spill, seat.x + aside * seat.width, seat.y + 0.7 * depth, reach, depth);
-}
 
 /** Moves the canvas to the pumpkin's center, in its face's own units. */
 function moveToBody(canvas: SkCanvas, { seat, placement }: Body, posture: Posture) {

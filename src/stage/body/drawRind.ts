@@ -9,13 +9,20 @@ import { MODULATE, type SkiaApi, TRIANGLES } from '../skia';
 
 const CELLS = 6;
 
-const { x: LEFT, y: TOP, width: WIDTH, height: HEIGHT } = PUMPKIN.rindBounds;
+const { width: WIDTH, height: HEIGHT } = PUMPKIN.rindBounds;
 
-/** A net over the rind, row by row. */
-const KNOTS: Point[] = Array.from({ length: (CELLS + 1) ** 2 }, (_, knot) => ({
-  x: LEFT + (WIDTH * (knot % (CELLS + 1))) / CELLS,
-  y: TOP + (HEIGHT * Math.floor(knot / (CELLS + 1))) / CELLS,
-}));
+/** The exponent of the superellipse that just holds a pumpkin. An ellipse's is 2. */
+const SQUARENESS = 2.5;
+
+/** A net over the rind, row by row. Its corners are pulled in, since clear pixels cost as much as any. */
+const KNOTS: Point[] = Array.from({ length: (CELLS + 1) ** 2 }, (_, knot) => {
+  const across = (2 * (knot % (CELLS + 1))) / CELLS - 1;
+  const down = (2 * Math.floor(knot / (CELLS + 1))) / CELLS - 1;
+  const [wide, tall] = [Math.abs(across), Math.abs(down)];
+  const reach = (wide ** SQUARENESS + tall ** SQUARENESS) ** (1 / SQUARENESS);
+  const pull = reach > 0 ? Math.max(wide, tall) / reach : 0;
+  return { x: (pull * across * WIDTH) / 2, y: (pull * down * HEIGHT) / 2 };
+});
 
 /** The knots of two triangles for each cell. */
 const CORNERS = Array.from({ length: CELLS ** 2 }, (_, cell) => {

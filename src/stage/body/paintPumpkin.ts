@@ -7,7 +7,6 @@ export const PUMPKIN = {
   bottom: 112,
   stemFootY: -97,
   rindBounds: { x: -136, y: -120, width: 272, height: 240 },
-  stemBounds: { x: -42, y: -166, width: 124, height: 78 },
 };
 
 interface Rib {
@@ -26,29 +25,37 @@ const RIBS: Rib[] = [
 const FRONT_RIB =
   'M0 -100 C24 -102 35 -56 35 4 C35 76 27 115 0 115 C-27 115 -35 76 -35 4 C-35 -56 -24 -102 0 -100';
 
-/** Each is an outline, the ridges along it, and its cut end. */
+/** Each is an outline, the ridges along it, its cut end, and how far they reach. */
 const STEMS = [
   {
     outline:
       'M-27 -99 Q-11 -106 -10 -124 Q-8 -150 16 -162 L28 -148 Q11 -140 11 -122 Q12 -106 28 -99 Q17 -99 13 -94 Q5 -97 -1 -92 Q-7 -97 -15 -94 Q-18 -99 -27 -99',
     ridges: 'M-14 -96 Q-4 -108 -3 -124 Q-1 -146 19 -157 M11 -96 Q4 -108 4 -123 Q5 -142 24 -152',
     end: 'M16 -162 Q27 -160 28 -148 Q18 -151 16 -162',
+    left: -28,
+    top: -164,
   },
   {
     outline:
       'M-28 -99 Q-12 -106 -13 -122 Q-14 -134 -21 -143 L1 -151 Q10 -138 11 -122 Q12 -106 28 -99 Q17 -99 13 -94 Q5 -97 -1 -92 Q-7 -97 -15 -94 Q-18 -99 -28 -99',
     ridges: 'M-14 -96 Q-4 -108 -5 -122 Q-6 -134 -13 -145 M11 -96 Q3 -108 3 -122 Q2 -136 -5 -148',
     end: 'M-21 -143 Q-13 -154 1 -151 Q-8 -141 -21 -143',
+    left: -29,
+    top: -154,
   },
   {
     outline:
       'M-27 -99 Q-10 -106 -8 -122 Q-6 -146 -32 -142 L-34 -156 Q10 -166 12 -124 Q12 -106 28 -99 Q17 -99 13 -94 Q5 -97 -1 -92 Q-7 -97 -15 -94 Q-18 -99 -27 -99',
     ridges: 'M-14 -96 Q-2 -108 -2 -123 Q-2 -152 -32 -147 M11 -96 Q5 -108 5 -124 Q3 -158 -33 -152',
     end: 'M-32 -142 Q-39 -148 -34 -156 Q-28 -150 -32 -142',
+    left: -38,
+    top: -160,
   },
 ] as const;
 const TENDRIL =
   'M10 -106 C28 -126 52 -108 56 -126 C58 -138 42 -138 44 -127 C46 -114 72 -116 76 -130 C78 -138 68 -140 68 -133';
+
+const STEM_EDGES = { bottom: -90, right: 30, rightOfTendril: 80 };
 
 const FRECKLES = 70;
 
@@ -104,9 +111,18 @@ export function paintPumpkin(brush: Brush, variety: number): void {
   brush.oval([0, -99], [48, 15], { 0: '#2A0A04F0', 100: '#2A0A0400' });
 }
 
+const stemOf = (variety: number) => STEMS[variety % STEMS.length] ?? STEMS[0];
+const hasTendril = (variety: number) => variety % 2 === 1;
+
+export function stemBounds(variety: number) {
+  const { left, top } = stemOf(variety);
+  const right = hasTendril(variety) ? STEM_EDGES.rightOfTendril : STEM_EDGES.right;
+  return { x: left, y: top, width: right - left, height: STEM_EDGES.bottom - top };
+}
+
 export function paintStem(brush: Brush, variety: number): void {
-  const stem = STEMS[variety % STEMS.length] ?? STEMS[0];
-  if (variety % 2 === 1) brush.stroke(TENDRIL, 2.6, '#6F8038');
+  const stem = stemOf(variety);
+  if (hasTendril(variety)) brush.stroke(TENDRIL, 2.6, '#6F8038');
   brush.fill(stem.outline, {
     from: [-22, -110],
     to: [22, -128],

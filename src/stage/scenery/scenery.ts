@@ -10,6 +10,7 @@ import { paintSprite, type Sprite } from './sprite';
 import type { Face } from '../../show/pumpkin';
 import type { Place } from '../../show/render';
 import { type Body, createBody, disposeBody } from '../body/body';
+import { paintGround } from '../body/ground';
 import type { SkiaApi } from '../skia';
 
 /** A place and its pumpkins, with all that holds still painted ahead. */
@@ -70,6 +71,10 @@ export function buildScenery(
   const { width, height, seats } = setting;
   const isPlace = typeof behind === 'string';
   const { paint, flier, firefly } = PLACES[isPlace ? behind : 'porch'];
+  const seated = faces.flatMap((face, index) => {
+    const seat = seats[index];
+    return seat ? { face, seat } : [];
+  });
 
   return {
     setting,
@@ -77,11 +82,11 @@ export function buildScenery(
       if (isPlace) paint(brush, setting);
       else paintPhoto(skia, brush, setting, behind);
       paintLighting(brush, setting);
+      for (const { face, seat } of seated) paintGround(brush, seat, face.glowColor);
     }),
-    bodies: faces.flatMap((face, index) => {
-      const seat = seats[index];
-      return seat ? createBody(skia, face, seat, index, pixelsPerUnit) : [];
-    }),
+    bodies: seated.map(({ face, seat }, index) =>
+      createBody(skia, face, seat, index, pixelsPerUnit),
+    ),
     flier: {
       body: pathOf(skia, flier.body),
       wings: pathOf(skia, flier.wings),
