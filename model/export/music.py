@@ -14,21 +14,31 @@ GAP_FRAMES = 31
 
 
 class BeatsGraph(nn.Module):
-    """Hears a passage of the accompaniment with context on both sides, and answers for it alone."""
+    """Hears a passage with context on both sides, and answers for it alone.
+
+    The beats come from both stems, so that a singer alone has them too. The levels come from the
+    accompaniment, so that a break shows even under a singer.
+    """
 
     def __init__(self, net: BeatNet) -> None:
         super().__init__()
         self.net = net
-        self.basis = sound.FourierBasis(torch.hann_window(WINDOW), WINDOW)
+        self.fourier = sound.FoldedFourier(torch.hann_window(WINDOW), WINDOW)
         self.filters = band_filters()
 
-    def forward(self, accompaniment: Tensor) -> tuple[Tensor, ...]:
-        spectrum = frames_of(accompaniment.float() / FULL_SCALE) @ self.basis()
-        power = (sound.power(spectrum, HOP) @ self.filters).T[None]
-        chances = self.net(power)[0, 0].sigmoid()
+    def forward(self, vocals: Tensor, accompaniment: Tensor) -> tuple[Tensor, ...]:
+        mix = vocals.float() + accompaniment.float()
+        chances = self.net(self._power(mix))[0, 0].sigmoid()
+        levels = self._levels(self._power(accompaniment.float()))
         passage = slice(CONTEXT_FRAMES, -CONTEXT_FRAMES)
-        levels = self._levels(power)[passage].reshape(-1, FRAMES_PER_LEVEL).mean(1)
+        levels = levels[passage].reshape(-1, FRAMES_PER_LEVEL).mean(1)
         return chances[passage], self._periodicity(chances), levels
+
+    def _power(self, samples: Tensor) -> Tensor:
+        """[1, band, frame]"""
+        real, imaginary = self.fourier(frames_of(samples / FULL_SCALE))
+        power: Tensor = (real * real + imaginary * imaginary) @ self.filters
+        return power.T[None]
 
     def _periodicity(self, chances: Tensor) -> Tensor:
         """The autocovariance, by lag."""
@@ -54,7 +64,10 @@ class LoudnessGraph(nn.Module):
         return (weighted * weighted).mean(2).sum(0)
 
 
-BEATS_EXAMPLES = {"accompaniment": torch.zeros(300 * HOP, dtype=torch.int16)}
+BEATS_EXAMPLES = {
+    "vocals": torch.zeros(300 * HOP, dtype=torch.int16),
+    "accompaniment": torch.zeros(300 * HOP, dtype=torch.int16),
+}
 LOUDNESS_EXAMPLES = {
     "blocks": torch.zeros(10, 200, 2, dtype=torch.int16),
     "filter": torch.zeros(200, 20),

@@ -47,24 +47,16 @@ export async function analyzeSong(services: AnalysisServices, job: AnalysisJob):
   }
 }
 
-async function analyze({ files, models }: AnalysisServices, job: AnalysisJob) {
+async function analyze(services: AnalysisServices, job: AnalysisJob) {
+  const { files, models } = services;
   const song = await openWav(files, job.wavPath);
-  const separating = (pass: number) => watchStage(job, 'separating', pass, job.voicePath ? 2 : 1);
-  let odds = await writeStems({ files, models }, song, job, separating(0));
-  const accompaniment = await openWav(files, job.accompanimentPath);
-  const music = await hearMusic(models, { song, accompaniment }, job.signal);
-  if (job.voicePath) {
-    odds = await writeStems(
-      { files, models },
-      await openWav(files, job.voicePath),
-      job,
-      separating(1),
-    );
-  }
-  const stems = {
-    vocals: await openWav(files, job.vocalsPath),
-    accompaniment: await openWav(files, job.accompanimentPath),
-  };
+  const mix = await separate(services, song, job, 0);
+  const music = await hearMusic(models, song, mix.stems, job.signal);
+
+  // The stems of a singer who was recorded apart overwrite the mix's, so the music comes first.
+  const { stems, odds } = job.voicePath
+    ? await separate(services, await openWav(files, job.voicePath), job, 1)
+    : mix;
   const { voice, phones } = await hearStems(models, stems, watchStage(job, 'shaping'));
 
   const frameCount = Math.ceil((song.durationMs * FRAME_RATE_HZ) / 1000);
@@ -88,6 +80,14 @@ async function analyze({ files, models }: AnalysisServices, job: AnalysisJob) {
     })),
     ...music,
   };
+}
+
+async function separate(services: AnalysisServices, sound: Wav, job: AnalysisJob, pass: number) {
+  const watch = watchStage(job, 'separating', pass, job.voicePath ? 2 : 1);
+  const odds = await writeStems(services, sound, job, watch);
+  const vocals = await openWav(services.files, job.vocalsPath);
+  const accompaniment = await openWav(services.files, job.accompanimentPath);
+  return { stems: { vocals, accompaniment }, odds };
 }
 
 export async function writeStems(

@@ -38,6 +38,8 @@ test.each([
   ['a fast beat', () => 183],
   ['a tempo that drifts by 5%', (second) => 120 + 6 * Math.sin(second / 5)],
   ['a band that speeds up by half', (second) => 100 + second * 0.8],
+  ['a sudden jump from 90 to 140', (second) => (second < 30 ? 90 : 140)],
+  ['a sudden drop in mid-passage', (second) => (second < 34 ? 140 : 90)],
 ])('%s is followed beat for beat', async (_, bpmAt) => {
   expect(await worstErrorMs(beatsOf(bpmAt))).toBeLessThan(70);
 });

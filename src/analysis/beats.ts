@@ -1,4 +1,5 @@
 import { BEAT_RATE_HZ, createTempoFollower, framesPerBeat } from './tempo';
+import { clamp } from '../lib/curves';
 import { forEachPaced } from '../lib/forEachPaced';
 
 /** What the beat model heard in some seconds of the song. */
@@ -22,7 +23,8 @@ export async function findBeats(passages: readonly Passage[]): Promise<number[]>
 
   const chain = createChain(passages.reduce((sum, { chances }) => sum + chances.length, 0));
   await forEachPaced(passages.entries(), ([index, { chances }]) =>
-    chain.extend(chances, periods[index] ?? 0),
+    // The tempo may change anywhere in a passage, so those of its neighbors are allowed too.
+    chain.extend(chances, periods.slice(Math.max(0, index - 1), index + 2)),
   );
   return smooth(chain.best()).map((frame) => Math.round((frame * 1000) / BEAT_RATE_HZ));
 }
@@ -35,12 +37,12 @@ function createChain(frameCount: number) {
   let longest = 0;
 
   return {
-    extend(chances: Float32Array, period: number): void {
-      const shortest = Math.round(period * (1 - MOST_STRETCH));
-      longest = Math.round(period * (1 + MOST_STRETCH));
+    extend(chances: Float32Array, periods: number[]): void {
+      const shortest = Math.round(Math.min(...periods) * (1 - MOST_STRETCH));
+      longest = Math.round(Math.max(...periods) * (1 + MOST_STRETCH));
       const costs = Float32Array.from(
         { length: longest + 1 },
-        (_, step) => STIFFNESS * Math.log(step / period) ** 2,
+        (_, step) => STIFFNESS * Math.min(...periods.map((period) => Math.log(step / period) ** 2)),
       );
       for (const chance of chances) {
         let best = -Infinity;
@@ -64,10 +66,11 @@ function createChain(frameCount: number) {
   };
 }
 
-/** Takes out the jitter of whole frames. */
+/** Takes out the jitter of whole frames, and leaves a jump of tempo sharp. */
 function smooth(frames: number[]): number[] {
   return frames.map((frame, beat) => {
     const [before, after] = [frames[beat - 1], frames[beat + 1]];
-    return before === undefined || after === undefined ? frame : (before + 2 * frame + after) / 4;
+    if (before === undefined || after === undefined) return frame;
+    return clamp((before + 2 * frame + after) / 4, frame - 1, frame + 1);
   });
 }

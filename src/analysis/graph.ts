@@ -31,7 +31,7 @@ interface Signatures {
     outputs: { backing: Int16Array };
   };
   beats: {
-    inputs: 'accompaniment';
+    inputs: 'vocals' | 'accompaniment';
     outputs: { chances: Float32Array; periodicity: Float32Array; levels: Float32Array };
   };
   loudness: {

@@ -19,8 +19,10 @@ async function sound(filter) {
   return openWav(createNodeFiles(root), 'sound.wav');
 }
 
-async function hearBand(filter) {
-  return hearMusic(nodeModels, { song: await sound('anull'), accompaniment: await sound(filter) });
+/** Each stem is the test song through a filter of its own. */
+async function hear({ vocals = 'volume=0', band }) {
+  const stems = { vocals: await sound(vocals), accompaniment: await sound(band) };
+  return hearMusic(nodeModels, await sound('anull'), stems);
 }
 
 function meanIntensity({ intensity }, fromSecond, toSecond) {
@@ -29,20 +31,26 @@ function meanIntensity({ intensity }, fromSecond, toSecond) {
 }
 
 test('a band that plays a fifth faster has a beat a fifth faster', async () => {
-  const { beatsMs } = await hearBand('atempo=1.2');
+  const { beatsMs } = await hear({ band: 'atempo=1.2' });
   expect(tempoOf(beatsMs) / TEST_SONG.tempoBpm).toBeCloseTo(1.2, 1);
 });
 
-test('the intensity goes to nothing in a break', async () => {
-  const music = await hearBand("volume=0:enable='between(t,9,11)'");
+test('a beat is found in the vocal stem too', async () => {
+  const { beatsMs } = await hear({ vocals: 'atempo=1.2', band: 'volume=0' });
+  expect(tempoOf(beatsMs) / TEST_SONG.tempoBpm).toBeCloseTo(1.2, 1);
+});
+
+test('the intensity goes to nothing in a break, though the singer goes on', async () => {
+  const music = await hear({ vocals: 'anull', band: "volume=0:enable='between(t,9,11)'" });
   expect(meanIntensity(music, 9.3, 10.7)).toBe(0);
 });
 
 test('the intensity rises when the band swells', async () => {
-  const music = await hearBand("volume=-6dB:enable='lt(t,11)'");
+  const music = await hear({ band: "volume=-6dB:enable='lt(t,11)'" });
   expect(meanIntensity(music, 12, 17) - meanIntensity(music, 5, 10)).toBeGreaterThan(50);
 });
 
 test('a trace of the voice in the accompaniment is no band', async () => {
-  expect(meanIntensity(await hearBand('volume=-25dB'), 0, 18)).toBe(0);
+  const music = await hear({ vocals: 'anull', band: 'volume=-25dB' });
+  expect(meanIntensity(music, 0, 18)).toBe(0);
 });

@@ -1,7 +1,7 @@
 import { findBeats, type Passage } from './beats';
-import { steadyBeats } from './beatTimes';
 import { readPadded, stopIfCanceled } from './chunks';
 import { openGraph } from './graph';
+import type { Stems } from './hearStems';
 import { intensityLength, intensityOf } from './intensity';
 import { measureLoudness } from './loudness';
 import { MODEL_RATE } from './resampling';
@@ -15,50 +15,50 @@ const CONTEXT_SAMPLES = 2 * MODEL_RATE;
 
 /** An accompaniment this far below its song is only what the separator left of the voice. */
 const NO_BAND_LU = 15;
-const EASY_SWAY = { tempoBpm: 90, firstBeatMs: 0 };
 
 /** What a song holds besides its singer. */
 export async function hearMusic(
   models: Models,
-  { song, accompaniment }: { song: Wav; accompaniment: Wav },
+  song: Wav,
+  stems: Stems,
   signal?: AbortSignal,
 ): Promise<Pick<Analysis, 'beatsMs' | 'intensity' | 'loudnessLufs'>> {
-  const { durationMs } = song;
-  const length = intensityLength(durationMs);
   const loudnessLufs = await measureLoudness(models, song, signal);
-  const bandLufs = await measureLoudness(models, accompaniment, signal);
-  if (loudnessLufs === null || bandLufs === null || bandLufs < loudnessLufs - NO_BAND_LU) {
-    return {
-      loudnessLufs,
-      beatsMs: steadyBeats(EASY_SWAY, durationMs),
-      intensity: new Uint8Array(length),
-    };
-  }
+  const bandLufs = await measureLoudness(models, stems.accompaniment, signal);
+  const hasBand =
+    loudnessLufs !== null && bandLufs !== null && bandLufs > loudnessLufs - NO_BAND_LU;
 
-  const { passages, levelsDb } = await hearBand(models, accompaniment, signal);
-  const intensity = intensityOf(new Float32Array(levelsDb).subarray(0, length));
-  const beatsMs = (await findBeats(passages)).filter((tMs) => tMs < durationMs);
-  return { loudnessLufs, beatsMs, intensity };
+  const { passages, levelsDb } = await hearPassages(models, stems, signal);
+  const length = intensityLength(song.durationMs);
+  return {
+    loudnessLufs,
+    intensity: hasBand ? intensityOf(levelsDb.subarray(0, length)) : new Uint8Array(length),
+    beatsMs: (await findBeats(passages)).filter((tMs) => tMs < song.durationMs),
+  };
 }
 
-async function hearBand(models: Models, accompaniment: Wav, signal?: AbortSignal) {
+async function hearPassages(models: Models, stems: Stems, signal?: AbortSignal) {
   const passages: Passage[] = [];
   const levelsDb: number[] = [];
+
+  const read = async (stem: Wav, start: number) => {
+    const frames = PASSAGE_SAMPLES + 2 * CONTEXT_SAMPLES;
+    return new models.Tensor(await readPadded(stem, start - CONTEXT_SAMPLES, frames));
+  };
+
   const graph = await openGraph(models, 'beats');
   try {
-    for (let start = 0; start < accompaniment.frameCount; start += PASSAGE_SAMPLES) {
+    for (let start = 0; start < stems.vocals.frameCount; start += PASSAGE_SAMPLES) {
       stopIfCanceled(signal);
-      const samples = await readPadded(
-        accompaniment,
-        start - CONTEXT_SAMPLES,
-        PASSAGE_SAMPLES + 2 * CONTEXT_SAMPLES,
-      );
-      const { levels, ...passage } = await graph.run({ accompaniment: new models.Tensor(samples) });
+      const { levels, ...passage } = await graph.run({
+        vocals: await read(stems.vocals, start),
+        accompaniment: await read(stems.accompaniment, start),
+      });
       passages.push(passage);
       levelsDb.push(...levels);
     }
   } finally {
     await graph.release();
   }
-  return { passages, levelsDb };
+  return { passages, levelsDb: new Float32Array(levelsDb) };
 }

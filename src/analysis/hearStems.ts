@@ -9,6 +9,12 @@ import type { Wav } from '../sound/wav';
 /** The graph hears this much on each side of a chunk, and answers for the chunk alone. */
 const CONTEXT_SECONDS = 2;
 
+/** Mono at `MODEL_RATE`. They add up to the song. */
+export interface Stems {
+  vocals: Wav;
+  accompaniment: Wav;
+}
+
 /** What the vocal stem holds at each frame of the mouth track. */
 export interface HeardVoice {
   /** Indexes into `VISEMES`, never `rest`. */
@@ -25,7 +31,7 @@ export interface HeardVoice {
 
 export async function hearStems(
   models: Models,
-  stems: { vocals: Wav; accompaniment: Wav },
+  stems: Stems,
   watch: Watch,
 ): Promise<{ voice: HeardVoice; phones: PhoneTrack }> {
   const seconds = wholeSeconds(stems.vocals);

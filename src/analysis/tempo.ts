@@ -14,7 +14,7 @@ const TEMPOS_BPM = Array.from(
 /** What changes of tempo cost, where a passage with a clear beat scores about 0.08. */
 const COST_PER_STEP = 0.002;
 const MOST_STEPS = 8;
-const COST_OF_A_JUMP = 0.15;
+const COST_OF_A_JUMP = 0.08;
 
 interface Course {
   score: number;
