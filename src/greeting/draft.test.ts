@@ -60,6 +60,15 @@ test('playing them all chooses each part as it is heard', async () => {
   expect(draft.state()).toMatchObject({ activity: 'playing', chosen: 1 });
 });
 
+test("the mouth keeps a slow voice's pace", async () => {
+  await recordPart();
+
+  draft.changeSpeaker({ voice: 'Monster' });
+  await audio.advance(1250);
+
+  expect(draft.openness()).toBeGreaterThan(0);
+});
+
 test('adding a part silences the speaker, which would be recorded too', async () => {
   await recordPart();
   draft.playAll();

@@ -1,6 +1,7 @@
 import { greetingSound } from './greetingSound';
 import { nextSpeaker, type Part, type Speaker, timeLeftMs, timeParts } from './parts';
-import { findSpeech } from './speech';
+import { findSpeech, opennessAt } from './speech';
+import { VOICES } from './voices';
 import { createSingAlong, type SingAlong } from '../karaoke/singAlong';
 import { createListeners } from '../lib/listeners';
 import { countStarted } from '../lib/spans';
@@ -28,6 +29,7 @@ export function createDraft(
 ) {
   const { notify, subscribe } = createListeners();
   let stopSound = () => {};
+  let openness = 0;
   let state: DraftState = {
     parts: [],
     chosen: 0,
@@ -73,11 +75,16 @@ export function createDraft(
       stopPlaying();
       update({ problem: 'cannotPlay' });
     };
+    openness = 0;
     update({ activity: 'playing', chosen: first, problem: null });
     stopSound = feedSpeaker(services.audio, greetingSound(services.soundGraphs, parts), 0, {
       onPosition(positionMs) {
-        const chosen = first + countStarted(parts, positionMs) - 1;
-        if (chosen !== state.chosen) update({ chosen });
+        const index = countStarted(parts, positionMs) - 1;
+        const part = parts[index];
+        if (!part) return;
+        openness = opennessAt(part.speech, (positionMs - part.startMs) * VOICES[part.voice].speed);
+        if (first + index === state.chosen) notify();
+        else update({ chosen: first + index });
       },
       onEnd: stopPlaying,
       onSpeakerBusy: fail,
@@ -94,6 +101,8 @@ export function createDraft(
   return {
     subscribe,
     state: () => state,
+    /** Of the mouth that is being played. It changes too often to be in `state`. */
+    openness: () => (state.activity === 'playing' ? openness : 0),
     playPart: (index: number) => play(index),
     playAll: () => play(0, state.parts.length),
 
@@ -128,7 +137,7 @@ export function createDraft(
       stopPlaying();
       const parts = state.parts.filter((_, at) => at !== state.chosen);
       const chosen = Math.max(0, state.chosen - 1);
-      update({ parts, chosen, upcoming: nextSpeaker(parts, pumpkinCount) });
+      update({ parts, chosen, upcoming: nextSpeaker(parts, pumpkinCount), problem: null });
     },
   };
 }

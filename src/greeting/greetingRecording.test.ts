@@ -7,6 +7,7 @@ import { tempFolder } from '../../test/support/tempFolder';
 import { assetPath } from '../../tools/node/assets';
 import { ffmpeg } from '../../tools/node/ffmpeg';
 import { createNodeFiles } from '../../tools/node/files';
+import { FRAME_RATE_HZ } from '../analysis/types';
 import { castSong, singersDuring } from '../choreography/casting';
 import { JOKES } from '../jokes/jokes';
 import { MICROPHONE_RATE } from '../services/microphone';
@@ -50,6 +51,13 @@ test('in the show, each part is spoken by its own pumpkin', () => {
     [1],
     [2],
   ]);
+});
+
+test.each(SPEAKERS)('the mouth moves to the $voice voice', (speaker) => {
+  const { startMs, endMs } = direction.phraseEdits[SPEAKERS.indexOf(speaker)];
+  const frameAt = (ms) => (ms * FRAME_RATE_HZ) / 1000;
+  const frames = analysis.mouth.openness.subarray(frameAt(startMs), frameAt(endMs));
+  expect(frames.filter(Boolean).length / frames.length).toBeGreaterThan(0.4);
 });
 
 test('the voices are not taken for a band to dance to', () => {

@@ -4,6 +4,7 @@ import { launchApp } from '../support/launchApp';
 import { openListening, sing } from '../support/liveVoice';
 import { sine } from '../support/measureSound';
 import { press } from '../support/press';
+import { posesAfter } from '../support/stagePoses';
 
 async function recordFor(ms) {
   const services = await openListening('Record a greeting');
@@ -40,6 +41,17 @@ test('a recording is heard in a voice as soon as it is chosen', async () => {
   await press('Monster', 'radio');
 
   await waitFor(() => expect([...audio.streams][0]?.queuedFrames).toBeGreaterThan(0));
+});
+
+test('on headphones, the mouth still moves as the greeting is played', async () => {
+  const services = await recordFor(2000);
+  await press('Stop');
+  await act(async () => services.microphone.hear(sine({ ms: 500, level: 0.001 })));
+
+  await press('Hear it');
+  const [speaker] = await posesAfter(services, 750);
+
+  expect(speaker.mouth.openness).toBeCloseTo(0.7, 1);
 });
 
 test('a second part has a pumpkin and a voice of its own', async () => {

@@ -4,6 +4,7 @@ import { useCallback, useState, useSyncExternalStore } from 'react';
 import { GreetingButtons } from './GreetingButtons';
 import { PartsField } from './PartsField';
 import { SpeakerFields } from './SpeakerFields';
+import { usePlayedFace } from './usePlayedFace';
 import { useSaveGreeting } from './useSaveGreeting';
 import { useApp } from '../../components/app/useApp';
 import { LevelMeter } from '../../components/live/LevelMeter';
@@ -44,7 +45,9 @@ export function GreetingScreen({ navigation }: ScreenProps<'Greeting'>) {
   const [draft] = useState(() => createDraft(services, porchSize ?? USUAL_CAST));
   const state = useSyncExternalStore(draft.subscribe, draft.state);
   const { parts, chosen, upcoming, recorder, activity, problem } = state;
-  const { face, microphone } = useLiveFace(recorder);
+  const { face: liveFace, microphone } = useLiveFace(recorder);
+  const playedFace = usePlayedFace(draft);
+  const face = activity === 'playing' ? playedFace : liveFace;
   useFocusEffect(useCallback(() => draft.stop, [draft]));
 
   const isNewPart = chosen === parts.length;
@@ -95,7 +98,7 @@ export function GreetingScreen({ navigation }: ScreenProps<'Greeting'>) {
           {problem && <Note tone="problem" {...PROBLEMS[problem]} />}
           {isNewPart && <MicrophoneNote status={microphone} />}
           {isNewPart ? (
-            <LevelMeter face={face} singAlong={recorder} />
+            <LevelMeter face={liveFace} singAlong={recorder} />
           ) : (
             <PartsField
               parts={parts}
