@@ -25,6 +25,16 @@ test("a video for the projector has the porch's pumpkins all the same", () => {
   expect(facesIn('projector', true)).toEqual(porchOf(3).faces);
 });
 
+test("lines past the song's end get no caption", () => {
+  const lines = [1000, 60_000].map((tMs) => ({ tMs, text: 'Boo', singers: [] }));
+  const direction = { lyrics: { shiftMs: 0, lines } };
+  const subject = { show: DEFAULT_CAST, analysis: madeUpAnalysis(9000), direction };
+
+  const scene = sceneOf(subject, { ...plainStyle('porch', 'square'), captions: true });
+
+  expect(scene.lines).toHaveLength(1);
+});
+
 test("a whole pumpkin's stem moves", () => {
   const subject = { show: DEFAULT_CAST, analysis: madeUpAnalysis(9000), eyes: DEFAULT_SETTINGS };
   const scene = sceneOf(subject, plainStyle('graveyard', 'landscape'));

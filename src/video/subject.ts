@@ -34,6 +34,7 @@ export function sceneOf(subject: Subject, style: Omit<VideoStyle, 'camera'>): Sc
   const isForProjector = look === 'projector' && aspect === 'landscape';
   const porch = isForProjector || !show.ownFaces ? porchPumpkins : null;
   const { pumpkins, pumpkinCount } = porch ? castOf(porch) : show;
+  const lines = captions && direction?.lyrics ? timedLines(direction.lyrics, analysis) : [];
   return {
     look,
     aspect,
@@ -41,7 +42,8 @@ export function sceneOf(subject: Subject, style: Omit<VideoStyle, 'camera'>): Sc
     names,
     pumpkins: pumpkins.slice(0, pumpkinCount),
     aligned: porch?.layout ?? null,
-    lines: captions && direction?.lyrics ? timedLines(direction.lyrics, analysis) : [],
+    // A phone counts each caption as megabytes, and a film's subtitles run to thousands.
+    lines: lines.filter(({ startMs }) => startMs < analysis.durationMs),
   };
 }
 
