@@ -14,12 +14,14 @@ async function choose(options: { multiple?: boolean; accept?: string } = {}) {
   return Array.from(input.files ?? [], incomingFile);
 }
 
+export async function pickAnyFile() {
+  const [file] = await choose();
+  await file?.copy();
+  return file ?? null;
+}
+
 export const previewPicker: Picker = {
-  async pick() {
-    const [file] = await choose();
-    await file?.copy();
-    return file ?? null;
-  },
+  pickLyrics: pickAnyFile,
 
   pickSongs: (source) =>
     choose({ multiple: source !== 'oneFile', accept: source === 'photos' ? 'video/*' : '' }),

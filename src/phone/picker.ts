@@ -4,14 +4,12 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { fileAt } from './files';
 import { incomingFile } from './incomingFile';
 import { onShared } from './onShared';
-import type { Picker, PickKind } from '../services/picker';
+import type { Picker } from '../services/picker';
 
-const MIME_TYPES: Record<PickKind, string[]> = {
-  song: ['audio/*', 'video/*', 'application/ogg'],
-  // Neither system has a dependable type for .lrc or .kar, and each grays out what doesn't match.
-  lyrics: ['*/*'],
-  backing: ['*/*'],
-};
+const SONG_TYPES = ['audio/*', 'video/*', 'application/ogg'];
+
+/** Neither system has a dependable type for .lrc or .kar, and each grays out what doesn't match. */
+const ALL_TYPES = ['*/*'];
 
 const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed'];
 
@@ -32,8 +30,8 @@ async function pickVideos() {
 }
 
 export const phonePicker: Picker = {
-  async pick(kind) {
-    const [file] = await pickDocuments(MIME_TYPES[kind]);
+  async pickLyrics() {
+    const [file] = await pickDocuments(ALL_TYPES);
     if (!file) return null;
     await file.copy();
     // Android's providers may not state a size, so it is read from the copy.
@@ -42,9 +40,10 @@ export const phonePicker: Picker = {
 
   pickSongs(source) {
     if (source === 'photos') return pickVideos();
-    if (source === 'oneFile') return pickDocuments(MIME_TYPES.song);
+    if (source === 'oneFile') return pickDocuments(SONG_TYPES);
+    if (source === 'backing') return pickDocuments(ALL_TYPES);
     if (source === 'backups') return pickDocuments(ZIP_TYPES, true);
-    return pickDocuments([...MIME_TYPES.song, ...ZIP_TYPES], true);
+    return pickDocuments([...SONG_TYPES, ...ZIP_TYPES], true);
   },
 
   onShared,

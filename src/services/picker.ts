@@ -1,10 +1,8 @@
 /** Where picked files wait for their caller. Emptied at launch. */
 export const PICKED_FOLDER = 'cache/picked';
 
-export type PickKind = 'song' | 'lyrics' | 'backing';
-
-/** Files offers sound, video and backups, and Photos only video. */
-export type SongSource = 'files' | 'oneFile' | 'photos' | 'backups';
+/** Files offers sound, video and backups, and Photos only video. A backing may also be MIDI. */
+export type SongSource = 'files' | 'oneFile' | 'photos' | 'backups' | 'backing';
 
 export interface PickedFile {
   /** The name the user knows it by. It is their text: never build a path from it. */
@@ -31,7 +29,7 @@ export type Shared = { kind: 'files'; files: IncomingFile[] } | { kind: 'text' }
 /** The ways in which the user hands the app a file. None needs a permission. */
 export interface Picker {
   /** Null if the user backs out. */
-  pick(kind: PickKind): Promise<PickedFile | null>;
+  pickLyrics(): Promise<PickedFile | null>;
   /** Empty if the user backs out. */
   pickSongs(source: SongSource): Promise<IncomingFile[]>;
   /** Reports other apps' Share and Open in, starting with any that launched this one. Call it once. */

@@ -10,9 +10,11 @@ import { wavHeader } from '../sound/wav';
 
 const MINUTE_MS = 60_000;
 
-function pick({ picker }, name, bytes) {
+async function pick({ picker }, name, bytes) {
   picker.willPick(name, bytes);
-  return picker.pick('song');
+  const [file] = await picker.pickSongs('files');
+  await file.copy();
+  return file;
 }
 
 /** Imports what `choose` picks on a new phone. */

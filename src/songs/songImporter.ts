@@ -160,7 +160,8 @@ export function createSongImporter(
     /** Undoes `storePickedFile`. */
     discard: (song: Song) => removeSongFiles(files, song.id),
 
-    importFile: async (picked: PickedFile) => addWithShow(await storePickedFile(picked)),
+    importFile: async (picked: PickedFile, job?: ImportJob) =>
+      addWithShow(await storePickedFile(picked, job)),
 
     /** The caller writes WAV files. */
     importRecording: async ({ cast, direction, ...recording }: Recording) =>

@@ -47,7 +47,7 @@ describe('picker', () => {
   test("a picked file is a copy whose path owes nothing to the user's name for it", async () => {
     services.picker.willPick('../Boo.lrc', 'Boo');
 
-    const { path } = await services.picker.pick('lyrics');
+    const { path } = await services.picker.pickLyrics();
 
     expect(await services.files.list(PICKED_FOLDER)).toEqual([path]);
     expect(path).not.toContain('Boo');

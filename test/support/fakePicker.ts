@@ -27,7 +27,7 @@ export function createFakePicker(files) {
     shareFiles: (contentByName) => report({ kind: 'files', files: incomingFiles(contentByName) }),
     shareText: () => report({ kind: 'text' }),
 
-    async pick() {
+    async pickLyrics() {
       const [file] = choices.shift() ?? [];
       if (!file) return null;
       await file.copy();

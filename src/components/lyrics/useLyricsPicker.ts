@@ -28,7 +28,7 @@ export function useLyricsPicker(onPicked: (source: LyricsSource) => void) {
   }
 
   async function pickAndRead() {
-    const picked = await picker.pick('lyrics');
+    const picked = await picker.pickLyrics();
     if (!picked) return;
     const bytes = await loadLyricsFile(files, picked).finally(() => files.remove(picked.path));
     read(picked.name, bytes);

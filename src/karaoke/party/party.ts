@@ -7,6 +7,7 @@ import { KARAOKE_MINUTE } from '../../playback/freeMinutes';
 import type { PickedFile } from '../../services/picker';
 import type { Cast } from '../../show/newShow';
 import type { Show } from '../../show/show';
+import type { ImportJob } from '../../songs/importQueue';
 import { describeImportError, SongMissingError } from '../../songs/songErrors';
 import type { Library } from '../../storage/library';
 import { type Backing, inKey } from '../backing';
@@ -31,7 +32,7 @@ interface PartyState {
 
 type Context = SongContext & {
   library: Library;
-  songs: { importFile(picked: PickedFile): Promise<Show> };
+  songs: { importFile(picked: PickedFile, job: ImportJob): Promise<Show> };
   shows: { changeCast(show: Show, cast: Partial<Cast>): void };
   freeMinutes: { charge(minuteId: string, playedMs: number): boolean };
 };
@@ -115,8 +116,8 @@ export function createParty(context: Context) {
     startOver({ kind: 'audio', analysis, sound: fader.soundAt(state.singerLevel) }, READY);
   }
 
-  async function importAsShow(picked: PickedFile): Promise<Show> {
-    const show = await songs.importFile(picked);
+  async function importAsShow(picked: PickedFile, job: ImportJob): Promise<Show> {
+    const show = await songs.importFile(picked, job);
     shows.changeCast(show, { ...state.cast });
     void analyses.analyze(show.songId);
     return { ...show, ...state.cast };

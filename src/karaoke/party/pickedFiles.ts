@@ -6,6 +6,8 @@ import type { Files } from '../../services/files';
 import type { PickedFile } from '../../services/picker';
 import { titleOf } from '../../show/names';
 import type { Show } from '../../show/show';
+import { copyIn } from '../../songs/copyIn';
+import type { ImportJob } from '../../songs/importQueue';
 import { describeImportError } from '../../songs/songErrors';
 import { readMidiBacking } from '../backing';
 import { MidiError } from '../midi/MidiError';
@@ -17,7 +19,8 @@ import {
 } from '../midi/parseMidiFile';
 
 type Status =
-  | { state: 'idle' | 'reading' }
+  | { state: 'idle' }
+  | { state: 'reading'; progress?: { label: string; done: number } }
   | { state: 'refused'; message: string }
   | { state: 'needsEncoding'; error: NotUnicodeError; choose(encoding: string): void };
 
@@ -26,22 +29,32 @@ const IDLE: Status = { state: 'idle' };
 /** Takes in files for karaoke. Audio becomes a show in the library, and MIDI stays in memory. */
 export function createPickedFiles(
   { files, picker }: Pick<Services, 'files' | 'picker'>,
-  importFile: (picked: PickedFile) => Promise<Show>,
+  importFile: (picked: PickedFile, job: ImportJob) => Promise<Show>,
   onSong: (song: PartySong) => void,
 ) {
   const { notify, subscribe } = createListeners();
   let status = IDLE;
+  let latest = new AbortController();
 
   function set(next: Status) {
     status = next;
     notify();
   }
 
-  function attempt(work: () => Promise<Status>) {
-    set({ state: 'reading' });
-    work().then(set, (error: unknown) => {
+  function attempt(work: (job: ImportJob) => Promise<Status>) {
+    latest = new AbortController();
+    const { signal } = latest;
+    function publish(next: Status) {
+      if (!signal.aborted) set(next);
+    }
+    function report(label: string, done: number) {
+      publish({ state: 'reading', progress: { label, done } });
+    }
+
+    publish({ state: 'reading' });
+    work({ signal, report }).then(publish, (error: unknown) => {
       const message = error instanceof MidiError ? error.message : describeImportError(error);
-      set({ state: 'refused', message });
+      publish({ state: 'refused', message });
     });
   }
 
@@ -56,24 +69,35 @@ export function createPickedFiles(
     }
   }
 
-  async function pickAndAdd(): Promise<Status> {
-    const picked = await picker.pick('backing');
-    if (!picked) return IDLE;
+  async function add(picked: PickedFile, job: ImportJob): Promise<Status> {
     if (!(await isMeantAsMidi(files, picked))) {
-      onSong({ kind: 'show', show: await importFile(picked) });
+      onSong({ kind: 'show', show: await importFile(picked, job) });
       return IDLE;
     }
     // One byte over the limit is enough for the reader to refuse it.
     const bytes = await files.read(picked.path, { offset: 0, length: MAX_MIDI_BYTES + 1 });
-    await files.remove(picked.path);
     return addMidi(titleOf(picked.name), bytes);
+  }
+
+  async function pickAndAdd(job: ImportJob): Promise<Status> {
+    const [file] = await picker.pickSongs('backing');
+    if (!file) return IDLE;
+    try {
+      return await add(await copyIn(files, file, job), job);
+    } finally {
+      await files.remove(file.path);
+    }
   }
 
   return {
     get: () => status,
     subscribe,
     pick: () => attempt(pickAndAdd),
-    dismiss: () => set(IDLE),
+    /** Cancels the file that is being read, or clears its problem. */
+    dismiss() {
+      latest.abort();
+      set(IDLE);
+    },
   };
 }
 

@@ -11,6 +11,7 @@ import { EncodingPrompt } from '../../components/lyrics/EncodingPrompt';
 import { type QueuedSong, titleOfSong } from '../../karaoke/party/songQueue';
 import { ActionButton } from '../../ui/ActionButton';
 import { Field } from '../../ui/Field';
+import { ProgressLine } from '../../ui/ProgressLine';
 import { Prompt } from '../../ui/Prompt';
 import { RoundButton } from '../../ui/RoundButton';
 import { colors, radius, space } from '../../ui/theme';
@@ -40,6 +41,16 @@ export function SongsField({ askFirst }: Props) {
         <SongRow key={song.id} song={song} place={place} askFirst={askFirst} />
       ))}
       {choosing && <SongChooser onDismiss={() => setChoosing(false)} />}
+      {file.state === 'reading' && file.progress && (
+        <Prompt
+          title="Adding the song…"
+          message={file.progress.label}
+          ignoresTapsOutside
+          onDismiss={pickedFiles.dismiss}
+        >
+          <ProgressLine label="Importing" progress={file.progress.done} />
+        </Prompt>
+      )}
       {file.state === 'needsEncoding' && (
         <EncodingPrompt error={file.error} onChoose={file.choose} onDismiss={pickedFiles.dismiss} />
       )}
