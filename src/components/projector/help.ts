@@ -1,7 +1,7 @@
 export const PROJECTOR_HELP = {
   controls: {
     title: 'Projector controls',
-    body: 'Tap anywhere to bring up the controls. They hide after three seconds, leaving only the faces lit. Align fits each face to a real pumpkin, and Sync matches the mouths to your speaker.',
+    body: 'Tap anywhere to bring up the controls. They hide after three seconds, leaving only the faces lit. Restart begins the song again, Align fits each face to a real pumpkin, Sync matches the mouths to your speaker, and Exit leaves the projector.',
   },
   mirroring: {
     title: 'Connecting a projector',

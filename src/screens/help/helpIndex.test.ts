@@ -25,3 +25,13 @@ test('a search finds the topic that holds all its words, in any order and case',
 test('a search with a curled apostrophe finds a straight one', () => {
   expect(titlesFound('aren’t singing')).toContain('Follow the singer');
 });
+
+test.each([
+  ['restart', 'Projector controls'],
+  ['exit', 'Projector controls'],
+  ['export', 'Render'],
+  ['how do I restore', 'Restore purchase'],
+  ['How do I restore my purchase?', 'Restore purchase'],
+])('a search for “%s” finds %s', (query, title) => {
+  expect(titlesFound(query)).toContain(title);
+});

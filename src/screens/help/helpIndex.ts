@@ -46,10 +46,16 @@ export const HELP_INDEX = [
   chapter('Settings', 'cog-outline', SETTINGS_HELP),
 ];
 
-/** The topics that hold every word of the query, in their chapters. */
+/** What a question has around its subject. */
+const FILLER = /^(a|an|are|can|do|does|how|i|is|my|the|to|what|where|why)$/;
+
+/** The topics that hold every word that matters in the query, in their chapters. */
 export function searchHelp(query: string): HelpChapter[] {
   // Apostrophes split words too, since keyboards type them straight or curled.
-  const words = query.toLowerCase().split(/[\s'’]+/);
+  const words = query
+    .toLowerCase()
+    .split(/[\s'’.,?!]+/)
+    .filter((word) => !FILLER.test(word));
   const matches = ({ title, body }: HelpTopic) =>
     words.every((word) => `${title} ${body}`.toLowerCase().includes(word));
 

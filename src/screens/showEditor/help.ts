@@ -23,6 +23,6 @@ export const EDITOR_HELP = {
   },
   render: {
     title: 'Render',
-    body: "Makes a video of the show, to send to friends or to play from a projector's USB port. The videos you have made are there too.",
+    body: "Exports the show as a video, to send to friends or to play from a projector's USB port. The videos you have made are there too.",
   },
 };
