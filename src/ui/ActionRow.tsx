@@ -31,16 +31,26 @@ export function ActionRow({ help, detail, icon = 'chevron-right', disabled, onPr
       >
         <View />
       </Tappable>
-      <View aria-hidden style={styles.words}>
-        <Text variant="titleMedium">{help.title}</Text>
+      <View style={[styles.row, styles.lines]}>
+        <View style={[styles.row, styles.heading]}>
+          <View aria-hidden style={styles.inert}>
+            <Text variant="titleMedium">{help.title}</Text>
+          </View>
+          <HelpButton topic={help} />
+        </View>
+        {detail && (
+          <View aria-hidden style={styles.inert}>
+            <Text variant="bodyLarge" style={styles.detail}>
+              {detail}
+            </Text>
+          </View>
+        )}
       </View>
-      <HelpButton topic={help} />
-      <View aria-hidden style={[styles.row, styles.words, styles.trailing]}>
-        <Text variant="bodyLarge" style={styles.detail}>
-          {detail}
-        </Text>
-        {!disabled && <Icon source={icon} size={24} color={colors.mist} />}
-      </View>
+      {!disabled && (
+        <View aria-hidden style={[styles.inert, styles.icon]}>
+          <Icon source={icon} size={24} color={colors.mist} />
+        </View>
+      )}
     </View>
   );
 }
@@ -55,7 +65,10 @@ const styles = StyleSheet.create({
     right: -space.s,
     borderRadius: radius.small,
   },
-  words: { flexShrink: 1, pointerEvents: 'none' },
-  trailing: { flexGrow: 1, justifyContent: 'flex-end', gap: space.s },
-  detail: { flexShrink: 1, textAlign: 'right', color: colors.mist },
+  // A detail that doesn't fit beside the label goes under it.
+  lines: { flex: 1, flexWrap: 'wrap', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  heading: { flexShrink: 1, pointerEvents: 'box-none' },
+  inert: { flexShrink: 1, pointerEvents: 'none' },
+  detail: { color: colors.mist },
+  icon: { marginLeft: space.s },
 });

@@ -13,6 +13,7 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  // A help button hangs this far into the gap beside it.
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.m, rowGap: space.s },
   cell: { flexGrow: 1 },
 });

@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   stage: { paddingHorizontal: space.l, paddingBottom: space.s, gap: space.s },
-  stageBeside: { width: '47%', paddingRight: space.xs, justifyContent: 'center' },
+  stageBeside: { width: '47%', paddingRight: space.m, justifyContent: 'center' },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, paddingHorizontal: space.l, paddingVertical: space.s, gap: space.m },
   footer: {

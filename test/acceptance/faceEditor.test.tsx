@@ -74,7 +74,7 @@ test('reset puts a moved face back in its spot', async () => {
   const spot = secondPlacement();
   slide('Size', 1);
 
-  await press('Reset size and position');
+  await press('Reset');
 
   expect(secondPlacement()).toEqual(spot);
 });
@@ -138,7 +138,7 @@ describe('with a porch', () => {
     await editSecondPumpkin(porchOf(3));
     slide('Left and right', 0);
 
-    await press('Reset size and position');
+    await press('Reset');
 
     expect(stageScene().layout).toEqual(porchOf(3).layout);
   });

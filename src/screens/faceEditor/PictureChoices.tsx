@@ -38,6 +38,8 @@ export function PictureChoices({ help, choices }: Props) {
             <View style={[styles.frame, chosen && styles.chosenFrame]}>{picture}</View>
             <Text
               variant="labelMedium"
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_LABEL_SCALE}
               style={[styles.name, chosen && styles.chosenName]}
             >

@@ -49,7 +49,7 @@ export function PlacingFields({ placing, onChange }: Props) {
         onChange={(offsetY) => onChange({ offsetY })}
       />
       <ActionButton
-        label={FACE_HELP.reset.title}
+        label="Reset"
         icon="restore"
         help={FACE_HELP.reset}
         disabled={!moved}

@@ -41,12 +41,12 @@ export function Shortcuts({ roomy = false }: Props) {
           onPress={onPress}
           style={[styles.tile, wide && styles.wideTile]}
         >
-          <View style={wide ? styles.wideContent : styles.content}>
+          <View style={styles.content}>
             <Icon source={icon} size={24} color={colors.lantern} />
             <Text
               variant={wide ? 'labelLarge' : 'labelMedium'}
               maxFontSizeMultiplier={MAX_LABEL_SCALE}
-              style={wide ? styles.wideLabel : styles.label}
+              style={styles.label}
             >
               {label}
             </Text>
@@ -65,19 +65,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.large,
     backgroundColor: colors.card,
   },
-  wideTile: { flexBasis: '40%', justifyContent: 'center', minHeight: 64 },
+  wideTile: { flexBasis: '40%' },
   content: {
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.m,
     paddingHorizontal: space.xs,
   },
-  wideContent: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.s,
-    padding: space.m,
-  },
   label: { textAlign: 'center', letterSpacing: 0 },
-  wideLabel: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import type { Span } from '../../lib/spans';
 import { absentSingers } from '../../show/singers';
 import { Tappable } from '../../ui/Tappable';
 import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
+import { useLargeText } from '../../ui/useLargeText';
 
 interface Props extends Omit<RowProps<Span & { singers: number[] }>, 'number'> {
   /** What a screen reader calls it: "Line 3". */
@@ -42,6 +43,7 @@ export function PartRow({
   children,
 }: Props) {
   const { cues, pumpkinCount, playback } = rehearsal;
+  const largeText = useLargeText();
   const time = formatStart(part.startMs);
   const absent = absentSingers(part.singers, pumpkinCount);
 
@@ -61,7 +63,7 @@ export function PartRow({
           aria-valuetext={[time, unsure && 'Unsure', words, aside].filter(Boolean).join(', ')}
           aria-selected={current}
           onPress={playFromHere}
-          style={styles.play}
+          style={[styles.play, largeText && styles.widePlay]}
         >
           <View style={styles.words}>
             <Text variant="labelMedium" style={[styles.time, current && styles.currentTime]}>
@@ -122,6 +124,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     borderRadius: radius.small,
   },
+  widePlay: { flexBasis: 192 },
   words: { paddingHorizontal: space.s, paddingVertical: space.xs },
   time: { color: colors.mist, fontVariant: ['tabular-nums'] },
   currentTime: { color: colors.lantern },

@@ -97,7 +97,14 @@ const TOGGLE_WIDTH = 44;
 const DISC_SIZE = 38;
 
 const styles = StyleSheet.create({
-  toggles: { flexDirection: 'row', marginLeft: 'auto' },
+  // Six pumpkins and All are wider than the list of a small phone held sideways.
+  toggles: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginLeft: 'auto',
+  },
   toggle: {
     width: TOGGLE_WIDTH,
     height: TOUCH_SIZE,

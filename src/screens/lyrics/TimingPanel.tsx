@@ -53,7 +53,12 @@ export function TimingPanel({ title, help, value, onMove, onClose, children }: P
       <View style={styles.steps}>
         {step('chevron-double-left', -LEAP_MS)}
         {step('chevron-left', -NUDGE_MS)}
-        <Text variant="labelLarge" accessibilityLiveRegion="polite" style={styles.value}>
+        <Text
+          variant="labelLarge"
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          accessibilityLiveRegion="polite"
+          style={styles.value}
+        >
           {value}
         </Text>
         {step('chevron-right', NUDGE_MS)}

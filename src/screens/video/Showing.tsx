@@ -35,7 +35,8 @@ export function Showing({ aspect, picture, actions, children }: Props) {
 const styles = StyleSheet.create({
   showing: { flex: 1, gap: space.l, paddingHorizontal: space.l, paddingBottom: space.m },
   sideways: { flexDirection: 'row' },
-  panel: { flexGrow: 0 },
-  panelBeside: { width: '42%' },
-  controls: { flexGrow: 1, justifyContent: 'center', gap: space.s },
+  // It reaches into the margin, or it would clip the help buttons that hang there.
+  panel: { flexGrow: 0, marginRight: -space.m },
+  panelBeside: { width: '42%', minWidth: 280 },
+  controls: { flexGrow: 1, justifyContent: 'center', gap: space.s, paddingRight: space.m },
 });
