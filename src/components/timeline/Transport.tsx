@@ -11,13 +11,18 @@ import { HelpButton } from '../../ui/HelpButton';
 import { RoundButton } from '../../ui/RoundButton';
 import { colors, space } from '../../ui/theme';
 
+interface Props extends TimelineProps {
+  /** Whether Play is its screen's main action. */
+  main?: boolean;
+}
+
 /** Play and pause, the timeline, and under it the time and who is singing. */
-export function Transport(timeline: TimelineProps) {
+export function Transport({ main, ...timeline }: Props) {
   const { playing, play, pause } = timeline.playback;
   return (
     <View style={styles.transport}>
       <RoundButton
-        emphasis="main"
+        emphasis={main ? 'main' : 'filled'}
         icon={playing ? 'pause' : 'play'}
         label={playing ? 'Pause' : 'Play'}
         onPress={playing ? pause : play}

@@ -38,6 +38,7 @@ export function ShowEditor({ show, analysis, cues, score }: ScoredShow) {
     <>
       <ShowStage show={show} score={score} clock={playback.clock} onPressFace={editFace} />
       <Transport
+        main
         playback={playback}
         analysis={analysis}
         cues={cues}

@@ -34,7 +34,7 @@ function Trim({ show, analysis, cues, score }: ScoredShow) {
   const stage = (
     <>
       <ShowStage show={show} score={score} clock={playback.clock} />
-      <Transport playback={playback} analysis={analysis} cues={cues} range={range} />
+      <Transport main playback={playback} analysis={analysis} cues={cues} range={range} />
     </>
   );
   const footer = (
