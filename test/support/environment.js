@@ -1,7 +1,9 @@
 const loadCanvasKit = require('canvaskit-wasm/full');
 const { TestEnvironment } = require('jest-environment-node');
+const { loadYoga } = require('yoga-layout/load');
 
 const canvasKit = loadCanvasKit();
+const yoga = loadYoga();
 
 // CanvasKit is loaded out here, and must recognize the arrays made in a test's sandbox.
 Object.defineProperty(Array, Symbol.hasInstance, { value: Array.isArray, configurable: true });
@@ -23,6 +25,7 @@ module.exports = class extends TestEnvironment {
       Int32Array,
       Uint8Array,
       CanvasKit: await canvasKit,
+      Yoga: await yoga,
     });
   }
 
