@@ -25,8 +25,10 @@ describe('a library of format 1', () => {
     ]);
   });
 
-  test('loses no file', async () => {
-    expect(await app.services.files.list('')).toEqual(expect.arrayContaining(filesBefore));
+  test("loses no file, though its video takes its show's name", async () => {
+    const renamed = filesBefore.map((path) => path.replace('.mp4', '/Front Porch.mp4'));
+
+    expect(await app.services.files.list('')).toEqual(expect.arrayContaining(renamed));
   });
 
   test('keeps its carvings and alignment', () => {
