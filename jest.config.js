@@ -17,6 +17,8 @@ const [untransformed, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 
 const shared = {
   testEnvironment: '<rootDir>/test/support/environment.js',
+  // The sandbox is slow to look up a global, and sound and poses use this one in every loop.
+  sandboxInjectedGlobals: ['Math'],
   transformIgnorePatterns: [
     untransformed.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
     ...otherPatterns,
