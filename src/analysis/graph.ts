@@ -53,8 +53,9 @@ export interface Graph<Name extends keyof Signatures> {
 function sessionOptions(name: keyof Signatures): InferenceSession.SessionOptions {
   // The other graphs are too small to share out.
   if (name !== 'separator' && name !== 'mouth') return { intraOpNumThreads: 1 };
+  // Each further thread adds a tenth to the CPU time.
   // An idle thread that spins doubles the CPU time. The phone's runtime doesn't read `extra`.
-  return { intraOpNumThreads: 4, extra: { session: { intra_op: { allow_spinning: '0' } } } };
+  return { intraOpNumThreads: 2, extra: { session: { intra_op: { allow_spinning: '0' } } } };
 }
 
 export async function openGraph<Name extends keyof Signatures>(

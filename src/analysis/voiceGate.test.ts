@@ -7,7 +7,7 @@ const line = stretch(5);
 const quiet = stretch(-4);
 const unsure = stretch(1.5);
 const echo = stretch(0);
-const faint = stretch(-1);
+const faint = stretch(-0.5);
 
 /** Each stretch of singing, to the nearest quarter of a second. */
 function singingIn(...stretches) {
@@ -60,8 +60,12 @@ test('an unclear line straight after a clear one is singing', () => {
   expect(singingIn(line(1), quiet(0.5), unsure(2))).toEqual(['0-1', '1.5-3.5']);
 });
 
+test('a line that runs into a long solo is kept, and most of the solo is not', () => {
+  expect(singingIn(line(10), unsure(20))).toEqual(['0-13']);
+});
+
 test('a long note that fades slowly from a clear line is singing to its end', () => {
-  expect(singingIn(line(1), unsure(2), faint(2), quiet(1))).toEqual(['0-5']);
+  expect(singingIn(line(1), unsure(1), faint(1), quiet(1))).toEqual(['0-3']);
 });
 
 test('one hopeful moment in an instrumental is not singing', () => {

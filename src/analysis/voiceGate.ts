@@ -4,14 +4,13 @@ import { type FrameRange, joinRanges, meanOver, percentile, rangesAbove, toFrame
 const SEPARATOR_SHARE = 0.25;
 
 /** A faint or fading voice gets log-odds this low. So does a lead guitar. */
-const POSSIBLE_ODDS = -1.5;
-/** What tells them apart: a sung line has a likely syllable, and its verse has a sure one. */
+const POSSIBLE_ODDS = -1;
+/** What tells them apart: a sung line has a likely syllable, and lies near a sure one. */
 const LIKELY_ODDS = 1;
-const SURE_ODDS = 2.5;
+const SURE_ODDS = 3.5;
+const LOWEST_SURE_ODDS = 2.5;
 const SYLLABLE_FRAMES = toFrames(250);
-const VERSE_GAP_FRAMES = toFrames(2000);
-/** An ordinary voice reaches these odds somewhere in its song. */
-const CLEAR_ODDS = 3.5;
+const SYLLABLES_FROM_SURE = 12;
 
 /** Between two clear lines an echo keeps the odds up, but this far below the lines' own. */
 const FALL_IN_ODDS_AT_A_BREAK = 4.5;
@@ -27,29 +26,30 @@ export function findSinging(inMix: Float32Array, inStem: Float32Array): FrameRan
   const odds = inMix.map(
     (mix, frame) => SEPARATOR_SHARE * mix + (1 - SEPARATOR_SHARE) * (inStem[frame] ?? 0),
   );
-  const reaches = (wanted: number) => (range: FrameRange) =>
-    Math.max(...syllableMeans(odds.subarray(range.start, range.end))) > wanted;
-
   const possible = joinRanges(rangesAbove(marginsOverABreak(odds), 0), BREAK_FRAMES);
-  const lines = possible.filter(reaches(LIKELY_ODDS));
-  const verses = joinRanges(lines, VERSE_GAP_FRAMES).filter(reaches(SURE_ODDS));
-  const isInAVerse = ({ start }: FrameRange) =>
-    verses.some((verse) => verse.start <= start && start < verse.end);
-  return withSoftEdges(hasUnclearVoice(odds) ? lines : lines.filter(isInAVerse), odds);
-}
-
-/** A scream or a choir is never clear, but keeps the odds above even for most of the song. */
-function hasUnclearVoice(odds: Float32Array): boolean {
-  const syllables = syllableMeans(odds);
-  return percentile(syllables, 0.5) > 0 && Math.max(...syllables) < CLEAR_ODDS;
+  const lines = possible.filter(({ start, end }) =>
+    syllableMeans(odds.subarray(start, end)).some((mean) => mean > LIKELY_ODDS),
+  );
+  return withSoftEdges(lines, odds);
 }
 
 function marginsOverABreak(odds: Float32Array): Float32Array {
-  const breakOdds = syllableMeans(odds).map((_, index, means) => {
-    const nearby = means.slice(Math.max(0, index - NEARBY_SYLLABLES), index + NEARBY_SYLLABLES + 1);
-    return Math.max(POSSIBLE_ODDS, Math.max(...nearby) - FALL_IN_ODDS_AT_A_BREAK);
+  const syllables = syllableMeans(odds);
+  const sure = sureOdds(syllables);
+  const breakOdds = syllables.map((_, index) => {
+    const strongestWithin = (reach: number) =>
+      Math.max(...syllables.slice(Math.max(0, index - reach), index + reach + 1));
+    if (strongestWithin(SYLLABLES_FROM_SURE) < sure) return Infinity;
+    return Math.max(POSSIBLE_ODDS, strongestWithin(NEARBY_SYLLABLES) - FALL_IN_ODDS_AT_A_BREAK);
   });
   return odds.map((own, frame) => own - (breakOdds[Math.floor(frame / SYLLABLE_FRAMES)] ?? 0));
+}
+
+/** Less is asked of a song whose voice is seldom clear. */
+function sureOdds(syllables: number[]): number {
+  // A scream or a choir is never clear, but keeps the odds above even for most of the song.
+  if (percentile(syllables, 0.5) > 0 && Math.max(...syllables) < SURE_ODDS) return LIKELY_ODDS;
+  return Math.min(SURE_ODDS, Math.max(LOWEST_SURE_ODDS, percentile(syllables, 0.75)));
 }
 
 function syllableMeans(values: Float32Array): number[] {
