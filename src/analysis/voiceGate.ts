@@ -7,7 +7,7 @@ const SEPARATOR_SHARE = 0.25;
 const POSSIBLE_ODDS = -1;
 /** What tells them apart: a sung line has a likely syllable, and lies near a sure one. */
 const LIKELY_ODDS = 1;
-const SURE_ODDS = 3.5;
+const SURE_ODDS = 3.35;
 const LOWEST_SURE_ODDS = 2.5;
 const SYLLABLE_FRAMES = toFrames(250);
 const SYLLABLES_FROM_SURE = 12;
