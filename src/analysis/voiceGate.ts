@@ -9,6 +9,8 @@ const POSSIBLE_ODDS = -1;
 const LIKELY_ODDS = 1;
 const SURE_ODDS = 3.35;
 const LOWEST_SURE_ODDS = 2.5;
+/** An ordinary voice reaches these odds somewhere in its song. */
+const CLEAR_ODDS = 3.5;
 const SYLLABLE_FRAMES = toFrames(250);
 const SYLLABLES_FROM_SURE = 12;
 
@@ -48,7 +50,7 @@ function marginsOverABreak(odds: Float32Array): Float32Array {
 /** Less is asked of a song whose voice is seldom clear. */
 function sureOdds(syllables: number[]): number {
   // A scream or a choir is never clear, but keeps the odds above even for most of the song.
-  if (percentile(syllables, 0.5) > 0 && Math.max(...syllables) < SURE_ODDS) return LIKELY_ODDS;
+  if (percentile(syllables, 0.5) > 0 && Math.max(...syllables) < CLEAR_ODDS) return LIKELY_ODDS;
   return Math.min(SURE_ODDS, Math.max(LOWEST_SURE_ODDS, percentile(syllables, 0.75)));
 }
 
