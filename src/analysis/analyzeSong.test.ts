@@ -4,12 +4,12 @@ import { analyzeSong } from './analyzeSong';
 import { tempoOf } from './beatTimes';
 import { PHONE_RATE_HZ, phoneLogChance, PHONES, singingLogOdds } from './phones';
 import { FULLY_OPEN, VISEMES } from './types';
+import { soundInMemory } from '../../test/support/soundInMemory';
 import { tempFolder } from '../../test/support/tempFolder';
 import { TEST_SONG } from '../../test/support/testSong';
 import { ffmpeg } from '../../tools/node/ffmpeg';
 import { createNodeFiles } from '../../tools/node/files';
 import { nodeModels } from '../../tools/node/models';
-import { soundInMemory } from '../sound/soundInMemory';
 import { copyWav, openWav } from '../sound/wav';
 
 const PATHS = { wavPath: 'song.wav', vocalsPath: 'vocals.wav', accompanimentPath: 'band.wav' };

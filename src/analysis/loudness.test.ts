@@ -1,7 +1,7 @@
 import { measureLoudness } from './loudness';
 import { sine } from '../../test/support/measureSound';
+import { soundInMemory } from '../../test/support/soundInMemory';
 import { nodeModels } from '../../tools/node/models';
-import { soundInMemory } from '../sound/soundInMemory';
 import { toPcm } from '../sound/toPcm';
 
 const tone = ({ db = -23, hz = 1000, ms = 2000, sampleRate = 48_000 } = {}) =>

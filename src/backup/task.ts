@@ -1,4 +1,4 @@
-import { createPacer } from '../lib/createPacer';
+import { createUiBreaks } from '../lib/createUiBreaks';
 import { stopIfCanceled } from '../songs/songErrors';
 
 /** Each report draws the progress bar again. */
@@ -8,7 +8,7 @@ export type Task = ReturnType<typeof createTask>;
 
 /** Paces long work on the JavaScript thread, and tells how far it is, from 0 to 1. */
 export function createTask(signal?: AbortSignal, report?: (done: number) => void) {
-  const pace = createPacer();
+  const pace = createUiBreaks();
   let total = Infinity;
   let count = 0;
   let reported = 0;

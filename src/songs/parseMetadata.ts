@@ -5,7 +5,7 @@ import {
   type INormalizedReadChunkOptions,
 } from 'strtok3/core';
 
-import { createPacer } from '../lib/createPacer';
+import { createUiBreaks } from '../lib/createUiBreaks';
 import type { Files } from '../services/files';
 
 /** More than the longest song's frames. It ends the count of a long recording's, which has no index. */
@@ -14,7 +14,7 @@ const MAX_BYTES_READ = 64_000_000;
 /** Lets music-metadata read just the ranges that it needs. */
 class FileTokenizer extends AbstractRandomAccessTokenizer {
   private bytesRead = 0;
-  private readonly pace = createPacer();
+  private readonly pace = createUiBreaks();
 
   constructor(
     private readonly files: Files,

@@ -1,4 +1,5 @@
 import type { Foreground } from './foreground';
+import { createUiBreaks } from '../lib/createUiBreaks';
 
 /** A phone draws and writes on the JavaScript thread, which must get back to taps this often. */
 const LONGEST_BUSY_MS = 80;
@@ -17,13 +18,10 @@ export interface Pacer {
 }
 
 export function createPacer(foreground: Foreground, signal: AbortSignal): Pacer {
-  let restedAt = performance.now();
+  const letUiRun = createUiBreaks(LONGEST_BUSY_MS);
 
   async function checkpoint() {
-    if (performance.now() - restedAt > LONGEST_BUSY_MS) {
-      await new Promise((resume) => setTimeout(resume, 0));
-      restedAt = performance.now();
-    }
+    await letUiRun();
     if (signal.aborted) throw new Error('The video was canceled');
   }
 

@@ -1,7 +1,7 @@
 import { sine } from './measureSound';
+import { soundInMemory } from './soundInMemory';
 import { findSpeech } from '../../src/greeting/speech';
 import { MICROPHONE_RATE } from '../../src/services/microphone';
-import { soundInMemory } from '../../src/sound/soundInMemory';
 import { toPcm } from '../../src/sound/toPcm';
 
 export function recordingOfSounds(...sounds) {

@@ -1,4 +1,4 @@
-import type { SoundFormat, Wav } from './wav';
+import type { SoundFormat, Wav } from '../../src/sound/wav';
 
 /** A short sound that is read like a file. */
 export function soundInMemory({ sampleRate, channels }: SoundFormat, samples: Int16Array): Wav {

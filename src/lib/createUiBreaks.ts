@@ -2,10 +2,10 @@
 const LONGEST_BUSY_MS = 20;
 
 /** Gives a function to await between pieces of long work, which now and then lets the UI run. */
-export function createPacer(): () => Promise<void> {
+export function createUiBreaks(longestBusyMs = LONGEST_BUSY_MS): () => Promise<void> {
   let restedAt = Date.now();
   return async () => {
-    if (Date.now() - restedAt < LONGEST_BUSY_MS) return;
+    if (Date.now() - restedAt < longestBusyMs) return;
     await new Promise((resume) => setTimeout(resume, 0));
     restedAt = Date.now();
   };
