@@ -1,6 +1,6 @@
 import { BEAT_RATE_HZ, createTempoFollower, framesPerBeat } from './tempo';
 import { clamp } from '../lib/curves';
-import { forEachPaced } from '../lib/forEachPaced';
+import { forEachPaced } from '../lib/uiBreaks';
 
 /** What the beat model heard in some seconds of the song. */
 export interface Passage {

@@ -1,5 +1,5 @@
 import { type Contents, songPathsOf, type WholeShow } from './wholeShow';
-import { forEachPaced } from '../lib/forEachPaced';
+import { forEachPaced } from '../lib/uiBreaks';
 import { copyName } from '../show/names';
 import { EMPTY_PLAYLIST, type Playlist } from '../show/playlist';
 import type { Show } from '../show/show';

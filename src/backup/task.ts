@@ -1,5 +1,5 @@
-import { createUiBreaks } from '../lib/createUiBreaks';
-import { stopIfCanceled } from '../songs/songErrors';
+import { createUiBreaks } from '../lib/uiBreaks';
+import { stopIfCanceled } from '../lib/watch';
 
 /** Each report draws the progress bar again. */
 const LEAST_REPORTED_STEP = 0.01;
@@ -8,7 +8,7 @@ export type Task = ReturnType<typeof createTask>;
 
 /** Paces long work on the JavaScript thread, and tells how far it is, from 0 to 1. */
 export function createTask(signal?: AbortSignal, report?: (done: number) => void) {
-  const pace = createUiBreaks();
+  const breaks = createUiBreaks();
   let total = Infinity;
   let count = 0;
   let reported = 0;
@@ -27,7 +27,7 @@ export function createTask(signal?: AbortSignal, report?: (done: number) => void
         reported = count / total;
         report?.(reported);
       }
-      await pace();
+      if (breaks.isDue()) await breaks.take();
       stopIfCanceled(signal);
     },
   };

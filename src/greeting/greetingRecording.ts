@@ -1,5 +1,6 @@
 import { greetingSound } from './greetingSound';
 import { type Part, timeParts } from './parts';
+import { stopIfCanceled, type Watch } from '../lib/watch';
 import type { Services } from '../services';
 import type { Recording } from '../songs/songImporter';
 import { copyWav, type Wav } from '../sound/wav';
@@ -12,13 +13,13 @@ const LAUGHING_MS = 2000;
 export function greetingRecording(
   { files, soundGraphs }: Pick<Services, 'files' | 'soundGraphs'>,
   parts: readonly Part[],
-  { signal, onProgress }: { signal: AbortSignal; onProgress(fraction: number): void },
+  { signal, onProgress }: Watch,
 ): Omit<Recording, 'title'> {
   const timed = timeParts(parts, WAKING_MS);
   const sound = greetingSound(soundGraphs, timed, LAUGHING_MS);
   const read: Wav['read'] = (from, wanted) => {
-    if (signal.aborted) throw new Error('Saving was canceled');
-    onProgress(from / sound.frameCount);
+    stopIfCanceled(signal);
+    onProgress?.(from / sound.frameCount);
     return sound.read(from, wanted);
   };
 

@@ -2,8 +2,9 @@ import memoizeOne from 'memoize-one';
 
 import { hearLine, isHeard } from './hearLine';
 import { sungLines } from './lines';
-import { runInSlices, type Watch, type Work } from './timing/work';
+import { runInSlices, type Work } from './timing/work';
 import type { PhoneTrack } from '../analysis/phones';
+import type { Watch } from '../lib/watch';
 import type { Lyrics } from '../show/direction';
 
 /** Its function says whether lyrics have been heard. If not, it hears them and calls `onHeard`. */

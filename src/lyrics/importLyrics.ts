@@ -5,9 +5,10 @@ import type { Pronounce } from './pronouncing/pronounce';
 import { loadPronouncer, pronounceLyrics } from './pronouncing/pronounceLyrics';
 import { readStanzas, type UntimedLine } from './readStanzas';
 import { timeWords } from './timing/timeWords';
-import { runInSlices, type Watch, type Work } from './timing/work';
+import { runInSlices, type Work } from './timing/work';
 import { writtenWords } from './timing/writtenWords';
 import type { Analysis } from '../analysis/types';
+import type { Watch } from '../lib/watch';
 import type { Assets } from '../services/assets';
 import type { Lyrics } from '../show/direction';
 

@@ -1,7 +1,8 @@
 import type { ImportJob } from './importQueue';
-import { ImportError, stopIfCanceled } from './songErrors';
+import { ImportError } from './songErrors';
 import { requireFreeBytes } from './space';
 import { formatBytes } from '../lib/formatBytes';
+import { stopIfCanceled } from '../lib/watch';
 import type { Files } from '../services/files';
 import type { IncomingFile, PickedFile } from '../services/picker';
 

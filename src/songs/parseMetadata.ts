@@ -5,7 +5,7 @@ import {
   type INormalizedReadChunkOptions,
 } from 'strtok3/core';
 
-import { createUiBreaks } from '../lib/createUiBreaks';
+import { createUiBreaks } from '../lib/uiBreaks';
 import type { Files } from '../services/files';
 
 /** More than the longest song's frames. It ends the count of a long recording's, which has no index. */
@@ -14,7 +14,7 @@ const MAX_BYTES_READ = 64_000_000;
 /** Lets music-metadata read just the ranges that it needs. */
 class FileTokenizer extends AbstractRandomAccessTokenizer {
   private bytesRead = 0;
-  private readonly pace = createUiBreaks();
+  private readonly breaks = createUiBreaks();
 
   constructor(
     private readonly files: Files,
@@ -28,7 +28,7 @@ class FileTokenizer extends AbstractRandomAccessTokenizer {
     const { position: offset, length, mayBeLess } = options;
     this.bytesRead += length;
     if (this.bytesRead > MAX_BYTES_READ) throw new EndOfStreamError();
-    await this.pace();
+    if (this.breaks.isDue()) await this.breaks.take();
     const bytes = await this.files.read(this.path, { offset, length });
     if (bytes.length < length && !mayBeLess) throw new EndOfStreamError();
     target.set(bytes);

@@ -4,7 +4,6 @@ export const MAX_SONG_MINUTES = 15;
 export const MAX_SONG_MS = MAX_SONG_MINUTES * 60_000 + 1000;
 
 const MESSAGES = {
-  canceled: 'The import was canceled.',
   unreachable:
     "This file couldn't be opened. If it is in the cloud or a chat, download it there first, then try again.",
   cutShort:
@@ -25,10 +24,6 @@ export class ImportError extends Error {
   ) {
     super(MESSAGES[reason], options);
   }
-}
-
-export function stopIfCanceled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new ImportError('canceled');
 }
 
 export class SongMissingError extends Error {

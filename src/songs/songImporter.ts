@@ -1,13 +1,14 @@
-import { writeWhole } from '../lib/writeWhole';
-import type { Services } from '../services';
 import { COPIED } from './copyIn';
 import { decodeSong, explainFailure, isCutShort } from './decodeSong';
 import type { ImportJob } from './importQueue';
 import { type FileFacts, inspectFile } from './inspectFile';
-import { ImportError, stopIfCanceled } from './songErrors';
+import { ImportError } from './songErrors';
 import { namesOf } from './songNames';
 import { requireSpaceFor } from './space';
 import { MODEL_VERSION } from '../analysis/types';
+import { stopIfCanceled } from '../lib/watch';
+import { writeWhole } from '../lib/writeWhole';
+import type { Services } from '../services';
 import type { PickedFile } from '../services/picker';
 import { type Direction, emptyDirection } from '../show/direction';
 import { extensionOf } from '../show/names';

@@ -1,5 +1,6 @@
 import type { Foreground } from './foreground';
-import { createUiBreaks } from '../lib/createUiBreaks';
+import { createUiBreaks } from '../lib/uiBreaks';
+import { stopIfCanceled } from '../lib/watch';
 
 /** A phone draws and writes on the JavaScript thread, which must get back to taps this often. */
 const LONGEST_BUSY_MS = 80;
@@ -18,11 +19,11 @@ export interface Pacer {
 }
 
 export function createPacer(foreground: Foreground, signal: AbortSignal): Pacer {
-  const letUiRun = createUiBreaks(LONGEST_BUSY_MS);
+  const breaks = createUiBreaks(LONGEST_BUSY_MS);
 
   async function checkpoint() {
-    await letUiRun();
-    if (signal.aborted) throw new Error('The video was canceled');
+    if (breaks.isDue()) await breaks.take();
+    stopIfCanceled(signal);
   }
 
   async function inForeground(step: (checkpoint: Checkpoint) => Promise<void>): Promise<void> {

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 
+import type { Watch } from '../../lib/watch';
 import { describeImportError } from '../../songs/songErrors';
 import { useNotify } from '../../ui/Notices';
 import { useApp } from '../app/useApp';
 
-type Save = (watch: { signal: AbortSignal; onProgress(fraction: number): void }) => Promise<void>;
+type Save = (watch: Watch) => Promise<void>;
 
 /** Runs a recording's save with the phone awake, and says why if it fails. */
 export function useSaving() {

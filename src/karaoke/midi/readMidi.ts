@@ -5,7 +5,7 @@ import { bigEndian, parseMidiFile } from './parseMidiFile';
 import { createTempoMap } from './tempoMap';
 import { KIND } from './trackEvents';
 import { readWords, type TextEvent } from './words';
-import { forEachPaced } from '../../lib/forEachPaced';
+import { forEachPaced } from '../../lib/uiBreaks';
 import { MAX_SONG_MINUTES } from '../../songs/songErrors';
 import type { PromptLine } from '../prompter';
 

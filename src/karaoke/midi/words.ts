@@ -1,7 +1,7 @@
 import { linesOf } from './lines';
 import { withoutMarks } from './marks';
 import { type DataEvent, KIND } from './trackEvents';
-import { forEachPaced } from '../../lib/forEachPaced';
+import { forEachPaced } from '../../lib/uiBreaks';
 import { countStarted } from '../../lib/spans';
 import { decodeText, NotUnicodeError } from '../../lyrics/decodeText';
 import type { PromptLine, Syllable } from '../prompter';

@@ -1,5 +1,6 @@
 import { GRID_MS, type Piece, splitIntoPieces } from './pieces';
 import { percentile } from '../../analysis/series';
+import { stopIfCanceled, type Watch } from '../../lib/watch';
 import type { Services } from '../../services';
 import type { OfflineGraph, SoundNode } from '../../services/soundGraphs';
 import { decodeSamples } from '../../sound/decodeSamples';
@@ -10,11 +11,9 @@ import type { Backing } from '../backing';
 import { createLimiter } from '../synth/limiter';
 import { createSynthesizer } from '../synth/synthesizer';
 
-export interface Mix {
+export interface Mix extends Watch {
   voice: Wav;
   backing: Backing | null;
-  signal: AbortSignal;
-  onProgress(fraction: number): void;
 }
 
 interface Track {
@@ -41,7 +40,7 @@ export async function mixDown(
 ): Promise<void> {
   const tracks: Track[] = [{ sound: voice, gain: await gainForVoice(voice) }];
   if (backing?.kind === 'audio') tracks.push({ sound: backing.sound, gain: AUDIO_BACKING_GAIN });
-  const score = backing?.kind === 'midi' ? backing.arrangement : null;
+  const arrangement = backing?.kind === 'midi' ? backing.arrangement : null;
   const sampleRate = tracks.some(({ sound }) => sound.sampleRate === 44_100) ? 44_100 : 48_000;
 
   async function render(piece: Piece): Promise<Int16Array> {
@@ -52,10 +51,10 @@ export async function mixDown(
     );
     const output = createLimiter(graph);
     for (const track of tracks) (await playTrack(graph, track, piece))?.connect(output);
-    if (score) {
-      const gain = score.gain * MIDI_BACKING_GAIN;
+    if (arrangement) {
+      const gain = arrangement.gain * MIDI_BACKING_GAIN;
       const songStartsAt = ROUNDING_GUARD_SECONDS - renderFromMs / 1000;
-      const options = { output, gain, semitones: score.semitones, songStartsAt };
+      const options = { output, gain, semitones: arrangement.semitones, songStartsAt };
       piece.tones.forEach(createSynthesizer(graph, options).play);
     }
     const rendered = await graph.startRendering();
@@ -65,10 +64,10 @@ export async function mixDown(
   }
 
   await writeWav(files, path, { sampleRate, channels: 2 }, async (append) => {
-    for (const piece of splitIntoPieces(voice.durationMs, score?.tones ?? [])) {
+    for (const piece of splitIntoPieces(voice.durationMs, arrangement?.tones ?? [])) {
       await append(await render(piece));
-      if (signal.aborted) throw new Error('The mix was canceled');
-      onProgress(piece.endMs / voice.durationMs);
+      stopIfCanceled(signal);
+      onProgress?.(piece.endMs / voice.durationMs);
     }
   });
 }

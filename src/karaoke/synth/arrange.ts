@@ -1,6 +1,6 @@
 import { FADE_LENGTHS, gainOf, heldLevelAt, type Tone, tonesOf } from './tones';
 import { percentile } from '../../analysis/series';
-import { forEachPaced } from '../../lib/forEachPaced';
+import { forEachPaced } from '../../lib/uiBreaks';
 import type { MidiSong } from '../midi/readMidi';
 
 /** A score made ready for the synthesizer. */

@@ -1,10 +1,11 @@
 import { type Pronounce, pronouncerFor } from './pronounce';
 import { oneAtATime } from '../../lib/oneAtATime';
+import type { Watch } from '../../lib/watch';
 import type { Assets } from '../../services/assets';
 import type { LyricLine, Lyrics } from '../../show/direction';
 import type { Library } from '../../storage/library';
 import { textOf } from '../lines';
-import { runInSlices, type Watch, type Work } from '../timing/work';
+import { runInSlices, type Work } from '../timing/work';
 
 /** Pronounces words in the language of these lines. */
 export async function loadPronouncer(

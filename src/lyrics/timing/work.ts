@@ -1,12 +1,8 @@
+import { createUiBreaks } from '../../lib/uiBreaks';
+import { stopIfCanceled, type Watch } from '../../lib/watch';
+
 /** A long computation. It yields wherever it can rest, with the share of it that is done. */
 export type Work<Result> = Generator<number, Result>;
-
-export interface Watch {
-  signal?: AbortSignal;
-  onProgress?: (fraction: number) => void;
-}
-
-const LONGEST_BUSY_MS = 20;
 
 /** For work that is known to be short. */
 export function runNow<Result>(work: Work<Result>): Result {
@@ -20,12 +16,12 @@ export async function runInSlices<Result>(
   work: Work<Result>,
   { signal, onProgress }: Watch,
 ): Promise<Result> {
+  const breaks = createUiBreaks();
   for (;;) {
-    await new Promise((resume) => setTimeout(resume, 0));
-    if (signal?.aborted) throw new Error('Timing the words was canceled');
-    const restAt = performance.now() + LONGEST_BUSY_MS;
+    await breaks.take();
+    stopIfCanceled(signal);
     let step = work.next();
-    while (!step.done && performance.now() < restAt) step = work.next();
+    while (!step.done && !breaks.isDue()) step = work.next();
     if (step.done) return step.value;
     onProgress?.(step.value);
   }

@@ -1,4 +1,4 @@
-import { forEachPaced } from './forEachPaced';
+import { forEachPaced } from './uiBreaks';
 
 test('a timer gets its turn in the middle of slow work', async () => {
   const order = [];
