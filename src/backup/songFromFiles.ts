@@ -5,7 +5,7 @@ import { extensionOf } from '../show/names';
 import type { Song } from '../show/song';
 import type { Codecs } from '../songs/inspectFile';
 import { parseMetadata } from '../songs/parseMetadata';
-import { MAX_SONG_MS } from '../songs/songErrors';
+import { MAX_SONG_MS } from '../songs/songLength';
 import { namesOf } from '../songs/songNames';
 import { openWav } from '../sound/wav';
 import { keptPath, songFolder, sourcePath, trackPath, voicePath, workPath } from '../storage/paths';

@@ -7,7 +7,7 @@ import type { PorchPumpkins } from '../show/porch';
 import { videoChoicesRecord } from '../show/render';
 import { type Show, showRecord } from '../show/show';
 import { type Song, songRecord } from '../show/song';
-import { MAX_SONG_MS } from '../songs/songErrors';
+import { MAX_SONG_MS } from '../songs/songLength';
 import type { Library } from '../storage/library';
 import { photoPath, sourcePath, trackPath, voicePath } from '../storage/paths';
 

@@ -1,5 +1,5 @@
 import { MICROPHONE_RATE } from '../services/microphone';
-import { MAX_SONG_MINUTES } from '../songs/songErrors';
+import { MAX_SONG_MINUTES } from '../songs/songLength';
 import { toPcm } from '../sound/toPcm';
 import type { Wav } from '../sound/wav';
 

@@ -1,5 +1,6 @@
 import { type Codecs, type FileFacts, inspectFile } from './inspectFile';
-import { ImportError, MAX_SONG_MS } from './songErrors';
+import { ImportError } from './songErrors';
+import { MAX_SONG_MS } from './songLength';
 import { requireSpaceFor } from './space';
 import type { Files } from '../services/files';
 import { openWav, type Wav } from '../sound/wav';
@@ -13,6 +14,7 @@ export async function explainFailure(
   facts: FileFacts,
   cause: unknown,
 ): Promise<never> {
+  if (facts.statedMs > MAX_SONG_MS) throw new ImportError('tooLong', { cause });
   await requireSpaceFor(files, facts.statedMs);
   throw new ImportError(facts.endsEarly ? 'cutShort' : 'notAudio', { cause });
 }

@@ -1,8 +1,7 @@
-import type { IFormat } from 'music-metadata';
-
 import { endsEarly } from './endsEarly';
 import { parseMetadata } from './parseMetadata';
-import { ImportError, MAX_SONG_MS } from './songErrors';
+import { ImportError } from './songErrors';
+import { isSurelyTooLong, MAX_SONG_MS } from './songLength';
 import { requireSpaceFor } from './space';
 import type { Services } from '../services';
 import type { Files } from '../services/files';
@@ -29,21 +28,12 @@ const EXTENSIONS: Record<string, string> = {
   FLAC: 'flac',
 };
 
-const MAX_MP3_BITRATE = 320_000;
-const MAX_COVER_BYTES = 16_000_000;
-
 /** An mp3's length may be an estimate, so its frames are counted unless it is far too long. */
 async function readMetadata(files: Files, path: string) {
   const quick = await parseMetadata(files, path, { estimateDuration: true });
   const { container, duration = 0 } = quick?.format ?? {};
   const needsCount = container === 'MPEG' && duration * 1000 < 2 * MAX_SONG_MS;
   return needsCount ? parseMetadata(files, path, { estimateDuration: false }) : quick;
-}
-
-/** Chapters that were joined end to end state only the first one's length. Their size tells more. */
-function leastMp3Ms({ codecProfile, bitrate }: IFormat, sizeBytes: number): number {
-  const mostBitsPerSecond = (codecProfile === 'CBR' && bitrate) || MAX_MP3_BITRATE;
-  return (1000 * 8 * (sizeBytes - MAX_COVER_BYTES)) / mostBitsPerSecond;
 }
 
 /** Reads a file without decoding it. Throws an `ImportError` if that already rules it out. */
@@ -57,16 +47,15 @@ export async function inspectFile({ decoder, files }: Codecs, path: string): Pro
   const statedMs = format?.duration
     ? format.duration * 1000
     : ((await decoder.statedDurationMs(path)) ?? 0);
-  const leastMs = format?.container === 'MPEG' ? leastMp3Ms(format, sizeBytes) : 0;
-  if (Math.max(statedMs, leastMs) > MAX_SONG_MS) throw new ImportError('tooLong');
-  await requireSpaceFor(files, statedMs);
+  const length = { statedMs, endsEarly: await endsEarly(files, path) };
+  if (isSurelyTooLong({ ...length, sizeBytes }, format)) throw new ImportError('tooLong');
+  await requireSpaceFor(files, Math.min(statedMs, MAX_SONG_MS));
 
   return {
     title: common?.title,
     artist: common?.artist,
     isSoundOnly: format?.hasAudio === true && format.hasVideo === false,
     extension: EXTENSIONS[format?.container ?? ''],
-    statedMs,
-    endsEarly: await endsEarly(files, path),
+    ...length,
   };
 }

@@ -1,7 +1,4 @@
-export const MAX_SONG_MINUTES = 15;
-
-/** The extra second is for encoders, which pad a song of exactly the limit past it. */
-export const MAX_SONG_MS = MAX_SONG_MINUTES * 60_000 + 1000;
+import { MAX_SONG_MINUTES } from './songLength';
 
 const MESSAGES = {
   unreachable:

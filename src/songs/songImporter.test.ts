@@ -131,6 +131,29 @@ test.each([
   expect(services.decoder.decodeToWav).not.toHaveBeenCalled();
 });
 
+test.each(['ogg', 'opus', 'mka'])(
+  'an %s file whose timestamps start an hour late is taken',
+  async (extension) => {
+    const bytes = await encodeSound(extension, { options: ['-output_ts_offset', '3600'] });
+
+    const { song } = await importBytes(`Radio.${extension}`, bytes);
+
+    expect(song.durationMs / 1000).toBeCloseTo(1, 1);
+  },
+);
+
+test.each([
+  ['mp3', []],
+  ['flac', []],
+  ['m4a', ['-c:a', 'alac', '-movflags', 'faststart']],
+])('the first half of a 16-minute %s file is taken as cut short', async (extension, options) => {
+  const whole = await encodeSound(extension, { source: 'anullsrc=r=8000:cl=mono:d=960', options });
+
+  const { song } = await importBytes(`Half.${extension}`, firstHalf(whole));
+
+  expect(song.isCutShort).toBe(true);
+});
+
 describe.each([
   ['mp3', []],
   ['m4a', ['-movflags', 'faststart']],

@@ -6,7 +6,7 @@ import { createTempoMap } from './tempoMap';
 import { KIND } from './trackEvents';
 import { readWords, type TextEvent } from './words';
 import { forEachPaced } from '../../lib/uiBreaks';
-import { MAX_SONG_MINUTES } from '../../songs/songErrors';
+import { MAX_SONG_MINUTES } from '../../songs/songLength';
 import type { PromptLine } from '../prompter';
 
 export interface MidiSong {

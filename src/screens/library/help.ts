@@ -1,4 +1,4 @@
-import { MAX_SONG_MINUTES } from '../../songs/songErrors';
+import { MAX_SONG_MINUTES } from '../../songs/songLength';
 
 export const LIBRARY_HELP = {
   newShow: {
