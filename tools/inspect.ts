@@ -5,12 +5,7 @@ import { parseArgs } from 'node:util';
 import { createNodeFiles } from './node/files';
 import { readLyricsSource } from './node/lyricsFromFile';
 import { userPath } from './node/userPath';
-import {
-  isMidiName,
-  looksLikeMidi,
-  MAX_MIDI_BYTES,
-  MIDI_SIGNATURE_BYTES,
-} from '../src/karaoke/midi/parseMidiFile';
+import { loadMidiFile } from '../src/karaoke/midi/loadMidiFile';
 import { readMidi } from '../src/karaoke/midi/readMidi';
 import { textOf } from '../src/karaoke/prompter';
 import { ENCODINGS, NotUnicodeError } from '../src/lyrics/decodeText';
@@ -19,13 +14,10 @@ import { requireTimedLyrics } from '../src/lyrics/lyricsFile';
 const USAGE = 'Usage: npm run inspect -- FILE [--encoding LABEL]';
 
 async function inspect(file: string, encoding?: string) {
-  const files = createNodeFiles(dirname(file));
-  const path = basename(file);
-  const readStart = (length: number) => files.read(path, { offset: 0, length });
-
-  if (isMidiName(path) || looksLikeMidi(await readStart(MIDI_SIGNATURE_BYTES))) {
-    // One byte over the limit is enough for the reader to refuse it.
-    const { durationMs, lines } = await readMidi(await readStart(MAX_MIDI_BYTES + 1), encoding);
+  const name = basename(file);
+  const midi = await loadMidiFile(createNodeFiles(dirname(file)), { name, path: name });
+  if (midi) {
+    const { durationMs, lines } = await readMidi(midi, encoding);
     return {
       durationMs,
       lines: lines.map(({ startMs, syllables }) => ({ tMs: startMs, text: textOf(syllables) })),

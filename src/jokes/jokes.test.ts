@@ -82,3 +82,18 @@ test('no joke is heard as music, so nobody dances to it', () => {
     jokes.filter(({ analysis }) => analysis.intensity.some((level) => level > 0)),
   ).toHaveLength(0);
 });
+
+test('a joke goes on when the system clears the cache', async () => {
+  const folder = tempFolder();
+  const files = createNodeFiles(folder);
+  const reader = createJokeReader({
+    assets: nodeAssets,
+    decoder: createNodeDecoder(folder),
+    files,
+  });
+  const { sound } = await reader.open(0);
+
+  await files.remove('cache');
+
+  expect(await sound.read(0, 50)).toHaveLength(50 * sound.channels);
+});

@@ -9,6 +9,7 @@ import type { Span } from '../lib/spans';
 import { writeWhole } from '../lib/writeWhole';
 import type { Services } from '../services';
 import { type Direction, emptyDirection } from '../show/direction';
+import { openCachedSound } from '../sound/openCachedSound';
 import { soundFramesIn } from '../sound/soundFramesIn';
 import { openWav, type Wav } from '../sound/wav';
 import { workPath } from '../storage/paths';
@@ -61,7 +62,7 @@ export function createJokeReader({
       const [joke, trackFile] = [JOKES[index], tracks[index]?.trackFile];
       if (!joke || !trackFile) throw new RangeError(`There is no joke ${index}`);
       return {
-        sound: excerpt(await openDecoded(), joke.startMs, joke.durationMs),
+        sound: excerpt(await openCachedSound(openDecoded), joke.startMs, joke.durationMs),
         analysis: decodeAnalysis(fromBase64(trackFile)),
         lines: joke.lines,
       };

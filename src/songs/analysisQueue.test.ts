@@ -84,3 +84,14 @@ test('a song that is stopped and asked for again at once is analyzed', async () 
 
   expect(await analyses.analyze(songId)).toEqual({ state: 'ready' });
 });
+
+test("stopping a song that waits doesn't wait for the one ahead of it", async () => {
+  const { analyses, services, songs, songId } = await appWithImport();
+  const second = await songs.importFile(await pickTone(services));
+  const outcomes = [analyses.analyze(songId), analyses.analyze(second.songId)];
+
+  await analyses.stop(second.songId);
+
+  expect(analyses.statusOf(songId).state).not.toBe('ready');
+  await Promise.all(outcomes);
+});

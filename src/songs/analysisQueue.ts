@@ -19,6 +19,7 @@ export type AnalysisStatus =
   | { state: 'failed'; message: string };
 
 interface Job {
+  songId: string;
   controller: AbortController;
   status: AnalysisStatus;
   outcome: Promise<AnalysisStatus>;
@@ -40,6 +41,7 @@ export function createAnalysisQueue(
   const { notify, subscribe } = createListeners();
   const inTurn = oneAtATime();
   const latestJobs = new Map<string, Job>();
+  let lastStarted: Job | undefined;
 
   function report(job: Job, status: AnalysisStatus): AnalysisStatus {
     job.status = job.controller.signal.aborted ? { state: 'stopped' } : status;
@@ -62,9 +64,19 @@ export function createAnalysisQueue(
     songs.update(song.id, { analysisState: 'ready', modelVersion, loudnessLufs });
   }
 
-  async function run(songId: string, job: Job): Promise<AnalysisStatus> {
+  async function describeFailure({ durationMs }: Song, error: unknown): Promise<string> {
+    try {
+      await requireSpaceFor(files, durationMs);
+      return describeImportError(error);
+    } catch (noSpace) {
+      return describeImportError(noSpace);
+    }
+  }
+
+  async function run(job: Job): Promise<AnalysisStatus> {
+    lastStarted = job;
     const { signal } = job.controller;
-    const song = songs.get(songId);
+    const song = songs.get(job.songId);
     if (!song || signal.aborted) return { state: 'stopped' };
     try {
       report(job, { state: 'running', progress: { stage: 'separating', fraction: 0 } });
@@ -73,9 +85,8 @@ export function createAnalysisQueue(
     } catch (error) {
       if (signal.aborted) return { state: 'stopped' };
       console.warn('The analysis failed:', error);
-      if (song.analysisState === 'pending') songs.update(songId, { analysisState: 'failed' });
-      const noSpace = await requireSpaceFor(files, song.durationMs).catch((full: unknown) => full);
-      return { state: 'failed', message: describeImportError(noSpace ?? error) };
+      if (song.analysisState === 'pending') songs.update(song.id, { analysisState: 'failed' });
+      return { state: 'failed', message: await describeFailure(song, error) };
     }
   }
 
@@ -85,9 +96,10 @@ export function createAnalysisQueue(
       const latest = latestJobs.get(songId);
       if (latest && isUnderWay(latest.status)) return latest.outcome;
       const job: Job = {
+        songId,
         controller: new AbortController(),
         status: { state: 'waiting' },
-        outcome: inTurn(async () => report(job, await run(songId, job))),
+        outcome: inTurn(async () => report(job, await run(job))),
       };
       latestJobs.set(songId, job);
       notify();
@@ -100,7 +112,8 @@ export function createAnalysisQueue(
       if (!job) return;
       job.controller.abort();
       report(job, { state: 'stopped' });
-      await job.outcome;
+      // One that only waits behind other songs has written nothing.
+      if (lastStarted?.songId === songId) await lastStarted.outcome;
     },
 
     /** Of the song's latest job since launch. */

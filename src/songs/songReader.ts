@@ -1,8 +1,9 @@
+import { SongMissingError } from './songErrors';
 import { decodeAnalysis } from '../analysis/trackFile';
 import type { Analysis } from '../analysis/types';
 import { oneAtATime } from '../lib/oneAtATime';
 import type { Services } from '../services';
-import { SongMissingError } from './songErrors';
+import { openCachedSound } from '../sound/openCachedSound';
 import { openWav, type Wav } from '../sound/wav';
 import type { Library } from '../storage/library';
 import { decodedPath, trackPath } from '../storage/paths';
@@ -36,15 +37,7 @@ export function createSongReader(
     isMissing: async (songId: string) => (await sourceOf(songId)) === null,
 
     /** Throws a `SongMissingError` if the song's file is gone. */
-    async soundOf(songId: string): Promise<Wav> {
-      const wav = await openDecoded(songId);
-      return {
-        ...wav,
-        // The cache can be cleared in the middle of a song, by Android or from Settings.
-        read: (...range) =>
-          wav.read(...range).catch(async () => (await openDecoded(songId)).read(...range)),
-      };
-    },
+    soundOf: (songId: string) => openCachedSound(() => openDecoded(songId)),
 
     /** If the track can't be read, the song is marked so that its card offers a new analysis. */
     async analysisOf(songId: string): Promise<Analysis> {

@@ -5,9 +5,6 @@ import { CHUNK_HEADER_BYTES, idAt, RIFF_HEADER_BYTES } from '../../sound/riff';
 /** Karaoke files are seldom a tenth of this. */
 export const MAX_MIDI_BYTES = 1_000_000;
 
-/** Enough of a file's start for `looksLikeMidi`. */
-export const MIDI_SIGNATURE_BYTES = RIFF_HEADER_BYTES;
-
 const END_OF_TRACK = [KIND.meta, KIND.endOfTrack, 0];
 
 /** In this format the tracks follow one another instead of sounding together. */
@@ -15,8 +12,6 @@ const SEQUENTIAL_FORMAT = 2;
 
 type Events = Generator<MidiEvent, void>;
 type Chunk = { id: string; body: Uint8Array; complete: boolean };
-
-export const isMidiName = (name: string) => /\.(midi?|kar|rmi)$/i.test(name);
 
 export function looksLikeMidi(bytes: Uint8Array): boolean {
   return idAt(bytes, 0) === 'MThd' || (idAt(bytes, 0) === 'RIFF' && idAt(bytes, 8) === 'RMID');

@@ -1,4 +1,5 @@
 import { encodeSound } from '../../../test/support/encodeSound';
+import { midiFile, note } from '../../../test/support/midiFile';
 import { createTestServices } from '../../../test/support/services';
 import { until } from '../../../test/support/until';
 import { openApp } from '../../openApp';
@@ -27,4 +28,21 @@ describe('a file that is canceled while its sound is being read', () => {
   test('is not reported as refused', () => {
     expect(party.pickedFiles.get()).toEqual({ state: 'idle' });
   });
+});
+
+test('a MIDI file that is canceled while it is being read stays out of the line-up', async () => {
+  const { party, services } = await openApp(createTestServices());
+  const { files, picker } = services;
+  const { read } = files;
+  files.read = (...range) => {
+    party.pickedFiles.dismiss();
+    return read(...range);
+  };
+
+  picker.willPick('Boo.mid', midiFile([note(0, 500)]));
+  party.pickedFiles.pick();
+  await until(() => expect(party.pickedFiles.get().state).toBe('idle'));
+  await until(async () => expect(await files.list('')).toEqual([]));
+
+  expect(party.queue.get()).toEqual([]);
 });

@@ -1,8 +1,8 @@
 import type { PartySong } from './songQueue';
 import { createListeners } from '../../lib/listeners';
+import { stopIfCanceled } from '../../lib/watch';
 import { NotUnicodeError } from '../../lyrics/decodeText';
 import type { Services } from '../../services';
-import type { Files } from '../../services/files';
 import type { PickedFile } from '../../services/picker';
 import { titleOf } from '../../show/names';
 import type { Show } from '../../show/show';
@@ -10,13 +10,8 @@ import { copyIn } from '../../songs/copyIn';
 import type { ImportJob } from '../../songs/importQueue';
 import { describeImportError } from '../../songs/songErrors';
 import { readMidiBacking } from '../backing';
+import { loadMidiFile } from '../midi/loadMidiFile';
 import { MidiError } from '../midi/MidiError';
-import {
-  isMidiName,
-  looksLikeMidi,
-  MAX_MIDI_BYTES,
-  MIDI_SIGNATURE_BYTES,
-} from '../midi/parseMidiFile';
 
 type Status =
   | { state: 'idle' }
@@ -58,25 +53,29 @@ export function createPickedFiles(
     });
   }
 
-  async function addMidi(title: string, bytes: Uint8Array, encoding?: string): Promise<Status> {
+  async function addMidi(
+    title: string,
+    bytes: Uint8Array,
+    job: ImportJob,
+    encoding?: string,
+  ): Promise<Status> {
     try {
-      onSong({ kind: 'midi', title, backing: await readMidiBacking(bytes, encoding) });
+      const backing = await readMidiBacking(bytes, encoding);
+      stopIfCanceled(job.signal);
+      onSong({ kind: 'midi', title, backing });
       return IDLE;
     } catch (error) {
       if (!(error instanceof NotUnicodeError)) throw error;
-      const choose = (chosen: string) => attempt(() => addMidi(title, bytes, chosen));
+      const choose = (chosen: string) => attempt((retry) => addMidi(title, bytes, retry, chosen));
       return { state: 'needsEncoding', error, choose };
     }
   }
 
   async function add(picked: PickedFile, job: ImportJob): Promise<Status> {
-    if (!(await isMeantAsMidi(files, picked))) {
-      onSong({ kind: 'show', show: await importFile(picked, job) });
-      return IDLE;
-    }
-    // One byte over the limit is enough for the reader to refuse it.
-    const bytes = await files.read(picked.path, { offset: 0, length: MAX_MIDI_BYTES + 1 });
-    return addMidi(titleOf(picked.name), bytes);
+    const midi = await loadMidiFile(files, picked);
+    if (midi) return addMidi(titleOf(picked.name), midi, job);
+    onSong({ kind: 'show', show: await importFile(picked, job) });
+    return IDLE;
   }
 
   async function pickAndAdd(job: ImportJob): Promise<Status> {
@@ -99,9 +98,4 @@ export function createPickedFiles(
       set(IDLE);
     },
   };
-}
-
-async function isMeantAsMidi(files: Files, { name, path }: PickedFile): Promise<boolean> {
-  if (isMidiName(name)) return true;
-  return looksLikeMidi(await files.read(path, { offset: 0, length: MIDI_SIGNATURE_BYTES }));
 }

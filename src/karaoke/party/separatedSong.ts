@@ -4,6 +4,7 @@ import type { Services } from '../../services';
 import type { Song } from '../../show/song';
 import type { Analyses } from '../../songs/analyses';
 import type { SongReader } from '../../songs/songReader';
+import { openCachedSound } from '../../sound/openCachedSound';
 import { openWav, type Wav } from '../../sound/wav';
 import { accompanimentPath, songCacheFolder, vocalsPath } from '../../storage/paths';
 import type { SeparatedSong } from '../singerFader';
@@ -33,23 +34,15 @@ export async function openSeparatedSong(
   const sound = await songs.soundOf(song.id);
   const paths = stemPathsOf(song);
 
-  async function open(path: string): Promise<Wav> {
+  async function openStem(path: string): Promise<Wav> {
     const isThere = await files.sizeOf(path);
     if (!isThere) await analyses.betweenJobs(() => writeStems(services, sound, paths, watch));
     return openWav(files, path);
   }
 
-  async function stemAt(path: string): Promise<Wav> {
-    const stem = await open(path);
-    return {
-      ...stem,
-      read: (...range) => stem.read(...range).catch(async () => (await open(path)).read(...range)),
-    };
-  }
-
   return {
     sound,
-    vocals: await stemAt(paths.vocalsPath),
-    accompaniment: await stemAt(paths.accompanimentPath),
+    vocals: await openCachedSound(() => openStem(paths.vocalsPath)),
+    accompaniment: await openCachedSound(() => openStem(paths.accompanimentPath)),
   };
 }
