@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { fileAt } from './files';
 import { incomingFile } from './incomingFile';
 import { onShared } from './onShared';
+import { pickVideos } from './photos';
 import type { Picker } from '../services/picker';
 
 const SONG_TYPES = ['audio/*', 'video/*', 'application/ogg'];
@@ -18,15 +18,6 @@ async function pickDocuments(type: string[], multiple = false) {
   const options = { type, multiple, copyToCacheDirectory: false };
   const { assets } = await getDocumentAsync(options);
   return (assets ?? []).map(({ uri, name, size }) => incomingFile(uri, name, size));
-}
-
-async function pickVideos() {
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: 'videos',
-    allowsMultipleSelection: true,
-    shouldDownloadFromNetwork: true, // For a video that is only in iCloud.
-  });
-  return (assets ?? []).map(({ uri, fileName }) => incomingFile(uri, fileName ?? ''));
 }
 
 export const phonePicker: Picker = {

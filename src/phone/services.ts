@@ -6,6 +6,7 @@ import { createPhoneDatabase } from './database';
 import { phoneDecoder } from './decoder';
 import { phoneFiles } from './files';
 import { createPhoneMicrophone } from './microphone';
+import { removePickerCopies } from './photos';
 import { phonePicker } from './picker';
 import { phoneSharing } from './sharing';
 import { phoneSoundGraphs } from './soundGraphs';
@@ -15,6 +16,7 @@ import { createModels } from '../lib/createModels';
 import type { DeviceServices } from '../services';
 
 export function createPhoneServices(): DeviceServices {
+  removePickerCopies().catch(console.warn);
   return {
     assets: phoneAssets,
     audio: createPhoneAudio(),

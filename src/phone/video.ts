@@ -2,7 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 import { compress, getFrameAt, listFiles, mixAudio } from 'react-native-video-trim';
 
 import { fileAt, phoneFiles } from './files';
-import { pickPhoto } from './pickPhoto';
+import { pickPhoto } from './photos';
 import { VideoPlayer } from './VideoPlayer';
 import type { Video } from '../services/video';
 import { createTrimEncoder } from '../video/encoder/trimEncoder';
