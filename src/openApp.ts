@@ -2,7 +2,7 @@ import { createBackups } from './backup/backups';
 import { createExporter } from './backup/exporter';
 import { createJokeReader } from './jokes/jokes';
 import { createParty } from './karaoke/party/party';
-import { keepLyricsPronounced } from './lyrics/pronouncing/pronounceLyrics';
+import { keepLyricsPronounced } from './lyrics/pronouncing/keepLyricsPronounced';
 import { createPerformance } from './playback/performance';
 import type { Services } from './services';
 import { createPlaylistEdits } from './show/playlistEdits';

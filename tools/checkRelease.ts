@@ -39,6 +39,9 @@ const ANDROID_CONFIG_CHANGES = [
   'touchscreen',
 ];
 
+const manifest = readFileSync('android/app/src/main/AndroidManifest.xml', 'utf8');
+const infoPlist = readFileSync('ios/SingingPumpkinVideo/Info.plist', 'utf8');
+
 const matches = (text: string, pattern: RegExp) =>
   [...text.matchAll(pattern)].map((match) => match[1]).sort();
 
@@ -53,22 +56,19 @@ function checkBundle(platform: string) {
 }
 
 function checkAndroidManifest() {
-  const manifest = readFileSync('android/app/src/main/AndroidManifest.xml', 'utf8');
   const askedFor = /android\.permission\.(\w+)"(?![^>]*tools:node="remove")/g;
   assert.deepEqual(matches(manifest, askedFor), ANDROID_PERMISSIONS);
   assert.match(manifest, /android:allowBackup="false"/);
 }
 
 function checkInfoPlist() {
-  const plist = readFileSync('ios/SingingPumpkinVideo/Info.plist', 'utf8');
-  assert.deepEqual(matches(plist, /<key>NS(\w+)UsageDescription</g), IOS_PERMISSIONS);
-  assert.doesNotMatch(plist, /UIBackgroundModes/);
+  assert.deepEqual(matches(infoPlist, /<key>NS(\w+)UsageDescription</g), IOS_PERMISSIONS);
+  assert.doesNotMatch(infoPlist, /UIBackgroundModes/);
   const project = readFileSync('ios/SingingPumpkinVideo.xcodeproj/project.pbxproj', 'utf8');
   assert.match(project, /Strip Local Network Keys for Release/);
 }
 
 function checkAndroidWaysIn() {
-  const manifest = readFileSync('android/app/src/main/AndroidManifest.xml', 'utf8');
   const filters = manifest.match(/<intent-filter.*?<\/intent-filter>/gs) ?? [];
   function typesFor(action: string) {
     const ofAction = filters.filter((filter) =>
@@ -92,11 +92,10 @@ function checkIosWaysIn() {
   }
   assert.match(read('expo-sharing-extension', 'Info.plist'), /Singing Pumpkin Video/);
   // The app moves the file that it is handed, which must therefore be a copy.
-  assert.match(read('SingingPumpkinVideo', 'Info.plist'), /InPlace<\/key>\s*<false/);
+  assert.match(infoPlist, /InPlace<\/key>\s*<false/);
 }
 
 function checkAndroidConfigChanges() {
-  const manifest = readFileSync('android/app/src/main/AndroidManifest.xml', 'utf8');
   const handled = /android:configChanges="(.+?)"/.exec(manifest)?.[1]?.split('|');
   for (const change of ANDROID_CONFIG_CHANGES) {
     assert(handled?.includes(change), `A change of ${change} would restart the activity`);
@@ -119,8 +118,7 @@ function checkIosBuild() {
 
 function checkIosMirroring() {
   // A scene for the external display would take the place of mirroring.
-  const plist = readFileSync('ios/SingingPumpkinVideo/Info.plist', 'utf8');
-  assert.deepEqual(matches(plist, /<key>UIWindowSceneSessionRole(\w+)</g), ['Application']);
+  assert.deepEqual(matches(infoPlist, /<key>UIWindowSceneSessionRole(\w+)</g), ['Application']);
   // Or Expo links its own build of the library, without our patch.
   const linking = execSync('npx expo-modules-autolinking resolve --platform apple --json');
   assert.deepEqual(JSON.parse(String(linking)).configuration?.buildFromSource, [

@@ -1,8 +1,8 @@
 import type { Speech } from './speech';
 import type { Swing, Voice } from './voices';
-import { createLimiter } from '../karaoke/synth/limiter';
 import type { SoundGraph, SoundGraphs, SoundNode, SoundParam } from '../services/soundGraphs';
 import { decodeSamples } from '../sound/decodeSamples';
+import { createLimiter } from '../sound/limiter';
 import { soundFramesIn } from '../sound/soundFramesIn';
 
 /** About -14 LUFS, which stands well beside a song. */

@@ -1,6 +1,7 @@
 import { lengthInVoice } from './changeVoice';
 import type { Speech } from './speech';
 import { type VoiceName, VOICES } from './voices';
+import { firstFreeName } from '../lib/firstFreeName';
 import type { Span } from '../lib/spans';
 
 const MAX_GREETING_MS = 60_000;
@@ -43,7 +44,5 @@ export function timeParts(parts: readonly Part[], fromMs = 0): TimedPart[] {
 export function greetingName(parts: readonly Speaker[], takenNames: readonly string[]): string {
   const voices = new Set(parts.map((part) => part.voice).filter((voice) => voice !== 'Mine'));
   const name = `${[...voices].slice(0, 2).join(' and ') || 'My'} greeting`;
-  let free = name;
-  for (let number = 2; takenNames.includes(free); number++) free = `${name} ${number}`;
-  return free;
+  return firstFreeName(takenNames, (number) => (number === 1 ? name : `${name} ${number}`));
 }

@@ -1,11 +1,11 @@
 import type { Backing } from './backing';
+import { feedSynthesizer } from './synth/feedSynthesizer';
+import { createTake, MAX_TAKE_MS, type Take } from './take';
 import { createListeners } from '../lib/listeners';
 import { clockNow } from '../playback/clock';
 import { feedSpeaker } from '../playback/feedSpeaker';
 import type { Services } from '../services';
 import type { Show } from '../show/show';
-import { feedSynthesizer } from './synth/feedSynthesizer';
-import { createTake, MAX_TAKE_MS, type Take } from './take';
 
 /** A paused take can be carried on. A finished one has met the song's end or a limit. */
 export type SingAlongStatus = 'ready' | 'singing' | 'paused' | 'finished';
@@ -67,8 +67,12 @@ export function createSingAlong(
     movedAtMs = clockNow();
     stops = [
       system.keepAwake(),
-      system.onForegroundChange((inForeground) => inForeground || pause()),
-      audio.onInterruption((interrupted) => interrupted && pause()),
+      system.onForegroundChange((inForeground) => {
+        if (!inForeground) pause();
+      }),
+      audio.onInterruption((interrupted) => {
+        if (interrupted) pause();
+      }),
     ];
     if (backing) stops.push(play(backing));
     notify();

@@ -41,7 +41,7 @@ export function hearLine(line: LyricLine, nextMs: number, track: PhoneTrack): Pl
   const heard = heardIn.get(track) ?? new Map<string, PlacedWord[] | null>();
   heardIn.set(track, heard);
   const key = keyOf(line, nextMs);
-  if (!heard.has(key)) heard.set(key, listen(wordsToPlace(line, nextMs), track));
+  if (!heard.has(key)) heard.set(key, placeInTrack(wordsToPlace(line, nextMs), track));
   return heard.get(key) ?? null;
 }
 
@@ -73,7 +73,7 @@ function withSlack(word?: Span): Span | undefined {
   return { startMs: Math.max(0, word.startMs - WORD_SLACK_MS), endMs: word.endMs + WORD_SLACK_MS };
 }
 
-function listen(words: WordToPlace[], track: PhoneTrack): PlacedWord[] | null {
+function placeInTrack(words: WordToPlace[], track: PhoneTrack): PlacedWord[] | null {
   const endMs = words.at(-1)?.endMs ?? 0;
   if (endMs - (words[0]?.startMs ?? 0) > LONGEST_HEARD_MS) return null;
 

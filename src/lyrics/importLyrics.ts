@@ -30,10 +30,10 @@ export async function importLyrics(source: LyricsSource, context: Context): Prom
 
   const stanzas = readStanzas(source.text);
   const pronounce = await loadPronouncer(context.assets, stanzas.flat());
-  return runInSlices(listen(source.name, stanzas, pronounce, context.analysis), context);
+  return runInSlices(timeByListening(source.name, stanzas, pronounce, context.analysis), context);
 }
 
-function* listen(
+function* timeByListening(
   sourceName: string,
   stanzas: UntimedLine[][],
   pronounce: Pronounce,

@@ -35,7 +35,7 @@ export function readTaggedWords(tagged: string, tMs: number): Omit<LyricLine, 's
   if (!timesWords) return closing && closing.tMs > tMs ? { ...line, endMs: closing.tMs } : line;
 
   const end = closing ?? { letters, tMs: (tags.at(-1)?.tMs ?? tMs) + LAST_WORD_MS };
-  return { ...line, words: timeWords(texts, [{ letters: 0, tMs }, ...tags, end]) };
+  return { ...line, words: wordsBetweenTags(texts, [{ letters: 0, tMs }, ...tags, end]) };
 }
 
 /** Each tag stands between two pieces of text. */
@@ -54,7 +54,7 @@ function readTags(written: string[], pieces: string[], lineMs: number): Tag[] {
 }
 
 /** The letters between two tags share their time evenly. Time never runs backward. */
-function timeWords(texts: string[], tags: Tag[]): TimedWord[] {
+function wordsBetweenTags(texts: string[], tags: Tag[]): TimedWord[] {
   const letterStarts: number[] = [];
   const letterEnds: number[] = [];
   let fromMs = 0;

@@ -1,7 +1,4 @@
-export interface StreamFormat {
-  sampleRate: number;
-  channels: number;
-}
+import type { SoundFormat } from '../sound/wav';
 
 /** The audio clock: how many of the appended frames have gone to the speaker. */
 export type ProgressListener = (playedFrames: number) => void;
@@ -24,7 +21,7 @@ export interface Audio {
    * Rejects while the speaker can't be had, as during a call. Progress is reported several times
    * a second, also while the clock stands still.
    */
-  open(format: StreamFormat, onProgress: ProgressListener): Promise<AudioStream>;
+  open(format: SoundFormat, onProgress: ProgressListener): Promise<AudioStream>;
   /** Of the speaker that sound would go to now, if the phone names it. */
   speakerName(): Promise<string | undefined>;
   /**

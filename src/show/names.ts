@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from './show';
+import { firstFreeName } from '../lib/firstFreeName';
 
 const EXTENSION = /\.([a-z][a-z0-9]{1,3})$/i;
 const COPY_SUFFIX = / copy( \d+)?$/;
@@ -31,11 +32,10 @@ export function showName(text: string, length = MAX_NAME_LENGTH): string {
 /** "Name copy", then "Name copy 2", and so on. */
 export function copyName(name: string, takenNames: string[]): string {
   const original = name.replace(COPY_SUFFIX, '');
-  for (let number = 1; ; number++) {
+  return firstFreeName(takenNames, (number) => {
     const suffix = number === 1 ? ' copy' : ` copy ${number}`;
-    const copy = showName(original, MAX_NAME_LENGTH - suffix.length) + suffix;
-    if (!takenNames.includes(copy)) return copy;
-  }
+    return showName(original, MAX_NAME_LENGTH - suffix.length) + suffix;
+  });
 }
 
 function tidy(text: string): string {

@@ -1,4 +1,5 @@
 import type { FileFacts } from './inspectFile';
+import { firstFreeName } from '../lib/firstFreeName';
 import { showName, titleOf } from '../show/names';
 
 const MAX_TAG_LENGTH = 200;
@@ -10,16 +11,11 @@ const MACHINE_MADE = [
   /^[-\da-f]{32,}$/i,
 ];
 
-function firstFreeName(stem: string, taken: string[]): string {
-  let number = 1;
-  while (taken.includes(`${stem} ${number}`)) number++;
-  return `${stem} ${number}`;
-}
-
 function titleWithoutTags(fileName: string, isSoundOnly: boolean, taken: string[]): string {
   const title = titleOf(fileName);
   const saysSomething = fileName !== '' && !MACHINE_MADE.some((form) => form.test(title));
-  return saysSomething ? title : firstFreeName(isSoundOnly ? 'Recording' : 'Video', taken);
+  const kind = isSoundOnly ? 'Recording' : 'Video';
+  return saysSomething ? title : firstFreeName(taken, (number) => `${kind} ${number}`);
 }
 
 /** From a file's tags, or else its name, or else a number that no other song has. */

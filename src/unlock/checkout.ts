@@ -121,7 +121,9 @@ export function startCheckout(
   }
 
   void check();
-  system.onForegroundChange((inForeground) => inForeground && void check());
+  system.onForegroundChange((inForeground) => {
+    if (inForeground) void check();
+  });
 
   return {
     async loadOffer(): Promise<Outcome> {

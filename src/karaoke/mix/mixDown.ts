@@ -4,11 +4,11 @@ import { stopIfCanceled, type Watch } from '../../lib/watch';
 import type { Services } from '../../services';
 import type { OfflineGraph, SoundNode } from '../../services/soundGraphs';
 import { decodeSamples } from '../../sound/decodeSamples';
+import { createLimiter } from '../../sound/limiter';
 import { soundFramesIn } from '../../sound/soundFramesIn';
 import { FULL_SCALE, toPcm } from '../../sound/toPcm';
 import { type Wav, writeWav } from '../../sound/wav';
 import type { Backing } from '../backing';
-import { createLimiter } from '../synth/limiter';
 import { createSynthesizer } from '../synth/synthesizer';
 
 export interface Mix extends Watch {

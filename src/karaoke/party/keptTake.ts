@@ -1,3 +1,4 @@
+import { firstFreeName } from '../../lib/firstFreeName';
 import type { Lyrics } from '../../show/direction';
 import { showName } from '../../show/names';
 import { MAX_NAME_LENGTH } from '../../show/show';
@@ -7,11 +8,10 @@ const TAKE_SUFFIX = / \(karaoke( \d+)?\)$/;
 /** "Song (karaoke)", then "Song (karaoke 2)", and so on. */
 export function takeName(songTitle: string, takenNames: string[]): string {
   const title = songTitle.replace(TAKE_SUFFIX, '');
-  for (let take = 1; ; take++) {
+  return firstFreeName(takenNames, (take) => {
     const suffix = take === 1 ? ' (karaoke)' : ` (karaoke ${take})`;
-    const name = showName(title, MAX_NAME_LENGTH - suffix.length) + suffix;
-    if (!takenNames.includes(name)) return name;
-  }
+    return showName(title, MAX_NAME_LENGTH - suffix.length) + suffix;
+  });
 }
 
 /** The lines that a take reached. The sharing mode casts them, as it did while they were sung. */

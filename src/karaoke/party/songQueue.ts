@@ -11,8 +11,6 @@ export type PartySong =
 /** One song can be queued twice, so each place has an id of its own. */
 export type QueuedSong = PartySong & { id: string };
 
-export type SongQueue = ReturnType<typeof createSongQueue>;
-
 export const titleOfSong = (song: PartySong) =>
   song.kind === 'show' ? song.show.name : song.title;
 
@@ -48,10 +46,10 @@ export function createSongQueue({ shows }: Pick<Library, 'shows'>, newId: () => 
     },
 
     moveUp(id: string) {
-      const moved = [...songs];
       const index = songs.findIndex((song) => song.id === id);
-      if (index > 0) moved.splice(index - 1, 0, ...moved.splice(index, 1));
-      set(moved);
+      const [above, moved] = [songs[index - 1], songs[index]];
+      if (!above || !moved) return;
+      set([...songs.slice(0, index - 1), moved, above, ...songs.slice(index + 1)]);
     },
 
     addLyrics(id: string, addedLyrics: Lyrics) {

@@ -3,7 +3,7 @@ import { percentile } from '../../analysis/series';
 import { forEachPaced } from '../../lib/uiBreaks';
 import type { MidiSong } from '../midi/readMidi';
 
-/** A score made ready for the synthesizer. */
+/** A MIDI song made ready for the synthesizer. */
 export interface Arrangement {
   /** By start time. */
   tones: Tone[];
@@ -27,8 +27,10 @@ const LOUD_PERCENTILE = 0.95;
 
 export async function arrange({ notes, durationMs }: MidiSong): Promise<Arrangement> {
   const tones: Tone[] = [];
-  const findsVoice = createVoices();
-  await forEachPaced(notes, (note) => tones.push(...tonesOf(note).filter(findsVoice)));
+  const claimVoice = createVoices();
+  await forEachPaced(notes, (note) => {
+    for (const tone of tonesOf(note)) if (claimVoice(tone)) tones.push(tone);
+  });
 
   const powerWith = createPowerMeter();
   const powers: number[] = [];
@@ -40,10 +42,10 @@ export async function arrange({ notes, durationMs }: MidiSong): Promise<Arrangem
   return { tones, gain: loud > 0 ? LOUD_GAIN / loud : 0, durationMs, semitones: 0 };
 }
 
-/** When every voice is busy, the tone that was let go first, or will be, makes way. */
+/** When every voice is busy, the tone that was let go first, or will be, makes way if it can. */
 function createVoices() {
   let sounding: Tone[] = [];
-  return function findsVoice(tone: Tone): boolean {
+  return function claimVoice(tone: Tone): boolean {
     if (sounding.length === MAX_VOICES) {
       sounding = sounding.filter(({ endMs }) => endMs > tone.startMs);
     }

@@ -1,9 +1,9 @@
 import type { Arrangement } from './arrange';
-import { createLimiter } from './limiter';
 import { createSynthesizer } from './synthesizer';
 import { countStarted } from '../../lib/spans';
 import type { FeedListeners } from '../../playback/feedSpeaker';
 import type { LiveGraph, SoundGraphs } from '../../services/soundGraphs';
+import { createLimiter } from '../../sound/limiter';
 
 export const TICK_MS = 20;
 
@@ -11,12 +11,12 @@ export const TICK_MS = 20;
 const AHEAD_MS = 600;
 
 /** Time to schedule an opening chord before it is due. */
-const COUNT_IN_MS = 200;
+const LEAD_MS = 200;
 
 /** A chord is scheduled over several ticks, so that the live mouth never waits long behind one. */
 const TONES_PER_TICK = 8;
 
-/** Plays a score onward from one position. Once the returned function is called, all is quiet. */
+/** Plays an arrangement onward from one position. Once the returned function is called, all is quiet. */
 export function feedSynthesizer(
   soundGraphs: Pick<SoundGraphs, 'openLive'>,
   { tones, gain, semitones, durationMs }: Arrangement,
@@ -27,7 +27,7 @@ export function feedSynthesizer(
   let stopped = false;
 
   function play(graph: LiveGraph) {
-    const songStartsAt = graph.currentTime + (COUNT_IN_MS - fromMs) / 1000;
+    const songStartsAt = graph.currentTime + (LEAD_MS - fromMs) / 1000;
     const output = createLimiter(graph);
     const synthesizer = createSynthesizer(graph, { output, gain, semitones, songStartsAt });
     let next = countStarted(tones, fromMs - 1);

@@ -1,6 +1,6 @@
 import { arrange, MAX_VOICES } from './arrange';
 import { instrumentFor } from './instruments';
-import { createLimiter } from './limiter';
+import { createLimiter } from '../../sound/limiter';
 import { createSynthesizer } from './synthesizer';
 import { createFakeSoundGraphs } from '../../../test/support/fakeSoundGraphs';
 import { onsetsOf, peakOf, pitchOf, rmsOf } from '../../../test/support/measureSound';

@@ -52,7 +52,8 @@ export function createLiveMouth(onVoice: (voice: Voice) => void) {
 
   function hear(samples: Float32Array) {
     const elapsedMs = (samples.length * 1000) / MICROPHONE_RATE;
-    if (powers.push(powerOf(samples)) > LOUDNESS_BUFFERS) powers.shift();
+    powers.push(powerOf(samples));
+    if (powers.length > LOUDNESS_BUFFERS) powers.shift();
     const levelDb = 10 * Math.log10(powers.reduce((sum, power) => sum + power) / powers.length);
     const isVoice = shape.voice >= VOICE_CHANCE;
     const jaw = followJaw(levelDb, elapsedMs, isVoice);

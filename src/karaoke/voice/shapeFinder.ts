@@ -31,7 +31,8 @@ export function createShapeFinder(shaper: LiveShaper, onShape: ShapeListener) {
 
   function hear(samples: Float32Array) {
     const latest = samples.subarray(-window.length);
-    window.copyWithin(0, latest.length).set(latest, window.length - latest.length);
+    window.copyWithin(0, latest.length);
+    window.set(latest, window.length - latest.length);
     sinceRunMs += (samples.length * 1000) / MICROPHONE_RATE;
     if (running || sinceRunMs < RUN_EVERY_MS) return;
     sinceRunMs = 0;

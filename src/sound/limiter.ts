@@ -1,4 +1,4 @@
-import type { SoundGraph, SoundNode } from '../../services/soundGraphs';
+import type { SoundGraph, SoundNode } from '../services/soundGraphs';
 
 /** Sound under this level passes unchanged. Above it, peaks are rounded off. */
 const KNEE = 0.7;
