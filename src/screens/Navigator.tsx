@@ -5,7 +5,7 @@ import { Portal } from 'react-native-paper';
 
 import { navigationTheme } from '../ui/theme';
 import { AnalysisScreen } from './analysis/AnalysisScreen';
-import { CalibrationScreen } from './calibration/CalibrationScreen';
+import { SyncScreen } from './sync/SyncScreen';
 import { FaceEditorScreen } from './faceEditor/FaceEditorScreen';
 import { GreetingScreen } from './greeting/GreetingScreen';
 import { HelpScreen } from './help/HelpScreen';
@@ -63,7 +63,7 @@ export function Navigator() {
           <Stack.Screen name="NightOptions" component={NightOptionsScreen} />
           <Stack.Screen name="Night" component={NightScreen} options={PROJECTED} />
           <Stack.Screen name="NightVideo" component={NightVideoScreen} />
-          <Stack.Screen name="Calibration" component={CalibrationScreen} />
+          <Stack.Screen name="Sync" component={SyncScreen} />
           <Stack.Screen name="Karaoke" component={KaraokeScreen} />
           <Stack.Screen name="Unlock" component={UnlockScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -20,7 +20,7 @@ export type Routes = {
   NightOptions: undefined;
   Night: undefined;
   NightVideo: undefined;
-  Calibration: undefined;
+  Sync: undefined;
   Karaoke: { showId?: string } | undefined;
   /** `limit` names the free limit that the user has just met, if any. */
   Unlock: { limit?: 'playback' | 'video' } | undefined;

@@ -11,6 +11,8 @@ interface Props {
   detail?: string;
   icon?: string;
   disabled?: boolean;
+  /** For a row that unfolds. */
+  expanded?: boolean;
   onPress: () => void;
 }
 
@@ -18,13 +20,21 @@ interface Props {
  * A line that looks like a field and can be tapped anywhere. Its button lies under the words,
  * because a screen reader can't reach a help button that is inside another button.
  */
-export function ActionRow({ help, detail, icon = 'chevron-right', disabled, onPress }: Props) {
+export function ActionRow({
+  help,
+  detail,
+  icon = 'chevron-right',
+  disabled,
+  expanded,
+  onPress,
+}: Props) {
   return (
     <View style={styles.row}>
       <Tappable
         borderless
         role="button"
         aria-label={detail ? `${help.title}, ${detail}` : help.title}
+        aria-expanded={expanded}
         disabled={disabled}
         onPress={onPress}
         style={styles.button}

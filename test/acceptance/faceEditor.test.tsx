@@ -123,6 +123,7 @@ describe('with a porch', () => {
 
   test("carving a show's own faces leaves the projected porch as it is", async () => {
     await openShow({ pumpkinCount: 6, porch: porchOf(3) });
+    await press(/^More,/);
     const ownFaces = await screen.findByRole('switch', { name: 'Own faces for videos' });
     await act(async () => fireEvent(ownFaces, 'valueChange', true));
 

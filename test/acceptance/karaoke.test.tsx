@@ -13,6 +13,11 @@ import { stagePoses, stageScene } from '../support/stagePoses';
 const openKaraoke = () => openListening('Karaoke');
 const openMouths = () => stagePoses().map(({ mouth }) => mouth.viseme !== 'rest');
 
+async function chooseMode(mode) {
+  await press(/^More,/);
+  await press(mode, 'radio');
+}
+
 async function recordTake() {
   const services = await openKaraoke();
   await press('Sing');
@@ -48,7 +53,7 @@ describe('with the microphone denied', () => {
 
 test("the pumpkins take turns at the singer's pauses", async () => {
   const services = await openKaraoke();
-  await press('Turns', 'radio');
+  await chooseMode('Turns');
 
   await sing(services);
   expect(openMouths()).toEqual([true, false, false]);
@@ -58,7 +63,7 @@ test("the pumpkins take turns at the singer's pauses", async () => {
 
 test('the projected pumpkins follow the voice too', async () => {
   const services = await openKaraoke();
-  await press('Together', 'radio');
+  await chooseMode('Together');
   await press('Projector');
 
   await sing(services);
@@ -71,7 +76,7 @@ test('karaoke lights the whole porch, and a pumpkin with no part listens', async
   await seedShow(services, { durationMs: 500, porch: porchOf(4) });
   await launchApp(services);
   await press('Karaoke');
-  await press('Together', 'radio');
+  await chooseMode('Together');
   await press('Decrease Singers');
   await press('Projector');
 
@@ -169,7 +174,7 @@ describe('the recording', () => {
     await makeVideo();
     await press('Back');
 
-    await press('Together', 'radio');
+    await chooseMode('Together');
     await makeVideo();
 
     expect((await openLibrary(services)).shows.all()).toMatchObject([{ shareMode: 'together' }]);

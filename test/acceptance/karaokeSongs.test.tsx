@@ -42,6 +42,7 @@ describe('Sing this', () => {
     await library.saved();
     await launchApp(services);
     await press(`Open ${show.name}`);
+    await press(/^More,/);
     await press('Sing this');
     await screen.findByRole('button', { name: 'Sing', disabled: false });
   });
@@ -120,7 +121,7 @@ test("words that aren't Unicode are shown once their encoding is chosen", async 
 
 test('a MIDI file with no words says so, and takes them from an .lrc file', async () => {
   const services = await openFile('Bare.mid', midiFile([[note(0, 4000)]]));
-  await screen.findByText(/This MIDI file has no words/);
+  await screen.findByText('No words');
   services.picker.willPick('Bare.lrc', '[00:00.50]Boo hoo');
 
   await press('Add words');

@@ -21,6 +21,7 @@ test('without lyrics, a phrase can be given to any pumpkin', async () => {
 test('nobody sings a muted phrase', async () => {
   const { services } = await openLyrics({ shareMode: 'together' });
 
+  await press('Play from Phrase 1');
   await press('Mute Phrase 1');
 
   expect(await singersFrom('Phrase 1', services)).toEqual([]);
@@ -44,11 +45,22 @@ test('a split phrase can be joined again', async () => {
 });
 
 test('splitting between phrases says where the playhead must be', async () => {
-  await openLyrics();
+  const { services } = await openLyrics();
+  await press('Play from Phrase 1');
+  await listenFor(services, 2500);
 
   await press('Split at the playhead');
 
   expect(await screen.findByText(/into the middle of a phrase/)).toBeOnTheScreen();
+});
+
+test("undoing a split of the last phrase closes the second half's panel", async () => {
+  const { services } = await openLyrics({ phrases: [{ startMs: 1000, endMs: 3000 }] });
+  await splitFirstPhrase(services);
+
+  await press('Undo');
+
+  expect(screen.getByLabelText('Paste words')).toBeOnTheScreen();
 });
 
 test('undo takes back only the last change', async () => {

@@ -35,14 +35,15 @@ async function startHeldVideo() {
   return { services, encoder: await held };
 }
 
-function tap(label, times) {
+async function stepRange(label, times) {
+  await press(/^More,/);
   for (let count = 0; count < times; count++) fireEvent.press(screen.getByLabelText(label));
 }
 
 test('the range starts just before the first singing', async () => {
   await openRender({ durationMs: 30_000, phrases: [{ startMs: 12_500, endMs: 15_000 }] });
 
-  expect(screen.getByLabelText('Start: 0:11')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Start handle')).toHaveAccessibilityValue({ text: '0:11' });
 });
 
 test('a range that ends with the song plays again from its own start', async () => {
@@ -63,19 +64,21 @@ test('a range that ends with the song plays again from its own start', async () 
 test('a title is remembered with its show', async () => {
   await openShow();
   await press('Render');
+  await press(/^More,/);
   await press('Title, None');
   fireEvent.changeText(await screen.findByLabelText('Your words'), 'Boo, Grandma!');
   await press('Done');
   await press('Back');
 
   await press('Render');
+  await press(/^More,/);
 
   expect(await screen.findByLabelText('Title, Boo, Grandma!')).toBeOnTheScreen();
 });
 
 test('the preview stops at the end of the range', async () => {
   const services = await openRender({ durationMs: 10_000 });
-  tap('Decrease End', 8);
+  await stepRange('Decrease End', 8);
 
   await press('Play');
   await listenFor(services, 3000);
@@ -85,7 +88,7 @@ test('the preview stops at the end of the range', async () => {
 
 test('the free version refuses a 60-second video', async () => {
   await openRender(UNSUNG);
-  tap('Increase End', 15);
+  await stepRange('Increase End', 15);
   expect(screen.getByText('1:00 long')).toBeOnTheScreen();
 
   await press('Make video');
@@ -96,7 +99,7 @@ test('the free version refuses a 60-second video', async () => {
 
 test('a free 40-second video is 720p with a watermark', async () => {
   await openRender(UNSUNG);
-  tap('Decrease End', 5);
+  await stepRange('Decrease End', 5);
 
   await press('Make video');
 
@@ -120,7 +123,7 @@ test('after buying, a 1080p video has no watermark', async () => {
 
 test('unlocking from the prompt about length also brings 1080p', async () => {
   await openRender(UNSUNG);
-  tap('Increase End', 1);
+  await stepRange('Increase End', 1);
   await press('Make video');
 
   await press('Unlock');

@@ -18,11 +18,22 @@ test('an edit is still there at the next launch, without being saved by hand', a
 test('a show can be renamed without leaving its editor', async () => {
   await openShow();
 
+  await press(/^More,/);
   await press('Rename');
   fireEvent.changeText(screen.getByLabelText('Show name'), 'Front Porch');
   await press('Save');
 
   expect(screen.getByText('Front Porch')).toBeOnTheScreen();
+});
+
+test('Energy waits under More', async () => {
+  await openShow();
+  await screen.findByText('Who sings');
+  expect(screen.queryByText('Energy')).toBeNull();
+
+  await press(/^More,/);
+
+  expect(screen.getByText('Energy')).toBeOnTheScreen();
 });
 
 test('a seventh pumpkin cannot be added', async () => {

@@ -106,8 +106,7 @@ test("a library that can't be read is explained in a screen that fits", async ()
 test('the Show Editor, Start and end, and the Face Editor fit', async () => {
   await launchCrowded();
 
-  await tapThrough(OPEN);
-  await expectToFitOnceShown('Who sings');
+  await expectToFitAfter(OPEN, /^More,/);
   await expectToFitAfter(/^Start and end,/);
   await expectToFitAfter('Done', 'Edit pumpkin 1');
 });
@@ -118,7 +117,8 @@ test('Lyrics fits, with phrases and with lines', async () => {
 
   await tapThrough(OPEN, /^Lyrics/);
   await expectToFitOnceShown('Who sings what');
-  await expectToFitAfter('Open file', 'Line 1: pumpkin 3');
+  await expectToFitAfter('Play from Phrase 1', 'Pause');
+  await expectToFitAfter('Close', 'Open file', 'Line 1: pumpkin 3');
   await expectToFitAfter("Edit this line's words");
   await expectToFitAfter('Cancel', 'Lyrics options');
   await expectToFitAfter('Move all lines');
@@ -152,7 +152,8 @@ test('Render and its dialog fit', async () => {
   await launchCrowded();
 
   await tapThrough(OPEN, 'Render');
-  await expectToFitOnceShown('Make video');
+  await screen.findByText('Make video');
+  await expectToFitAfter(/^More, Title/);
   await expectToFitAfter(/^Names,/);
 });
 
@@ -204,7 +205,7 @@ test('Karaoke fits before, during and after a take', async () => {
   });
 
   await expectToFitAfter(OPTIONS, 'Sing this', 'Add a song');
-  await expectToFitAfter(NAME);
+  await expectToFitAfter(NAME, /^More,/);
   await expectToFitAfter('Sing');
   await sing(services);
   await expectToFitAfter('Pause');

@@ -25,9 +25,8 @@ interface Props {
   onChange: (changes: Partial<Cast>) => void;
 }
 
-/** How many pumpkins sing, how they share the song, and how much they move. */
+/** How many pumpkins sing, and how they share the song. */
 export function CastFields({ cast, onChange }: Props) {
-  const hasPorch = usePorchPumpkins() !== null;
   const onPorch = usePorchFor(cast)?.faces.length;
   const most = onPorch ?? MAX_PUMPKINS;
   return (
@@ -46,6 +45,16 @@ export function CastFields({ cast, onChange }: Props) {
         value={cast.shareMode}
         onChange={(shareMode) => onChange({ shareMode })}
       />
+    </>
+  );
+}
+
+/** The rest of a cast's settings, which go under More. */
+export function MoreCastFields({ cast, onChange }: Props) {
+  const hasPorch = usePorchPumpkins() !== null;
+
+  return (
+    <>
       <ChoiceField
         help={CAST_HELP.energy}
         choices={ENERGIES}

@@ -24,7 +24,7 @@ const SITTER: Face = {
   mouthStyle: 'wobbly',
 };
 
-const EYES: Crop = { centerY: -46, width: 192, height: 144, glow: 0.4 };
+const EYES: Crop = { centerY: -52, width: 192, height: 144, glow: 0.4 };
 const NOSE: Crop = { centerY: 0, width: 48, height: 36, glow: 0.2 };
 const MOUTH: Crop = { centerY: 53, width: 164, height: 123, glow: 0.4 };
 

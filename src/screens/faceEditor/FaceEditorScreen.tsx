@@ -46,7 +46,8 @@ function FaceEditor({ show, number, onPressFace }: Props) {
         <>
           {hasPorch && (
             <Note icon="movie-open-outline">
-              This face is only for videos. To carve your porch, turn off “Own faces for videos”.
+              This face is only for videos. To carve your porch, go back and turn off “Own faces for
+              videos”, under More.
             </Note>
           )}
           <CarvingFields face={pumpkin.face} onChange={(face) => edit({ face })} />

@@ -5,7 +5,7 @@ import { TIMELINE_HELP } from '../../components/timeline/help';
 import { MAKING_HELP } from '../../components/video/help';
 import type { HelpTopic } from '../../ui/HelpButton';
 import { ANALYSIS_HELP } from '../analysis/help';
-import { CALIBRATION_HELP } from '../calibration/help';
+import { SYNC_HELP } from '../sync/help';
 import { FACE_HELP } from '../faceEditor/help';
 import { GREETING_HELP } from '../greeting/help';
 import { KARAOKE_HELP } from '../karaoke/help';
@@ -37,7 +37,7 @@ export const HELP_INDEX = [
   chapter('Editing a show', 'tune-variant', CAST_HELP, TIMELINE_HELP, EDITOR_HELP, TRIM_HELP),
   chapter('Carving faces', 'halloween', FACE_HELP),
   chapter('Lyrics', 'script-text-outline', LYRICS_HELP),
-  chapter('Projecting', 'projector', PROJECTOR_HELP, CALIBRATION_HELP),
+  chapter('Projecting', 'projector', PROJECTOR_HELP, SYNC_HELP),
   chapter('The playlist', 'playlist-music', PLAYLIST_HELP, NIGHT_OPTIONS_HELP),
   chapter('Karaoke and greetings', 'microphone-variant', KARAOKE_HELP, GREETING_HELP, LIVE_HELP),
   chapter('Videos', 'movie-open-outline', RENDER_HELP, MAKING_HELP, NIGHT_VIDEO_HELP, VIDEO_HELP),

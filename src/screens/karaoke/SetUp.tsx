@@ -6,13 +6,15 @@ import { SongsField } from './SongsField';
 import { WordsField } from './WordsField';
 import { useApp } from '../../components/app/useApp';
 import { useSingle } from '../../components/app/useStored';
-import { CastFields } from '../../components/cast/CastFields';
+import { CastFields, MoreCastFields } from '../../components/cast/CastFields';
 import { LevelMeter } from '../../components/live/LevelMeter';
 import { LiveStage } from '../../components/live/LiveStage';
 import { MicrophoneNote } from '../../components/live/MicrophoneProblems';
 import { FreeTimeLeft } from '../../components/playback/FreeTimeLeft';
 import { KARAOKE_MINUTE } from '../../playback/freeMinutes';
+import type { Cast } from '../../show/newShow';
 import { HelpButton } from '../../ui/HelpButton';
+import { More } from '../../ui/More';
 import { Note } from '../../ui/Note';
 import { RoundButton } from '../../ui/RoundButton';
 import { Screen } from '../../ui/Screen';
@@ -29,6 +31,7 @@ export function SetUp({ onProject, onMakeVideo, ...view }: Props) {
   const { cast, face, singAlong, askFirst } = view;
   const { party } = useApp();
   const [song] = useSingle(party.queue);
+  const changeCast = (changes: Partial<Cast>) => party.changeCast({ ...cast, ...changes });
 
   return (
     <Screen
@@ -46,12 +49,13 @@ export function SetUp({ onProject, onMakeVideo, ...view }: Props) {
       <LevelMeter face={face} singAlong={singAlong} />
       <MicrophoneNote status={view.microphone} />
       <SongsField askFirst={askFirst} />
+      <Note icon="headphones">Wear headphones to avoid feedback.</Note>
       {song && <BackingField song={song} askFirst={askFirst} />}
       {song && <WordsField song={song} lines={view.lines} singAlong={singAlong} />}
-      <Note icon="headphones">
-        Wear headphones to avoid feedback, so the pumpkins hear only you.
-      </Note>
-      <CastFields cast={cast} onChange={(changes) => party.changeCast({ ...cast, ...changes })} />
+      <More help={KARAOKE_HELP.more} detail="Pumpkins and energy">
+        <CastFields cast={cast} onChange={changeCast} />
+        <MoreCastFields cast={cast} onChange={changeCast} />
+      </More>
     </Screen>
   );
 }

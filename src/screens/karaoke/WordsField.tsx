@@ -5,28 +5,19 @@ import { KARAOKE_HELP } from './help';
 import type { KaraokeView } from './karaokeView';
 import { Teleprompter } from './Teleprompter';
 import { useApp } from '../../components/app/useApp';
-import { useSingle } from '../../components/app/useStored';
 import { LyricsPickerPrompt } from '../../components/lyrics/LyricsPickerPrompt';
 import { useLyricsPicker } from '../../components/lyrics/useLyricsPicker';
 import type { QueuedSong } from '../../karaoke/party/songQueue';
 import { requireTimedLyrics } from '../../lyrics/lyricsFile';
 import { ActionButton } from '../../ui/ActionButton';
 import { Field } from '../../ui/Field';
-import { Note } from '../../ui/Note';
-import { SwitchField } from '../../ui/SwitchField';
 import type { Navigation } from '../routes';
-
-const NO_WORDS = {
-  show: 'This song has no words yet. Add them, and they light up as they are due.',
-  midi: 'This MIDI file has no words. You can add them from a timed lyrics file.',
-};
 
 type Props = Pick<KaraokeView, 'lines' | 'singAlong'> & { song: QueuedSong };
 
 export function WordsField({ song, lines, singAlong }: Props) {
   const { party } = useApp();
   const navigation = useNavigation<Navigation>();
-  const { projectsWords } = useSingle(party);
   const picker = useLyricsPicker((source) =>
     party.queue.addLyrics(song.id, requireTimedLyrics(source)),
   );
@@ -44,19 +35,10 @@ export function WordsField({ song, lines, singAlong }: Props) {
         help={KARAOKE_HELP.words}
         trailing={<ActionButton icon="text" label={label} onPress={addWords} />}
       />
-      {hasWords ? (
-        <>
-          <View style={styles.words}>
-            <Teleprompter lines={lines} singAlong={singAlong} />
-          </View>
-          <SwitchField
-            help={KARAOKE_HELP.projectedWords}
-            value={projectsWords}
-            onChange={party.projectWords}
-          />
-        </>
-      ) : (
-        <Note icon="text">{NO_WORDS[song.kind]}</Note>
+      {hasWords && (
+        <View style={styles.words}>
+          <Teleprompter lines={lines} singAlong={singAlong} />
+        </View>
       )}
       <LyricsPickerPrompt picker={picker} />
     </>

@@ -19,13 +19,13 @@ export const KARAOKE_HELP = {
     title: 'Words',
     body: "They light up as they are due, and dots count you in after a break. A show's words can be pasted, and the app times them. A MIDI file brings its own, or takes them from a timed lyrics file (.lrc, .srt or .vtt).",
   },
-  projectedWords: {
-    title: 'Words on the projector',
-    body: 'Turn this on when the projector view goes to a television. Leave it off for real pumpkins, so that only the faces are lit.',
+  more: {
+    title: 'More',
+    body: 'How many pumpkins mouth your voice, how they share it, and their energy. A show brings its own, and a change here leaves the show as it is.',
   },
   projector: {
     title: 'Karaoke on a projector',
-    body: 'Fills the screen with the faces on black, aligned as on your porch. They go on following your voice. Tap the screen for the controls, and for Show words.',
+    body: 'Fills the screen with the faces on black, aligned as on your porch. They go on following your voice. Tap the screen for the controls.\n\nShow words is for a television. Leave it off for real pumpkins, so that only the faces are lit.',
   },
   makeVideo: {
     title: 'Make video',

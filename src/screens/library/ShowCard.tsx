@@ -13,6 +13,7 @@ import { formatTime } from '../../lib/formatTime';
 import { showName } from '../../show/names';
 import type { Show } from '../../show/show';
 import type { Song } from '../../show/song';
+import type { Staging } from '../../stage/staging';
 import { RoundButton } from '../../ui/RoundButton';
 import { Tappable } from '../../ui/Tappable';
 import { colors, space, TOUCH_SIZE } from '../../ui/theme';
@@ -27,9 +28,13 @@ interface Props {
   onAction: (action: ShowAction, show: Show) => void;
 }
 
+function describeCast({ partCount, faces }: Staging): string {
+  if (partCount < faces.length) return `${partCount} of ${faces.length} pumpkins`;
+  return partCount === 1 ? '1 pumpkin' : `${partCount} pumpkins`;
+}
+
 /** The lines under a show's name. They give the song's title only where the name doesn't. */
-function detailsOf(show: Show, song: Song | undefined, partCount: number): string[] {
-  const pumpkins = partCount === 1 ? '1 pumpkin' : `${partCount} pumpkins`;
+function detailsOf(show: Show, song: Song | undefined, pumpkins: string): string[] {
   if (!song) return [pumpkins];
   const title = show.name.startsWith(showName(song.title)) ? '' : song.title;
   return [
@@ -47,7 +52,7 @@ export const ShowCard = memo(function ShowCard({ show, color, onAction }: Props)
   const staging = useStaging(show);
   // A name that was cut from a long title would stop in the middle of a word.
   const name = song && show.name === showName(song.title) ? song.title : show.name;
-  const details = detailsOf(show, song, staging.partCount);
+  const details = detailsOf(show, song, describeCast(staging));
 
   function analyze() {
     void analyses.analyze(show.songId);

@@ -2,21 +2,27 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { colors, MAX_LABEL_SCALE, space } from '../../ui/theme';
+import { useSideways } from '../../ui/useSideways';
 
+/** Held sideways it is shorter, which keeps the buttons under it in view. */
 export function Welcome() {
+  const sideways = useSideways();
+
   return (
     <View style={styles.welcome}>
       <Text
-        variant="headlineMedium"
+        variant={sideways ? 'headlineSmall' : 'headlineMedium'}
         role="heading"
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
         style={styles.title}
       >
         Make your first singing pumpkin show
       </Text>
-      <Text variant="bodyLarge" style={styles.message}>
-        Pick a song, and the pumpkins sing it.
-      </Text>
+      {!sideways && (
+        <Text variant="bodyLarge" style={styles.message}>
+          Pick a song, and the pumpkins sing it.
+        </Text>
+      )}
     </View>
   );
 }

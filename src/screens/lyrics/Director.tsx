@@ -1,25 +1,25 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LYRICS_HELP } from './help';
 import { LineList } from './LineList';
 import { LinePanel } from './LinePanel';
 import { LyricsOptions } from './LyricsOptions';
+import { Panel } from './Panel';
 import { PhraseList } from './PhraseList';
-import { Splitter } from './Splitter';
-import { describeShift, TimingPanel } from './TimingPanel';
+import { PhrasePanel } from './PhrasePanel';
+import { describeShift, TimeStepper } from './TimeStepper';
 import type { Directing } from './useDirecting';
 import type { Playback } from '../../components/playback/usePlayback';
 import { ShowStage } from '../../components/stage/ShowStage';
 import { Transport } from '../../components/timeline/Transport';
 import type { ScoredShow } from '../../playback/showOnStage';
-import { splitPhrase } from '../../show/phraseEdits';
+import { directPhrases } from '../../show/phraseEdits';
 import { ActionButton } from '../../ui/ActionButton';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
 import { Field } from '../../ui/Field';
 import { HelpButton } from '../../ui/HelpButton';
-import { useNotify } from '../../ui/Notices';
 import { RoundButton } from '../../ui/RoundButton';
 import { Screen } from '../../ui/Screen';
 import { colors, radius } from '../../ui/theme';
@@ -46,17 +46,16 @@ export function Director({ scored, playback, directing, onType, onPick }: Props)
   const { direction, direct, ...history } = directing;
   const { lyrics, phraseEdits } = direction;
   const { width, height } = useWindowDimensions();
-  const notify = useNotify();
   const [tab, setTab] = useState<Tab>('lines');
-  /** The number of the line whose timing is being corrected, or all of them. */
-  const [selected, setSelected] = useState<number | 'all' | null>(null);
+  // By number, what each list's panel is correcting.
+  const [line, selectLine] = useState<number | 'all' | null>(null);
+  const [phrase, selectPhrase] = useState<number | null>(null);
   const listsLines = lyrics !== null && tab === 'lines';
-
-  function splitAt(tMs: number) {
-    const edits = splitPhrase(analysis.phrases, phraseEdits, tMs);
-    if (edits) direct({ phraseEdits: edits });
-    else notify('Move the playhead into the middle of a phrase to split it.');
-  }
+  const phrases = useMemo(
+    () => directPhrases(analysis.phrases, phraseEdits),
+    [analysis, phraseEdits],
+  );
+  const timeline = { playback, analysis, cues };
 
   const actions = (
     <>
@@ -79,7 +78,7 @@ export function Director({ scored, playback, directing, onType, onPick }: Props)
         <LyricsOptions
           scored={scored}
           lyrics={lyrics}
-          onShift={() => setSelected('all')}
+          onShift={() => selectLine('all')}
           onType={onType}
           onPick={onPick}
           onRemove={() => direct({ lyrics: null })}
@@ -90,15 +89,12 @@ export function Director({ scored, playback, directing, onType, onPick }: Props)
 
   const stage = (
     <>
-      <View style={styles.wings}>
+      <View style={styles.backdrop}>
         <View style={[styles.stage, { maxWidth: Math.max(width, height) * STAGE_WIDTH_SHARE }]}>
           <ShowStage show={show} score={score} clock={playback.clock} />
         </View>
       </View>
-      <Transport playback={playback} analysis={analysis} cues={cues} />
-      {!listsLines && cues.length > 0 && (
-        <Splitter playback={playback} analysis={analysis} cues={cues} onSplit={splitAt} />
-      )}
+      <Transport main={lyrics !== null || phrase !== null} {...timeline} />
     </>
   );
 
@@ -109,31 +105,47 @@ export function Director({ scored, playback, directing, onType, onPick }: Props)
   );
 
   function footer() {
-    if (!lyrics) {
+    if (listsLines && line === 'all') {
       return (
-        <ButtonRow>
-          <ActionButton emphasis="main" label="Paste words" onPress={onType} />
-          <ActionButton label="Open file" help={LYRICS_HELP.file} onPress={onPick} />
-        </ButtonRow>
+        <Panel title="All lines" help={LYRICS_HELP.timing} onClose={() => selectLine(null)}>
+          <TimeStepper
+            name="all lines"
+            value={describeShift(lyrics.shiftMs)}
+            onMove={(byMs) => direct({ lyrics: { ...lyrics, shiftMs: lyrics.shiftMs + byMs } })}
+          />
+        </Panel>
       );
     }
-    if (!listsLines || selected === null) return null;
-    return selected === 'all' ? (
-      <TimingPanel
-        title="All lines"
-        help={LYRICS_HELP.timing}
-        value={describeShift(lyrics.shiftMs)}
-        onMove={(byMs) => direct({ lyrics: { ...lyrics, shiftMs: lyrics.shiftMs + byMs } })}
-        onClose={() => setSelected(null)}
-      />
-    ) : (
-      <LinePanel
-        lyrics={lyrics}
-        number={selected}
-        onChange={(changed) => direct({ lyrics: changed })}
-        onSeek={playback.seek}
-        onClose={() => setSelected(null)}
-      />
+    if (listsLines && typeof line === 'number') {
+      return (
+        <LinePanel
+          lyrics={lyrics}
+          number={line}
+          onChange={(changed) => direct({ lyrics: changed })}
+          onSeek={playback.seek}
+          onClose={() => selectLine(null)}
+        />
+      );
+    }
+    // Undoing a split can take the selected phrase away.
+    if (!listsLines && phrase !== null && phrase <= phrases.length) {
+      return (
+        <PhrasePanel
+          {...timeline}
+          phrases={phrases}
+          edits={phraseEdits}
+          number={phrase}
+          onChange={(changed) => direct({ phraseEdits: changed })}
+          onSelect={selectPhrase}
+        />
+      );
+    }
+    if (lyrics) return null;
+    return (
+      <ButtonRow>
+        <ActionButton emphasis="main" label="Paste words" onPress={onType} />
+        <ActionButton label="Open file" help={LYRICS_HELP.file} onPress={onPick} />
+      </ButtonRow>
     );
   }
 
@@ -145,15 +157,17 @@ export function Director({ scored, playback, directing, onType, onPick }: Props)
           lyrics={lyrics}
           rehearsal={rehearsal}
           header={header}
-          selected={selected === 'all' ? null : selected}
-          onSelect={setSelected}
+          selected={line === 'all' ? null : line}
+          onSelect={selectLine}
         />
       ) : (
         <PhraseList
-          phrases={analysis.phrases}
+          phrases={phrases}
           edits={phraseEdits}
           rehearsal={rehearsal}
           header={header}
+          selected={phrase}
+          onSelect={selectPhrase}
         />
       )}
     </Screen>
@@ -161,6 +175,6 @@ export function Director({ scored, playback, directing, onType, onPick }: Props)
 }
 
 const styles = StyleSheet.create({
-  wings: { alignItems: 'center', borderRadius: radius.large, backgroundColor: colors.stage },
+  backdrop: { alignItems: 'center', borderRadius: radius.large, backgroundColor: colors.stage },
   stage: { width: '100%' },
 });

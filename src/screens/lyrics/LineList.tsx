@@ -1,48 +1,32 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 
-import { PartList, type RowProps } from './PartList';
+import { type ListProps, PartList, type RowProps } from './PartList';
 import { PartRow } from './PartRow';
-import type { Rehearsal } from './rehearsal';
 import { assignLines } from '../../lyrics/lineEdits';
 import { type SungLine, sungLines } from '../../lyrics/lines';
 import type { Lyrics } from '../../show/direction';
 import { Note } from '../../ui/Note';
 
-interface Selection {
+interface Props extends ListProps {
   lyrics: Lyrics;
-  /** The number of the line that is being corrected. */
-  selected: number | null;
-  onSelect: (number: number) => void;
 }
 
-interface Props extends Selection {
-  rehearsal: Rehearsal;
-  header: ReactElement;
-}
-
-export function LineList({ lyrics, rehearsal, header, ...selection }: Props) {
+export function LineList({ lyrics, ...list }: Props) {
   const lines = useMemo(() => sungLines(lyrics), [lyrics]);
   const unsung = lyrics.unsung?.join('\n');
   const leftOut = <Note icon="playlist-remove">{`Left out:\n${unsung}`}</Note>;
   return (
     <PartList
+      {...list}
       parts={lines}
-      rehearsal={rehearsal}
-      header={header}
       footer={unsung ? leftOut : undefined}
-      renderRow={(row) => <LineRow {...row} {...selection} lyrics={lyrics} />}
+      renderRow={(row) => <LineRow {...row} lyrics={lyrics} />}
     />
   );
 }
 
-const LineRow = memo(function LineRow({
-  number,
-  lyrics,
-  selected,
-  onSelect,
-  ...row
-}: RowProps<SungLine> & Selection) {
-  const { part: line, rehearsal } = row;
+const LineRow = memo(function LineRow({ lyrics, ...row }: RowProps<SungLine> & { lyrics: Lyrics }) {
+  const { part: line, number, rehearsal, onSelect } = row;
   const [words = '', ...translations] = line.texts;
 
   function assign(singers: number[]) {
@@ -57,8 +41,6 @@ const LineRow = memo(function LineRow({
       words={words}
       aside={words === '' ? 'No words' : translations.join('\n')}
       unsure={line.lead?.unsure}
-      selected={number === selected}
-      onPlay={() => onSelect(number)}
       onAssign={assign}
     />
   );

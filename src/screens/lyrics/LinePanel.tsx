@@ -2,9 +2,10 @@ import { useState } from 'react';
 
 import { formatStart } from './formatSeconds';
 import { LYRICS_HELP } from './help';
+import { Panel } from './Panel';
 import { RewordPrompt } from './RewordPrompt';
 import { RowAction } from './RowAction';
-import { TimingPanel } from './TimingPanel';
+import { TimeStepper } from './TimeStepper';
 import { assignLines, moveLineStart, repeatsOf } from '../../lyrics/lineEdits';
 import { sungLines } from '../../lyrics/lines';
 import type { Lyrics } from '../../show/direction';
@@ -40,14 +41,8 @@ export function LinePanel({ lyrics, number, onChange, onSeek, onClose }: Props) 
     onChange(assignLines(lyrics, startsMs, singers));
   }
 
-  return (
-    <TimingPanel
-      title={`Line ${number}`}
-      help={LYRICS_HELP.line}
-      value={`Starts ${formatStart(startMs)}`}
-      onMove={move}
-      onClose={onClose}
-    >
+  const buttons = (
+    <>
       {alike.some((other) => !sameSingers(other.singers, singers)) && (
         <RowAction
           text={alike.length === 2 ? 'Use for both' : `Use for all ${alike.length}`}
@@ -57,6 +52,12 @@ export function LinePanel({ lyrics, number, onChange, onSeek, onClose }: Props) 
         />
       )}
       <RowAction text="Edit" label="Edit this line's words" onPress={() => setRewording(true)} />
+    </>
+  );
+
+  return (
+    <Panel title={`Line ${number}`} help={LYRICS_HELP.line} buttons={buttons} onClose={onClose}>
+      <TimeStepper name={`line ${number}`} value={`Starts ${formatStart(startMs)}`} onMove={move} />
       {rewording && (
         <RewordPrompt
           lyrics={lyrics}
@@ -65,6 +66,6 @@ export function LinePanel({ lyrics, number, onChange, onSeek, onClose }: Props) 
           onDismiss={() => setRewording(false)}
         />
       )}
-    </TimingPanel>
+    </Panel>
   );
 }

@@ -13,19 +13,25 @@ const HANDS_OFF_MS = 4000;
 /** While scrubbing, the list waits this long for the playhead to settle. */
 const SETTLE_MS = 250;
 
-export interface RowProps<Part> {
+export interface ListProps {
+  rehearsal: Rehearsal;
+  header: ReactElement;
+  /** The number of the row whose panel is open. */
+  selected: number | null;
+  onSelect: (number: number) => void;
+}
+
+export interface RowProps<Part> extends Pick<ListProps, 'rehearsal' | 'onSelect'> {
   part: Part;
   /** Counted from 1. */
   number: number;
   /** Whether the playhead is in it. */
   current: boolean;
-  rehearsal: Rehearsal;
+  selected: boolean;
 }
 
-interface Props<Part> {
+interface Props<Part> extends ListProps {
   parts: readonly Part[];
-  rehearsal: Rehearsal;
-  header: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
   renderRow: (row: RowProps<Part>) => ReactElement;
@@ -36,6 +42,8 @@ export function PartList<Part extends Span>({
   parts,
   rehearsal,
   header,
+  selected,
+  onSelect,
   footer,
   empty,
   renderRow,
@@ -67,7 +75,14 @@ export function PartList<Part extends Span>({
       ref={list}
       data={parts}
       renderItem={({ item, index }) =>
-        renderRow({ part: item, number: index + 1, current: item === current, rehearsal })
+        renderRow({
+          part: item,
+          number: index + 1,
+          current: item === current,
+          selected: index + 1 === selected,
+          rehearsal,
+          onSelect,
+        })
       }
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
@@ -13,35 +12,20 @@ import { Tappable } from '../../ui/Tappable';
 import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
 import { useLargeText } from '../../ui/useLargeText';
 
-interface Props extends Omit<RowProps<Span & { singers: number[] }>, 'number'> {
+interface Props extends RowProps<Span & { singers: number[] }> {
   /** What a screen reader calls it: "Line 3". */
   name: string;
   words: string;
   /** Quieter text after the words, such as a translation. */
   aside: string;
   unsure?: boolean;
-  selected?: boolean;
-  onPlay?: () => void;
   /** Left out for a part that can't be given to anyone. */
   onAssign?: (singers: number[]) => void;
-  /** Buttons after the words. */
-  children?: ReactNode;
 }
 
 /** A lyric line or a phrase: tap it to hear it, and choose who sings it. */
-export function PartRow({
-  name,
-  part,
-  words,
-  aside,
-  current,
-  rehearsal,
-  unsure,
-  selected,
-  onPlay,
-  onAssign,
-  children,
-}: Props) {
+export function PartRow({ name, words, aside, unsure, onAssign, ...row }: Props) {
+  const { part, number, current, selected, rehearsal, onSelect } = row;
   const { cues, pumpkinCount, playback } = rehearsal;
   const largeText = useLargeText();
   const time = formatStart(part.startMs);
@@ -50,7 +34,7 @@ export function PartRow({
   function playFromHere() {
     playback.seek(part.startMs);
     playback.play();
-    onPlay?.();
+    onSelect(number);
   }
 
   return (
@@ -83,7 +67,6 @@ export function PartRow({
             )}
           </View>
         </Tappable>
-        {children}
         {onAssign && (
           <SingerToggles
             name={name}

@@ -1,34 +1,24 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo } from 'react';
 
 import { formatSeconds } from './formatSeconds';
-import { PartList, type RowProps } from './PartList';
+import { type ListProps, PartList, type RowProps } from './PartList';
 import { PartRow } from './PartRow';
-import type { Rehearsal } from './rehearsal';
-import { RowAction } from './RowAction';
 import type { Phrase } from '../../analysis/types';
 import type { PhraseEdit } from '../../show/direction';
-import {
-  type DirectedPhrase,
-  directPhrases,
-  editPhrase,
-  joinPhrases,
-} from '../../show/phraseEdits';
+import { type DirectedPhrase, editPhrase } from '../../show/phraseEdits';
 import { Explanation } from '../../ui/Explanation';
 
-interface Props {
-  phrases: Phrase[];
+interface Props extends ListProps {
+  phrases: DirectedPhrase[];
   edits: PhraseEdit[];
-  rehearsal: Rehearsal;
-  header: ReactElement;
 }
 
 export function PhraseList({ phrases, edits, ...list }: Props) {
-  const directed = useMemo(() => directPhrases(phrases, edits), [phrases, edits]);
   return (
     <PartList
       {...list}
-      parts={directed}
-      renderRow={(row) => <PhraseRow {...row} edits={edits} previous={directed[row.number - 2]} />}
+      parts={phrases}
+      renderRow={(row) => <PhraseRow {...row} edits={edits} />}
       empty={
         <Explanation
           icon="microphone-off"
@@ -41,37 +31,24 @@ export function PhraseList({ phrases, edits, ...list }: Props) {
 }
 
 const PhraseRow = memo(function PhraseRow({
-  number,
   edits,
-  previous,
   ...row
-}: RowProps<DirectedPhrase> & { edits: PhraseEdit[]; previous?: DirectedPhrase }) {
-  const { part: phrase, rehearsal } = row;
-  const { startMs, endMs, voiceCount, muted, splitOff } = phrase;
-  const name = `Phrase ${number}`;
-  const length = formatSeconds(endMs - startMs);
-  const muting = muted ? 'Unmute' : 'Mute';
-  const edit = (changes: Partial<PhraseEdit>) =>
-    rehearsal.direct({ phraseEdits: editPhrase(edits, { ...phrase, ...changes }) });
-  const join = (first: DirectedPhrase) =>
-    rehearsal.direct({ phraseEdits: joinPhrases(edits, first, phrase) });
+}: RowProps<DirectedPhrase> & { edits: PhraseEdit[] }) {
+  const { part: phrase, number, rehearsal } = row;
+  const voices = phrase.voiceCount > 1 ? 'Several voices' : 'One voice';
+  const length = formatSeconds(phrase.endMs - phrase.startMs);
+
+  function assign(singers: number[]) {
+    rehearsal.direct({ phraseEdits: editPhrase(edits, { ...phrase, singers }) });
+  }
 
   return (
     <PartRow
       {...row}
-      name={name}
-      words={muted ? '' : `${voiceCount > 1 ? 'Several voices' : 'One voice'}, ${length}`}
-      aside={muted ? `Muted, ${length}` : ''}
-      onAssign={muted ? undefined : (singers) => edit({ singers })}
-    >
-      {splitOff && previous && (
-        <RowAction text="Join" label={`Join ${name}`} onPress={() => join(previous)} />
-      )}
-      <RowAction
-        text={muting}
-        label={`${muting} ${name}`}
-        onPress={() => edit({ muted: !muted })}
-      />
-    </PartRow>
+      name={`Phrase ${number}`}
+      words={phrase.muted ? '' : `${voices}, ${length}`}
+      aside={phrase.muted ? `Muted, ${length}` : ''}
+      onAssign={phrase.muted ? undefined : assign}
+    />
   );
 });

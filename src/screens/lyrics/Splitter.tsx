@@ -3,14 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import { LYRICS_HELP } from './help';
 import { BAR_PITCH } from '../../components/timeline/drawBars';
 import { Playhead } from '../../components/timeline/Playhead';
 import type { TimelineProps } from '../../components/timeline/Timeline';
 import { usePlayhead } from '../../components/timeline/usePlayhead';
 import { DRAG_SLOP, useScrubbing } from '../../components/timeline/useScrubbing';
 import { Waveform } from '../../components/timeline/Waveform';
-import { HelpButton } from '../../ui/HelpButton';
 import { RoundButton } from '../../ui/RoundButton';
 import { space } from '../../ui/theme';
 
@@ -59,13 +57,12 @@ export function Splitter({ playback, analysis, cues, onSplit }: Props) {
           <Playhead style={styles.playhead} />
         </View>
       </GestureDetector>
-      <HelpButton topic={LYRICS_HELP.split} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  splitter: { flexDirection: 'row', marginRight: -space.m },
+  splitter: { flexDirection: 'row' },
   closeUp: { flex: 1, marginLeft: space.m },
   playhead: { left: '50%' },
 });

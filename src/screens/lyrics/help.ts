@@ -35,14 +35,17 @@ export const LYRICS_HELP = {
   singers: {
     title: 'Who sings what',
     body: [
-      'Tap a number to give a line or phrase to that pumpkin, and tap it again to take it back. A ring shows who sings when you have chosen nobody. Tap the words or the time to play from there.',
-      "Mute a phrase if the pumpkins are mouthing along to an instrument. Where a line and a phrase both have singers, the line's are used.",
+      'Tap a number to give a line or phrase to that pumpkin, and tap it again to take it back. A ring shows who sings when you have chosen nobody.',
+      "Tap the words or the time to play from there, and to correct a line or to mute or split a phrase. Where a line and a phrase both have singers, the line's are used.",
       "A warning means that you chose a pumpkin who isn't on stage. It is left out until you add it in the editor.",
     ].join('\n\n'),
   },
-  split: {
-    title: 'Split a phrase',
-    body: 'Drag this close-up of the voice until the playhead is where another pumpkin should take over, then tap the scissors. Join, on the second half, puts them back together.',
+  phrase: {
+    title: 'Mute or split a phrase',
+    body: [
+      'Tap a phrase to bring up these tools. Mute it if the pumpkins are mouthing along to an instrument.',
+      'To split it, drag the close-up of the voice until the playhead is where another pumpkin should take over, then tap the scissors. Join, on the second half, puts them back together.',
+    ].join('\n\n'),
   },
   undo: {
     title: 'Undo and redo',

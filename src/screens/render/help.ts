@@ -15,6 +15,10 @@ export const RENDER_HELP = {
     title: 'Shape',
     body: 'Landscape suits a TV or a projector, portrait fills a phone, and square fits a feed. The pumpkins rearrange themselves to fit.',
   },
+  more: {
+    title: 'More',
+    body: "A title, the pumpkins' names, captions and the moving camera, none of which the Projector look has. The start and end can be set to the second here too.",
+  },
   title: {
     title: 'Title',
     body: 'Your own words above the pumpkins, such as "Happy Halloween, Grandma!", in any language and with any emoji. They open and close the video, and come back whenever the camera pulls out.',
@@ -25,7 +29,7 @@ export const RENDER_HELP = {
   },
   captions: {
     title: 'Captions',
-    body: "Shows the words, and lights each one as it is sung. A show needs lyrics for this: add them from the editor's Lyrics button.",
+    body: 'Shows the words, and lights each one as it is sung. A show needs lyrics for this: add them under Lyrics in the editor.',
   },
   camera: {
     title: 'Moving camera',

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 
-import { BackupSection } from './backup/BackupSection';
+import { BackupRows } from './backup/BackupRows';
 import { OldLibrarySection } from './backup/OldLibrarySection';
 import { ClearCacheRow } from './ClearCacheRow';
 import { SETTINGS_HELP } from './help';
 import { useApp } from '../../components/app/useApp';
 import { useSingle } from '../../components/app/useStored';
+import { useOffset } from '../../components/playback/useOffset';
 import { MAX_RECORDING_DELAY_MS } from '../../show/settings';
 import { ActionRow } from '../../ui/ActionRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { SliderField } from '../../ui/SliderField';
 import { SwitchField } from '../../ui/SwitchField';
-import { OffsetField } from '../calibration/OffsetField';
 import type { ScreenProps } from '../routes';
 import { UNLOCK_HELP } from '../unlock/help';
 import { RestorePrompt } from '../unlock/RestorePrompt';
@@ -23,6 +23,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { library, settings } = useApp();
   const values = useSingle(library.settings);
   const { fullUnlocked } = useSingle(library.entitlement);
+  const { offsetMs } = useOffset();
   const [restoring, setRestoring] = useState(false);
 
   return (
@@ -36,7 +37,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <ActionRow help={UNLOCK_HELP.restore} onPress={() => setRestoring(true)} />
       </Section>
 
-      <BackupSection />
+      <Section title="Your shows">
+        <BackupRows />
+        <ClearCacheRow />
+      </Section>
       <OldLibrarySection />
 
       <Section title="Eyes">
@@ -51,8 +55,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       </Section>
 
       <Section title="Sound and picture">
-        <OffsetField />
-        <ActionRow help={SETTINGS_HELP.sync} onPress={() => navigation.navigate('Calibration')} />
+        <ActionRow
+          help={SETTINGS_HELP.sync}
+          detail={`Offset ${offsetMs} ms`}
+          onPress={() => navigation.navigate('Sync')}
+        />
         <SliderField
           help={SETTINGS_HELP.recordingDelay}
           value={values.recordingDelayMs}
@@ -62,10 +69,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           format={(ms) => `${ms} ms`}
           onChange={settings.setRecordingDelay}
         />
-      </Section>
-
-      <Section title="Storage">
-        <ClearCacheRow />
       </Section>
 
       <Section title="About">

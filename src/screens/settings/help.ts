@@ -14,7 +14,7 @@ export const SETTINGS_HELP = {
   },
   sync: {
     title: 'Sync the sound',
-    body: 'Finds the right offset by ear and eye: a pumpkin mouths an uneven click, and you say whether it is early or late.',
+    body: 'Sets the offset between the sound and the faces. Slide it, or find it by ear and eye: a pumpkin mouths an uneven click, and you say whether it is early or late.',
   },
   recordingDelay: {
     title: 'Recording delay',

@@ -1,11 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { FacesField } from './FacesField';
+import { EDITOR_HELP } from './help';
+import { useApp } from '../../components/app/useApp';
+import { CastFields, MoreCastFields } from '../../components/cast/CastFields';
+import { FreeTimeLeft } from '../../components/playback/FreeTimeLeft';
+import { usePlayback } from '../../components/playback/usePlayback';
+import { useShowRange } from '../../components/playback/useShowRange';
 import { ReadyShow } from '../../components/show/ReadyShow';
-import type { ScreenProps } from '../routes';
-import { ShowEditor } from './ShowEditor';
+import { RenamePrompt } from '../../components/show/RenamePrompt';
+import { ShowStage } from '../../components/stage/ShowStage';
+import { Transport } from '../../components/timeline/Transport';
+import { formatTime } from '../../lib/formatTime';
+import type { ScoredShow } from '../../playback/showOnStage';
+import type { Cast } from '../../show/newShow';
+import { ActionButton } from '../../ui/ActionButton';
+import { ActionRow } from '../../ui/ActionRow';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { More } from '../../ui/More';
+import { Note } from '../../ui/Note';
+import { Screen } from '../../ui/Screen';
+import type { Navigation, ScreenProps } from '../routes';
+import { TRIM_HELP } from '../trim/help';
 
 export function ShowEditorScreen({ route }: ScreenProps<'ShowEditor'>) {
   return (
     <ReadyShow showId={route.params.showId} title="Show">
       {(scored) => <ShowEditor {...scored} />}
     </ReadyShow>
+  );
+}
+
+function ShowEditor({ show, analysis, cues, score }: ScoredShow) {
+  const { performance, shows } = useApp();
+  const { navigate } = useNavigation<Navigation>();
+  const playback = usePlayback(performance);
+  const range = useShowRange({ show, analysis });
+  const [renaming, setRenaming] = useState(false);
+  const showId = show.id;
+  const changeCast = (changes: Partial<Cast>) => shows.changeCast(show, changes);
+  const editFace = (pumpkin: number) => navigate('FaceEditor', { showId, pumpkin });
+
+  function project() {
+    performance.seek(0);
+    navigate('Projector', { showId });
+  }
+
+  const stage = (
+    <>
+      <ShowStage show={show} score={score} clock={playback.clock} onPressFace={editFace} />
+      <Transport
+        main
+        playback={playback}
+        analysis={analysis}
+        cues={cues}
+        range={show.range ? range : undefined}
+      />
+    </>
+  );
+  const footer = (
+    <ButtonRow>
+      <ActionButton
+        label="Render"
+        help={EDITOR_HELP.render}
+        onPress={() => navigate('Render', { showId })}
+      />
+      <ActionButton label="Projector" help={EDITOR_HELP.projector} onPress={project} />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen
+      title={show.name}
+      actions={<FreeTimeLeft minuteId={showId} />}
+      stage={stage}
+      footer={footer}
+    >
+      {analysis.phrases.length === 0 && (
+        <Note icon="microphone-off">No singing found. The pumpkins sway to the music instead.</Note>
+      )}
+      <CastFields cast={show} onChange={changeCast} />
+      <ActionRow help={EDITOR_HELP.lyrics} onPress={() => navigate('Lyrics', { showId })} />
+      <FacesField show={show} onPressFace={editFace} />
+      <More help={EDITOR_HELP.more} detail="Energy, karaoke, name…">
+        <MoreCastFields cast={show} onChange={changeCast} />
+        <ActionRow
+          help={TRIM_HELP.trim}
+          detail={
+            show.range ? `${formatTime(range.startMs)} to ${formatTime(range.endMs)}` : 'Whole song'
+          }
+          onPress={() => navigate('Trim', { showId })}
+        />
+        <ActionRow help={EDITOR_HELP.singThis} onPress={() => navigate('Karaoke', { showId })} />
+        <ActionRow
+          help={EDITOR_HELP.rename}
+          icon="pencil-outline"
+          onPress={() => setRenaming(true)}
+        />
+      </More>
+      {renaming && <RenamePrompt show={show} onDismiss={() => setRenaming(false)} />}
+    </Screen>
   );
 }

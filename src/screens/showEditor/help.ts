@@ -6,16 +6,20 @@ export const EDITOR_HELP = {
     body: 'Tap a face, here or on the stage, to carve it: eyes, nose, mouth, glow color, size and position. Every change saves by itself.',
   },
   lyrics: {
-    title: 'Line by line',
+    title: 'Lyrics',
     body: 'Choose which pumpkins sing each line. Use the phrases that the app found, or paste the words and it times them. Your choices come before “Who sings”.',
   },
-  karaoke: {
-    title: 'Karaoke',
-    body: "Sing this song yourself, with its singer taken out. The show's pumpkins mouth your voice, and its words light up as they are due.",
+  more: {
+    title: 'More',
+    body: "The rest of this show's settings: its energy, its start and end, its name, and Sing this for karaoke. Once you have a porch, “Own faces for videos” is here too.",
   },
-  name: {
-    title: 'Name',
-    body: `What this show is called in the Library and the playlist, in up to ${MAX_NAME_LENGTH} characters.`,
+  singThis: {
+    title: 'Sing this',
+    body: "Karaoke to this song, with its singer taken out. The show's pumpkins mouth your voice, and its words light up as they are due.",
+  },
+  rename: {
+    title: 'Rename',
+    body: `Changes what this show is called in the Library and the playlist, in up to ${MAX_NAME_LENGTH} characters.`,
   },
   projector: {
     title: 'Projector',

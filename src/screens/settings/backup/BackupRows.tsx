@@ -4,7 +4,6 @@ import { BACKUP_HELP } from './help';
 import { useApp } from '../../../components/app/useApp';
 import { useRecords } from '../../../components/app/useStored';
 import { ActionRow } from '../../../ui/ActionRow';
-import { Section } from '../../../ui/Section';
 import type { Navigation } from '../../routes';
 
 function describeCount(count: number): string {
@@ -12,7 +11,7 @@ function describeCount(count: number): string {
   return count === 1 ? '1 show' : `${count} shows`;
 }
 
-export function BackupSection() {
+export function BackupRows() {
   const { exporter, imports, library } = useApp();
   const navigation = useNavigation<Navigation>();
   const showCount = useRecords(library.shows).length;
@@ -23,7 +22,7 @@ export function BackupSection() {
   }
 
   return (
-    <Section title="Your shows">
+    <>
       <ActionRow
         help={BACKUP_HELP.backUp}
         detail={describeCount(showCount)}
@@ -32,6 +31,6 @@ export function BackupSection() {
         onPress={exporter.backUp}
       />
       <ActionRow help={BACKUP_HELP.openBackup} icon="tray-arrow-down" onPress={openBackup} />
-    </Section>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-export const CALIBRATION_HELP = {
+export const SYNC_HELP = {
   offset: {
     title: 'Offset',
     body: 'Moves the faces in time. Plus makes them wait for a slow speaker: try 200 ms for Bluetooth and 2,000 ms for AirPlay. Minus sends them ahead, for a wireless projector that shows them late.\n\nEach speaker keeps an offset of its own.',
