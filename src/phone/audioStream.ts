@@ -1,8 +1,7 @@
 import type { AudioBuffer, AudioBufferSourceNode, BaseAudioContext } from 'react-native-audio-api';
 
-import type { AudioStream, ProgressListener } from '../services/audio';
+import type { AudioStream, ProgressListener, StreamFormat } from '../services/audio';
 import { decodeSamples } from '../sound/decodeSamples';
-import type { SoundFormat } from '../sound/wav';
 
 const PROGRESS_INTERVAL_MS = 50;
 
@@ -18,7 +17,7 @@ const MIXABLE_CHANNEL_COUNTS = [1, 2, 4, 6];
 /** Schedules chunks end to end on the context's clock, which therefore says what has been heard. */
 export function openStream(
   context: BaseAudioContext,
-  format: SoundFormat,
+  format: StreamFormat,
   onProgress: ProgressListener,
 ): AudioStream {
   const speed = format.sampleRate / context.sampleRate;

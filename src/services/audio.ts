@@ -1,4 +1,7 @@
-import type { SoundFormat } from '../sound/wav';
+export interface StreamFormat {
+  sampleRate: number;
+  channels: number;
+}
 
 /** The audio clock: how many of the appended frames have gone to the speaker. */
 export type ProgressListener = (playedFrames: number) => void;
@@ -21,7 +24,7 @@ export interface Audio {
    * Rejects while the speaker can't be had, as during a call. Progress is reported several times
    * a second, also while the clock stands still.
    */
-  open(format: SoundFormat, onProgress: ProgressListener): Promise<AudioStream>;
+  open(format: StreamFormat, onProgress: ProgressListener): Promise<AudioStream>;
   /** Of the speaker that sound would go to now, if the phone names it. */
   speakerName(): Promise<string | undefined>;
   /**

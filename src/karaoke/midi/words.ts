@@ -1,8 +1,8 @@
 import { linesOf } from './lines';
 import { withoutMarks } from './marks';
 import { type DataEvent, KIND } from './trackEvents';
-import { forEachPaced } from '../../lib/uiBreaks';
 import { countStarted } from '../../lib/spans';
+import { forEachPaced } from '../../lib/uiBreaks';
 import { decodeText, NotUnicodeError } from '../../lyrics/decodeText';
 import type { PromptLine, Syllable } from '../prompter';
 

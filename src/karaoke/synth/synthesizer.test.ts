@@ -1,6 +1,5 @@
 import { arrange, MAX_VOICES } from './arrange';
 import { instrumentFor } from './instruments';
-import { createLimiter } from '../../sound/limiter';
 import { createSynthesizer } from './synthesizer';
 import { createFakeSoundGraphs } from '../../../test/support/fakeSoundGraphs';
 import { onsetsOf, peakOf, pitchOf, rmsOf } from '../../../test/support/measureSound';
@@ -14,6 +13,7 @@ import {
   program,
   tempo,
 } from '../../../test/support/midiFile';
+import { createLimiter } from '../../sound/limiter';
 import { readMidi } from '../midi/readMidi';
 
 const RATE = 32_000;
