@@ -17,8 +17,9 @@ const [untransformed, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 
 const shared = {
   testEnvironment: '<rootDir>/test/support/environment.js',
-  // The sandbox is slow to look up a global, and sound and poses use this one in every loop.
-  sandboxInjectedGlobals: ['Math'],
+  // The sandbox is slow to look up a global, and React, sound and poses use these in every loop.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Infinity', 'Math', 'Number', 'Object', 'Symbol'],
+  transform: { '\\.[jt]sx?$': '<rootDir>/test/support/transformer.js' },
   transformIgnorePatterns: [
     untransformed.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
     ...otherPatterns,
@@ -26,6 +27,7 @@ const shared = {
 };
 
 module.exports = {
+  testSequencer: '<rootDir>/test/support/sequencer.js',
   testTimeout: 120_000,
   projects: [
     {
@@ -37,6 +39,8 @@ module.exports = {
       ...shared,
       displayName: 'screens',
       preset: 'jest-expo',
+      // The calls that React Native's mocks remember would keep each test's screens in memory.
+      clearMocks: true,
       resolver: '<rootDir>/test/support/resolver.js',
       testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreens.ts'],

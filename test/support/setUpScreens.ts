@@ -15,6 +15,12 @@ jest.mock(
 // Seeing Node's Buffer, @exodus/bytes expects Node's TextDecoder, which jest-expo has replaced.
 global.TextDecoder = TextDecoder;
 
+// React takes a stack trace for each element that it creates, and Jest makes those 100 deep.
+Error.stackTraceLimit = 10;
+
+// React times each component, and React Native's mock of this would keep millions of calls.
+performance.now = Date.now;
+
 // Screens wait on the real model and on ffmpeg.
 configure({ asyncUtilTimeout: 30_000 });
 
