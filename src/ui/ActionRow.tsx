@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
 import { HelpButton, type HelpTopic } from './HelpButton';
+import { QuietText } from './QuietText';
 import { Tappable } from './Tappable';
 import { colors, radius, space } from './theme';
 
@@ -50,9 +51,7 @@ export function ActionRow({
         </View>
         {detail && (
           <View aria-hidden style={styles.inert}>
-            <Text variant="bodyLarge" style={styles.detail}>
-              {detail}
-            </Text>
+            <QuietText variant="bodyLarge">{detail}</QuietText>
           </View>
         )}
       </View>
@@ -79,6 +78,5 @@ const styles = StyleSheet.create({
   lines: { flex: 1, flexWrap: 'wrap', justifyContent: 'space-between', pointerEvents: 'box-none' },
   heading: { flexShrink: 1, pointerEvents: 'box-none' },
   inert: { flexShrink: 1, pointerEvents: 'none' },
-  detail: { color: colors.mist },
   icon: { marginLeft: space.s },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
+import { QuietText } from './QuietText';
 import { colors, space } from './theme';
 
 interface Props {
@@ -20,9 +21,9 @@ export function Explanation({ icon, title, message, children }: Props) {
       <Text variant="headlineSmall" role="heading" style={styles.title}>
         {title}
       </Text>
-      <Text variant="bodyLarge" style={styles.message}>
+      <QuietText variant="bodyLarge" style={styles.message}>
         {message}
-      </Text>
+      </QuietText>
       <View style={styles.buttons}>{children}</View>
     </View>
   );
@@ -40,6 +41,6 @@ const styles = StyleSheet.create({
     padding: space.l,
   },
   title: { textAlign: 'center' },
-  message: { textAlign: 'center', color: colors.mist },
+  message: { textAlign: 'center' },
   buttons: { alignSelf: 'stretch', gap: space.s, marginTop: space.s },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
+import { QuietText } from './QuietText';
 import { colors, space } from './theme';
 
 interface Props {
@@ -15,12 +16,12 @@ export function Passage({ icon, title, body }: Props) {
     <View style={styles.passage}>
       {icon && <Icon source={icon} size={24} color={colors.lantern} />}
       <View style={styles.words}>
-        <Text variant="titleMedium" role="heading" style={styles.title}>
+        <Text variant="titleMedium" role="heading">
           {title}
         </Text>
-        <Text variant="bodyLarge" selectable style={styles.body}>
+        <QuietText variant="bodyLarge" selectable>
           {body}
-        </Text>
+        </QuietText>
       </View>
     </View>
   );
@@ -29,6 +30,4 @@ export function Passage({ icon, title, body }: Props) {
 const styles = StyleSheet.create({
   passage: { flexDirection: 'row', gap: space.l },
   words: { flex: 1 },
-  title: { fontVariant: ['lining-nums'] },
-  body: { color: colors.mist },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius } from './theme';
+import { QuietText } from './QuietText';
+import { colors, radius, space } from './theme';
 
 interface Props {
   /** What a screen reader says. */
@@ -26,6 +27,23 @@ export function ProgressLine({ label, progress }: Props) {
   );
 }
 
+/** With a few words and the percentage under it. */
+export function CaptionedProgress({ caption, ...line }: Props & { caption: string }) {
+  return (
+    <View style={styles.captioned}>
+      <ProgressLine {...line} />
+      <View style={styles.row}>
+        <QuietText variant="bodyMedium" numberOfLines={1} style={styles.caption}>
+          {caption}
+        </QuietText>
+        <QuietText variant="bodyMedium" style={styles.percent}>
+          {Math.round(100 * line.progress)}%
+        </QuietText>
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   track: {
     height: 8,
@@ -34,4 +52,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.line,
   },
   fill: { flex: 1, backgroundColor: colors.lantern },
+  captioned: { gap: space.s },
+  row: { flexDirection: 'row', gap: space.m },
+  caption: { flex: 1 },
+  percent: { fontVariant: ['tabular-nums'] },
 });

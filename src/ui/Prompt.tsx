@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Button, Dialog, Portal, Text } from 'react-native-paper';
+import { Button, Dialog, Portal } from 'react-native-paper';
 
 import { ignoringDoubleTaps } from './doubleTaps';
+import { QuietText } from './QuietText';
 import { ScrollArea } from './ScrollArea';
 import { colors, MAX_LABEL_SCALE, space, TOUCH_SIZE } from './theme';
 
@@ -56,11 +57,7 @@ export function Prompt({
             <Dialog.Title maxFontSizeMultiplier={MAX_LABEL_SCALE}>{title}</Dialog.Title>
           )}
           <ScrollArea contentContainerStyle={styles.content}>
-            {message && (
-              <Text variant="bodyLarge" style={styles.message}>
-                {message}
-              </Text>
-            )}
+            {message && <QuietText variant="bodyLarge">{message}</QuietText>}
             {children}
           </ScrollArea>
           <Dialog.Actions style={styles.actions}>
@@ -94,7 +91,6 @@ const styles = StyleSheet.create({
   // On iOS a dialog is two nested views. Paper gives any maximum size to the inner one alone.
   dialog: { flexShrink: 1, maxHeight: '100%', marginVertical: space.l, alignSelf: 'center' },
   content: { paddingHorizontal: space.xl, gap: space.m },
-  message: { color: colors.mist },
   actions: { flexWrap: 'wrap', paddingTop: space.m, paddingBottom: space.m },
   button: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 
+import { QuietText } from './QuietText';
 import { colors, space } from './theme';
 
 interface Props {
@@ -16,9 +16,9 @@ export function Section({ title, gap = 0, children }: Props) {
   return (
     <View style={[styles.section, { gap }]}>
       <View style={styles.heading}>
-        <Text variant="labelLarge" role="heading" style={styles.title}>
+        <QuietText variant="labelLarge" role="heading" style={styles.title}>
           {title}
-        </Text>
+        </QuietText>
         <View style={styles.rule} />
       </View>
       {children}
@@ -29,6 +29,6 @@ export function Section({ title, gap = 0, children }: Props) {
 const styles = StyleSheet.create({
   section: { marginBottom: space.s },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.m, marginBottom: space.xs },
-  title: { flexShrink: 1, color: colors.mist },
+  title: { flexShrink: 1 },
   rule: { flex: 1, height: StyleSheet.hairlineWidth, backgroundColor: colors.line },
 });

@@ -1,11 +1,12 @@
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import { adjustable } from './adjustable';
 import { Field } from './Field';
 import type { HelpTopic } from './HelpButton';
+import { QuietText } from './QuietText';
 import { colors, TOUCH_SIZE } from './theme';
+import { clamp } from '../lib/curves';
 
 interface Props {
   help: HelpTopic;
@@ -18,11 +19,11 @@ interface Props {
 }
 
 export function SliderField({ help, value, min, max, step, format, onChange }: Props) {
-  const stepTo = (next: number) => onChange(Math.min(max, Math.max(min, next)));
+  const stepTo = (next: number) => onChange(clamp(next, min, max));
   const reading = (
-    <Text variant="bodyLarge" style={styles.reading}>
+    <QuietText variant="bodyLarge" style={styles.reading}>
       {format(value)}
-    </Text>
+    </QuietText>
   );
   return (
     <Field help={help} trailing={reading}>
@@ -47,6 +48,6 @@ export function SliderField({ help, value, min, max, step, format, onChange }: P
 }
 
 const styles = StyleSheet.create({
-  reading: { color: colors.mist, fontVariant: ['tabular-nums'] },
+  reading: { fontVariant: ['tabular-nums'] },
   slider: { height: TOUCH_SIZE },
 });

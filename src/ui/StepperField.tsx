@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   // Wide enough for a time, so that the buttons hold still under a thumb.
-  value: { minWidth: 44, textAlign: 'center', fontVariant: ['lining-nums'] },
+  value: { minWidth: 44, textAlign: 'center' },
 });

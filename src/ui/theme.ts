@@ -41,7 +41,12 @@ export const MAX_LABEL_SCALE = 1.4;
 export const MAX_CONTENT_WIDTH = 640;
 
 export const HEADING_FONT = 'YoungSerif_400Regular';
-const heading = { fontFamily: HEADING_FONT, fontWeight: '400', letterSpacing: 0 } as const;
+const heading = {
+  fontFamily: HEADING_FONT,
+  fontWeight: '400',
+  fontVariant: ['lining-nums'],
+  letterSpacing: 0,
+} as const;
 
 export const paperTheme: MD3Theme = {
   ...MD3DarkTheme,

@@ -7,7 +7,7 @@ import { analysisSinging } from '../support/analysisSinging';
 import { singersFrom } from '../support/directing';
 import { launchApp } from '../support/launchApp';
 import { listenFor } from '../support/listenFor';
-import { press } from '../support/press';
+import { press, tap } from '../support/press';
 import { seedShow } from '../support/seedShow';
 import { createTestServices } from '../support/services';
 import { TEST_SONG } from '../support/testSong';
@@ -45,6 +45,16 @@ test("another song's words are refused, and stay in the form", async () => {
   await press('Cancel');
 
   expect(screen.getByDisplayValue('Five ghosts are whooshing')).toBeOnTheScreen();
+});
+
+test('a tap beside the dialog leaves the timing running', async () => {
+  const services = await paste('Light the candle');
+  services.assets = { ...services.assets, read: () => new Promise(() => {}) };
+  await press('Time the words');
+
+  await tap(screen.getByTestId('modal-backdrop', { includeHiddenElements: true }));
+
+  expect(screen.getByText('Timing the words')).toBeOnTheScreen();
 });
 
 test('going back asks before it discards typed words', async () => {

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { LIVE_HELP } from './help';
@@ -8,6 +8,7 @@ import type { SingAlong } from '../../karaoke/singAlong';
 import type { LiveFace } from '../../karaoke/voice/liveFace';
 import { formatTime } from '../../lib/formatTime';
 import { HelpButton } from '../../ui/HelpButton';
+import { QuietText } from '../../ui/QuietText';
 import { colors, radius, space } from '../../ui/theme';
 
 interface Props {
@@ -32,9 +33,9 @@ export function LevelMeter({ face, singAlong }: Props) {
       <View accessible role="img" aria-label={LIVE_HELP.level.title} style={styles.track}>
         <Animated.View style={[styles.level, reach]} />
       </View>
-      <Text variant="bodyMedium" aria-label={`${time} recorded`} style={styles.time}>
+      <QuietText variant="bodyMedium" aria-label={`${time} recorded`} style={styles.time}>
         {time}
-      </Text>
+      </QuietText>
       <HelpButton topic={LIVE_HELP.level} />
     </View>
   );
@@ -51,5 +52,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.line,
   },
   level: { flex: 1, transformOrigin: 'left', backgroundColor: colors.lantern },
-  time: { color: colors.mist, fontVariant: ['tabular-nums'] },
+  time: { fontVariant: ['tabular-nums'] },
 });

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
-import type { SingAlong } from '../../karaoke/singAlong';
-
 /** For a `<Prompt>`, or for the projector. */
-export function discardQuestion(onDiscard: () => void, onDismiss: () => void) {
+export function discardQuestion(
+  onDiscard: () => void,
+  onDismiss: () => void,
+  what = 'your recording',
+) {
   return {
-    title: 'Discard your recording?',
+    title: `Discard ${what}?`,
     message: "It hasn't been saved, and can't be brought back.",
     confirm: { label: 'Discard', destructive: true, onPress: onDiscard },
     dismissLabel: 'Keep it',
@@ -13,22 +15,18 @@ export function discardQuestion(onDiscard: () => void, onDismiss: () => void) {
   };
 }
 
-/** Asks before anything that would lose an unsaved recording. */
-export function useDiscardQuestion(singAlong: SingAlong, unsaved: boolean, startOver: () => void) {
-  const [asked, setAsked] = useState<{ proceed: () => void }>();
-  const dismiss = () => setAsked(undefined);
+/** Asks before an unsaved recording is lost. */
+export function useDiscardQuestion() {
+  const [question, setQuestion] = useState<ReturnType<typeof discardQuestion>>();
+  const dismiss = () => setQuestion(undefined);
 
-  function ask(proceed: () => void) {
-    singAlong.pause();
-    if (unsaved) setAsked({ proceed });
-    else proceed();
+  function ask(proceed: () => void, what?: string) {
+    function discard() {
+      dismiss();
+      proceed();
+    }
+    setQuestion(discardQuestion(discard, dismiss, what));
   }
 
-  function discard() {
-    dismiss();
-    startOver();
-    asked?.proceed();
-  }
-
-  return { ask, question: asked && discardQuestion(discard, dismiss) };
+  return { ask, question };
 }

@@ -5,9 +5,9 @@ import { type Cast, castOf, DEFAULT_CAST } from '../../show/newShow';
 import { useApp } from '../app/useApp';
 
 /** The pumpkins at the microphone: the porch's, or else in the faces of the show that was last worked on. */
-export function useLiveCast(pumpkinCount: number) {
+export function useLiveCast(pumpkinCount: number): Cast {
   const { library } = useApp();
-  const [cast, setCast] = useState((): Cast => {
+  const [cast] = useState((): Cast => {
     const porch = library.porch.get().pumpkins;
     if (porch) return { ...DEFAULT_CAST, ...castOf(porch) };
     const [latest] = [...library.shows.all()].sort((a, b) => b.updatedAt - a.updatedAt);
@@ -17,6 +17,5 @@ export function useLiveCast(pumpkinCount: number) {
     }));
     return { ...DEFAULT_CAST, pumpkins, pumpkinCount };
   });
-  const changeCast = (changes: Partial<Cast>) => setCast({ ...cast, ...changes });
-  return { cast, changeCast };
+  return cast;
 }

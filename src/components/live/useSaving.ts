@@ -32,7 +32,7 @@ export function useSaving() {
 
   return {
     start: (save: Save) => void run(save),
-    /** For a `<SavingPrompt>`, while the save lasts. */
-    underWay: job && { progress, onCancel: () => job.abort() },
+    /** For a `<ProgressPrompt>`, while the save lasts. */
+    underWay: job && { title: 'Saving your recording…', progress, onCancel: () => job.abort() },
   };
 }

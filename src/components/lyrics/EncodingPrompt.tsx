@@ -3,6 +3,7 @@ import { Text } from 'react-native-paper';
 
 import { ENCODINGS, type NotUnicodeError, sampleText } from '../../lyrics/decodeText';
 import { Prompt } from '../../ui/Prompt';
+import { QuietText } from '../../ui/QuietText';
 import { Tappable } from '../../ui/Tappable';
 import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
 
@@ -32,9 +33,9 @@ export function EncodingPrompt({ error, onChoose, onDismiss }: Props) {
               <Text variant="bodyLarge" numberOfLines={1}>
                 {sample}
               </Text>
-              <Text variant="bodySmall" style={styles.name}>
+              <QuietText variant="bodySmall">
                 {name} · {label}
-              </Text>
+              </QuietText>
             </View>
           </Tappable>
         );
@@ -51,5 +52,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.small,
     backgroundColor: colors.card,
   },
-  name: { color: colors.mist },
 });

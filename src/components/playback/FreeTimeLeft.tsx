@@ -5,6 +5,7 @@ import { Text } from 'react-native-paper';
 
 import { formatTime } from '../../lib/formatTime';
 import type { Navigation } from '../../screens/routes';
+import { QuietText } from '../../ui/QuietText';
 import { Tappable } from '../../ui/Tappable';
 import { colors, MAX_LABEL_SCALE, radius, space, TOUCH_SIZE } from '../../ui/theme';
 import { useApp } from '../app/useApp';
@@ -35,9 +36,9 @@ export function FreeTimeLeft({ minuteId }: { minuteId: string }) {
       style={styles.button}
     >
       <View style={styles.content}>
-        <Text variant="bodySmall" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.time}>
+        <QuietText variant="bodySmall" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.time}>
           {`${timeLeft} free`}
-        </Text>
+        </QuietText>
         <Text variant="labelLarge" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.unlock}>
           Unlock
         </Text>
@@ -54,6 +55,6 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     paddingHorizontal: space.m,
   },
-  time: { flexShrink: 1, color: colors.mist, fontVariant: ['tabular-nums'] },
+  time: { flexShrink: 1, fontVariant: ['tabular-nums'] },
   unlock: { color: colors.lantern },
 });

@@ -15,6 +15,7 @@ export function RightsReminder({ preface, onContinue, onDismiss }: Props) {
 
   function accept() {
     settings.acceptRightsReminder();
+    onDismiss();
     onContinue();
   }
 

@@ -8,8 +8,9 @@ import { useAtPlayhead } from './usePlayhead';
 import { formatTime } from '../../lib/formatTime';
 import { spanAt } from '../../lib/spans';
 import { HelpButton } from '../../ui/HelpButton';
+import { QuietText } from '../../ui/QuietText';
 import { RoundButton } from '../../ui/RoundButton';
-import { colors, space } from '../../ui/theme';
+import { space } from '../../ui/theme';
 
 interface Props extends TimelineProps {
   /** Whether Play is its screen's main action. */
@@ -41,9 +42,9 @@ function Readout({ playback, analysis, cues }: TimelineProps) {
   const cue = useAtPlayhead(playback, (tMs) => spanAt(cues, tMs));
   return (
     <View style={styles.readout}>
-      <Text variant="labelMedium" style={styles.time}>
+      <QuietText variant="labelMedium" style={styles.time}>
         {time}
-      </Text>
+      </QuietText>
       {cue && (
         <Text
           variant="labelMedium"
@@ -53,9 +54,9 @@ function Readout({ playback, analysis, cues }: TimelineProps) {
           {singersName(cue.singers)}
         </Text>
       )}
-      <Text variant="labelMedium" style={styles.time}>
+      <QuietText variant="labelMedium" style={styles.time}>
         {formatTime(analysis.durationMs)}
-      </Text>
+      </QuietText>
     </View>
   );
 }
@@ -65,6 +66,6 @@ const styles = StyleSheet.create({
   transport: { flexDirection: 'row', marginRight: -space.m },
   timeline: { flex: 1, gap: space.xs, marginLeft: space.m },
   readout: { flexDirection: 'row', justifyContent: 'space-between', gap: space.s },
-  time: { color: colors.mist, fontVariant: ['tabular-nums'] },
+  time: { fontVariant: ['tabular-nums'] },
   singers: { flexShrink: 1 },
 });

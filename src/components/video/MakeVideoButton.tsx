@@ -7,8 +7,10 @@ import { MAKING_HELP } from './help';
 import { formatTime } from '../../lib/formatTime';
 import type { Navigation } from '../../screens/routes';
 import { ActionButton } from '../../ui/ActionButton';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Prompt } from '../../ui/Prompt';
-import { colors, space } from '../../ui/theme';
+import { QuietText } from '../../ui/QuietText';
+import { colors } from '../../ui/theme';
 import type { VideoLimits } from '../../unlock/limits';
 import type { Refusal, RenderRequest } from '../../video/request';
 import { useApp } from '../app/useApp';
@@ -47,19 +49,22 @@ export function MakeVideoButton({ request, limits }: Props) {
     navigate('Unlock', { limit: 'video' });
   }
 
+  const length = (
+    <View accessible>
+      <Text variant="titleMedium" style={isTooLong && styles.over}>
+        {formatTime(lengthMs)} long
+      </Text>
+      {limits.watermark && (
+        <QuietText variant="bodySmall" style={isTooLong && styles.over}>
+          {isTooLong ? `Free up to ${formatTime(limits.maxDurationMs)}` : 'With watermark'}
+        </QuietText>
+      )}
+    </View>
+  );
+
   return (
-    <View style={styles.row}>
-      <View accessible>
-        <Text variant="titleMedium" style={[styles.length, isTooLong && styles.over]}>
-          {formatTime(lengthMs)} long
-        </Text>
-        {limits.watermark && (
-          <Text variant="bodySmall" style={[styles.terms, isTooLong && styles.over]}>
-            {isTooLong ? `Free up to ${formatTime(limits.maxDurationMs)}` : 'With watermark'}
-          </Text>
-        )}
-      </View>
-      <View style={styles.button}>
+    <>
+      <ButtonRow leading={length}>
         <ActionButton
           emphasis="main"
           label="Make video"
@@ -69,7 +74,7 @@ export function MakeVideoButton({ request, limits }: Props) {
           loading={starting}
           onPress={() => void start()}
         />
-      </View>
+      </ButtonRow>
       {refusal && (
         <Prompt
           title={REFUSAL_TITLES[refusal.reason]}
@@ -81,20 +86,10 @@ export function MakeVideoButton({ request, limits }: Props) {
           onDismiss={() => setRefusal(undefined)}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.l,
-    rowGap: space.s,
-  },
-  length: { fontVariant: ['lining-nums'] },
-  terms: { color: colors.mist },
   over: { color: colors.danger },
-  button: { flexGrow: 1 },
 });

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
 import { MAKING_HELP } from './help';
-import { describeVideo, ASPECT_NAMES, nameOfVideo } from './videoNames';
+import { ASPECT_NAMES, describeVideo, nameOfVideo } from './videoNames';
 import type { Navigation } from '../../screens/routes';
 import type { RenderJob } from '../../show/render';
 import { ActionButton } from '../../ui/ActionButton';
 import { HelpButton } from '../../ui/HelpButton';
 import { Prompt } from '../../ui/Prompt';
+import { QuietText } from '../../ui/QuietText';
 import { RoundButton } from '../../ui/RoundButton';
 import { Tappable } from '../../ui/Tappable';
 import { colors, radius, space } from '../../ui/theme';
@@ -80,12 +81,10 @@ function VideoRow({ job, onPress }: { job: RenderJob; onPress: () => void }) {
           <Text variant="bodyLarge" numberOfLines={1}>
             {name}
           </Text>
-          <Text variant="bodyMedium" style={styles.status}>
-            {title}
-          </Text>
-          <Text variant="bodyMedium" style={job.state === 'failed' ? styles.failed : styles.status}>
+          <QuietText variant="bodyMedium">{title}</QuietText>
+          <QuietText variant="bodyMedium" style={job.state === 'failed' && styles.failed}>
             {ASPECT_NAMES[job.aspect]} · {status}
-          </Text>
+          </QuietText>
         </View>
       </View>
     </Tappable>
@@ -96,6 +95,5 @@ const styles = StyleSheet.create({
   card: { borderRadius: radius.small, backgroundColor: colors.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.m },
   words: { flex: 1 },
-  status: { color: colors.mist },
   failed: { color: colors.danger },
 });

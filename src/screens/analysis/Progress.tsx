@@ -8,7 +8,7 @@ import { clamp } from '../../lib/curves';
 import { DEFAULT_PUMPKINS } from '../../show/characters';
 import type { AnalysisStatus } from '../../songs/analysisQueue';
 import { HelpButton } from '../../ui/HelpButton';
-import { ProgressLine } from '../../ui/ProgressLine';
+import { CaptionedProgress } from '../../ui/ProgressLine';
 import { colors, radius, space } from '../../ui/theme';
 
 /** They light up one after another as the analysis goes on. */
@@ -39,15 +39,7 @@ export function Progress({ title, status }: { title: string; status?: AnalysisSt
         </Text>
         <HelpButton topic={ANALYSIS_HELP.analysis} />
       </View>
-      <ProgressLine label={label} progress={done} />
-      <View style={styles.row}>
-        <Text variant="bodyMedium" numberOfLines={1} style={[styles.quiet, styles.fill]}>
-          {title}
-        </Text>
-        <Text variant="bodyMedium" style={styles.quiet}>
-          {Math.round(done * 100)}%
-        </Text>
-      </View>
+      <CaptionedProgress label={label} caption={title} progress={done} />
     </View>
   );
 }
@@ -64,5 +56,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   heading: { marginRight: -space.m },
   fill: { flex: 1 },
-  quiet: { color: colors.mist, fontVariant: ['tabular-nums'] },
 });

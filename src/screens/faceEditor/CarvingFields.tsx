@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** Each style is shown on this face, whose other parts stay out of the close-up. */
-const SITTER: Face = {
+const SAMPLE_FACE: Face = {
   ...CHARACTERS.Jack,
   eyeStyle: 'sleepy',
   noseStyle: 'none',
@@ -41,7 +41,7 @@ export function CarvingFields({ face, onChange }: Props) {
 
   const closeUp = (name: string, part: Partial<Face>, crop: Crop) => ({
     ...choice(name, part),
-    picture: <FacePicture face={{ ...SITTER, ...part }} crop={crop} size={PICTURE_WIDTH} />,
+    picture: <FacePicture face={{ ...SAMPLE_FACE, ...part }} crop={crop} size={PICTURE_WIDTH} />,
   });
 
   return (

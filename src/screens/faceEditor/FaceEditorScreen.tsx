@@ -1,7 +1,7 @@
 import { CarvingFields } from './CarvingFields';
 import { PlacingFields } from './PlacingFields';
 import { PorchPumpkinFields } from './PorchPumpkinFields';
-import { RehearsalStage } from './RehearsalStage';
+import { VowelLoopStage } from './VowelLoopStage';
 import { useApp } from '../../components/app/useApp';
 import { useRecord } from '../../components/app/useStored';
 import { usePorchFor, usePorchPumpkins, useStaging } from '../../components/stage/useStaging';
@@ -38,7 +38,7 @@ function FaceEditor({ show, number, onPressFace }: Props) {
   return (
     <Screen
       title={`Carve pumpkin ${number}`}
-      stage={<RehearsalStage staging={staging} singer={number} onPressFace={onPressFace} />}
+      stage={<VowelLoopStage staging={staging} singer={number} onPressFace={onPressFace} />}
     >
       {porch ? (
         <PorchPumpkinFields key={number} pumpkins={porch} number={number} />

@@ -1,10 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-
-import { GREETING_HELP } from './help';
+import { GREETING_HELP as HELP } from './help';
 import type { Draft, DraftState } from '../../greeting/draft';
 import { ActionButton } from '../../ui/ActionButton';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { RoundButton } from '../../ui/RoundButton';
-import { space } from '../../ui/theme';
 
 interface Props {
   draft: Draft;
@@ -13,51 +11,32 @@ interface Props {
   onMakeShow: () => void;
 }
 
-export function GreetingButtons(props: Props) {
-  const { beside, main } = buttonsFor(props);
+export function GreetingButtons({ draft, state, canRecord, onMakeShow }: Props) {
+  const { parts, chosen, activity } = state;
+  const stop = { icon: 'stop', label: 'Stop', onPress: draft.stop };
+  const hear = { icon: 'play', label: 'Hear it', onPress: draft.playAll };
+  const cancel = { icon: 'close', label: 'Cancel the new part', onPress: draft.cancelNewPart };
+  const record = { icon: 'microphone', label: 'Record', onPress: draft.record };
+  const makeShow = { icon: 'halloween', label: 'Make show', onPress: onMakeShow };
+
+  if (activity === 'recording') {
+    return (
+      <ButtonRow>
+        <ActionButton emphasis="main" {...stop} help={HELP.record} />
+      </ButtonRow>
+    );
+  }
+  if (chosen === parts.length) {
+    return (
+      <ButtonRow leading={parts.length > 0 && <RoundButton emphasis="filled" {...cancel} />}>
+        <ActionButton emphasis="main" {...record} help={HELP.record} disabled={!canRecord} />
+      </ButtonRow>
+    );
+  }
+  const hearOrStop = activity === 'playing' ? stop : hear;
   return (
-    <View style={styles.row}>
-      {beside && <RoundButton emphasis="filled" {...beside} />}
-      <View style={styles.fill}>
-        <ActionButton emphasis="main" {...main} />
-      </View>
-    </View>
+    <ButtonRow leading={<RoundButton emphasis="filled" {...hearOrStop} />}>
+      <ActionButton emphasis="main" {...makeShow} help={HELP.makeShow} />
+    </ButtonRow>
   );
 }
-
-function buttonsFor({ draft, state: { parts, chosen, activity }, canRecord, onMakeShow }: Props) {
-  const help = GREETING_HELP.record;
-  const stop = { icon: 'stop', label: 'Stop', onPress: draft.stop };
-  if (activity === 'recording') return { main: { ...stop, help } };
-  if (chosen === parts.length) {
-    return {
-      beside: parts.length > 0 && {
-        icon: 'close',
-        label: 'Cancel the new part',
-        onPress: draft.cancelNewPart,
-      },
-      main: {
-        icon: 'microphone',
-        label: 'Record',
-        help,
-        disabled: !canRecord,
-        onPress: draft.record,
-      },
-    };
-  }
-  return {
-    beside:
-      activity === 'playing' ? stop : { icon: 'play', label: 'Hear it', onPress: draft.playAll },
-    main: {
-      icon: 'halloween',
-      label: 'Make show',
-      help: GREETING_HELP.makeShow,
-      onPress: onMakeShow,
-    },
-  };
-}
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  fill: { flex: 1 },
-});

@@ -10,8 +10,7 @@ import { useApp } from '../../components/app/useApp';
 import { LevelMeter } from '../../components/live/LevelMeter';
 import { LiveStage } from '../../components/live/LiveStage';
 import { MicrophoneDenied, MicrophoneNote } from '../../components/live/MicrophoneProblems';
-import { SavingPrompt } from '../../components/live/SavingPrompt';
-import { discardQuestion } from '../../components/live/useDiscardQuestion';
+import { useDiscardQuestion } from '../../components/live/useDiscardQuestion';
 import { useLiveCast } from '../../components/live/useLiveCast';
 import { useLiveFace } from '../../components/live/useLiveFace';
 import { usePorchPumpkins, useStaging } from '../../components/stage/useStaging';
@@ -19,6 +18,7 @@ import { createDraft } from '../../greeting/draft';
 import { timeLeftMs } from '../../greeting/parts';
 import { MAX_PUMPKINS } from '../../show/show';
 import { Note } from '../../ui/Note';
+import { ProgressPrompt } from '../../ui/ProgressPrompt';
 import { Prompt } from '../../ui/Prompt';
 import { Screen } from '../../ui/Screen';
 import type { ScreenProps } from '../routes';
@@ -53,30 +53,27 @@ export function GreetingScreen({ navigation }: ScreenProps<'Greeting'>) {
   const isNewPart = chosen === parts.length;
   const speaker = parts[chosen] ?? upcoming;
   const pumpkinCount = Math.max(speaker.pumpkin, ...parts.map((part) => part.pumpkin));
-  const cast = { ...useLiveCast(1).cast, pumpkinCount };
+  const cast = { ...useLiveCast(1), pumpkinCount };
   const staging = useStaging(cast);
 
   const saving = useSaveGreeting(parts, cast);
-  const [discard, setDiscard] = useState<{ title?: string; proceed: () => void }>();
-  usePreventRemove(!saving.isSaved && (parts.length > 0 || activity === 'recording'), ({ data }) =>
-    askToDiscard({ proceed: () => navigation.dispatch(data.action) }),
-  );
+  const discarding = useDiscardQuestion();
 
-  function askToDiscard(what: typeof discard) {
+  const unsaved = !saving.isSaved && (parts.length > 0 || activity === 'recording');
+  usePreventRemove(unsaved, ({ data }) => {
     draft.stop();
-    setDiscard(what);
+    discarding.ask(() => navigation.dispatch(data.action));
+  });
+
+  function deletePart() {
+    draft.stop();
+    discarding.ask(draft.removeChosenPart, `part ${chosen + 1}`);
   }
 
   function makeShow() {
     draft.stop();
     saving.save();
   }
-
-  const keep = () => setDiscard(undefined);
-  const question = discardQuestion(() => {
-    keep();
-    discard?.proceed();
-  }, keep);
 
   return (
     <>
@@ -106,12 +103,7 @@ export function GreetingScreen({ navigation }: ScreenProps<'Greeting'>) {
               faces={staging.faces}
               onChoose={draft.playPart}
               onAdd={timeLeftMs(parts) >= SHORTEST_PART_MS ? draft.chooseNewPart : undefined}
-              onDelete={() =>
-                askToDiscard({
-                  title: `Discard part ${chosen + 1}?`,
-                  proceed: draft.removeChosenPart,
-                })
-              }
+              onDelete={deletePart}
             />
           )}
           {parts.length === 0 && !problem && (
@@ -126,8 +118,8 @@ export function GreetingScreen({ navigation }: ScreenProps<'Greeting'>) {
           />
         </Screen>
       )}
-      {discard && <Prompt {...question} title={discard.title ?? question.title} />}
-      {saving.underWay && <SavingPrompt {...saving.underWay} />}
+      {discarding.question && <Prompt {...discarding.question} />}
+      {saving.underWay && <ProgressPrompt {...saving.underWay} />}
     </>
   );
 }

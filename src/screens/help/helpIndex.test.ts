@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 import { HELP_INDEX, searchHelp } from './helpIndex';
 
-const SCREENS = join(__dirname, '..');
-const HELP_FILES = readdirSync(SCREENS, { recursive: true }).filter((path) =>
+const SOURCE = join(__dirname, '../..');
+const HELP_FILES = readdirSync(SOURCE, { recursive: true }).filter((path) =>
   /help\.ts$/i.test(path),
 );
 
@@ -12,7 +12,7 @@ const topicsIn = (chapters) => chapters.flatMap(({ topics }) => topics);
 const titlesFound = (query) => topicsIn(searchHelp(query)).map(({ title }) => title);
 
 test.each(HELP_FILES)('the index lists every topic in %s', (path) => {
-  const exported = Object.values(jest.requireActual(join(SCREENS, path)));
+  const exported = Object.values(jest.requireActual(join(SOURCE, path)));
   const topics = exported.flatMap(Object.values).filter((value) => value.body);
 
   expect(topics.filter((topic) => !topicsIn(HELP_INDEX).includes(topic))).toEqual([]);

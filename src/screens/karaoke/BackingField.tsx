@@ -1,6 +1,3 @@
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-
 import { KARAOKE_HELP } from './help';
 import type { KaraokeView } from './karaokeView';
 import { useApp } from '../../components/app/useApp';
@@ -11,10 +8,9 @@ import type { PartySong } from '../../karaoke/party/songQueue';
 import { isUnderWay } from '../../songs/analysisQueue';
 import { ActionButton } from '../../ui/ActionButton';
 import { Note } from '../../ui/Note';
-import { ProgressLine } from '../../ui/ProgressLine';
+import { CaptionedProgress } from '../../ui/ProgressLine';
 import { SliderField } from '../../ui/SliderField';
 import { StepperField } from '../../ui/StepperField';
-import { space } from '../../ui/theme';
 
 export const PREPARING = 'Taking the singer out…';
 
@@ -83,14 +79,5 @@ function Preparing({ songId, fraction }: { songId: string; fraction: number }) {
   const { label, done } = isUnderWay(analysis)
     ? describeAnalysis(analysis)
     : { label: PREPARING, done: fraction };
-  return (
-    <View style={styles.preparing}>
-      <Text variant="bodyLarge">{label}</Text>
-      <ProgressLine label={label} progress={done} />
-    </View>
-  );
+  return <CaptionedProgress label={label} caption={label} progress={done} />;
 }
-
-const styles = StyleSheet.create({
-  preparing: { gap: space.s },
-});

@@ -5,20 +5,20 @@ import { KaraokeProjector } from './KaraokeProjector';
 import type { KaraokeView } from './karaokeView';
 import { SetUp, TITLE } from './SetUp';
 import { Singing } from './Singing';
+import { useSaveTake } from './useSaveTake';
 import { useWords } from './useWords';
 import { useApp } from '../../components/app/useApp';
 import { useRecords, useSingle } from '../../components/app/useStored';
 import { MicrophoneDenied } from '../../components/live/MicrophoneProblems';
-import { SavingPrompt } from '../../components/live/SavingPrompt';
 import { discardQuestion, useDiscardQuestion } from '../../components/live/useDiscardQuestion';
 import { useLiveCast } from '../../components/live/useLiveCast';
 import { useLiveFace } from '../../components/live/useLiveFace';
-import { useSaveTake } from '../../components/live/useSaveTake';
 import { takeLyrics, takeName } from '../../karaoke/party/keptTake';
 import { titleOfSong } from '../../karaoke/party/songQueue';
 import { KARAOKE_MINUTE } from '../../playback/freeMinutes';
 import { MICROPHONE_RATE } from '../../services/microphone';
 import { useNotify } from '../../ui/Notices';
+import { ProgressPrompt } from '../../ui/ProgressPrompt';
 import { Prompt } from '../../ui/Prompt';
 import type { ScreenProps } from '../routes';
 
@@ -31,7 +31,7 @@ export function KaraokeScreen({ navigation, route }: ScreenProps<'Karaoke'>) {
   const [song, nextSong] = useSingle(party.queue);
   const isReadingFile = useSingle(party.pickedFiles).state === 'reading';
   const status = useSyncExternalStore(singAlong.subscribe, singAlong.status);
-  const defaultCast = useLiveCast(3).cast;
+  const defaultCast = useLiveCast(3);
   const cast = chosenCast ?? defaultCast;
   const { lines, lyrics } = useWords(song, singAlong.backing());
   const [projecting, setProjecting] = useState(false);
@@ -44,9 +44,19 @@ export function KaraokeScreen({ navigation, route }: ScreenProps<'Karaoke'>) {
   });
   const saving = useSaveTake(singAlong);
   const unsaved = status !== 'ready' && !saving.song;
-  const { ask, question: asked } = useDiscardQuestion(singAlong, unsaved, party.startOver);
+  const discarding = useDiscardQuestion();
+
+  function askFirst(change: () => void) {
+    singAlong.pause();
+    if (!unsaved) return change();
+    discarding.ask(() => {
+      party.startOver();
+      change();
+    });
+  }
+
   usePreventRemove(unsaved && !projecting, ({ data }) =>
-    ask(() => navigation.dispatch(data.action)),
+    askFirst(() => navigation.dispatch(data.action)),
   );
 
   // The show that Sing this was tapped on. It waits while an earlier take is unsaved.
@@ -57,7 +67,8 @@ export function KaraokeScreen({ navigation, route }: ScreenProps<'Karaoke'>) {
     party.queue.putFirst(wanted);
     forgetWanted();
   }, [forgetWanted, party, unsaved, wanted]);
-  const question = wanted && unsaved ? discardQuestion(party.startOver, forgetWanted) : asked;
+  const question =
+    wanted && unsaved ? discardQuestion(party.startOver, forgetWanted) : discarding.question;
 
   useEffect(() => {
     party.enter(defaultCast);
@@ -74,20 +85,15 @@ export function KaraokeScreen({ navigation, route }: ScreenProps<'Karaoke'>) {
     status,
     microphone,
     canSing: microphone === 'listening' && preparation.state === 'ready' && !isReadingFile,
-    askFirst: ask,
-    onStartOver: () => ask(party.startOver),
-    onNextSong: song && nextSong && (() => ask(() => party.queue.remove(song.id))),
+    askFirst,
+    onStartOver: () => askFirst(party.startOver),
+    onNextSong: song && nextSong && (() => askFirst(() => party.queue.remove(song.id))),
   };
 
   function makeVideo() {
     const takenNames = library.shows.all().map(({ name }) => name);
     const title = takeName(song ? titleOfSong(song) : 'My song', takenNames);
-    saving.save({
-      title,
-      cast,
-      lyrics: takeLyrics(lyrics, singAlong.positionMs()),
-      then: 'Render',
-    });
+    saving.save({ title, cast, lyrics: takeLyrics(lyrics, singAlong.positionMs()) });
   }
 
   if (projecting) {
@@ -99,7 +105,7 @@ export function KaraokeScreen({ navigation, route }: ScreenProps<'Karaoke'>) {
     <>
       <SetUp {...view} onProject={() => setProjecting(true)} onMakeVideo={makeVideo} />
       {question && <Prompt {...question} />}
-      {saving.underWay && <SavingPrompt {...saving.underWay} />}
+      {saving.underWay && <ProgressPrompt {...saving.underWay} />}
     </>
   );
 }

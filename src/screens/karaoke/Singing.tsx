@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { KaraokeView } from './karaokeView';
@@ -10,6 +9,7 @@ import { LiveStage } from '../../components/live/LiveStage';
 import { FreeTimeLeft } from '../../components/playback/FreeTimeLeft';
 import { KARAOKE_MINUTE } from '../../playback/freeMinutes';
 import { ActionButton } from '../../ui/ActionButton';
+import { QuietText } from '../../ui/QuietText';
 import { RoundButton } from '../../ui/RoundButton';
 import { colors, space } from '../../ui/theme';
 import { useSideways } from '../../ui/useSideways';
@@ -30,9 +30,9 @@ export function Singing({ cast, face, lines, singAlong, title }: KaraokeView & {
       <View style={sideways ? styles.side : styles.top}>
         <RoundButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
         {!sideways && (
-          <Text variant="titleMedium" numberOfLines={1} style={styles.title}>
+          <QuietText variant="titleMedium" numberOfLines={1} style={styles.title}>
             {title}
-          </Text>
+          </QuietText>
         )}
         <FreeTimeLeft minuteId={KARAOKE_MINUTE} />
         {sideways && <RoundButton {...pause} />}
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   top: { flexDirection: 'row', alignItems: 'center', padding: space.xs },
   side: { alignItems: 'center', justifyContent: 'space-between', paddingVertical: space.m },
-  title: { flex: 1, color: colors.mist },
+  title: { flex: 1 },
   words: { paddingHorizontal: space.l, paddingBottom: space.s },
   bottom: { paddingHorizontal: space.l, paddingBottom: space.m },
 });

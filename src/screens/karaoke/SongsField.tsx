@@ -11,8 +11,9 @@ import { EncodingPrompt } from '../../components/lyrics/EncodingPrompt';
 import { type QueuedSong, titleOfSong } from '../../karaoke/party/songQueue';
 import { ActionButton } from '../../ui/ActionButton';
 import { Field } from '../../ui/Field';
-import { ProgressLine } from '../../ui/ProgressLine';
+import { ProgressPrompt } from '../../ui/ProgressPrompt';
 import { Prompt } from '../../ui/Prompt';
+import { QuietText } from '../../ui/QuietText';
 import { RoundButton } from '../../ui/RoundButton';
 import { colors, radius, space } from '../../ui/theme';
 
@@ -42,14 +43,12 @@ export function SongsField({ askFirst }: Props) {
       ))}
       {choosing && <SongChooser onDismiss={() => setChoosing(false)} />}
       {file.state === 'reading' && file.progress && (
-        <Prompt
+        <ProgressPrompt
           title="Adding the song…"
           message={file.progress.label}
-          ignoresTapsOutside
-          onDismiss={pickedFiles.dismiss}
-        >
-          <ProgressLine label="Importing" progress={file.progress.done} />
-        </Prompt>
+          progress={file.progress.done}
+          onCancel={pickedFiles.dismiss}
+        />
       )}
       {file.state === 'needsEncoding' && (
         <EncodingPrompt error={file.error} onChoose={file.choose} onDismiss={pickedFiles.dismiss} />
@@ -84,7 +83,7 @@ function SongRow({ song, place, askFirst }: Props & { song: QueuedSong; place: n
       <Text variant="bodyLarge" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
-      {lacksWords && <Text style={styles.remark}>No words</Text>}
+      {lacksWords && <QuietText>No words</QuietText>}
       {!isOn && (
         <RoundButton
           icon="arrow-up"
@@ -112,5 +111,4 @@ const styles = StyleSheet.create({
   },
   on: { backgroundColor: colors.lanternShade },
   title: { flex: 1, marginHorizontal: space.m },
-  remark: { color: colors.mist },
 });

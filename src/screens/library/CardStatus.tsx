@@ -6,7 +6,7 @@ import { describeAnalysis } from '../../components/show/describeAnalysis';
 import { useAnalysisStatus } from '../../components/show/useAnalysisStatus';
 import { isUnderWay } from '../../songs/analysisQueue';
 import { ActionButton } from '../../ui/ActionButton';
-import { ProgressLine } from '../../ui/ProgressLine';
+import { CaptionedProgress } from '../../ui/ProgressLine';
 import { colors, space } from '../../ui/theme';
 
 const PROBLEMS = {
@@ -28,10 +28,7 @@ export function CardStatus({ songId, problem, onRemedy }: Props) {
     const { label, done } = describeAnalysis(analysis);
     return (
       <View style={styles.analysis}>
-        <Text variant="bodySmall" style={styles.quiet}>
-          {label}
-        </Text>
-        <ProgressLine label={label} progress={done} />
+        <CaptionedProgress label={label} caption={label} progress={done} />
       </View>
     );
   }
@@ -52,7 +49,6 @@ export function CardStatus({ songId, problem, onRemedy }: Props) {
 
 const styles = StyleSheet.create({
   analysis: { gap: space.xs, paddingHorizontal: space.m, paddingBottom: space.m },
-  quiet: { color: colors.mist },
   problem: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,6 @@
 import { useApp } from '../../components/app/useApp';
 import { useSingle } from '../../components/app/useStored';
-import { ProgressLine } from '../../ui/ProgressLine';
+import { ProgressPrompt } from '../../ui/ProgressPrompt';
 import { Prompt } from '../../ui/Prompt';
 
 const WORDS = {
@@ -34,8 +34,11 @@ export function ExportPrompt() {
     );
   }
   return (
-    <Prompt title={working} message={next} ignoresTapsOutside onDismiss={exporter.dismiss}>
-      <ProgressLine label={working} progress={status.done} />
-    </Prompt>
+    <ProgressPrompt
+      title={working}
+      message={next}
+      progress={status.done}
+      onCancel={exporter.dismiss}
+    />
   );
 }

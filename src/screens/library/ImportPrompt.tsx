@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useImportsState } from './useImports';
@@ -9,7 +9,7 @@ import type { NamedResult } from '../../songs/importQueue';
 import type { Replacement } from '../../songs/replaceSong';
 import { useProjecting } from '../../ui/Projecting';
 import { Prompt } from '../../ui/Prompt';
-import { colors } from '../../ui/theme';
+import { QuietText } from '../../ui/QuietText';
 
 const describe = ({ title, durationMs, isCutShort }: Song) =>
   `“${title}” (${formatTime(durationMs)}${isCutShort ? ', cut short' : ''})`;
@@ -38,9 +38,7 @@ function Messages({ results }: { results: NamedResult[] }) {
               {name}
             </Text>
           )}
-          <Text variant="bodyLarge" style={styles.message}>
-            {message?.text}
-          </Text>
+          <QuietText variant="bodyLarge">{message?.text}</QuietText>
         </View>
       ))}
     </Prompt>
@@ -59,5 +57,3 @@ function ReplacementQuestion({ replacement }: { replacement: Replacement }) {
     />
   );
 }
-
-const styles = StyleSheet.create({ message: { color: colors.mist } });

@@ -7,7 +7,8 @@ import { useApp } from '../../components/app/useApp';
 import type { ImportProgress } from '../../songs/importQueue';
 import { ActionButton } from '../../ui/ActionButton';
 import { ProgressLine } from '../../ui/ProgressLine';
-import { colors, space } from '../../ui/theme';
+import { QuietText } from '../../ui/QuietText';
+import { space } from '../../ui/theme';
 
 /** The New Show button, whose place an import takes while it runs. */
 export function NewShowFooter() {
@@ -37,9 +38,9 @@ function Importing({ progress, onCancel }: { progress: ImportProgress; onCancel:
           <Text variant="labelLarge" numberOfLines={1}>
             {name || 'Your file'}
           </Text>
-          <Text variant="bodyMedium" numberOfLines={1} style={styles.step}>
+          <QuietText variant="bodyMedium" numberOfLines={1} style={styles.step}>
             {count > 1 ? `${number} of ${count} · ${label}` : label}
-          </Text>
+          </QuietText>
         </View>
         <ActionButton label="Cancel" onPress={onCancel} />
       </View>
@@ -51,5 +52,5 @@ function Importing({ progress, onCancel }: { progress: ImportProgress; onCancel:
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   words: { flex: 1 },
-  step: { color: colors.mist, fontVariant: ['tabular-nums'] },
+  step: { fontVariant: ['tabular-nums'] },
 });

@@ -5,15 +5,10 @@ import type { Show } from '../../show/show';
 export function SendPrompt({ show, onDismiss }: { show: Show; onDismiss: () => void }) {
   const { exporter } = useApp();
 
-  function send() {
-    onDismiss();
-    void exporter.send(show);
-  }
-
   return (
     <RightsReminder
       preface="This sends the whole song or recording, with the show's faces and lyrics."
-      onContinue={send}
+      onContinue={() => void exporter.send(show)}
       onDismiss={onDismiss}
     />
   );

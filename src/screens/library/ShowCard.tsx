@@ -14,9 +14,10 @@ import { showName } from '../../show/names';
 import type { Show } from '../../show/show';
 import type { Song } from '../../show/song';
 import type { Staging } from '../../stage/staging';
+import { QuietText } from '../../ui/QuietText';
 import { RoundButton } from '../../ui/RoundButton';
 import { Tappable } from '../../ui/Tappable';
-import { colors, space, TOUCH_SIZE } from '../../ui/theme';
+import { space, TOUCH_SIZE } from '../../ui/theme';
 import type { Navigation } from '../routes';
 
 export type ShowAction =
@@ -87,9 +88,9 @@ export const ShowCard = memo(function ShowCard({ show, color, onAction }: Props)
                   {name}
                 </Text>
                 {details.map((line, index) => (
-                  <Text key={index} variant="bodySmall" numberOfLines={1} style={styles.detail}>
+                  <QuietText key={index} variant="bodySmall" numberOfLines={1}>
                     {line}
-                  </Text>
+                  </QuietText>
                 ))}
               </View>
             </View>
@@ -119,6 +120,5 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, gap: 2 },
   name: { fontSize: 16, lineHeight: 20 },
-  detail: { color: colors.mist },
   options: { position: 'absolute', right: 0 },
 });

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { Searchbar } from 'react-native-paper';
 
 import { cardColors } from './cardColors';
 import { DeletePrompt } from './DeletePrompt';
 import { DemoButton } from './DemoButton';
 import { LIBRARY_HELP } from './help';
-import { SearchField } from './SearchField';
 import { SendPrompt } from './SendPrompt';
 import { type ShowAction, ShowCard } from './ShowCard';
 import { ShowOptions } from './ShowOptions';
@@ -19,7 +19,7 @@ import { newestFirst } from '../../show/showEdits';
 import { Field } from '../../ui/Field';
 import { Note } from '../../ui/Note';
 import { RoundButton } from '../../ui/RoundButton';
-import { space } from '../../ui/theme';
+import { colors, space } from '../../ui/theme';
 import type { Navigation } from '../routes';
 
 /** As many as the tallest phone shows. */
@@ -43,7 +43,7 @@ export function ShowList({ shows, header, search, onSearch }: Props) {
   const list = useRef<FlatList<Show>>(null);
   const [asking, setAsking] = useState<{ action: ShowAction; show: Show }>();
   const ordered = useMemo(() => newestFirst(shows), [shows]);
-  const colors = useMemo(() => cardColors(ordered), [ordered]);
+  const tints = useMemo(() => cardColors(ordered), [ordered]);
   const listed = searchShows(ordered, app.library.songs.get, search ?? '');
   const dismiss = () => setAsking(undefined);
 
@@ -82,13 +82,26 @@ export function ShowList({ shows, header, search, onSearch }: Props) {
   return (
     <>
       {search !== null && (
-        <SearchField search={search} onChange={onSearch} onClose={() => onSearch(null)} />
+        <Searchbar
+          aria-label="Name, song or artist"
+          placeholder="Name, song or artist"
+          placeholderTextColor={colors.mist}
+          autoCorrect={false}
+          autoFocus
+          disableFullscreenUI
+          value={search}
+          onChangeText={onSearch}
+          right={() => (
+            <RoundButton icon="close" label="Stop searching" onPress={() => onSearch(null)} />
+          )}
+          style={styles.search}
+        />
       )}
       <FlatList
         ref={list}
         data={listed}
         renderItem={({ item }) => (
-          <ShowCard show={item} color={colors.get(item.id)} onAction={onAction} />
+          <ShowCard show={item} color={tints.get(item.id)} onAction={onAction} />
         )}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={search === null ? heading : null}
@@ -118,6 +131,7 @@ function Gap() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.l, paddingBottom: space.s },
+  search: { marginHorizontal: space.l, marginBottom: space.s },
   header: { gap: space.s },
   footer: { paddingTop: space.m },
   gap: { height: space.s },

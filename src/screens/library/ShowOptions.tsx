@@ -1,19 +1,14 @@
-import { View } from 'react-native';
-import { List } from 'react-native-paper';
-
 import type { ShowAction } from './ShowCard';
 import type { Show } from '../../show/show';
-import { ignoringDoubleTaps } from '../../ui/doubleTaps';
-import { Prompt } from '../../ui/Prompt';
-import { colors } from '../../ui/theme';
+import { MenuPrompt } from '../../ui/MenuPrompt';
 
 const OPTIONS = [
-  { action: 'sing', label: 'Sing this', icon: 'microphone', color: colors.moon },
-  { action: 'send', label: 'Send', icon: 'share-variant', color: colors.moon },
-  { action: 'rename', label: 'Rename', icon: 'pencil-outline', color: colors.moon },
-  { action: 'duplicate', label: 'Duplicate', icon: 'content-copy', color: colors.moon },
-  { action: 'changeSong', label: 'Change song', icon: 'swap-horizontal', color: colors.moon },
-  { action: 'delete', label: 'Delete', icon: 'trash-can-outline', color: colors.danger },
+  { action: 'sing', label: 'Sing this', icon: 'microphone' },
+  { action: 'send', label: 'Send', icon: 'share-variant' },
+  { action: 'rename', label: 'Rename', icon: 'pencil-outline' },
+  { action: 'duplicate', label: 'Duplicate', icon: 'content-copy' },
+  { action: 'changeSong', label: 'Change song', icon: 'swap-horizontal' },
+  { action: 'delete', label: 'Delete', icon: 'trash-can-outline', destructive: true },
 ] as const;
 
 interface Props {
@@ -23,21 +18,10 @@ interface Props {
 }
 
 export function ShowOptions({ show, onAction, onDismiss }: Props) {
-  return (
-    <Prompt title={show.name} onDismiss={onDismiss}>
-      <View>
-        {OPTIONS.map(({ action, label, icon, color }) => (
-          <List.Item
-            key={action}
-            role="button"
-            aria-label={label}
-            title={label}
-            titleStyle={{ color }}
-            left={() => <List.Icon icon={icon} color={color} />}
-            onPress={ignoringDoubleTaps(() => onAction(action, show))}
-          />
-        ))}
-      </View>
-    </Prompt>
-  );
+  const items = OPTIONS.map((option) => ({
+    ...option,
+    onPress: () => onAction(option.action, show),
+  }));
+
+  return <MenuPrompt title={show.name} items={items} onDismiss={onDismiss} />;
 }

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { colors, MAX_LABEL_SCALE, space } from '../../ui/theme';
+import { QuietText } from '../../ui/QuietText';
+import { MAX_LABEL_SCALE, space } from '../../ui/theme';
 import { useSideways } from '../../ui/useSideways';
 
 /** Held sideways it is shorter, which keeps the buttons under it in view. */
@@ -19,9 +20,9 @@ export function Welcome() {
         Make your first singing pumpkin show
       </Text>
       {!sideways && (
-        <Text variant="bodyLarge" style={styles.message}>
+        <QuietText variant="bodyLarge" style={styles.message}>
           Pick a song, and the pumpkins sing it.
-        </Text>
+        </QuietText>
       )}
     </View>
   );
@@ -30,5 +31,5 @@ export function Welcome() {
 const styles = StyleSheet.create({
   welcome: { flexGrow: 1, justifyContent: 'center', gap: space.s },
   title: { textAlign: 'center' },
-  message: { textAlign: 'center', color: colors.mist },
+  message: { textAlign: 'center' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
 import type { License } from './readLicenses';
+import { QuietText } from '../../ui/QuietText';
 import { Tappable } from '../../ui/Tappable';
 import { colors, space } from '../../ui/theme';
 
@@ -15,18 +16,16 @@ export function LicenseRow({ name, license, paragraphs }: License) {
         <View style={styles.row}>
           <View style={styles.names}>
             <Text variant="bodyLarge">{name}</Text>
-            <Text variant="bodySmall" style={styles.license}>
-              {license}
-            </Text>
+            <QuietText variant="bodySmall">{license}</QuietText>
           </View>
           <Icon source={open ? 'chevron-up' : 'chevron-down'} size={24} color={colors.mist} />
         </View>
       </Tappable>
       {open &&
         paragraphs.map((paragraph, index) => (
-          <Text key={index} variant="bodyMedium" style={styles.paragraph}>
+          <QuietText key={index} variant="bodyMedium" style={styles.paragraph}>
             {paragraph}
-          </Text>
+          </QuietText>
         ))}
     </View>
   );
@@ -41,6 +40,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.s,
   },
   names: { flex: 1 },
-  license: { color: colors.mist },
-  paragraph: { paddingHorizontal: space.l, paddingBottom: space.m, color: colors.mist },
+  paragraph: { paddingHorizontal: space.l, paddingBottom: space.m },
 });

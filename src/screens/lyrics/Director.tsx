@@ -149,13 +149,13 @@ export function Director({ scored, playback, directing, onType, onPick }: Props)
     );
   }
 
-  const rehearsal = { playback, cues, pumpkinCount: staging.partCount, direct };
+  const controls = { playback, cues, pumpkinCount: staging.partCount, direct };
   return (
     <Screen title="Lyrics" actions={actions} stage={stage} footer={footer()} scrolls={false}>
       {listsLines ? (
         <LineList
           lyrics={lyrics}
-          rehearsal={rehearsal}
+          controls={controls}
           header={header}
           selected={line === 'all' ? null : line}
           onSelect={selectLine}
@@ -164,7 +164,7 @@ export function Director({ scored, playback, directing, onType, onPick }: Props)
         <PhraseList
           phrases={phrases}
           edits={phraseEdits}
-          rehearsal={rehearsal}
+          controls={controls}
           header={header}
           selected={phrase}
           onSelect={selectPhrase}

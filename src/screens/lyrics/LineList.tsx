@@ -26,11 +26,11 @@ export function LineList({ lyrics, ...list }: Props) {
 }
 
 const LineRow = memo(function LineRow({ lyrics, ...row }: RowProps<SungLine> & { lyrics: Lyrics }) {
-  const { part: line, number, rehearsal, onSelect } = row;
+  const { part: line, number, controls, onSelect } = row;
   const [words = '', ...translations] = line.texts;
 
   function assign(singers: number[]) {
-    rehearsal.direct({ lyrics: assignLines(lyrics, [line.startMs], singers) });
+    controls.direct({ lyrics: assignLines(lyrics, [line.startMs], singers) });
     onSelect(number);
   }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ReadyShow } from '../../components/show/ReadyShow';
 import type { ScreenProps } from '../routes';
 import { Director } from './Director';
-import { ImportPrompt } from './ImportPrompt';
+import { TimingPrompt } from './TimingPrompt';
 import { TapAlong } from './TapAlong';
 import { useDirecting } from './useDirecting';
 import { useLyricsImport } from './useLyricsImport';
@@ -87,7 +87,7 @@ function LyricsViews({ scored }: { scored: ScoredShow }) {
         />
       )}
       {importing.status && (
-        <ImportPrompt
+        <TimingPrompt
           songId={show.songId}
           status={importing.status}
           onTapAlong={tapAlong}

@@ -2,9 +2,11 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Rehearsal } from './rehearsal';
+import type { Cue } from '../../choreography/casting';
+import type { Playback } from '../../components/playback/usePlayback';
 import { useAtPlayhead } from '../../components/timeline/usePlayhead';
 import { type Span, spanAt } from '../../lib/spans';
+import type { Direction } from '../../show/direction';
 import { space } from '../../ui/theme';
 
 /** A list that was touched this recently stays put, so that no row slips from under a thumb. */
@@ -13,15 +15,23 @@ const HANDS_OFF_MS = 4000;
 /** While scrubbing, the list waits this long for the playhead to settle. */
 const SETTLE_MS = 250;
 
+/** What every row needs to be heard and directed. */
+interface RowControls {
+  playback: Playback;
+  cues: readonly Cue[];
+  pumpkinCount: number;
+  direct: (changes: Partial<Direction>) => void;
+}
+
 export interface ListProps {
-  rehearsal: Rehearsal;
+  controls: RowControls;
   header: ReactElement;
   /** The number of the row whose panel is open. */
   selected: number | null;
   onSelect: (number: number) => void;
 }
 
-export interface RowProps<Part> extends Pick<ListProps, 'rehearsal' | 'onSelect'> {
+export interface RowProps<Part> extends Pick<ListProps, 'controls' | 'onSelect'> {
   part: Part;
   /** Counted from 1. */
   number: number;
@@ -40,7 +50,7 @@ interface Props<Part> extends ListProps {
 /** Lines or phrases. It turns the page when the song moves on to one that is out of sight. */
 export function PartList<Part extends Span>({
   parts,
-  rehearsal,
+  controls,
   header,
   selected,
   onSelect,
@@ -48,7 +58,7 @@ export function PartList<Part extends Span>({
   empty,
   renderRow,
 }: Props<Part>) {
-  const { playback } = rehearsal;
+  const { playback } = controls;
   const list = useRef<FlashListRef<Part>>(null);
   const touchedAtMs = useRef(0);
   const current = useAtPlayhead(playback, (tMs) => spanAt(parts, tMs));
@@ -80,7 +90,7 @@ export function PartList<Part extends Span>({
           number: index + 1,
           current: item === current,
           selected: index + 1 === selected,
-          rehearsal,
+          controls,
           onSelect,
         })
       }

@@ -8,6 +8,7 @@ import { singersDuring } from '../../choreography/casting';
 import { singersName } from '../../components/timeline/singerMarks';
 import type { Span } from '../../lib/spans';
 import { absentSingers } from '../../show/singers';
+import { QuietText } from '../../ui/QuietText';
 import { Tappable } from '../../ui/Tappable';
 import { colors, radius, space, TOUCH_SIZE } from '../../ui/theme';
 import { useLargeText } from '../../ui/useLargeText';
@@ -25,8 +26,8 @@ interface Props extends RowProps<Span & { singers: number[] }> {
 
 /** A lyric line or a phrase: tap it to hear it, and choose who sings it. */
 export function PartRow({ name, words, aside, unsure, onAssign, ...row }: Props) {
-  const { part, number, current, selected, rehearsal, onSelect } = row;
-  const { cues, pumpkinCount, playback } = rehearsal;
+  const { part, number, current, selected, controls, onSelect } = row;
+  const { cues, pumpkinCount, playback } = controls;
   const largeText = useLargeText();
   const time = formatStart(part.startMs);
   const absent = absentSingers(part.singers, pumpkinCount);
@@ -60,11 +61,7 @@ export function PartRow({ name, words, aside, unsure, onAssign, ...row }: Props)
               )}
             </Text>
             {words !== '' && <Text variant="bodyMedium">{words}</Text>}
-            {aside !== '' && (
-              <Text variant="bodyMedium" style={styles.aside}>
-                {aside}
-              </Text>
-            )}
+            {aside !== '' && <QuietText variant="bodyMedium">{aside}</QuietText>}
           </View>
         </Tappable>
         {onAssign && (
@@ -112,7 +109,6 @@ const styles = StyleSheet.create({
   time: { color: colors.mist, fontVariant: ['tabular-nums'] },
   currentTime: { color: colors.lantern },
   unsure: { color: colors.danger },
-  aside: { color: colors.mist },
   warning: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.s },
   warningText: { flex: 1, color: colors.danger },
 });

@@ -34,12 +34,12 @@ const PhraseRow = memo(function PhraseRow({
   edits,
   ...row
 }: RowProps<DirectedPhrase> & { edits: PhraseEdit[] }) {
-  const { part: phrase, number, rehearsal } = row;
+  const { part: phrase, number, controls } = row;
   const voices = phrase.voiceCount > 1 ? 'Several voices' : 'One voice';
   const length = formatSeconds(phrase.endMs - phrase.startMs);
 
   function assign(singers: number[]) {
-    rehearsal.direct({ phraseEdits: editPhrase(edits, { ...phrase, singers }) });
+    controls.direct({ phraseEdits: editPhrase(edits, { ...phrase, singers }) });
   }
 
   return (

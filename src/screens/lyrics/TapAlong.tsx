@@ -14,9 +14,9 @@ import { clockNow, positionAt } from '../../playback/clock';
 import type { Lyrics } from '../../show/direction';
 import { ActionButton } from '../../ui/ActionButton';
 import { HelpButton } from '../../ui/HelpButton';
+import { QuietText } from '../../ui/QuietText';
 import { RoundButton } from '../../ui/RoundButton';
 import { Screen } from '../../ui/Screen';
-import { colors } from '../../ui/theme';
 
 /** A tap that is taken back rewinds the song to this long before it. */
 const RUN_UP_MS = 3000;
@@ -72,20 +72,20 @@ export function TapAlong({ source, onDone, onBack, ...timeline }: Props) {
       stage={<Transport {...timeline} />}
       footer={<ActionButton emphasis="main" {...mainAction()} />}
     >
-      <Text variant="labelLarge" style={styles.quiet}>
+      <QuietText variant="labelLarge">
         {due
           ? `Tap as line ${tapsMs.length + 1} of ${lines.length} starts`
           : 'Every line is timed.'}
-      </Text>
+      </QuietText>
       <Text variant="headlineSmall" accessibilityLiveRegion="polite">
         {due?.text}
       </Text>
-      <Text variant="bodyLarge" style={[styles.quiet, styles.coming]}>
+      <QuietText variant="bodyLarge" style={styles.coming}>
         {lines
           .slice(tapsMs.length + 1, tapsMs.length + 4)
           .map((line) => line.text)
           .join('\n')}
-      </Text>
+      </QuietText>
       {isStarted && due && !playback.playing && (
         <ActionButton label="Save the lines so far" onPress={save} />
       )}
@@ -95,6 +95,5 @@ export function TapAlong({ source, onDone, onBack, ...timeline }: Props) {
 }
 
 const styles = StyleSheet.create({
-  quiet: { color: colors.mist },
   coming: { flexGrow: 1 },
 });

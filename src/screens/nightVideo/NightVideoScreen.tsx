@@ -14,9 +14,10 @@ import { lengthOf } from '../../playback/night/plan';
 import { showsOf } from '../../show/playlist';
 import { DEFAULT_VIDEO_CHOICES, plainStyle } from '../../show/render';
 import { Note } from '../../ui/Note';
+import { QuietText } from '../../ui/QuietText';
 import { Screen } from '../../ui/Screen';
 import { SwitchField } from '../../ui/SwitchField';
-import { colors, space } from '../../ui/theme';
+import { space } from '../../ui/theme';
 import { videoLimits } from '../../unlock/limits';
 import { videoBytes, withinLimits } from '../../video/request';
 import { nightSteps, withoutMissing } from '../../video/steps';
@@ -64,10 +65,10 @@ export function NightVideoScreen() {
         <Text variant="headlineSmall" role="heading">
           {songCount === 1 ? 'One song' : `${songCount} songs`}, about {size}
         </Text>
-        <Text variant="bodyLarge" style={styles.words}>
+        <QuietText variant="bodyLarge">
           One looping video for a USB drive in your projector, with the faces on your pumpkins and
           every song equally loud. The phone can stay in your pocket.
-        </Text>
+        </QuietText>
       </View>
       {leftOut.length > 0 && (
         <Note icon="music-off" tone="problem">
@@ -93,5 +94,4 @@ export function NightVideoScreen() {
 
 const styles = StyleSheet.create({
   summary: { gap: space.s },
-  words: { color: colors.mist },
 });

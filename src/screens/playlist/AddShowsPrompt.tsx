@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Checkbox } from 'react-native-paper';
 
 import { useApp } from '../../components/app/useApp';
-import { usePlaylist } from '../../components/playback/usePlaylist';
+import { usePlaylist } from './usePlaylist';
 import { newestFirst } from '../../show/showEdits';
 import { ignoringDoubleTaps } from '../../ui/doubleTaps';
 import { Prompt } from '../../ui/Prompt';

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { Text } from 'react-native-paper';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { AddShowsPrompt } from './AddShowsPrompt';
@@ -9,9 +8,9 @@ import { describeOptions } from './describeOptions';
 import { PLAYLIST_HELP } from './help';
 import { PlaylistRow } from './PlaylistRow';
 import { StartButton } from './StartButton';
+import { usePlaylist } from './usePlaylist';
 import { useApp } from '../../components/app/useApp';
 import { FreeTimeLeft } from '../../components/playback/FreeTimeLeft';
-import { usePlaylist } from '../../components/playback/usePlaylist';
 import { PROJECTOR_HELP } from '../../components/projector/help';
 import { formatTime } from '../../lib/formatTime';
 import { PLAYLIST_MINUTE } from '../../playback/freeMinutes';
@@ -20,8 +19,9 @@ import { ActionRow } from '../../ui/ActionRow';
 import { Chapter } from '../../ui/Chapter';
 import { Explanation } from '../../ui/Explanation';
 import { Field } from '../../ui/Field';
+import { QuietText } from '../../ui/QuietText';
 import { Screen } from '../../ui/Screen';
-import { colors, space } from '../../ui/theme';
+import { space } from '../../ui/theme';
 import type { ScreenProps } from '../routes';
 
 export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
@@ -65,9 +65,9 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
   }
 
   const total = (
-    <Text variant="bodyLarge" style={styles.total}>
+    <QuietText variant="bodyLarge" style={styles.total}>
       {formatTime(roundMs)} in all
-    </Text>
+    </QuietText>
   );
   const aboveShows = (
     <>
@@ -115,6 +115,6 @@ export function PlaylistScreen({ navigation }: ScreenProps<'Playlist'>) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.l, paddingVertical: space.s },
-  total: { color: colors.mist, fontVariant: ['tabular-nums'] },
+  total: { fontVariant: ['tabular-nums'] },
   below: { gap: space.xl },
 });

@@ -3,6 +3,7 @@ import { Text } from 'react-native-paper';
 
 import { FacePicture } from '../../components/stage/FacePicture';
 import { CHARACTERS } from '../../show/characters';
+import { QuietText } from '../../ui/QuietText';
 import { colors, radius, space } from '../../ui/theme';
 import { useSideways } from '../../ui/useSideways';
 
@@ -32,9 +33,9 @@ export function Headline({ title, message, showsFaces = true }: Props) {
       <Text variant="headlineSmall" role="heading" style={styles.title}>
         {title}
       </Text>
-      <Text variant="bodyLarge" style={styles.message}>
+      <QuietText variant="bodyLarge" style={styles.message}>
         {message}
-      </Text>
+      </QuietText>
     </View>
   );
 }
@@ -51,6 +52,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.large,
     backgroundColor: colors.stage,
   },
-  title: { textAlign: 'center', fontVariant: ['lining-nums'] },
-  message: { textAlign: 'center', color: colors.mist },
+  title: { textAlign: 'center' },
+  message: { textAlign: 'center' },
 });

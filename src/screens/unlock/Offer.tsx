@@ -11,8 +11,9 @@ import { useAttempt } from './useAttempt';
 import { useOffer } from './useOffer';
 import { useApp } from '../../components/app/useApp';
 import { ActionButton } from '../../ui/ActionButton';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Passage } from '../../ui/Passage';
-import { colors, space } from '../../ui/theme';
+import { QuietText } from '../../ui/QuietText';
 import { receiptAddress } from '../../unlock/protocol';
 
 const PAY_ONCE = 'Pay once. There is no subscription.';
@@ -45,30 +46,23 @@ export function Offer({ limit = 'none' }: { limit?: keyof typeof HEADLINES }) {
     await Promise.all([retry(), follow(unlock.buy(address.data))]);
   }
 
-  const priceAndBuy = (
-    <View style={styles.row}>
-      {isLoading && <ActivityIndicator aria-label="Getting the price" />}
-      {offer && (
-        <View accessible style={styles.price}>
-          <Text variant="titleLarge" style={styles.amount}>
-            {offer.price}
-          </Text>
-          <Text variant="bodySmall" style={styles.hint}>
-            Paid outside the app
-          </Text>
-        </View>
-      )}
-      <View style={styles.button}>
-        <ActionButton
-          label="Buy"
-          help={UNLOCK_HELP.buy}
-          emphasis="main"
-          loading={busy}
-          disabled={busy || isLoading}
-          onPress={buy}
-        />
-      </View>
+  const price = offer && (
+    <View accessible style={styles.price}>
+      <Text variant="titleLarge">{offer.price}</Text>
+      <QuietText variant="bodySmall">Paid outside the app</QuietText>
     </View>
+  );
+  const priceAndBuy = (
+    <ButtonRow leading={isLoading ? <ActivityIndicator aria-label="Getting the price" /> : price}>
+      <ActionButton
+        label="Buy"
+        help={UNLOCK_HELP.buy}
+        emphasis="main"
+        loading={busy}
+        disabled={busy || isLoading}
+        onPress={buy}
+      />
+    </ButtonRow>
   );
 
   return (
@@ -98,9 +92,5 @@ export function Offer({ limit = 'none' }: { limit?: keyof typeof HEADLINES }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.m },
   price: { flexShrink: 1 },
-  amount: { fontVariant: ['lining-nums'] },
-  hint: { color: colors.mist },
-  button: { flexGrow: 1 },
 });

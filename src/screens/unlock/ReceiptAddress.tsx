@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import { AddressPrompt } from './AddressPrompt';
 import { UNLOCK_HELP } from './help';
 import { useApp } from '../../components/app/useApp';
 import { ActionButton } from '../../ui/ActionButton';
 import { Field } from '../../ui/Field';
-import { colors } from '../../ui/theme';
+import { QuietText } from '../../ui/QuietText';
 
 /** The address that the server has for the open order. A change shows once the server has it. */
 export function ReceiptAddress({ email }: { email?: string }) {
@@ -30,9 +28,7 @@ export function ReceiptAddress({ email }: { email?: string }) {
 
   return (
     <Field help={UNLOCK_HELP.email} trailing={changeButton}>
-      <Text variant="bodyLarge" style={styles.address}>
-        {email ?? 'None, so no receipt will be sent.'}
-      </Text>
+      <QuietText variant="bodyLarge">{email ?? 'None, so no receipt will be sent.'}</QuietText>
       <AddressPrompt
         visible={changing}
         title={UNLOCK_HELP.email.title}
@@ -45,5 +41,3 @@ export function ReceiptAddress({ email }: { email?: string }) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ address: { color: colors.mist } });

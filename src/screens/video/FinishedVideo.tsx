@@ -5,24 +5,33 @@ import { Text } from 'react-native-paper';
 import { VIDEO_HELP } from './help';
 import { SaveButton } from './SaveButton';
 import { ShareButton } from './ShareButton';
-import { Showing } from './Showing';
+import { VideoLayout } from './VideoLayout';
 import { useApp } from '../../components/app/useApp';
+import { RightsReminder } from '../../components/sharing/RightsReminder';
 import { describeVideo } from '../../components/video/videoNames';
 import type { RenderJob } from '../../show/render';
 import { HelpButton } from '../../ui/HelpButton';
 import { Note } from '../../ui/Note';
 import { Prompt } from '../../ui/Prompt';
+import { QuietText } from '../../ui/QuietText';
 import { RoundButton } from '../../ui/RoundButton';
-import { colors, space } from '../../ui/theme';
+import { space } from '../../ui/theme';
 import { videoPath } from '../../video/videoFiles';
 
 export function FinishedVideo({ job, onDelete }: { job: RenderJob; onDelete: () => void }) {
-  const { Player } = useApp().services.video;
+  const { services, library } = useApp();
+  const { Player } = services.video;
   const [asking, setAsking] = useState(false);
+  const [reminder, setReminder] = useState<{ proceed: () => void }>();
   const path = videoPath(job);
 
+  function afterReminder(proceed: () => void) {
+    if (library.settings.get().rightsReminderSeen) proceed();
+    else setReminder({ proceed });
+  }
+
   return (
-    <Showing
+    <VideoLayout
       aspect={job.aspect}
       picture={() => <Player path={path} />}
       actions={
@@ -39,16 +48,19 @@ export function FinishedVideo({ job, onDelete }: { job: RenderJob; onDelete: () 
       <Text variant="titleLarge" role="heading" accessibilityLiveRegion="polite">
         Your video is ready
       </Text>
-      <Text variant="bodyMedium" style={styles.facts}>
+      <QuietText variant="bodyMedium" style={styles.facts}>
         {describeVideo(job)}
-      </Text>
+      </QuietText>
       {job.playlist && (
         <Note icon="usb-flash-drive-outline">
           Share it to a USB drive, and set the projector to repeat it.
         </Note>
       )}
-      <SaveButton path={path} />
-      <ShareButton path={path} />
+      <SaveButton path={path} afterReminder={afterReminder} />
+      <ShareButton path={path} afterReminder={afterReminder} />
+      {reminder && (
+        <RightsReminder onContinue={reminder.proceed} onDismiss={() => setReminder(undefined)} />
+      )}
       {asking && (
         <Prompt
           title="Delete this video?"
@@ -57,10 +69,10 @@ export function FinishedVideo({ job, onDelete }: { job: RenderJob; onDelete: () 
           onDismiss={() => setAsking(false)}
         />
       )}
-    </Showing>
+    </VideoLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { color: colors.mist, marginTop: -space.xs, marginBottom: space.s },
+  facts: { marginTop: -space.xs, marginBottom: space.s },
 });

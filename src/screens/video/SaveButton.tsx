@@ -2,18 +2,19 @@ import { useState } from 'react';
 
 import { VIDEO_HELP } from './help';
 import { useApp } from '../../components/app/useApp';
-import { RightsReminder } from '../../components/sharing/RightsReminder';
 import { ActionButton } from '../../ui/ActionButton';
 import { useNotify } from '../../ui/Notices';
 import { Prompt } from '../../ui/Prompt';
 
-export function SaveButton({ path }: { path: string }) {
-  const { services, library } = useApp();
-  const { sharing, system } = services;
+interface Props {
+  path: string;
+  afterReminder: (proceed: () => void) => void;
+}
+
+export function SaveButton({ path, afterReminder }: Props) {
+  const { sharing, system } = useApp().services;
   const notify = useNotify();
-  const [state, setState] = useState<'ready' | 'reminding' | 'saving' | 'saved' | 'denied'>(
-    'ready',
-  );
+  const [state, setState] = useState<'ready' | 'saving' | 'saved' | 'denied'>('ready');
 
   async function save() {
     setState('saving');
@@ -23,11 +24,6 @@ export function SaveButton({ path }: { path: string }) {
       setState('ready');
       notify("Couldn't save to Photos. Check that the phone has free space.");
     }
-  }
-
-  function saveOrRemind() {
-    if (library.settings.get().rightsReminderSeen) void save();
-    else setState('reminding');
   }
 
   function openSettings() {
@@ -43,11 +39,8 @@ export function SaveButton({ path }: { path: string }) {
         help={VIDEO_HELP.save}
         loading={state === 'saving'}
         disabled={state !== 'ready'}
-        onPress={saveOrRemind}
+        onPress={() => afterReminder(save)}
       />
-      {state === 'reminding' && (
-        <RightsReminder onContinue={() => void save()} onDismiss={() => setState('ready')} />
-      )}
       {state === 'denied' && (
         <Prompt
           title="Photos access is off"

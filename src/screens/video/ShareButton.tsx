@@ -2,43 +2,36 @@ import { useState } from 'react';
 
 import { VIDEO_HELP } from './help';
 import { useApp } from '../../components/app/useApp';
-import { RightsReminder } from '../../components/sharing/RightsReminder';
 import { ActionButton } from '../../ui/ActionButton';
 import { useNotify } from '../../ui/Notices';
 
-/** Opens the share sheet. The first time, a reminder about music rights comes before it. */
-export function ShareButton({ path }: { path: string }) {
-  const { services, library } = useApp();
+interface Props {
+  path: string;
+  afterReminder: (proceed: () => void) => void;
+}
+
+export function ShareButton({ path, afterReminder }: Props) {
+  const { sharing } = useApp().services;
   const notify = useNotify();
-  const [state, setState] = useState<'ready' | 'reminding' | 'sharing'>('ready');
+  const [sheetIsOpen, setSheetIsOpen] = useState(false);
 
   function share() {
-    // Android throws if a second sheet is asked for while one is open.
-    setState('sharing');
-    services.sharing
+    setSheetIsOpen(true);
+    sharing
       .shareFile(path, 'video/mp4')
       .catch(() => notify("Couldn't share the video. Try again, or save it to Photos."))
-      .finally(() => setState('ready'));
-  }
-
-  function shareOrRemind() {
-    if (library.settings.get().rightsReminderSeen) share();
-    else setState('reminding');
+      .finally(() => setSheetIsOpen(false));
   }
 
   return (
-    <>
-      <ActionButton
-        emphasis="main"
-        icon="share-variant"
-        label="Share"
-        help={VIDEO_HELP.share}
-        disabled={state === 'sharing'}
-        onPress={shareOrRemind}
-      />
-      {state === 'reminding' && (
-        <RightsReminder onContinue={share} onDismiss={() => setState('ready')} />
-      )}
-    </>
+    <ActionButton
+      emphasis="main"
+      icon="share-variant"
+      label="Share"
+      help={VIDEO_HELP.share}
+      // Android throws if a second sheet is asked for while one is open.
+      disabled={sheetIsOpen}
+      onPress={() => afterReminder(share)}
+    />
   );
 }

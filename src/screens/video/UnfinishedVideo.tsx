@@ -1,16 +1,14 @@
-import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { VIDEO_HELP } from './help';
 import { LatestFrame } from './LatestFrame';
-import { Showing } from './Showing';
 import { timeLeft } from './timeLeft';
+import { VideoLayout } from './VideoLayout';
 import { useApp } from '../../components/app/useApp';
 import { useSingle } from '../../components/app/useStored';
 import type { RenderJob } from '../../show/render';
 import { ActionButton } from '../../ui/ActionButton';
-import { ProgressLine } from '../../ui/ProgressLine';
-import { colors, space } from '../../ui/theme';
+import { CaptionedProgress } from '../../ui/ProgressLine';
 
 interface Props {
   job: RenderJob;
@@ -27,25 +25,16 @@ export function UnfinishedVideo({ job, onCancel }: Props) {
     !isWaiting && progress.jpeg && <LatestFrame jpeg={progress.jpeg} width={width} />;
 
   return (
-    <Showing aspect={job.aspect} picture={picture}>
+    <VideoLayout aspect={job.aspect} picture={picture}>
       <Text variant="titleLarge" role="heading">
         Making your video…
       </Text>
-      <ProgressLine label="Making your video" progress={percent / 100} />
-      <View style={styles.readout}>
-        <Text variant="bodyMedium" numberOfLines={1} style={styles.figure}>
-          {isWaiting ? 'Waiting its turn…' : timeLeft(progress)}
-        </Text>
-        <Text variant="bodyMedium" style={styles.figure}>
-          {percent}%
-        </Text>
-      </View>
+      <CaptionedProgress
+        label="Making your video"
+        caption={isWaiting ? 'Waiting its turn…' : timeLeft(progress)}
+        progress={percent / 100}
+      />
       <ActionButton label="Cancel" help={VIDEO_HELP.cancel} onPress={onCancel} />
-    </Showing>
+    </VideoLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  readout: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: space.s },
-  figure: { flexShrink: 1, color: colors.mist, fontVariant: ['tabular-nums'] },
-});

@@ -15,11 +15,11 @@ interface Props {
 }
 
 /** A screen that gives a video all the room that its few controls leave. */
-export function Showing({ aspect, picture, actions, children }: Props) {
+export function VideoLayout({ aspect, picture, actions, children }: Props) {
   const sideways = useSideways();
   return (
     <Screen title="Video" actions={actions} scrolls={false}>
-      <View style={[styles.showing, sideways && styles.sideways]}>
+      <View style={[styles.layout, sideways && styles.sideways]}>
         <VideoFrame aspect={aspect}>{picture}</VideoFrame>
         <ScrollView
           style={[styles.panel, sideways && styles.panelBeside]}
@@ -33,7 +33,7 @@ export function Showing({ aspect, picture, actions, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  showing: { flex: 1, gap: space.l, paddingHorizontal: space.l, paddingBottom: space.m },
+  layout: { flex: 1, gap: space.l, paddingHorizontal: space.l, paddingBottom: space.m },
   sideways: { flexDirection: 'row' },
   // It reaches into the margin, or it would clip the help buttons that hang there.
   panel: { flexGrow: 0, marginRight: -space.m },

@@ -3,7 +3,7 @@ import { describeAnalysis } from '../../components/show/describeAnalysis';
 import { useAnalysisStatus } from '../../components/show/useAnalysisStatus';
 import { CannotTimeError, LyricsError } from '../../lyrics/LyricsError';
 import type { LyricsSource } from '../../lyrics/lyricsFile';
-import { ProgressLine } from '../../ui/ProgressLine';
+import { ProgressPrompt } from '../../ui/ProgressPrompt';
 import { Prompt } from '../../ui/Prompt';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
   onDismiss: () => void;
 }
 
-export function ImportPrompt({ songId, status, onTapAlong, onDismiss }: Props) {
+export function TimingPrompt({ songId, status, onTapAlong, onDismiss }: Props) {
   const analysis = describeAnalysis(useAnalysisStatus(songId));
   if (status.state !== 'failed') {
     const { label, done } =
@@ -21,9 +21,12 @@ export function ImportPrompt({ songId, status, onTapAlong, onDismiss }: Props) {
         ? { label: 'Listening for them…', done: status.fraction }
         : analysis;
     return (
-      <Prompt title="Timing the words" message={label} onDismiss={onDismiss}>
-        <ProgressLine label={label} progress={done} />
-      </Prompt>
+      <ProgressPrompt
+        title="Timing the words"
+        message={label}
+        progress={done}
+        onCancel={onDismiss}
+      />
     );
   }
 

@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 
-import { useSaving } from './useSaving';
+import { useSaving } from '../../components/live/useSaving';
 import { recordingOf } from '../../karaoke/mix/recordingOf';
 import type { SingAlong } from '../../karaoke/singAlong';
-import type { Navigation } from '../../screens/routes';
+import type { Navigation } from '../routes';
 import { emptyDirection, type Lyrics } from '../../show/direction';
 import type { Cast } from '../../show/newShow';
 import type { Show } from '../../show/show';
-import { useApp } from '../app/useApp';
-import { useRecords } from '../app/useStored';
+import { useApp } from '../../components/app/useApp';
+import { useRecords } from '../../components/app/useStored';
 
 interface NewShow {
   title: string;
   cast: Cast;
-  lyrics?: Lyrics | null;
-  then?: 'Render';
+  lyrics: Lyrics | null;
 }
 
 /** Makes a show of the recording, which is the only way that it reaches the disk. */
@@ -29,11 +28,11 @@ export function useSaveTake(singAlong: SingAlong) {
   const song = useRecords(library.songs).find(({ id }) => id === saved?.songId);
 
   /** The cast and the words may have changed since the take was saved. */
-  function open(show: Show, { cast, lyrics, then }: NewShow, isNew: boolean) {
+  function open(show: Show, { cast, lyrics }: NewShow, isNew: boolean) {
     shows.changeCast(show, cast);
     if (lyrics) shows.direct({ ...emptyDirection(show.id), lyrics });
     if (song?.analysisState !== 'ready') void analyses.analyze(show.songId);
-    navigation.navigate('Analysis', { showId: show.id, isNew, then });
+    navigation.navigate('Analysis', { showId: show.id, isNew, then: 'Render' });
   }
 
   function save(details: NewShow) {

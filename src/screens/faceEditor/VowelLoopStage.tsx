@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** The whole stage, with one pumpkin running through its mouth shapes. */
-export function RehearsalStage({ staging: { faces, layout }, singer, onPressFace }: Props) {
+export function VowelLoopStage({ staging: { faces, layout }, singer, onPressFace }: Props) {
   const eyes = useEyes();
   const pumpkinCount = faces.length;
   const posesAt = useCallback(
