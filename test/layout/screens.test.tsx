@@ -226,7 +226,7 @@ test('Settings and the screens that it leads to fit', async () => {
   await launchApp();
 
   await expectToFitAfter('Settings');
-  await expectToFitAfter('Sync the sound');
+  await expectToFitAfter(/^Sync the sound,/);
   await expectToFitAfter('Back', 'Help', 'Projecting');
   await expectToFitAfter('Back', 'Privacy');
   await tapThrough('Back', 'Licenses');

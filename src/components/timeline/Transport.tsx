@@ -10,7 +10,9 @@ import { spanAt } from '../../lib/spans';
 import { HelpButton } from '../../ui/HelpButton';
 import { QuietText } from '../../ui/QuietText';
 import { RoundButton } from '../../ui/RoundButton';
-import { space } from '../../ui/theme';
+import { MAX_LABEL_SCALE, space } from '../../ui/theme';
+
+const LABEL = { variant: 'labelMedium', maxFontSizeMultiplier: MAX_LABEL_SCALE } as const;
 
 interface Props extends TimelineProps {
   /** Whether Play is its screen's main action. */
@@ -42,19 +44,19 @@ function Readout({ playback, analysis, cues }: TimelineProps) {
   const cue = useAtPlayhead(playback, (tMs) => spanAt(cues, tMs));
   return (
     <View style={styles.readout}>
-      <QuietText variant="labelMedium" style={styles.time}>
+      <QuietText {...LABEL} style={styles.time}>
         {time}
       </QuietText>
       {cue && (
         <Text
-          variant="labelMedium"
+          {...LABEL}
           numberOfLines={1}
           style={[styles.singers, { color: singersColor(cue.singers) }]}
         >
           {singersName(cue.singers)}
         </Text>
       )}
-      <QuietText variant="labelMedium" style={styles.time}>
+      <QuietText {...LABEL} style={styles.time}>
         {formatTime(analysis.durationMs)}
       </QuietText>
     </View>
