@@ -39,7 +39,10 @@ export function bitOf(pumpkin: number): number {
 }
 
 export function bitsOf(pumpkins: readonly number[]): number {
-  return pumpkins.reduce((bits, pumpkin) => bits | bitOf(pumpkin), 0);
+  'worklet';
+  let bits = 0;
+  for (let index = 0; index < pumpkins.length; index++) bits |= bitOf(pumpkins[index] ?? 0);
+  return bits;
 }
 
 /** One pumpkin's move, at its usual length. */

@@ -1,6 +1,6 @@
 import { findTurns, SPILL_MS, withoutEdges } from './turns';
 import type { Phrase } from '../analysis/types';
-import { overlapping, type Span, spanAt, startingInside } from '../lib/spans';
+import { lengthMs, overlapping, type Span, spanAt, startingInside } from '../lib/spans';
 import { type SungLine, sungLines } from '../lyrics/lines';
 import type { Direction } from '../show/direction';
 import { directPhrases } from '../show/phraseEdits';
@@ -84,7 +84,7 @@ function followLines(phrase: Cue, lines: readonly SungLine[], pumpkinCount: numb
  * twitch. So a sliver is sung only by those who also sing the cue beside it.
  */
 function withoutTwitches(cues: readonly Cue[]): Cue[] {
-  const isSliver = ({ startMs, endMs }: Cue) => endMs - startMs < SPILL_MS;
+  const isSliver = (cue: Cue) => lengthMs(cue) < SPILL_MS;
   return cues.flatMap((cue, index) => {
     const beside = cues[index + 1] ?? cues[index - 1];
     if (!beside || !isSliver(cue) || isSliver(beside)) return [cue];

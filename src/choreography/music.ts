@@ -4,6 +4,7 @@ import { clamp, easeInOut, mix } from '../lib/curves';
 
 /** The band, as a dancer hears it. Its tracks run from 0 to 1, a value each `STEP_MS`. */
 export interface Music {
+  hasBand: boolean;
   beatsMs: Uint32Array;
   /** How full the music is, over a bar or so. */
   swell: Float32Array;
@@ -37,11 +38,6 @@ const LEAST_BAND_SHARE = 0.2;
 /** A voice alone is moved to as a soft verse would be. */
 const WITHOUT_BAND = 0.35;
 
-export function hasBand({ intensity }: Pick<Analysis, 'intensity'>): boolean {
-  const heard = intensity.filter((level) => level > SILENT * FULL_INTENSITY);
-  return heard.length > LEAST_BAND_SHARE * intensity.length;
-}
-
 /** Beyond the ends, the first and last values are taken to go on. */
 function meanAround(values: Float32Array, reachMs: number): Float32Array {
   const { length } = values;
@@ -62,11 +58,14 @@ function meanAround(values: Float32Array, reachMs: number): Float32Array {
 
 export function musicOf({ beatsMs, intensity }: Pick<Analysis, 'beatsMs' | 'intensity'>): Music {
   const levels = new Float32Array(intensity).map((level) => level / FULL_INTENSITY);
-  if (!hasBand({ intensity })) levels.fill(WITHOUT_BAND);
+  const hasBand =
+    levels.filter((level) => level > SILENT).length > LEAST_BAND_SHARE * levels.length;
+  if (!hasBand) levels.fill(WITHOUT_BAND);
   const playing = meanAround(levels, PASSAGE_REACH_MS).map((passage, step) =>
     easeInOut((levels[step] ?? 0) / Math.max(SILENT, BREAK_SHARE * passage) - 1),
   );
   return {
+    hasBand,
     // A MIDI file can put two beats at one time.
     beatsMs: Uint32Array.from(new Set(beatsMs)),
     swell: meanAround(levels, SWELL_REACH_MS),

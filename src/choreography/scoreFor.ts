@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import { bitsOf, trackOf } from './acts';
 import { castSong, type Cue } from './casting';
 import type { EyeSettings } from './eyes';
@@ -36,6 +38,9 @@ interface Production {
   hasBodies?: boolean;
 }
 
+/** Every edit to a show scores the same song again. */
+const latestMusicOf = memoizeOne(musicOf);
+
 /** A show's cues and score. The editor, the projector and videos all ask here, so they all match. */
 export function scoreFor(production: Production): { cues: Cue[]; score: Score } {
   const { show, analysis, direction, eyes, hasBodies = false } = production;
@@ -51,14 +56,14 @@ export function scoreFor(production: Production): { cues: Cue[]; score: Score } 
   const shapes = shapesWithWords(analysis, direction?.lyrics);
   // A view of the track file would take the whole file with it to the UI thread.
   const sound = { visemes: holdShapes(closeLipsEarly(shapes)), openness: mouth.openness.slice() };
-  const music = musicOf(analysis);
+  const music = latestMusicOf(analysis);
   const script: Script = {
     ...troupe,
     players,
     playfulness,
     lines: linesOf(sung),
     music,
-    isSpeech: isSpeech(analysis, sound),
+    isSpeech: !music.hasBand && isSpeech(phrases, sound),
     range,
   };
   const wholeEnding = planEnd(script);

@@ -1,4 +1,4 @@
-import { type Span, spanAt, startingInside } from '../lib/spans';
+import { type Span, spanAt, startingInside, totalMs } from '../lib/spans';
 import { LONGEST_LINE_MS, type SungLine, statedEndMs } from '../lyrics/lines';
 import type { DirectedPhrase } from '../show/phraseEdits';
 
@@ -52,8 +52,4 @@ function voiceCountOf(parts: readonly DirectedPhrase[]): number {
   const sung = parts.filter((part) => !part.muted);
   const together = sung.filter((part) => part.voiceCount > 1);
   return totalMs(together) > totalMs(sung) / 2 ? 2 : 1;
-}
-
-function totalMs(spans: readonly Span[]): number {
-  return spans.reduce((total, { startMs, endMs }) => total + endMs - startMs, 0);
 }

@@ -4,12 +4,18 @@ export interface Span {
   endMs: number;
 }
 
+export const lengthMs = ({ startMs, endMs }: Span) => endMs - startMs;
+
+export function totalMs(spans: readonly Span[]): number {
+  return spans.reduce((total, span) => total + lengthMs(span), 0);
+}
+
 /** How many of the items, which are in order of time, have started by `tMs`. */
 export function countStarted(items: readonly { startMs: number }[], tMs: number): number {
   let low = 0;
   let high = items.length;
   while (low < high) {
-    const middle = Math.floor((low + high) / 2);
+    const middle = (low + high) >> 1;
     if ((items[middle]?.startMs ?? Infinity) <= tMs) low = middle + 1;
     else high = middle;
   }
@@ -26,9 +32,10 @@ export function startingInside<Item extends { startMs: number }>(
   items: readonly Item[],
   { startMs, endMs }: Span,
 ): Item[] {
-  return items
-    .slice(countStarted(items, startMs), countStarted(items, endMs))
-    .filter((item) => item.startMs < endMs);
+  const first = countStarted(items, startMs);
+  let end = first;
+  while ((items[end]?.startMs ?? Infinity) < endMs) end++;
+  return items.slice(first, end);
 }
 
 export function overlapping<Item extends Span>(spans: readonly Item[], span: Span): Item[] {

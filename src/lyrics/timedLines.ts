@@ -2,7 +2,7 @@ import { hearLine, roomOf } from './hearLine';
 import { sungLines, wordsOf } from './lines';
 import type { PhoneTrack } from '../analysis/phones';
 import type { Analysis } from '../analysis/types';
-import { overlapping, type Span } from '../lib/spans';
+import { overlapping, type Span, totalMs } from '../lib/spans';
 import type { LyricLine, Lyrics, TimedWord } from '../show/direction';
 
 /** A line from its timestamp until its last word ends. It never overlaps the next. */
@@ -59,7 +59,7 @@ function spreadWords(line: LyricLine, nextMs: number, phrases: readonly Span[]):
   }));
   const singing = heard.length > 0 ? heard : [whole];
   const texts = wordsOf(line.text);
-  const sungMs = singing.reduce((total, { startMs, endMs }) => total + endMs - startMs, 0);
+  const sungMs = totalMs(singing);
   const edgeOf = (word: number) => Math.round((word * sungMs) / texts.length);
   return texts.map((text, index) => ({
     text,

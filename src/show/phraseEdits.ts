@@ -1,6 +1,6 @@
 import type { PhraseEdit } from './direction';
 import type { Phrase } from '../analysis/types';
-import { overlapping, type Span, spanAt } from '../lib/spans';
+import { lengthMs, overlapping, type Span, spanAt } from '../lib/spans';
 
 /** A shorter piece couldn't hold one syllable. */
 const SHORTEST_SPLIT_MS = 100;
@@ -13,8 +13,6 @@ export interface DirectedPhrase extends Phrase, PhraseEdit {
   /** Whether it starts at a split. */
   splitOff: boolean;
 }
-
-const lengthOf = ({ startMs, endMs }: Span) => endMs - startMs;
 
 function editOver(edits: readonly PhraseEdit[], { startMs, endMs }: Span): PhraseEdit | undefined {
   return spanAt(edits, (startMs + endMs) / 2);
@@ -31,13 +29,14 @@ function cutAt(span: Span, cutsMs: number[]): Span[] {
 function piecesOf(phrase: Span, edits: readonly PhraseEdit[]): Span[] {
   function isLeftover(piece: Span) {
     const edit = editOver(edits, piece);
-    const isMostOfAnEdit = edit !== undefined && lengthOf(piece) > lengthOf(edit) / 2;
-    return lengthOf(piece) < LEFTOVER_MS && !isMostOfAnEdit;
+    const isMostOfAnEdit = edit !== undefined && lengthMs(piece) > lengthMs(edit) / 2;
+    return lengthMs(piece) < LEFTOVER_MS && !isMostOfAnEdit;
   }
 
   const edgesMs = overlapping(edits, phrase)
     .flatMap(({ startMs, endMs }) => [startMs, endMs])
     .filter((tMs) => phrase.startMs < tMs && tMs < phrase.endMs);
+  if (edgesMs.length === 0) return cutAt(phrase, []);
   const meant = cutAt(phrase, [...new Set(edgesMs)]).filter((piece) => !isLeftover(piece));
   const cutsMs = meant.slice(1).map(({ startMs }) => startMs);
   return cutAt(phrase, cutsMs);
@@ -70,7 +69,7 @@ export function editPhrase(
       { ...edit, endMs: startMs },
       { ...edit, startMs: endMs },
     ];
-    return outside.filter((part) => lengthOf(part) >= LEFTOVER_MS);
+    return outside.filter((part) => lengthMs(part) >= LEFTOVER_MS);
   });
   return [...others, { startMs, endMs, singers, muted }].sort((a, b) => a.startMs - b.startMs);
 }

@@ -1,4 +1,5 @@
 import { createStore, type Store } from 'tinybase';
+import { z } from 'zod';
 
 import { startAutosave } from './autosave';
 import { migrateFromFormat1 } from './fromFormat1';
@@ -65,7 +66,8 @@ export function tablesOf(store: Store) {
   return {
     shows: collection('shows', showRecord),
     songs: collection('songs', songRecord),
-    directions: collection('directions', directionRecord),
+    // Lyrics are most of a library, and a compiled schema checks them several times as fast.
+    directions: collection('directions', z.compile(directionRecord)),
     renders: collection('renders', renderRecord),
     videoChoices: collection('videoChoices', videoChoicesRecord),
     porch: single('porch', porchRecord, EMPTY_PORCH),

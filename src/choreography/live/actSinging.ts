@@ -2,7 +2,7 @@ import type { HeardLine, Singing } from './hearSinging';
 import type { LiveScore } from './liveScoreFor';
 import { easeInOut } from '../../lib/curves';
 import type { Span } from '../../lib/spans';
-import { bitOf } from '../acts';
+import { bitsOf } from '../acts';
 import { addMove } from '../move';
 import { type MoveName, MOVES } from '../moves';
 import { HELD_NOTE_MS } from '../plan/notes';
@@ -26,13 +26,7 @@ function hold({ expression }: Acting, name: MoveName, span: Span, nowMs: number,
   addMove(expression, move, sinceMs, USUAL_HOLD_MS + move.fadeMs, size, side);
 }
 
-function sellLine(
-  acting: Acting,
-  player: Player,
-  line: HeardLine,
-  singing: Singing,
-  nowMs: number,
-) {
+function actLine(acting: Acting, player: Player, line: HeardLine, singing: Singing, nowMs: number) {
   'worklet';
   const { stress, heldNotes } = singing;
   const isInLine = (atMs: number) => atMs >= line.startMs && atMs < line.endMs;
@@ -69,13 +63,12 @@ export function actSinging(
       const sinceMs = nowMs - line.startMs;
       const untilMs = line.endMs + WATCH_AFTER_MS - nowMs;
       if (singers.includes(player.pumpkin)) {
-        sellLine(acting, player, line, singing, nowMs);
+        actLine(acting, player, line, singing, nowMs);
         free *= 1 - easeInOut(sinceMs / LEAVE_OFF_MS) * easeInOut(untilMs / LEAVE_OFF_MS);
         continue;
       }
       const noticedMs = sinceMs - index * REFLEX_APART_MS;
-      const toward = singers.reduce((bits, pumpkin) => bits | bitOf(pumpkin), 0);
-      if (score.eyes.followSinger) addLook(acting, toward, noticedMs, untilMs);
+      if (score.eyes.followSinger) addLook(acting, bitsOf(singers), noticedMs, untilMs);
       if (line.afterSilenceMs >= SUDDEN.afterMs) {
         addMove(acting.expression, MOVES.startle, noticedMs, MOVES.startle.ms, 0.8, 1);
       }

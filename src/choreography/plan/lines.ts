@@ -1,4 +1,4 @@
-import type { Span } from '../../lib/spans';
+import { lengthMs, type Span } from '../../lib/spans';
 import { sameSingers } from '../../show/singers';
 import type { Cue } from '../casting';
 
@@ -27,7 +27,7 @@ function joinScraps(cues: readonly Cue[]): Cue[] {
     const joins =
       last &&
       cue.startMs - last.endMs < SHORTEST_GAP_MS &&
-      Math.min(last.endMs - last.startMs, cue.endMs - cue.startMs) < SHORT_LINE_MS &&
+      Math.min(lengthMs(last), lengthMs(cue)) < SHORT_LINE_MS &&
       sameSingers(last.singers, cue.singers);
     if (joins) last.endMs = cue.endMs;
     else lines.push({ ...cue });

@@ -1,5 +1,6 @@
 import { type HeldNote, heldNotesIn, type Sound, type Stress, stressesIn } from './notes';
 import { createTurns, inTurn, type Player, type Script, sideBy, singersOf } from './script';
+import { lengthMs } from '../../lib/spans';
 import type { Act } from '../acts';
 import type { Cue } from '../casting';
 import { MOVES } from '../moves';
@@ -63,8 +64,6 @@ export function planAccents({ lines, players }: Script, sound: Sound): Act[] {
   });
 }
 
-const lengthOf = ({ startMs, endMs }: HeldNote) => endMs - startMs;
-
 function actsOnNote(note: HeldNote, who: readonly number[], longMs: number): Act[] {
   const acts: Act[] = [];
   const endMs = note.endMs + NOTE_AFTER_MS;
@@ -72,7 +71,7 @@ function actsOnNote(note: HeldNote, who: readonly number[], longMs: number): Act
     const startMs = note.startMs - NOTE_BEFORE_MS;
     acts.push({ move: 'bigNote', who, startMs, endMs, size: note.loudness });
   }
-  if (lengthOf(note) >= longMs) {
+  if (lengthMs(note) >= longMs) {
     const startMs = note.startMs + EYES_SHUT_AFTER_MS;
     acts.push({ move: 'longNote', who, startMs, endMs, side: sideBy(0, Math.round(startMs)) });
     acts.push({ move: 'vibrato', who, startMs, endMs });
@@ -83,7 +82,7 @@ function actsOnNote(note: HeldNote, who: readonly number[], longMs: number): Act
 /** The head lifts into a loud note. On a long one the eyes shut and the jaw trembles. */
 export function planHeldNotes({ lines }: Script, sound: Sound): Act[] {
   const sung = lines.flatMap((line) => heldNotesIn(sound, line).map((note) => ({ note, line })));
-  const longestFirst = sung.map(({ note }) => lengthOf(note)).sort((a, b) => b - a);
+  const longestFirst = sung.map(({ note }) => lengthMs(note)).sort((a, b) => b - a);
   const longMs = Math.min(
     LONG_NOTE_MS,
     ...longestFirst.slice(0, lines.length / LINES_PER_LONG_NOTE),

@@ -8,6 +8,7 @@ import { asPart, type Work } from './work';
 import type { WrittenWord } from './writtenWords';
 import { singingLogOdds } from '../../analysis/phones';
 import type { Analysis } from '../../analysis/types';
+import { totalMs } from '../../lib/spans';
 import type { LyricLine } from '../../show/direction';
 import { LONGEST_LINE_MS } from '../lines';
 
@@ -50,7 +51,7 @@ function* soundsRight(
 ): Work<boolean> {
   yield 0;
   const words = lines.flat();
-  const wordsMs = words.reduce((total, { startMs, endMs }) => total + endMs - startMs, 0);
+  const wordsMs = totalMs(words);
   const singing = scores.filter((_, step) => singingLogOdds(track, step * FRAMES_PER_STEP) > 0);
   const isExcerpt = wordsMs < (singing.length * STEP_MS) / 3;
   const fit = fitOf(words, track) - (isExcerpt ? EXCERPT_LUCK : 0);

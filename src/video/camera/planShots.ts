@@ -1,6 +1,6 @@
 import type { Cue } from '../../choreography/casting';
 import { cuesWithin, linesOf } from '../../choreography/plan/lines';
-import type { Span } from '../../lib/spans';
+import { countStarted, type Span } from '../../lib/spans';
 import { firstPumpkins, sameSingers, tidySingers } from '../../show/singers';
 
 export interface Shot {
@@ -40,8 +40,10 @@ const SAME_SINGER = [1, 0.45, 1, 0];
 
 /** Opens wide, goes to whoever sings, and pulls back for everyone, for a break and for the end. */
 export function planShots({ cues, beatsMs, range, pumpkinCount }: Song): Shot[] {
-  const nextBeat = (tMs: number) => beatsMs.find((beatMs) => beatMs >= tMs) ?? tMs;
-  const lastBeat = (tMs: number) => beatsMs.findLast((beatMs) => beatMs <= tMs) ?? tMs;
+  const beats = beatsMs.map((startMs) => ({ startMs }));
+  const lastBeat = (tMs: number) => beatsMs[countStarted(beats, tMs) - 1] ?? tMs;
+  // Beats fall on whole milliseconds.
+  const nextBeat = (tMs: number) => beatsMs[countStarted(beats, Math.ceil(tMs) - 1)] ?? tMs;
   // It is better to be on a singer early than late.
   const beatFor = (tMs: number) =>
     nextBeat(tMs) - tMs < (tMs - lastBeat(tMs)) / 2 ? nextBeat(tMs) : lastBeat(tMs);
