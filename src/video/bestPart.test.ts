@@ -3,16 +3,17 @@ import { evenPhrases, madeUpAnalysis } from '../../tools/node/madeUpAnalysis';
 import { FULL_INTENSITY, INTENSITY_RATE_HZ } from '../analysis/types';
 
 const SONG_MS = 180_000;
+const WHOLE = { startMs: 0, endMs: SONG_MS };
 const FREE_MS = 45_000;
 
 const bestOf = (phrases, longestMs = FREE_MS) =>
-  bestPart(madeUpAnalysis(SONG_MS, phrases), phrases, longestMs);
+  bestPart(madeUpAnalysis(SONG_MS, phrases), phrases, WHOLE, longestMs);
 
 test('the best part holds the chorus, where the band is fullest', () => {
   const analysis = madeUpAnalysis(SONG_MS);
   analysis.intensity.fill(FULL_INTENSITY, 100 * INTENSITY_RATE_HZ, 138 * INTENSITY_RATE_HZ);
 
-  const { startMs, endMs } = bestPart(analysis, analysis.phrases, FREE_MS);
+  const { startMs, endMs } = bestPart(analysis, analysis.phrases, WHOLE, FREE_MS);
 
   expect(startMs).toBeLessThanOrEqual(100_000);
   expect(endMs).toBeGreaterThanOrEqual(138_000);

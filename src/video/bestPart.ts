@@ -32,17 +32,24 @@ function livelinessOf({ mouth, intensity }: Analysis, { startMs, endMs }: Span):
   return sum;
 }
 
-/** The liveliest run of whole lines that is no longer than `longestMs`, with a moment around it. */
-export function bestPart(analysis: Analysis, lines: readonly Span[], longestMs: number): Span {
-  const { durationMs } = analysis;
-  const firstMs = Math.max(0, (lines[0]?.startMs ?? 0) - BEFORE_MS);
-  if (durationMs - firstMs <= longestMs) return { startMs: firstMs, endMs: durationMs };
+/** The liveliest run of whole lines in `range` that fits in `longestMs`, with a moment around it. */
+export function bestPart(
+  analysis: Analysis,
+  allLines: readonly Span[],
+  range: Span,
+  longestMs: number,
+): Span {
+  const lines = allLines.filter(
+    (line) => line.startMs >= range.startMs && line.endMs <= range.endMs,
+  );
+  const firstMs = Math.max(range.startMs, (lines[0]?.startMs ?? 0) - BEFORE_MS);
+  if (range.endMs - firstMs <= longestMs) return { startMs: firstMs, endMs: range.endMs };
 
   const measured = lines.map((line, index) => ({
     ...line,
     liveliness: livelinessOf(analysis, line),
-    restBeforeMs: line.startMs - (lines[index - 1]?.endMs ?? 0),
-    restAfterMs: (lines[index + 1]?.startMs ?? durationMs) - line.endMs,
+    restBeforeMs: line.startMs - (lines[index - 1]?.endMs ?? range.startMs),
+    restAfterMs: (lines[index + 1]?.startMs ?? range.endMs) - line.endMs,
   }));
   const breath = (restMs: number, fullMs: number) => BREATH_BONUS * Math.min(1, restMs / fullMs);
 
@@ -51,7 +58,7 @@ export function bestPart(analysis: Analysis, lines: readonly Span[], longestMs: 
   let bestWorth = 0;
   measured.forEach((first, index) => {
     const startMs = Math.max(
-      0,
+      range.startMs,
       first.startMs - clamp(first.restBeforeMs, LEAST_BEFORE_MS, BEFORE_MS),
     );
     let liveliness = 0;

@@ -35,6 +35,14 @@ test("a new video starts on the show's own start and end, if they fit", () => {
   expect(suggestedRange({ range }, analysis, analysis.phrases, FREE.maxDurationMs)).toEqual(range);
 });
 
+test("a new video stays within a show's start and end that are too far apart", () => {
+  const range = { startMs: 90_000, endMs: 170_000 };
+
+  const suggested = suggestedRange({ range }, madeUpAnalysis(180_000, []), [], FREE.maxDurationMs);
+
+  expect(suggested).toEqual({ startMs: 90_000, endMs: 135_000 });
+});
+
 describe('a picked photo', () => {
   async function pickWhitePhoto() {
     const renderer = await openRenderer();

@@ -1,7 +1,7 @@
 import { bestPart } from './bestPart';
 import type { RenderRequest } from './request';
 import type { Analysis } from '../analysis/types';
-import type { Span } from '../lib/spans';
+import { lengthMs, type Span } from '../lib/spans';
 import { excerptOf } from '../playback/excerpt';
 import type { Services } from '../services';
 import { DEFAULT_VIDEO_CHOICES, plainStyle, type VideoChoices } from '../show/render';
@@ -25,14 +25,13 @@ export function suggestedRange(
 ): Span {
   const { startMs, endMs } = excerptOf(analysis.durationMs, range);
   if (range && endMs - startMs < maxDurationMs + UNSEEN_MS) return { startMs, endMs };
-  const inShow = lines.filter((line) => line.startMs >= startMs && line.endMs <= endMs);
-  return bestPart(analysis, inShow, maxDurationMs);
+  return bestPart(analysis, lines, { startMs, endMs }, maxDurationMs);
 }
 
 /** The video that a show's choices ask for. */
 export function requestFor(choices: VideoChoices, range: Span, limits: VideoLimits): RenderRequest {
   const { id, look, aspect, camera, title, names, captions, resolution } = choices;
-  const overMs = range.endMs - range.startMs - limits.maxDurationMs;
+  const overMs = lengthMs(range) - limits.maxDurationMs;
   return {
     ...(look === 'projector'
       ? { ...PROJECTOR_STYLE, aspect }
