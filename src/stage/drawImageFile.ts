@@ -1,9 +1,8 @@
-import type { FilterMode, MipmapMode, SkCanvas, SkRect } from '@shopify/react-native-skia';
+import type { MipmapMode, SkCanvas, SkRect } from '@shopify/react-native-skia';
 
 import type { Size } from './layout';
-import type { SkiaApi } from './skia';
+import { type SkiaApi, SMOOTH } from './skia';
 
-const SMOOTH: FilterMode.Linear = 1;
 const AVERAGED: MipmapMode.Linear = 2;
 
 /** Decodes a JPEG or a PNG, and draws it where `place` puts a picture of its size. */

@@ -2,6 +2,7 @@ import type {
   BlendMode,
   BlurStyle,
   ClipOp,
+  FilterMode,
   ImageFormat,
   PaintStyle,
   PathVerb,
@@ -20,6 +21,7 @@ export const CLOSE: PathVerb.Close = 5;
 export const STROKE: PaintStyle.Stroke = 1;
 export const CLAMP: TileMode.Clamp = 0;
 export const MIRROR: TileMode.Mirror = 2;
+export const SMOOTH: FilterMode.Linear = 1;
 export const INTERSECT: ClipOp.Intersect = 1;
 export const NORMAL_BLUR: BlurStyle.Normal = 0;
 export const MODULATE: BlendMode.Modulate = 13;

@@ -3,6 +3,7 @@ import type { ImageFormat, SkCanvas } from '@shopify/react-native-skia';
 import { drawStage } from './drawStage';
 import { createFacePaints, disposeFacePaints } from './facePaints';
 import type { Size } from './layout';
+import { paintImage } from './paintImage';
 import type { SkiaApi } from './skia';
 import type { Pose } from '../choreography/pose';
 import type { Placement } from '../show/layout';
@@ -35,12 +36,8 @@ export function snapshot(
   format: ImageFormat,
   draw: (canvas: SkCanvas) => void,
 ): string {
-  const surface = skia.Surface.Make(size.width, size.height);
-  if (!surface) throw new Error(`Skia couldn't make a ${size.width} by ${size.height} picture`);
-  draw(surface.getCanvas());
-  const image = surface.makeImageSnapshot();
+  const image = paintImage(skia, size, draw);
   const encoded = image.encodeToBase64(format, QUALITY);
   image.dispose();
-  surface.dispose();
   return encoded;
 }

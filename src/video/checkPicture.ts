@@ -1,4 +1,5 @@
 import { drawImageFile } from '../stage/drawImageFile';
+import { paintImage } from '../stage/paintImage';
 import type { SkiaApi } from '../stage/skia';
 
 /** Some Android encoders report success, and write a picture that is skewed or wrongly colored. */
@@ -20,18 +21,10 @@ const LIT_FROM = 72;
 const MOST_WRONG_SHARE = 0.2;
 
 function cellsOf(skia: SkiaApi, jpeg: Uint8Array): number[][] {
-  const surface = skia.Surface.Make(CELLS, CELLS);
-  if (!surface) throw new Error("Skia couldn't make a surface");
-  drawImageFile(skia, surface.getCanvas(), jpeg, () => ({
-    x: 0,
-    y: 0,
-    width: CELLS,
-    height: CELLS,
-  }));
-  const image = surface.makeImageSnapshot();
+  const grid = { x: 0, y: 0, width: CELLS, height: CELLS };
+  const image = paintImage(skia, grid, (canvas) => drawImageFile(skia, canvas, jpeg, () => grid));
   const bytes = Array.from(image.readPixels() ?? []);
   image.dispose();
-  surface.dispose();
   return Array.from({ length: CELLS * CELLS }, (_, cell) =>
     bytes.slice(cell * BYTES_PER_CELL, cell * BYTES_PER_CELL + 3),
   );

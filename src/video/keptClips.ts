@@ -12,12 +12,6 @@ export async function countClips(files: Files, folder: string): Promise<number> 
   return (await files.namesIn(folder)).filter((name) => name.startsWith('clip-')).length;
 }
 
-export async function bytesIn(files: Files, folder: string): Promise<number> {
-  let bytes = 0;
-  for (const path of await files.list(folder)) bytes += (await files.sizeOf(path)) ?? 0;
-  return bytes;
-}
-
 /** A record's fields come in another order once it has been stored and read back. */
 function withSortedKeys(_key: string, value: unknown): unknown {
   if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;

@@ -1,6 +1,6 @@
 import { BadPictureError } from './checkPicture';
 import { watchForeground } from './foreground';
-import { bytesIn, clipsFolder } from './keptClips';
+import { clipsFolder } from './keptClips';
 import { createPacer } from './pacer';
 import { createProgress } from './progress';
 import { recoverRenders } from './recoverRenders';
@@ -14,6 +14,7 @@ import { lengthOf, type Step } from '../playback/night/plan';
 import { fileNameOf } from '../show/names';
 import type { RenderFailure, RenderJob } from '../show/render';
 import { SongMissingError } from '../songs/songErrors';
+import { sizeOfFolder } from '../storage/sizeOfFolder';
 import type { Checkout } from '../unlock/checkout';
 import { videoLimits } from '../unlock/limits';
 
@@ -31,7 +32,7 @@ export async function openRenders(context: RenderContext, unlock: Pick<Checkout,
 
   /** What a job has made already counts as room. */
   async function roomFor(id: string) {
-    return (await files.freeBytes()) + (await bytesIn(files, clipsFolder(id)));
+    return (await files.freeBytes()) + (await sizeOfFolder(files, clipsFolder(id)));
   }
 
   async function failureOf(job: RenderJob, error: unknown): Promise<RenderFailure> {

@@ -1,6 +1,7 @@
 import { framesIn, pictureFormat } from './format';
 import { FRAMES_PER_CLIP } from './makeVideo';
 import { formatBytes } from '../lib/formatBytes';
+import { lengthMs } from '../lib/spans';
 import type { RenderJob, VideoStyle } from '../show/render';
 import { SPARE_BYTES } from '../songs/space';
 import type { VideoLimits } from '../unlock/limits';
@@ -29,14 +30,14 @@ const MAX_VIDEO_BYTES = 4e9;
 
 /** The finished video's size, if the encoder uses every bit that it is allowed. */
 export function videoBytes(request: RenderRequest): number {
-  const seconds = (request.endMs - request.startMs) / 1000;
+  const seconds = lengthMs(request) / 1000;
   return (seconds * (pictureFormat(request).bitsPerSecond + AAC_BITS_PER_SECOND)) / 8;
 }
 
 /** The most room that a video takes while it is made: the clips and the whole exist together. */
 export function bytesNeeded(request: RenderRequest): number {
   const { width, height, bitsPerSecond } = pictureFormat(request);
-  const seconds = (request.endMs - request.startMs) / 1000;
+  const seconds = lengthMs(request) / 1000;
   const waitingFrames = Math.min(framesIn(request), FRAMES_PER_CLIP);
   const frameBytes = waitingFrames * width * height * JPEG_BYTES_PER_PIXEL;
   return SPARE_BYTES + frameBytes + seconds * (SOUND_BYTES_PER_SECOND + (2 * bitsPerSecond) / 8);

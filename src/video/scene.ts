@@ -111,7 +111,7 @@ export function drawForeground(
     canvas.save();
     lookThrough(canvas, view);
     drawWildlife(canvas, scenery, tMs);
-    drawBodies(skia, canvas, { bodies: scenery.bodies, facePaints, poses });
+    drawBodies(skia, canvas, { bodies: scenery.bodies, rind: scenery.rind, facePaints, poses });
     for (const name of scene.names) drawSprite(canvas, name);
     canvas.restore();
   } else {

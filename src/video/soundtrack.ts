@@ -40,6 +40,16 @@ export function writeSoundtrack(
   const format = { sampleRate: most('sampleRate'), channels: most('channels') };
   const { sampleRate, channels } = format;
 
+  /** Most of a show's sound needs no change, and so no JavaScript for each sample. */
+  function readPiece(part: SoundPart, fromMs: number, toMs: number) {
+    const { sound } = part;
+    const isInFormat = sound.sampleRate === sampleRate && sound.channels === channels;
+    const gains = [part.gain, gainAt(part, fromMs), gainAt(part, toMs)];
+    return isInFormat && gains.every((gain) => gain === 1)
+      ? sound.read(soundFramesIn(fromMs, sampleRate), soundFramesIn(toMs - fromMs, sampleRate))
+      : renderPiece(part, fromMs, toMs);
+  }
+
   async function renderPiece(part: SoundPart, fromMs: number, toMs: number) {
     const { sound, startMs, endMs, fadeInMs, fadeOutMs } = part;
     const beforeMs = fromMs > startMs ? MARGIN_MS : 0;
@@ -90,7 +100,7 @@ export function writeSoundtrack(
     let reachedMs = 0;
     for (const part of sounds) {
       for (let fromMs = part.startMs; fromMs < part.endMs; fromMs += PIECE_MS) {
-        await write(await renderPiece(part, fromMs, Math.min(fromMs + PIECE_MS, part.endMs)));
+        await write(await readPiece(part, fromMs, Math.min(fromMs + PIECE_MS, part.endMs)));
       }
       reachedMs += part.endMs - part.startMs + part.pauseMs;
       await writeSilenceUntil(soundFramesIn(reachedMs, sampleRate));

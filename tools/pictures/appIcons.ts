@@ -22,7 +22,7 @@ function drawSinger({ skia, canvas }: Drawing, share: number) {
   const scale = (share * SIDE) / PUMPKIN.width;
   const sprite = (paint: (brush: Brush) => void) => paintSprite(skia, BOUNDS, scale, paint);
   const body = sprite((brush) => {
-    paintPumpkin(brush, 2);
+    paintPumpkin(brush);
     paintStem(brush, 2);
   });
   const note = sprite((brush) =>

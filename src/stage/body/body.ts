@@ -10,17 +10,22 @@ import type { Seat } from '../scenery/seating';
 import { paintSprite, type Sprite, textureOf } from '../scenery/sprite';
 import type { SkiaApi } from '../skia';
 
-/** A drawn pumpkin, with all but its face painted ahead. */
+/** A drawn pumpkin, but for its face and its rind. */
 export interface Body extends Ground {
   placement: Placement;
-  /** Its texture, in the face's own units. */
-  rind: SkPaint;
   stem: Sprite;
 }
 
 // No two pumpkins grow alike, or sit quite straight.
 const STRETCHES = [1, 0.92, 1.04, 0.95, 1.03, 0.94];
 const LEANS_DEG = [-1, 2, -1.5, 2.5, -2.5, 1.5];
+
+/** The texture that all these pumpkins share, in a face's own units. The caller disposes of it. */
+export function createRind(skia: SkiaApi, seats: Seat[], pixelsPerUnit: number): SkPaint {
+  const scale = Math.max(...seats.map(({ width }) => width)) / PUMPKIN.width;
+  const sprite = paintSprite(skia, PUMPKIN.rindBounds, scale * pixelsPerUnit, paintPumpkin);
+  return textureOf(skia, sprite);
+}
 
 /** Hand the result to `disposeBody` when done. */
 export function createBody(
@@ -43,17 +48,13 @@ export function createBody(
       stretch: STRETCHES[index] ?? 1,
       rotationDeg: LEANS_DEG[index] ?? 0,
     },
-    rind: textureOf(
-      skia,
-      paintSprite(skia, PUMPKIN.rindBounds, sharpness, (brush) => paintPumpkin(brush, index)),
-    ),
     stem: paintSprite(skia, stemBounds(index), sharpness, (brush) => paintStem(brush, index)),
     shadow: round(SHADOW),
     spill: round(spillOf(glowColor)),
   };
 }
 
-export function disposeBody({ rind, stem, shadow, spill }: Body): void {
+export function disposeBody({ stem, shadow, spill }: Body): void {
   'worklet';
-  for (const held of [rind, stem.image, shadow, spill]) held.dispose();
+  for (const held of [stem.image, shadow, spill]) held.dispose();
 }

@@ -1,4 +1,4 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
 import type { Body } from './body';
 import { drawRind, drawStem } from './drawRind';
@@ -14,6 +14,7 @@ import type { SkiaApi } from '../skia';
 
 export interface BodiesFrame {
   bodies: readonly Body[];
+  rind: SkPaint;
   facePaints: readonly FacePaint[];
   poses: readonly Pose[];
 }
@@ -53,7 +54,7 @@ export function drawBodies(skia: SkiaApi, canvas: SkCanvas, frame: BodiesFrame):
     const watched = directionOf(pose.watching, body.placement, placements);
     canvas.save();
     moveToBody(canvas, body, posture);
-    drawRind(skia, canvas, body, head, pose.dim);
+    drawRind(skia, canvas, frame.rind, head, pose.dim);
     drawStem(canvas, body, head, pose.stemDeg);
     canvas.scale(FACE_SCALE, FACE_SCALE);
     drawFace({ skia, canvas, facePaint }, pose, head, watched, 1);

@@ -1,4 +1,4 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
 import type { Body } from './body';
 import { PUMPKIN } from './paintPumpkin';
@@ -35,7 +35,7 @@ const CORNERS = Array.from({ length: CELLS ** 2 }, (_, cell) => {
 export function drawRind(
   skia: SkiaApi,
   canvas: SkCanvas,
-  body: Body,
+  rind: SkPaint,
   head: Head,
   dim: number,
 ): void {
@@ -50,7 +50,7 @@ export function drawRind(
   const moonlit = Float32Array.of(1 - dim, 1 - 0.9 * dim, 1, 1);
   const shades = dim > 0 ? KNOTS.map(() => moonlit) : undefined;
   const net = skia.MakeVertices(TRIANGLES, turned, KNOTS, shades, CORNERS);
-  canvas.drawVertices(net, MODULATE, body.rind);
+  canvas.drawVertices(net, MODULATE, rind);
   net.dispose();
 }
 

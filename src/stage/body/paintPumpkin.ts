@@ -79,21 +79,21 @@ function paintRind(brush: Brush) {
   });
 }
 
-function paintFreckles(brush: Brush, variety: number) {
+function paintFreckles(brush: Brush) {
   for (let freckle = 0; freckle < FRECKLES; freckle++) {
-    const angle = 2 * Math.PI * chance(variety, freckle);
-    const reach = Math.sqrt(chance(variety + 10, freckle));
-    const size = 0.4 + 0.7 * chance(variety + 20, freckle);
+    const angle = 2 * Math.PI * chance(2, freckle);
+    const reach = Math.sqrt(chance(12, freckle));
+    const size = 0.4 + 0.7 * chance(22, freckle);
     const x = 120 * reach * Math.cos(angle);
     const y = 98 * reach * Math.sin(angle);
     brush.oval([x, y], [size, 1.8 * size], freckle % 2 ? '#FFD08A30' : '#4A120438');
   }
 }
 
-/** Paints an uncarved pumpkin by night, without its stem. Each `variety` has its own freckles. */
-export function paintPumpkin(brush: Brush, variety: number): void {
+/** Paints an uncarved pumpkin by night, without its stem. */
+export function paintPumpkin(brush: Brush): void {
   paintRind(brush);
-  paintFreckles(brush, variety);
+  paintFreckles(brush);
 
   // The front is in shade, so that the face stands out, and the moon catches one shoulder.
   brush.glaze({

@@ -9,7 +9,7 @@ import type { Setting } from './setting';
 import { paintSprite, type Sprite } from './sprite';
 import type { Face } from '../../show/pumpkin';
 import type { Place } from '../../show/render';
-import { type Body, createBody, disposeBody } from '../body/body';
+import { type Body, createBody, createRind, disposeBody } from '../body/body';
 import { paintGround } from '../body/ground';
 import type { SkiaApi } from '../skia';
 
@@ -18,6 +18,7 @@ export interface Scenery {
   setting: Setting;
   backdrop: Sprite;
   bodies: Body[];
+  rind: SkPaint;
   flier: { body: SkPath; wings: SkPath; paint: SkPaint; sizes: number[] };
   firefly: SkPaint;
 }
@@ -87,6 +88,7 @@ export function buildScenery(
     bodies: seated.map(({ face, seat }, index) =>
       createBody(skia, face, seat, index, pixelsPerUnit),
     ),
+    rind: createRind(skia, seats, pixelsPerUnit),
     flier: {
       body: pathOf(skia, flier.body),
       wings: pathOf(skia, flier.wings),
@@ -101,9 +103,9 @@ export function buildScenery(
   };
 }
 
-export function disposeScenery({ backdrop, bodies, flier, firefly }: Scenery): void {
+export function disposeScenery({ backdrop, bodies, rind, flier, firefly }: Scenery): void {
   'worklet';
   bodies.forEach(disposeBody);
-  for (const held of [backdrop.image, flier.body, flier.wings, flier.paint, firefly])
+  for (const held of [backdrop.image, rind, flier.body, flier.wings, flier.paint, firefly])
     held.dispose();
 }

@@ -1,13 +1,7 @@
-import type {
-  FilterMode,
-  MipmapMode,
-  SkCanvas,
-  SkImage,
-  SkPaint,
-  SkRect,
-} from '@shopify/react-native-skia';
+import type { MipmapMode, SkCanvas, SkImage, SkPaint, SkRect } from '@shopify/react-native-skia';
 
-import { CLAMP, type SkiaApi } from '../skia';
+import { paintImage } from '../paintImage';
+import { CLAMP, type SkiaApi, SMOOTH } from '../skia';
 import { type Brush, createBrush } from './brush';
 
 /** A picture that is painted once and drawn in every frame. */
@@ -18,10 +12,8 @@ export interface Sprite {
   bounds: SkRect;
 }
 
-const SMOOTH: FilterMode.Linear = 1;
 const NO_MIPMAPS: MipmapMode.None = 0;
 
-/** Paints on the CPU, so that any thread and any GPU context can draw the result. */
 export function paintSprite(
   skia: SkiaApi,
   bounds: SkRect,
@@ -30,14 +22,11 @@ export function paintSprite(
 ): Sprite {
   const width = Math.round(bounds.width * pixelsPerUnit);
   const height = Math.round(bounds.height * pixelsPerUnit);
-  const surface = skia.Surface.Make(width, height);
-  if (!surface) throw new Error(`Skia couldn't make a ${width} by ${height} sprite`);
-  const canvas = surface.getCanvas();
-  canvas.scale(width / bounds.width, height / bounds.height);
-  canvas.translate(-bounds.x, -bounds.y);
-  paint(createBrush(skia, canvas));
-  const image = surface.makeImageSnapshot();
-  surface.dispose();
+  const image = paintImage(skia, { width, height }, (canvas) => {
+    canvas.scale(width / bounds.width, height / bounds.height);
+    canvas.translate(-bounds.x, -bounds.y);
+    paint(createBrush(skia, canvas));
+  });
   return { image, pixels: { x: 0, y: 0, width, height }, bounds };
 }
 
