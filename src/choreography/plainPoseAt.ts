@@ -2,7 +2,7 @@ import { NEUTRAL } from './expression';
 import type { EyeSettings } from './eyes';
 import { type Mouth, RESTING_MOUTH } from './mouth';
 import { startActing } from './playActs';
-import { type Pose, SILENT, strikePose } from './pose';
+import { type Pose, SILENT, finishPose } from './pose';
 import type { Actor } from './score';
 
 interface PlainScene {
@@ -28,7 +28,7 @@ export function plainPoseAt(
     const singing = singers.includes(index + 1);
     if (eyes.followSinger && !singing) acting.watching = acting.facing = onSingers;
     const voice = singing ? { ...SILENT, singing, mouth } : SILENT;
-    return strikePose({ actors, eyes, seed: 0 }, index, acting, voice, tMs);
+    return finishPose({ actors, eyes, seed: 0 }, index, acting, voice, tMs);
   });
 }
 

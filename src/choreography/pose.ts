@@ -21,7 +21,7 @@ export interface Pose extends Expression {
   stemDeg: number;
   /** From -1 to 1. */
   flameLean: number;
-  /** The time that it was struck for. Where that jumps, the show has been paused or moved. */
+  /** The time that it was made for. Where that jumps, the show has been paused or moved. */
   aliveMs: number;
 }
 
@@ -125,7 +125,7 @@ function fallAsleep(pose: Pose) {
 }
 
 /** Adds to a pumpkin's acts what isn't planned: its voice, and signs of life timed by `aliveMs`. */
-export function strikePose(
+export function finishPose(
   troupe: Troupe,
   index: number,
   { actor, expression, watching, facing, swayDeg, stemDeg }: Acting,

@@ -1,7 +1,7 @@
 import { dance } from './dance';
 import { musicAt } from './music';
 import { type Acting, playActs, startActing } from './playActs';
-import { type Pose, strikePose } from './pose';
+import { type Pose, finishPose } from './pose';
 import type { Score } from './score';
 import { withStems } from './stem';
 import { voiceAt } from './voiceAt';
@@ -30,6 +30,6 @@ export function poseAt(score: Score, tMs: number, pausedNowMs?: number): Pose[] 
   'worklet';
   const paused = pausedNowMs !== undefined;
   return withStems(score, (atMs) => actingAt(score, atMs, paused), tMs).map((acting, index) =>
-    strikePose(score, index, acting, voiceAt(score, index, tMs), pausedNowMs ?? tMs),
+    finishPose(score, index, acting, voiceAt(score, index, tMs), pausedNowMs ?? tMs),
   );
 }

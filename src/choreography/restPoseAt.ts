@@ -3,7 +3,7 @@ import { addMove } from './move';
 import { MOVES } from './moves';
 import { REST_LOOP_MS } from './plan/planRest';
 import { playActs, startActing } from './playActs';
-import { type Pose, SILENT, strikePose } from './pose';
+import { type Pose, SILENT, finishPose } from './pose';
 import { actingAt } from './poseAt';
 import type { Score } from './score';
 import { withStems } from './stem';
@@ -37,7 +37,7 @@ export function restPoseAt(score: Score, sinceMs: number, untilMs: number): Pose
   const nodOffMs = Math.min(NOD_OFF_MS, sinceMs + untilMs);
   return cast.map((acting, index) => {
     acting.expression.asleep += untilMs > 0 ? 1 - easeInOut(untilMs / nodOffMs) : 1;
-    return strikePose(score, index, acting, voiceAt(score, index, tMs), tMs);
+    return finishPose(score, index, acting, voiceAt(score, index, tMs), tMs);
   });
 }
 
@@ -48,6 +48,6 @@ export function sleepPoseAt(score: Score, sinceMs: number, untilMs: number): Pos
   return startActing(score.actors).map((acting, index) => {
     const expression = { ...ASLEEP, asleep: 1 - stirring };
     addMove(expression, MOVES.snore, sinceMs - index * SNORE_APART_MS, Infinity, 1, 1);
-    return strikePose(score, index, { ...acting, expression }, SILENT, sinceMs);
+    return finishPose(score, index, { ...acting, expression }, SILENT, sinceMs);
   });
 }

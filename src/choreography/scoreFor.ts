@@ -13,7 +13,7 @@ import { planRest } from './plan/planRest';
 import { planEnd, planStart, withBowsOverBy } from './plan/planStartAndEnd';
 import type { Script } from './plan/script';
 import type { Score } from './score';
-import { gather } from './troupe';
+import { troupeOf } from './troupe';
 import { shapesWithWords } from './wordShapes';
 import type { Analysis } from '../analysis/types';
 import type { Span } from '../lib/spans';
@@ -49,21 +49,21 @@ export function scoreFor(production: Production): { cues: Cue[]; score: Score } 
   const faces = production.faces ?? pumpkins.slice(0, pumpkinCount).map(({ face }) => face);
   const range = production.range ?? { startMs: 0, endMs: durationMs };
   const company = { pumpkinCount, shareMode, energy, faces, eyes };
-  const { troupe, players, playfulness } = gather(company, durationMs);
+  const { troupe, performers, playfulness } = troupeOf(company, durationMs);
 
   const cues = castSong({ phrases, shareMode, pumpkinCount, direction });
   const sung = cuesWithin(cues, range);
   const shapes = shapesWithWords(analysis, direction?.lyrics);
   // A view of the track file would take the whole file with it to the UI thread.
-  const sound = { visemes: holdShapes(closeLipsEarly(shapes)), openness: mouth.openness.slice() };
+  const frames = { visemes: holdShapes(closeLipsEarly(shapes)), openness: mouth.openness.slice() };
   const music = latestMusicOf(analysis);
   const script: Script = {
     ...troupe,
-    players,
+    performers,
     playfulness,
     lines: linesOf(sung),
     music,
-    isSpeech: !music.hasBand && isSpeech(phrases, sound),
+    isSpeech: !music.hasBand && isSpeech(phrases, frames),
     range,
   };
   const wholeEnding = planEnd(script);
@@ -71,10 +71,10 @@ export function scoreFor(production: Production): { cues: Cue[]; score: Score } 
 
   const score = {
     ...troupe,
-    ...sound,
+    ...frames,
     singers: castTrack(sung, mouth.visemes.length),
     music,
-    gestures: trackOf(planGestures(script, sound)),
+    gestures: trackOf(planGestures(script, frames)),
     dances: trackOf(planDances(script)),
     startAndEnd: trackOf([...(production.startsAwake ? [] : planStart(script)), ...ending]),
     rest: trackOf(planRest(script)),
@@ -86,8 +86,8 @@ export function scoreFor(production: Production): { cues: Cue[]; score: Score } 
 }
 
 /** Each cue's singers, frame by frame. */
-function castTrack(cues: readonly Cue[], frames: number): Uint8Array {
-  const track = new Uint8Array(frames);
+function castTrack(cues: readonly Cue[], frameCount: number): Uint8Array {
+  const track = new Uint8Array(frameCount);
   for (const { startMs, endMs, singers } of cues) {
     track.fill(bitsOf(singers), frameAt(startMs), frameAt(endMs));
   }

@@ -21,20 +21,20 @@ const ENERGY_LEVELS: Record<Energy, { size: number; playfulness: number }> = {
 };
 
 /** The company as frames need it, and as planning does. */
-export function gather({ faces, shareMode, energy, eyes }: Company, durationMs: number) {
+export function troupeOf({ faces, shareMode, energy, eyes }: Company, durationMs: number) {
   const { size, playfulness } = ENERGY_LEVELS[energy];
-  const players = faces.map((face, index) => ({ ...personalityOf(face), pumpkin: index + 1 }));
+  const performers = faces.map((face, index) => ({ ...personalityOf(face), pumpkin: index + 1 }));
   const troupe: Troupe = {
-    actors: players.map((player, index) => ({
-      stance: { ...NEUTRAL, ...player.stance },
-      size: size * player.size,
-      lagMs: player.lagFrames * FRAME_MS,
-      voice: player.voice,
+    actors: performers.map((performer, index) => ({
+      stance: { ...NEUTRAL, ...performer.stance },
+      size: size * performer.size,
+      lagMs: performer.lagFrames * FRAME_MS,
+      voice: performer.voice,
       sways: shareMode === 'solo' && index > 0,
     })),
     eyes,
     // Any whole number will do that differs between songs and never changes for one.
     seed: Math.round(durationMs),
   };
-  return { troupe, players, playfulness };
+  return { troupe, performers, playfulness };
 }

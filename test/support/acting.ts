@@ -1,6 +1,6 @@
 import { FULL_INTENSITY, INTENSITY_RATE_HZ } from '../../src/analysis/types';
 import { musicOf } from '../../src/choreography/music';
-import { gather } from '../../src/choreography/troupe';
+import { troupeOf } from '../../src/choreography/troupe';
 import { CHARACTERS } from '../../src/show/characters';
 import { DEFAULT_CAST } from '../../src/show/newShow';
 import { DEFAULT_SETTINGS } from '../../src/show/settings';
@@ -19,7 +19,7 @@ export function withBand(analysis, levelAt) {
 /** What the planning passes work from: Jack, Pip and Grim, and a minute at 120 beats a minute. */
 export function scriptOf(lines, { band = () => 0.5, durationMs = 60_000, ...changes } = {}) {
   const faces = Object.values(CHARACTERS).slice(0, 3);
-  const { troupe, ...cast } = gather(
+  const { troupe, ...cast } = troupeOf(
     { ...DEFAULT_CAST, faces, eyes: DEFAULT_SETTINGS },
     durationMs,
   );

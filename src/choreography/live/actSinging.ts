@@ -8,7 +8,7 @@ import { type MoveName, MOVES } from '../moves';
 import { HELD_NOTE_MS } from '../plan/notes';
 import { LONG_NOTE_MS } from '../plan/planSinging';
 import { SUDDEN } from '../plan/planSurprises';
-import { inTurn, type Player, sideBy } from '../plan/script';
+import { inTurn, type Performer, sideBy } from '../plan/script';
 import { type Acting, addLook } from '../playActs';
 
 /** With no end in sight, a held move runs its course in this long and stays there. */
@@ -26,13 +26,19 @@ function hold({ expression }: Acting, name: MoveName, span: Span, nowMs: number,
   addMove(expression, move, sinceMs, USUAL_HOLD_MS + move.fadeMs, size, side);
 }
 
-function actLine(acting: Acting, player: Player, line: HeardLine, singing: Singing, nowMs: number) {
+function actLine(
+  acting: Acting,
+  performer: Performer,
+  line: HeardLine,
+  singing: Singing,
+  nowMs: number,
+) {
   'worklet';
   const { stress, heldNotes } = singing;
   const isInLine = (atMs: number) => atMs >= line.startMs && atMs < line.endMs;
-  const side = sideBy(player.pumpkin, line.count);
+  const side = sideBy(performer.pumpkin, line.count);
   hold(acting, 'lead', line, nowMs, side);
-  hold(acting, inTurn(player.moods, Math.round(line.startMs)), line, nowMs, side);
+  hold(acting, inTurn(performer.moods, Math.round(line.startMs)), line, nowMs, side);
 
   for (const note of heldNotes.filter(({ startMs }) => isInLine(startMs))) {
     const startMs = note.startMs + LONG_NOTE_MS - HELD_NOTE_MS;
@@ -42,7 +48,7 @@ function actLine(acting: Acting, player: Player, line: HeardLine, singing: Singi
     addMove(acting.expression, MOVES.vibrato, nowMs - startMs, Infinity, ringing, side);
   }
   if (isInLine(stress.atMs)) {
-    const accent = MOVES[inTurn(player.accents, stress.count)];
+    const accent = MOVES[inTurn(performer.accents, stress.count)];
     addMove(acting.expression, accent, nowMs - stress.atMs, accent.ms, 1, sideBy(0, stress.count));
   }
 }
@@ -55,15 +61,15 @@ export function actSinging(
   nowMs: number,
 ): number[] {
   'worklet';
-  return score.players.map((player, index) => {
+  return score.performers.map((performer, index) => {
     const acting = inTurn(cast, index);
     let free = 1;
     for (const line of singing.lines) {
       const singers = inTurn(score.singersByTurn, line.turn);
       const sinceMs = nowMs - line.startMs;
       const untilMs = line.endMs + WATCH_AFTER_MS - nowMs;
-      if (singers.includes(player.pumpkin)) {
-        actLine(acting, player, line, singing, nowMs);
+      if (singers.includes(performer.pumpkin)) {
+        actLine(acting, performer, line, singing, nowMs);
         free *= 1 - easeInOut(sinceMs / LEAVE_OFF_MS) * easeInOut(untilMs / LEAVE_OFF_MS);
         continue;
       }

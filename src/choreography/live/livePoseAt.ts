@@ -8,7 +8,7 @@ import type { Mouth } from '../mouth';
 import { musicAt, unknownMusicAt } from '../music';
 import { inTurn } from '../plan/script';
 import { playActs, startActing } from '../playActs';
-import { type Pose, SILENT, strikePose } from '../pose';
+import { type Pose, SILENT, finishPose } from '../pose';
 
 /** The singer at the microphone. */
 export interface LiveVoice {
@@ -43,6 +43,6 @@ export function livePoseAt(
     const voice = singers.includes(index + 1)
       ? { ...SILENT, singing: true, mouth: { ...mouth, jaw: size * mouth.jaw } }
       : SILENT;
-    return strikePose(score, index, acting, voice, backingMs ?? nowMs);
+    return finishPose(score, index, acting, voice, backingMs ?? nowMs);
   });
 }

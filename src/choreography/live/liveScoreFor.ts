@@ -6,16 +6,16 @@ import { planDances } from '../plan/planDances';
 import { momentsOf, planManners, planReactions, planSharedLooks } from '../plan/planListening';
 import { planEnd } from '../plan/planStartAndEnd';
 import { planFreezes } from '../plan/planSurprises';
-import type { Player } from '../plan/script';
+import type { Performer } from '../plan/script';
 import type { Troupe } from '../score';
-import { type Company, gather } from '../troupe';
+import { type Company, troupeOf } from '../troupe';
 
 /** What is known in advance of the music that a live singer sings to. */
 export type Band = Pick<Analysis, 'durationMs' | 'beatsMs' | 'intensity'>;
 
 /** All of a live performance that can be planned. */
 export interface LiveScore extends Troupe {
-  players: Player[];
+  performers: Performer[];
   singersByTurn: number[][];
   /** What listeners do, over and over, whatever is playing. */
   idling: ActTrack;
@@ -31,9 +31,9 @@ const NO_BAND: Band = { durationMs: 0, beatsMs: [], intensity: new Uint8Array(0)
 
 export function liveScoreFor(company: Company, band = NO_BAND): LiveScore {
   const { pumpkinCount, shareMode } = company;
-  const { troupe, players, playfulness } = gather(company, band.durationMs);
+  const { troupe, performers, playfulness } = troupeOf(company, band.durationMs);
   const music = musicOf(band);
-  const unsung = { ...troupe, players, playfulness, music, lines: [] };
+  const unsung = { ...troupe, performers, playfulness, music, lines: [] };
   const song = { ...unsung, isSpeech: false, range: { startMs: 0, endMs: band.durationMs } };
   // Like speech, the loop has no last note to keep clear.
   const loop = { ...unsung, isSpeech: true, range: { startMs: 0, endMs: IDLING_LOOP_MS } };
@@ -41,7 +41,7 @@ export function liveScoreFor(company: Company, band = NO_BAND): LiveScore {
 
   return {
     ...troupe,
-    players,
+    performers,
     // A microphone is taken to hear one voice.
     singersByTurn: Array.from({ length: pumpkinCount }, (_, turn) =>
       singersFor(shareMode, pumpkinCount, turn, 1),

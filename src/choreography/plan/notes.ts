@@ -2,7 +2,7 @@ import { FULLY_OPEN, type MouthTrack, VISEMES } from '../../analysis/types';
 import type { Span } from '../../lib/spans';
 import { FRAME_MS, frameAt } from '../mouthTiming';
 
-export type Sound = Pick<MouthTrack, 'visemes' | 'openness'>;
+export type MouthFrames = Pick<MouthTrack, 'visemes' | 'openness'>;
 
 export interface Stress {
   atMs: number;
@@ -33,7 +33,7 @@ const STRIDE = 3;
 const IS_VOWEL = VISEMES.map((viseme) => ['ah', 'ee', 'oh', 'oo'].includes(viseme));
 
 /** The strongest syllables of a line. */
-export function stressesIn({ openness }: Sound, line: Span): Stress[] {
+export function stressesIn({ openness }: MouthFrames, line: Span): Stress[] {
   const stresses: Stress[] = [];
   const end = frameAt(line.endMs);
   for (let frame = frameAt(line.startMs); frame < end; frame += STRIDE) {
@@ -48,7 +48,7 @@ export function stressesIn({ openness }: Sound, line: Span): Stress[] {
 }
 
 /** The note that starts at a frame. It lasts until the voice dips, and may glide to one more vowel. */
-function noteFrom({ visemes, openness }: Sound, start: number, limit: number) {
+function noteFrom({ visemes, openness }: MouthFrames, start: number, limit: number) {
   let loudest = 0;
   let glides = 0;
   let end = start;
@@ -61,11 +61,11 @@ function noteFrom({ visemes, openness }: Sound, start: number, limit: number) {
   return { end, loudest };
 }
 
-export function heldNotesIn(sound: Sound, line: Span): HeldNote[] {
+export function heldNotesIn(frames: MouthFrames, line: Span): HeldNote[] {
   const notes: HeldNote[] = [];
   const limit = frameAt(line.endMs);
   for (let start = frameAt(line.startMs); start < limit;) {
-    const { end, loudest } = noteFrom(sound, start, limit);
+    const { end, loudest } = noteFrom(frames, start, limit);
     if ((end - start) * FRAME_MS >= HELD_NOTE_MS) {
       notes.push({
         startMs: start * FRAME_MS,

@@ -78,16 +78,16 @@ function danceAct(passage: Passage, move: Dance, pumpkin: number, side: number, 
   };
 }
 
-function inUnison({ players }: Script, passage: Passage, unison: Unison): Act[] {
+function inUnison({ performers }: Script, passage: Passage, unison: Unison): Act[] {
   const { move, ripple = 0, mirrored } = unison;
-  return players.map(({ pumpkin }, index) =>
+  return performers.map(({ pumpkin }, index) =>
     danceAct(passage, move, pumpkin, mirrored && index % 2 === 1 ? -1 : 1, (index * ripple) % 4),
   );
 }
 
 /** Each takes the next of its own dances, and never the one that it has just done. */
-function eachItsOwn({ players }: Script, passage: Passage, before: Act[], turnOf: Turns): Act[] {
-  return players.map(({ pumpkin, gentleDances, bigDances }, index) => {
+function eachItsOwn({ performers }: Script, passage: Passage, before: Act[], turnOf: Turns): Act[] {
+  return performers.map(({ pumpkin, gentleDances, bigDances }, index) => {
     const own = isBig(passage) ? bigDances : gentleDances;
     const next = inTurn(own, turnOf(pumpkin));
     const move = next === before[index]?.move ? inTurn(own, turnOf(pumpkin)) : next;
@@ -105,7 +105,7 @@ export function planDances(script: Script): Act[] {
   return passagesOf(script).flatMap((passage) => {
     if (isBig(passage)) bigPassages++;
     const isDue = isFinale(passage) || (isBig(passage) && bigPassages % UNISON_EVERY === 2);
-    if (isDue && script.players.length > 1) {
+    if (isDue && script.performers.length > 1) {
       const isFresh = ({ move }: Unison) => acts.every((before) => before.move !== move);
       do unisons++;
       while (!isFresh(inTurn(UNISONS, unisons)));

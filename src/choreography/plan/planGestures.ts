@@ -1,4 +1,4 @@
-import type { Sound } from './notes';
+import type { MouthFrames } from './notes';
 import {
   momentsOf,
   planManners,
@@ -12,18 +12,18 @@ import type { Script } from './script';
 import type { Act } from '../acts';
 
 /** All that singers and listeners do during a song, but for dancing. */
-export function planGestures(script: Script, sound: Sound): Act[] {
+export function planGestures(script: Script, frames: MouthFrames): Act[] {
   const moments = momentsOf(script);
   return [
     ...planBreaths(script),
     ...planMoods(script),
-    ...planAccents(script, sound),
-    ...planHeldNotes(script, sound),
+    ...planAccents(script, frames),
+    ...planHeldNotes(script, frames),
     ...planWatching(script),
     ...planManners(script, moments),
     ...planSharedLooks(script, moments),
     ...planReactions(script, moments),
-    ...planStartles(script, sound),
+    ...planStartles(script, frames),
     ...planFreezes(script),
   ];
 }

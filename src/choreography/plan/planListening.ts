@@ -31,11 +31,11 @@ const EDGE_MS = 3000;
 /** These are meant for the audience, or need the eyes for themselves. */
 const TO_THE_AUDIENCE: readonly string[] = ['wink', 'eyeRoll', 'waggleBrows'];
 
-export function planWatching({ lines, players, eyes, seed }: Script): Act[] {
+export function planWatching({ lines, performers, eyes, seed }: Script): Act[] {
   if (!eyes.followSinger) return [];
   return lines.flatMap((line, index) => {
     const isNewSinger = line.singers[0] !== lines[index - 1]?.singers[0];
-    return listenersOf(players, line)
+    return listenersOf(performers, line)
       .filter(({ pumpkin }) => isNewSinger || chance(seed - pumpkin, index) < LOOKS_AGAIN)
       .map(({ pumpkin }): Act => ({
         move: 'look',
@@ -68,10 +68,10 @@ export function momentsOf(script: Script): Cue[] {
 }
 
 /** Listeners wear a new face for each line, and not all at the same instant. */
-export function planManners({ players, seed }: Script, moments: Cue[]): Act[] {
+export function planManners({ performers, seed }: Script, moments: Cue[]): Act[] {
   const turnOf = createTurns(seed);
   return moments.flatMap((moment, index) =>
-    listenersOf(players, moment)
+    listenersOf(performers, moment)
       .filter(({ pumpkin }) => chance(index, seed + pumpkin) < MANNER_CHANCE)
       .map(({ pumpkin, manners }) => ({
         move: inTurn(manners, turnOf(pumpkin)),
@@ -84,12 +84,12 @@ export function planManners({ players, seed }: Script, moments: Cue[]): Act[] {
 }
 
 /** One listener at a time reacts, or two in a crowd, so that the singer isn't upstaged. */
-export function planReactions({ players, playfulness, seed }: Script, moments: Cue[]): Act[] {
+export function planReactions({ performers, playfulness, seed }: Script, moments: Cue[]): Act[] {
   const turnOf = createTurns(seed);
   const freeAtMs: number[] = [];
   const acts: Act[] = [];
   moments.forEach((moment, index) => {
-    const listeners = listenersOf(players, moment);
+    const listeners = listenersOf(performers, moment);
     const first = Math.floor(listeners.length * chance(seed + 1, index));
     for (let count = 0; count < listeners.length / 3; count++) {
       const { pumpkin, reactions } = inTurn(listeners, first + 2 * count);
@@ -108,11 +108,11 @@ export function planReactions({ players, playfulness, seed }: Script, moments: C
 
 /** Now and then two listeners, or two who sing together, catch each other's eye. */
 export function planSharedLooks(script: Script, moments: Cue[]): Act[] {
-  const { players, playfulness, eyes, seed } = script;
-  if (!eyes.glance || players.length < 2) return [];
+  const { performers, playfulness, eyes, seed } = script;
+  if (!eyes.glance || performers.length < 2) return [];
   return moments.flatMap((moment, index): Act[] => {
     if (chance(seed + 5, index) > 0.6 * playfulness) return [];
-    const one = 1 + Math.floor((players.length - 1) * chance(seed + 6, index));
+    const one = 1 + Math.floor((performers.length - 1) * chance(seed + 6, index));
     const other = one + 1;
     const startMs = mix(moment.startMs, moment.endMs, 0.4);
     const endMs = startMs + SHARED_LOOK_MS;

@@ -1,11 +1,11 @@
-import { inTurn, type Player, pumpkinsOf, type Script } from './script';
+import { inTurn, type Performer, pumpkinsOf, type Script } from './script';
 import { type Act, actOf } from '../acts';
 import { MOVES } from '../moves';
 
 /** Who is in a skit. A pumpkin that is alone has no partner. */
 interface Roles {
-  star: Player;
-  partner?: Player;
+  star: Performer;
+  partner?: Performer;
   others: number[];
 }
 
@@ -92,13 +92,15 @@ const staringMatch: Skit = ({ star, partner, others }) => {
 const SKITS = [pullingFaces, catchingYawn, staringMatch, dozing];
 
 /** What the pumpkins do after a song, timed from its end. Each song starts on a different skit. */
-export function planRest({ players, eyes, seed }: Script): Act[] {
+export function planRest({ performers, eyes, seed }: Script): Act[] {
   return Array.from({ length: SKITS_IN_LOOP }, (_, count) => {
     const turn = seed + count;
     // The extra step each round gives every pumpkin every part.
-    const star = inTurn(players, turn + Math.floor(turn / SKITS.length));
-    const partner = players[star.pumpkin] ?? players[star.pumpkin - 2];
-    const others = pumpkinsOf(players.filter((player) => player !== star && player !== partner));
+    const star = inTurn(performers, turn + Math.floor(turn / SKITS.length));
+    const partner = performers[star.pumpkin] ?? performers[star.pumpkin - 2];
+    const others = pumpkinsOf(
+      performers.filter((performer) => performer !== star && performer !== partner),
+    );
     const atMs = FIRST_SKIT_MS + count * SKIT_MS;
     const skit = inTurn(SKITS, turn);
     return skit({ star, partner, others }).map((act) => ({

@@ -16,7 +16,7 @@ function soundOf(opennessAt) {
 
 const noteOf = (lengthMs, loudness) =>
   soundOf((tMs) => (tMs >= 2000 && tMs < 2000 + lengthMs ? loudness : 0));
-const movesOn = (sound) => planHeldNotes(ONE_LINE, sound).map(({ move }) => move);
+const movesOn = (frames) => planHeldNotes(ONE_LINE, frames).map(({ move }) => move);
 
 test('a singer draws breath before its line', () => {
   const [breath] = planBreaths(scriptOf([line(2000, 4000, 2)]));

@@ -1,5 +1,5 @@
-import { type HeldNote, heldNotesIn, type Sound, type Stress, stressesIn } from './notes';
-import { createTurns, inTurn, type Player, type Script, sideBy, singersOf } from './script';
+import { type HeldNote, heldNotesIn, type MouthFrames, type Stress, stressesIn } from './notes';
+import { createTurns, inTurn, type Performer, type Script, sideBy, singersOf } from './script';
 import { lengthMs } from '../../lib/spans';
 import type { Act } from '../acts';
 import type { Cue } from '../casting';
@@ -34,12 +34,12 @@ export function planBreaths({ lines }: Script): Act[] {
 }
 
 /** Each singer takes the next of its own moods for each line. */
-export function planMoods({ lines, players, seed }: Script): Act[] {
+export function planMoods({ lines, performers, seed }: Script): Act[] {
   const turnOf = createTurns(seed);
   return lines.flatMap((line, index) => {
     const startMs = line.startMs - MOOD_BEFORE_MS;
     const endMs = line.endMs + MOOD_AFTER_MS;
-    const acts = singersOf(players, line).map(({ pumpkin, moods }): Act => {
+    const acts = singersOf(performers, line).map(({ pumpkin, moods }): Act => {
       const move = inTurn(moods, turnOf(pumpkin));
       return { move, who: [pumpkin], startMs, endMs, side: sideBy(seed + pumpkin, index) };
     });
@@ -48,7 +48,7 @@ export function planMoods({ lines, players, seed }: Script): Act[] {
   });
 }
 
-function accentOn(stress: Stress, line: Cue, { accents }: Player, turn: number): Act {
+function accentOn(stress: Stress, line: Cue, { accents }: Performer, turn: number): Act {
   const move = inTurn(accents, turn);
   const { ms } = MOVES[move];
   const startMs = stress.atMs - ACCENT_PEAK * ms;
@@ -56,11 +56,11 @@ function accentOn(stress: Stress, line: Cue, { accents }: Player, turn: number):
   return { move, who: line.singers, startMs, endMs: startMs + ms, size, side: sideBy(0, turn) };
 }
 
-export function planAccents({ lines, players }: Script, sound: Sound): Act[] {
+export function planAccents({ lines, performers }: Script, frames: MouthFrames): Act[] {
   let turn = 0;
   return lines.flatMap((line, index) => {
-    const leader = inTurn(singersOf(players, line), index);
-    return stressesIn(sound, line).map((stress) => accentOn(stress, line, leader, turn++));
+    const leader = inTurn(singersOf(performers, line), index);
+    return stressesIn(frames, line).map((stress) => accentOn(stress, line, leader, turn++));
   });
 }
 
@@ -80,8 +80,8 @@ function actsOnNote(note: HeldNote, who: readonly number[], longMs: number): Act
 }
 
 /** The head lifts into a loud note. On a long one the eyes shut and the jaw trembles. */
-export function planHeldNotes({ lines }: Script, sound: Sound): Act[] {
-  const sung = lines.flatMap((line) => heldNotesIn(sound, line).map((note) => ({ note, line })));
+export function planHeldNotes({ lines }: Script, frames: MouthFrames): Act[] {
+  const sung = lines.flatMap((line) => heldNotesIn(frames, line).map((note) => ({ note, line })));
   const longestFirst = sung.map(({ note }) => lengthMs(note)).sort((a, b) => b - a);
   const longMs = Math.min(
     LONG_NOTE_MS,

@@ -26,15 +26,15 @@ const SHORTEST_OUTRO_MS = 2500;
 const GETTING_IT_MS = 120;
 
 /** The candles catch one after another, and everyone is awake by the first line. */
-export function planStart({ players, lines, range }: Script): Act[] {
+export function planStart({ performers, lines, range }: Script): Act[] {
   const firstMs = range.startMs + FIRST_CANDLE_MS;
   const roomMs = (lines[0]?.startMs ?? range.endMs) - firstMs;
   const neededMs = Math.max(
-    ...players.map(({ waking }, index) => index * CANDLES_APART_MS + MOVES[waking].ms),
+    ...performers.map(({ waking }, index) => index * CANDLES_APART_MS + MOVES[waking].ms),
   );
   const pace = Math.min(1, roomMs / neededMs);
 
-  return players.flatMap(({ pumpkin, waking }, index) => {
+  return performers.flatMap(({ pumpkin, waking }, index) => {
     const startMs = firstMs + Math.max(0, pace) * index * CANDLES_APART_MS;
     const endMs = startMs + pace * MOVES[waking].ms;
     return [
@@ -54,15 +54,15 @@ function musicEndMs({ music, range }: Script): number {
 }
 
 /** After speech, those who heard the last line laugh, and whoever said it winks. */
-function planPunchLine({ players, lines }: Script): Act[] {
+function planPunchLine({ performers, lines }: Script): Act[] {
   const last = lines.at(-1);
   if (!last) return [];
   const startMs = last.endMs + GETTING_IT_MS;
   return [
-    ...singersOf(players, last).map(({ pumpkin }) =>
+    ...singersOf(performers, last).map(({ pumpkin }) =>
       actOf('wink', pumpkin, startMs, { toward: [pumpkin] }),
     ),
-    ...listenersOf(players, last).map(({ pumpkin, ending }, index) =>
+    ...listenersOf(performers, last).map(({ pumpkin, ending }, index) =>
       actOf(ending === 'bow' ? 'laugh' : ending, pumpkin, startMs + index * ENDINGS_APART_MS),
     ),
   ];
@@ -79,14 +79,14 @@ export function finishOf(script: Script): number | null {
 
 /** All hit the last note, and then each laughs or bows. */
 export function planEnd(script: Script): Act[] {
-  const { players } = script;
+  const { performers } = script;
   const finishMs = finishOf(script);
   if (finishMs === null) return planPunchLine(script);
   const startMs = finishMs + HOLD_MS - MOVES.lastNote.ms;
 
-  return players.flatMap(({ pumpkin, ending }, index) => {
+  return performers.flatMap(({ pumpkin, ending }, index) => {
     // They fan out from the middle of the row.
-    const side = clamp(2 * index + 1 - players.length, -1, 1);
+    const side = clamp(2 * index + 1 - performers.length, -1, 1);
     const toward = [pumpkin];
     const heldMs = finishMs + HOLD_MS + index * ENDINGS_APART_MS;
     return [

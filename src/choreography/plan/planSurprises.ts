@@ -1,4 +1,4 @@
-import type { Sound } from './notes';
+import type { MouthFrames } from './notes';
 import { listenersOf, type Script, sideBy } from './script';
 import { FULLY_OPEN } from '../../analysis/types';
 import { chance } from '../../lib/curves';
@@ -17,15 +17,15 @@ const REFLEX_MS = { least: 40, spread: 160 };
 const SHORTEST_BREAK_MS = 700;
 const LONGEST_FREEZE_MS = 3000;
 
-function startlesAt(line: Cue, { players, seed }: Script): Act[] {
-  return listenersOf(players, line).map(({ pumpkin }) => {
+function startlesAt(line: Cue, { performers, seed }: Script): Act[] {
+  return listenersOf(performers, line).map(({ pumpkin }) => {
     const luck = chance(seed + pumpkin, Math.round(line.startMs));
     const startMs = line.startMs + REFLEX_MS.least + REFLEX_MS.spread * luck;
     return actOf('startle', pumpkin, startMs, { size: 1 - 0.4 * luck });
   });
 }
 
-export function planStartles(script: Script, { openness }: Sound): Act[] {
+export function planStartles(script: Script, { openness }: MouthFrames): Act[] {
   const { lines, range } = script;
   return lines
     .filter(({ startMs }, index) => {
@@ -50,12 +50,12 @@ function breaksIn({ playing }: Music): Span[] {
 }
 
 /** Those who don't sing through a break freeze, and look about for the band. */
-export function planFreezes({ music, lines, players }: Script): Act[] {
+export function planFreezes({ music, lines, performers }: Script): Act[] {
   return breaksIn(music).flatMap((pause, index) => {
     const { startMs } = pause;
     const endMs = Math.min(pause.endMs + STEP_MS, startMs + LONGEST_FREEZE_MS);
     const singers = overlapping(lines, { startMs, endMs }).flatMap((line) => line.singers);
-    return listenersOf(players, { singers }).map(({ pumpkin }) =>
+    return listenersOf(performers, { singers }).map(({ pumpkin }) =>
       actOf('freeze', pumpkin, startMs, { endMs, side: sideBy(pumpkin, index) }),
     );
   });

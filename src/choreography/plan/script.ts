@@ -6,13 +6,13 @@ import type { Music } from '../music';
 import type { Personality } from '../personalities';
 
 /** A pumpkin on stage. */
-export interface Player extends Personality {
+export interface Performer extends Personality {
   pumpkin: number;
 }
 
 /** What the planning passes work from. */
 export interface Script {
-  players: Player[];
+  performers: Performer[];
   /** What is sung within the range, in order, and in pieces that each suit one mood. */
   lines: Cue[];
   music: Music;
@@ -26,13 +26,14 @@ export interface Script {
   seed: number;
 }
 
-export const singersOf = (players: readonly Player[], { singers }: Pick<Cue, 'singers'>) =>
-  players.filter(({ pumpkin }) => singers.includes(pumpkin));
+export const singersOf = (performers: readonly Performer[], { singers }: Pick<Cue, 'singers'>) =>
+  performers.filter(({ pumpkin }) => singers.includes(pumpkin));
 
-export const listenersOf = (players: readonly Player[], { singers }: Pick<Cue, 'singers'>) =>
-  players.filter(({ pumpkin }) => !singers.includes(pumpkin));
+export const listenersOf = (performers: readonly Performer[], { singers }: Pick<Cue, 'singers'>) =>
+  performers.filter(({ pumpkin }) => !singers.includes(pumpkin));
 
-export const pumpkinsOf = (players: readonly Player[]) => players.map(({ pumpkin }) => pumpkin);
+export const pumpkinsOf = (performers: readonly Performer[]) =>
+  performers.map(({ pumpkin }) => pumpkin);
 
 /** Goes round and round a list. */
 export function inTurn<Item>(items: readonly Item[], turn: number): Item {
