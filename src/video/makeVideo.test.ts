@@ -9,6 +9,7 @@ import { createTestServices } from '../../test/support/services';
 import { tempFolder } from '../../test/support/tempFolder';
 import { plainJpeg, TINY } from '../../test/support/tinyFrames';
 import { unpaced } from '../../tools/node/unpaced';
+import { writeWhole } from '../lib/writeWhole';
 
 const FRAME_MS = 1000 / 30;
 const BEEP_MS = 50;
@@ -53,9 +54,27 @@ function openMaker(sound, range = { startMs: 0, endMs: sound.durationMs }) {
   return { services, make, file: join(root, 'video.mp4') };
 }
 
+/** Starting ffmpeg for each of a long song's black clips would take most of a minute. */
+function encodeEqualClipsOnce({ files, video: { encoder } }) {
+  const { encodeClip } = encoder;
+  const encoded = new Map();
+  encoder.encodeClip = async (path, format, draw) => {
+    const frames = [];
+    await draw(async (jpeg) => frames.push(jpeg));
+    const key = frames.map((jpeg) => jpeg === WHITE).join();
+    if (encoded.has(key)) return writeWhole(files, path, (file) => file.append(encoded.get(key)));
+
+    await encodeClip(path, format, async (addFrame) => {
+      for (const jpeg of frames) await addFrame(jpeg);
+    });
+    encoded.set(key, await files.read(path));
+  };
+}
+
 /** Makes a video that flashes for one frame at each of its song's beeps. */
 async function film(timesMs, sound, range) {
-  const { make, file } = openMaker(beepingSong(timesMs, sound), range);
+  const { services, make, file } = openMaker(beepingSong(timesMs, sound), range);
+  encodeEqualClipsOnce(services);
   const flashes = timesMs.map((ms) => Math.round((ms - (range?.startMs ?? 0)) / FRAME_MS));
   await make({ drawer: { draw: (frame) => (flashes.includes(frame) ? WHITE : BLACK) } });
   return file;

@@ -35,6 +35,9 @@ async function soundtrackOf(...sounds) {
     samples.subarray((fromMs * sampleRate) / 1000, (toMs * sampleRate) / 1000);
 }
 
+const steepestStep = (samples) =>
+  peakOf(samples.slice(1).map((sample, index) => sample - samples[index]));
+
 test('each part is played at its own gain', async () => {
   const between = await soundtrackOf(tone(8000), tone(8000, { gain: 0.25 }));
 
@@ -54,6 +57,12 @@ test('a fade is at half level halfway, though it spans two pieces', async () => 
   expect(peakOf(between(5495, 5505)) / LEVEL).toBeCloseTo(0.5);
 });
 
+test('there is no click where copied sound meets a piece that fades', async () => {
+  const between = await soundtrackOf(tone(48_000, { endMs: 6500, fadeOutMs: 700 }));
+
+  expect(steepestStep(between(4990, 5010))).toBeLessThan(0.02 * LEVEL);
+});
+
 describe('a song at a lower rate than the rest', () => {
   const mixed = () => soundtrackOf(tone(22_050, { endMs: 6000 }), tone(48_000));
 
@@ -64,8 +73,6 @@ describe('a song at a lower rate than the rest', () => {
   test('has no click where two pieces meet', async () => {
     const samples = (await mixed())(4990, 5010);
 
-    const steps = samples.slice(1).map((sample, index) => sample - samples[index]);
-
-    expect(peakOf(steps)).toBeLessThan(0.02 * LEVEL);
+    expect(steepestStep(samples)).toBeLessThan(0.02 * LEVEL);
   });
 });
