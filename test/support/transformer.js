@@ -7,8 +7,8 @@ const esbuild = require('esbuild');
 const NEEDS_BABEL =
   /@(no)?flow|jest\.mock\(|process\.env\.EXPO_OS|'worklet'|'react-native-(gesture-handler|reanimated|worklets)'/;
 
-/** Under Jest these run as on the web, where their own worklets are plain functions. */
-const RUNS_WITHOUT_BABEL = /node_modules.(react-native-(reanimated|worklets)|@shopify)/;
+/** Under Jest these run as on the web, where only Reanimated's hooks check for worklets. */
+const RUNS_WITHOUT_BABEL = /node_modules.(react-native-(reanimated(?!.*hook)|worklets)|@shopify)/;
 
 const withBabel = babelJest.createTransformer({
   caller: { name: 'metro', bundler: 'metro', platform: 'ios', engine: 'hermes' },
