@@ -5,7 +5,7 @@ const esbuild = require('esbuild');
 
 /** Flow, mocks that are hoisted, Expo's inlined values, and worklets, whether marked or implied. */
 const NEEDS_BABEL =
-  /@(no)?flow|jest\.mock\(|process\.env\.EXPO_OS|'worklet'|'react-native-(gesture-handler|reanimated|worklets)'/;
+  /@(no)?flow|jest\.mock\(|process\.env\.EXPO_OS|['"](worklet|react-native-(gesture-handler|reanimated|worklets))['"]/;
 
 /** Under Jest these run as on the web, where only Reanimated's hooks check for worklets. */
 const RUNS_WITHOUT_BABEL = /node_modules.(react-native-(reanimated(?!.*hook)|worklets)|@shopify)/;
