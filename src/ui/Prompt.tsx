@@ -36,6 +36,7 @@ export function Prompt({
 }: Props) {
   const width = Math.min(WIDTH_SHARE * useWindowDimensions().width, MAX_WIDTH);
   const [room, setRoom] = useState(Infinity);
+  const button = { maxFontSizeMultiplier: MAX_LABEL_SCALE, contentStyle: styles.button };
   const dismiss = ignoringDoubleTaps(onDismiss);
 
   return (
@@ -61,17 +62,12 @@ export function Prompt({
             {children}
           </ScrollArea>
           <Dialog.Actions style={styles.actions}>
-            <Button
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
-              contentStyle={styles.button}
-              onPress={dismiss}
-            >
+            <Button {...button} onPress={dismiss}>
               {dismissLabel}
             </Button>
             {confirm && (
               <Button
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
-                contentStyle={styles.button}
+                {...button}
                 textColor={confirm.destructive ? colors.danger : colors.lantern}
                 disabled={confirm.disabled}
                 onPress={ignoringDoubleTaps(confirm.onPress)}

@@ -143,6 +143,14 @@ test('only the pumpkins on stage have toggles', async () => {
   expect(await screen.findAllByRole('checkbox', { name: /^Line 1: pumpkin/ })).toHaveLength(3);
 });
 
+test('choosing the singer of a line with no repeats opens no panel over the list', async () => {
+  await importLyrics(PLAIN);
+
+  await press('Line 1: pumpkin 3', 'checkbox');
+
+  expect(screen.queryByLabelText("Edit this line's words")).toBeNull();
+});
+
 test("one tap gives a line's singers to every line with the same words", async () => {
   await importLyrics(PLAIN.replace('Goodnight', 'Light the candle!'));
   await press('Line 1: pumpkin 3', 'checkbox');

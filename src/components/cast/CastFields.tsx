@@ -1,11 +1,10 @@
 import { CAST_HELP } from './help';
-import { type Energy, MAX_PUMPKINS, type ShareMode, type Show } from '../../show/show';
+import type { Cast } from '../../show/newShow';
+import { type Energy, MAX_PUMPKINS, type ShareMode } from '../../show/show';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
 import { StepperField } from '../../ui/StepperField';
 import { SwitchField } from '../../ui/SwitchField';
 import { usePorchFor, usePorchPumpkins } from '../stage/useStaging';
-
-type Cast = Pick<Show, 'pumpkinCount' | 'ownFaces' | 'shareMode' | 'energy'>;
 
 const MODES: Choice<ShareMode>[] = [
   { value: 'auto', label: 'Auto' },

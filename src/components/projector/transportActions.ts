@@ -10,11 +10,3 @@ export function playOrPause({ playing, play, pause }: Playback): ProjectorAction
 export function restartAction(onPress: () => void): ProjectorAction {
   return { icon: 'replay', label: 'Restart', onPress };
 }
-
-export function transportActions(playback: Playback): ProjectorAction[] {
-  function restart() {
-    playback.seek(0);
-    playback.play();
-  }
-  return [playOrPause(playback), restartAction(restart)];
-}

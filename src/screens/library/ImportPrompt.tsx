@@ -1,7 +1,7 @@
+import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { useImportsState } from './useImports';
 import { useApp } from '../../components/app/useApp';
 import { formatTime } from '../../lib/formatTime';
 import type { Song } from '../../show/song';
@@ -16,7 +16,8 @@ const describe = ({ title, durationMs, isCutShort }: Song) =>
 
 /** What imports have to tell or ask the user. It shows over any screen, but waits out the projector. */
 export function ImportPrompt() {
-  const { unread, replacement } = useImportsState();
+  const { imports } = useApp();
+  const { unread, replacement } = useSyncExternalStore(imports.subscribe, imports.state);
   if (useProjecting()) return null;
   if (unread.length > 0) return <Messages results={unread} />;
   return replacement && <ReplacementQuestion replacement={replacement} />;

@@ -9,7 +9,7 @@ import { PorchPicture } from './PorchPicture';
 import { Shortcuts } from './Shortcuts';
 import { ShowList } from './ShowList';
 import { UnreadableNote } from './UnreadableNote';
-import { useImportEndings } from './useImports';
+import { useImportEndings } from './useImportEndings';
 import { Welcome } from './Welcome';
 import { useApp } from '../../components/app/useApp';
 import { useRecords } from '../../components/app/useStored';

@@ -1,8 +1,8 @@
+import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Text } from 'react-native-paper';
 
 import { LIBRARY_HELP } from './help';
-import { useImportProgress, useImportsState } from './useImports';
 import { useApp } from '../../components/app/useApp';
 import type { ImportProgress } from '../../songs/importQueue';
 import { ActionButton } from '../../ui/ActionButton';
@@ -13,8 +13,8 @@ import { space } from '../../ui/theme';
 /** The New Show button, whose place an import takes while it runs. */
 export function NewShowFooter() {
   const { imports } = useApp();
-  const { isPicking } = useImportsState();
-  const progress = useImportProgress();
+  const { isPicking } = useSyncExternalStore(imports.subscribe, imports.state);
+  const progress = useSyncExternalStore(imports.onProgress, imports.progress);
   if (progress) return <Importing progress={progress} onCancel={imports.cancel} />;
   return (
     <ActionButton

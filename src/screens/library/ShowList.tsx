@@ -7,11 +7,11 @@ import { cardColors } from './cardColors';
 import { DeletePrompt } from './DeletePrompt';
 import { DemoButton } from './DemoButton';
 import { LIBRARY_HELP } from './help';
-import { SendPrompt } from './SendPrompt';
 import { type ShowAction, ShowCard } from './ShowCard';
 import { ShowOptions } from './ShowOptions';
 import { UnreadableNote } from './UnreadableNote';
 import { useApp } from '../../components/app/useApp';
+import { RightsReminder } from '../../components/sharing/RightsReminder';
 import { RenamePrompt } from '../../components/show/RenamePrompt';
 import { searchShows } from '../../show/searchShows';
 import type { Show } from '../../show/show';
@@ -55,7 +55,6 @@ export function ShowList({ shows, header, search, onSearch }: Props) {
   const onAction = useCallback(
     (action: ShowAction, show: Show) => {
       Keyboard.dismiss();
-      setAsking(undefined);
       if (action === 'duplicate') app.shows.duplicate(show);
       else if (action === 'sing') navigation.navigate('Karaoke', { showId: show.id });
       else if (action === 'changeSong') app.imports.pickReplacement(show);
@@ -119,7 +118,13 @@ export function ShowList({ shows, header, search, onSearch }: Props) {
         <ShowOptions show={asking.show} onAction={onAction} onDismiss={dismiss} />
       )}
       {asking?.action === 'rename' && <RenamePrompt show={asking.show} onDismiss={dismiss} />}
-      {asking?.action === 'send' && <SendPrompt show={asking.show} onDismiss={dismiss} />}
+      {asking?.action === 'send' && (
+        <RightsReminder
+          preface="This sends the whole song or recording, with the show's faces and lyrics."
+          onContinue={() => void app.exporter.send(asking.show)}
+          onDismiss={dismiss}
+        />
+      )}
       {asking?.action === 'delete' && <DeletePrompt show={asking.show} onDismiss={dismiss} />}
     </>
   );

@@ -39,13 +39,11 @@ export function LicensesScreen() {
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => <LicenseRow {...item} />}
         ListHeaderComponent={Thanks}
-        contentContainerStyle={styles.list}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.l, paddingVertical: space.s },
-  thanks: { gap: space.m, paddingBottom: space.s },
+  thanks: { gap: space.m, paddingHorizontal: space.l, paddingVertical: space.s },
 });

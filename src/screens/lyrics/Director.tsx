@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LYRICS_HELP } from './help';
 import { LineList } from './LineList';
 import { LinePanel } from './LinePanel';
+import type { ListControls } from './listControls';
 import { LyricsOptions } from './LyricsOptions';
 import { Panel } from './Panel';
 import { PhraseList } from './PhraseList';
@@ -43,45 +44,42 @@ interface Props {
 
 export function Director({ scored, playback, directing, onType, onPick }: Props) {
   const { show, staging, analysis, cues, score } = scored;
-  const { direction, direct, ...history } = directing;
+  const { direction, direct, undo, redo, canUndo, canRedo } = directing;
   const { lyrics, phraseEdits } = direction;
   const { width, height } = useWindowDimensions();
   const [tab, setTab] = useState<Tab>('lines');
-  // By number, what each list's panel is correcting.
-  const [line, selectLine] = useState<number | 'all' | null>(null);
-  const [phrase, selectPhrase] = useState<number | null>(null);
+  const [selected, select] = useState<ListControls['selected']>(null);
+  const pumpkinCount = staging.partCount;
   const listsLines = lyrics !== null && tab === 'lines';
   const phrases = useMemo(
     () => directPhrases(analysis.phrases, phraseEdits),
     [analysis, phraseEdits],
   );
-  const timeline = { playback, analysis, cues };
+  const controls = { playback, analysis, cues, pumpkinCount, direct, selected, select };
+
+  function showTab(next: Tab) {
+    select(null);
+    setTab(next);
+  }
+
+  function removeLyrics() {
+    select(null);
+    direct({ lyrics: null });
+  }
 
   const actions = (
     <>
-      <RoundButton
-        repeats
-        icon="undo"
-        label="Undo"
-        disabled={!history.canUndo}
-        onPress={history.undo}
-      />
-      <RoundButton
-        repeats
-        icon="redo"
-        label="Redo"
-        disabled={!history.canRedo}
-        onPress={history.redo}
-      />
+      <RoundButton repeats icon="undo" label="Undo" disabled={!canUndo} onPress={undo} />
+      <RoundButton repeats icon="redo" label="Redo" disabled={!canRedo} onPress={redo} />
       <HelpButton topic={LYRICS_HELP.undo} />
       {listsLines && (
         <LyricsOptions
           scored={scored}
           lyrics={lyrics}
-          onShift={() => selectLine('all')}
+          onShift={() => select('all')}
           onType={onType}
           onPick={onPick}
-          onRemove={() => direct({ lyrics: null })}
+          onRemove={removeLyrics}
         />
       )}
     </>
@@ -94,20 +92,20 @@ export function Director({ scored, playback, directing, onType, onPick }: Props)
           <ShowStage show={show} score={score} clock={playback.clock} />
         </View>
       </View>
-      <Transport main={lyrics !== null || phrase !== null} {...timeline} />
+      <Transport main={!!lyrics} playback={playback} analysis={analysis} cues={cues} />
     </>
   );
 
   const header = lyrics ? (
-    <ChoiceField help={LYRICS_HELP.singers} choices={TABS} value={tab} onChange={setTab} />
+    <ChoiceField help={LYRICS_HELP.singers} choices={TABS} value={tab} onChange={showTab} />
   ) : (
     <Field help={LYRICS_HELP.singers} />
   );
 
   function footer() {
-    if (listsLines && line === 'all') {
+    if (listsLines && selected === 'all') {
       return (
-        <Panel title="All lines" help={LYRICS_HELP.timing} onClose={() => selectLine(null)}>
+        <Panel title="All lines" help={LYRICS_HELP.timing} onClose={() => select(null)}>
           <TimeStepper
             name="all lines"
             value={describeShift(lyrics.shiftMs)}
@@ -116,29 +114,13 @@ export function Director({ scored, playback, directing, onType, onPick }: Props)
         </Panel>
       );
     }
-    if (listsLines && typeof line === 'number') {
-      return (
-        <LinePanel
-          lyrics={lyrics}
-          number={line}
-          onChange={(changed) => direct({ lyrics: changed })}
-          onSeek={playback.seek}
-          onClose={() => selectLine(null)}
-        />
-      );
-    }
-    // Undoing a split can take the selected phrase away.
-    if (!listsLines && phrase !== null && phrase <= phrases.length) {
-      return (
-        <PhrasePanel
-          {...timeline}
-          phrases={phrases}
-          edits={phraseEdits}
-          number={phrase}
-          onChange={(changed) => direct({ phraseEdits: changed })}
-          onSelect={selectPhrase}
-        />
-      );
+    if (typeof selected === 'number') {
+      const panel = { number: selected, controls };
+      if (listsLines) return <LinePanel {...panel} lyrics={lyrics} />;
+      // Undoing a split can take the selected phrase away.
+      if (selected <= phrases.length) {
+        return <PhrasePanel {...panel} phrases={phrases} edits={phraseEdits} />;
+      }
     }
     if (lyrics) return null;
     return (
@@ -149,26 +131,12 @@ export function Director({ scored, playback, directing, onType, onPick }: Props)
     );
   }
 
-  const controls = { playback, cues, pumpkinCount: staging.partCount, direct };
   return (
     <Screen title="Lyrics" actions={actions} stage={stage} footer={footer()} scrolls={false}>
       {listsLines ? (
-        <LineList
-          lyrics={lyrics}
-          controls={controls}
-          header={header}
-          selected={line === 'all' ? null : line}
-          onSelect={selectLine}
-        />
+        <LineList lyrics={lyrics} controls={controls} header={header} />
       ) : (
-        <PhraseList
-          phrases={phrases}
-          edits={phraseEdits}
-          controls={controls}
-          header={header}
-          selected={phrase}
-          onSelect={selectPhrase}
-        />
+        <PhraseList phrases={phrases} edits={phraseEdits} controls={controls} header={header} />
       )}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { memo, useMemo } from 'react';
 
 import { type ListProps, PartList, type RowProps } from './PartList';
 import { PartRow } from './PartRow';
-import { assignLines } from '../../lyrics/lineEdits';
+import { assignLines, repeatsOf } from '../../lyrics/lineEdits';
 import { type SungLine, sungLines } from '../../lyrics/lines';
 import type { Lyrics } from '../../show/direction';
 import { Note } from '../../ui/Note';
@@ -26,12 +26,13 @@ export function LineList({ lyrics, ...list }: Props) {
 }
 
 const LineRow = memo(function LineRow({ lyrics, ...row }: RowProps<SungLine> & { lyrics: Lyrics }) {
-  const { part: line, number, controls, onSelect } = row;
+  const { part: line, number, controls } = row;
   const [words = '', ...translations] = line.texts;
 
   function assign(singers: number[]) {
     controls.direct({ lyrics: assignLines(lyrics, [line.startMs], singers) });
-    onSelect(number);
+    // Its panel offers these singers to the lines with the same words.
+    if (repeatsOf(line, sungLines(lyrics)).length > 1) controls.select(number);
   }
 
   return (

@@ -2,11 +2,12 @@ import { useState } from 'react';
 
 import { formatStart } from './formatSeconds';
 import { LYRICS_HELP } from './help';
+import type { ListControls } from './listControls';
 import { Panel } from './Panel';
 import { RewordPrompt } from './RewordPrompt';
 import { RowAction } from './RowAction';
 import { TimeStepper } from './TimeStepper';
-import { assignLines, moveLineStart, repeatsOf } from '../../lyrics/lineEdits';
+import { assignLines, moveLineStart, repeatsOf, rewordLine } from '../../lyrics/lineEdits';
 import { sungLines } from '../../lyrics/lines';
 import type { Lyrics } from '../../show/direction';
 import { sameSingers } from '../../show/singers';
@@ -16,13 +17,10 @@ interface Props {
   lyrics: Lyrics;
   /** Counted from 1. */
   number: number;
-  onChange: (lyrics: Lyrics) => void;
-  /** So that a new start can be heard at once. */
-  onSeek: (tMs: number) => void;
-  onClose: () => void;
+  controls: ListControls;
 }
 
-export function LinePanel({ lyrics, number, onChange, onSeek, onClose }: Props) {
+export function LinePanel({ lyrics, number, controls: { playback, direct, select } }: Props) {
   const [rewording, setRewording] = useState(false);
   const lines = sungLines(lyrics);
   const line = lines[number - 1];
@@ -32,13 +30,13 @@ export function LinePanel({ lyrics, number, onChange, onSeek, onClose }: Props) 
 
   function move(byMs: number) {
     const moved = moveLineStart(lyrics, startMs, byMs);
-    onChange(moved.lyrics);
-    onSeek(moved.startMs);
+    direct({ lyrics: moved.lyrics });
+    playback.seek(moved.startMs);
   }
 
   function assignAlike() {
     const startsMs = alike.map((other) => other.startMs);
-    onChange(assignLines(lyrics, startsMs, singers));
+    direct({ lyrics: assignLines(lyrics, startsMs, singers) });
   }
 
   const buttons = (
@@ -56,13 +54,17 @@ export function LinePanel({ lyrics, number, onChange, onSeek, onClose }: Props) 
   );
 
   return (
-    <Panel title={`Line ${number}`} help={LYRICS_HELP.line} buttons={buttons} onClose={onClose}>
+    <Panel
+      title={`Line ${number}`}
+      help={LYRICS_HELP.line}
+      buttons={buttons}
+      onClose={() => select(null)}
+    >
       <TimeStepper name={`line ${number}`} value={`Starts ${formatStart(startMs)}`} onMove={move} />
       {rewording && (
         <RewordPrompt
-          lyrics={lyrics}
-          line={line}
-          onChange={onChange}
+          words={line.texts[0] ?? ''}
+          onSave={(words) => direct({ lyrics: rewordLine(lyrics, startMs, words) })}
           onDismiss={() => setRewording(false)}
         />
       )}

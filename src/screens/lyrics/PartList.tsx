@@ -2,42 +2,29 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Cue } from '../../choreography/casting';
-import type { Playback } from '../../components/playback/usePlayback';
+import type { ListControls } from './listControls';
 import { useAtPlayhead } from '../../components/timeline/usePlayhead';
 import { type Span, spanAt } from '../../lib/spans';
-import type { Direction } from '../../show/direction';
 import { space } from '../../ui/theme';
 
 /** A list that was touched this recently stays put, so that no row slips from under a thumb. */
 const HANDS_OFF_MS = 4000;
 
-/** While scrubbing, the list waits this long for the playhead to settle. */
+/** The list waits this long for a scrubbed playhead, or a new panel, to settle. */
 const SETTLE_MS = 250;
 
-/** What every row needs to be heard and directed. */
-interface RowControls {
-  playback: Playback;
-  cues: readonly Cue[];
-  pumpkinCount: number;
-  direct: (changes: Partial<Direction>) => void;
-}
-
 export interface ListProps {
-  controls: RowControls;
+  controls: ListControls;
   header: ReactElement;
-  /** The number of the row whose panel is open. */
-  selected: number | null;
-  onSelect: (number: number) => void;
 }
 
-export interface RowProps<Part> extends Pick<ListProps, 'controls' | 'onSelect'> {
+export interface RowProps<Part> {
   part: Part;
   /** Counted from 1. */
   number: number;
   /** Whether the playhead is in it. */
   current: boolean;
-  selected: boolean;
+  controls: ListControls;
 }
 
 interface Props<Part> extends ListProps {
@@ -48,17 +35,9 @@ interface Props<Part> extends ListProps {
 }
 
 /** Lines or phrases. It turns the page when the song moves on to one that is out of sight. */
-export function PartList<Part extends Span>({
-  parts,
-  controls,
-  header,
-  selected,
-  onSelect,
-  footer,
-  empty,
-  renderRow,
-}: Props<Part>) {
-  const { playback } = controls;
+export function PartList<Part extends Span>(props: Props<Part>) {
+  const { parts, controls, header, footer, empty, renderRow } = props;
+  const { playback, selected } = controls;
   const list = useRef<FlashListRef<Part>>(null);
   const touchedAtMs = useRef(0);
   const current = useAtPlayhead(playback, (tMs) => spanAt(parts, tMs));
@@ -76,6 +55,16 @@ export function PartList<Part extends Span>({
     return () => clearTimeout(timer);
   }, [followed]);
 
+  // A panel opens over the foot of the list, where its own row may be.
+  useEffect(() => {
+    if (typeof selected !== 'number') return;
+    const timer = setTimeout(() => {
+      if (!list.current || selected <= list.current.computeVisibleIndices().endIndex) return;
+      void list.current.scrollToIndex({ index: selected - 1, viewPosition: 1, animated: true });
+    }, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [selected]);
+
   function onTouch() {
     touchedAtMs.current = Date.now();
   }
@@ -85,14 +74,7 @@ export function PartList<Part extends Span>({
       ref={list}
       data={parts}
       renderItem={({ item, index }) =>
-        renderRow({
-          part: item,
-          number: index + 1,
-          current: item === current,
-          selected: index + 1 === selected,
-          controls,
-          onSelect,
-        })
+        renderRow({ part: item, number: index + 1, current: item === current, controls })
       }
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

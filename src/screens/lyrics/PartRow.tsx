@@ -26,8 +26,8 @@ interface Props extends RowProps<Span & { singers: number[] }> {
 
 /** A lyric line or a phrase: tap it to hear it, and choose who sings it. */
 export function PartRow({ name, words, aside, unsure, onAssign, ...row }: Props) {
-  const { part, number, current, selected, controls, onSelect } = row;
-  const { cues, pumpkinCount, playback } = controls;
+  const { part, number, current, controls } = row;
+  const { cues, pumpkinCount, playback, selected, select } = controls;
   const largeText = useLargeText();
   const time = formatStart(part.startMs);
   const absent = absentSingers(part.singers, pumpkinCount);
@@ -35,11 +35,11 @@ export function PartRow({ name, words, aside, unsure, onAssign, ...row }: Props)
   function playFromHere() {
     playback.seek(part.startMs);
     playback.play();
-    onSelect(number);
+    select(number);
   }
 
   return (
-    <View style={[styles.row, current && styles.current, selected && styles.selected]}>
+    <View style={[styles.row, current && styles.current, number === selected && styles.selected]}>
       <View style={styles.parts}>
         <Tappable
           borderless

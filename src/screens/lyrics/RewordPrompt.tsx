@@ -1,26 +1,22 @@
 import { useState } from 'react';
 
-import { rewordLine } from '../../lyrics/lineEdits';
-import type { SungLine } from '../../lyrics/lines';
-import type { Lyrics } from '../../show/direction';
 import { Prompt } from '../../ui/Prompt';
 import { PromptInput } from '../../ui/PromptInput';
 
 const MAX_LINE_LENGTH = 300;
 
 interface Props {
-  lyrics: Lyrics;
-  line: SungLine;
-  onChange: (lyrics: Lyrics) => void;
+  words: string;
+  onSave: (words: string) => void;
   onDismiss: () => void;
 }
 
-export function RewordPrompt({ lyrics, line, onChange, onDismiss }: Props) {
-  const [text, setText] = useState(line.texts[0] ?? '');
+export function RewordPrompt({ words, onSave, onDismiss }: Props) {
+  const [text, setText] = useState(words);
   const isBlank = text.trim() === '';
 
   function save() {
-    onChange(rewordLine(lyrics, line.startMs, text));
+    onSave(text);
     onDismiss();
   }
 

@@ -3,25 +3,28 @@ import { useRecord } from '../../components/app/useStored';
 import { usePlayback } from '../../components/playback/usePlayback';
 import { ProjectedStage } from '../../components/projector/ProjectedStage';
 import { ProjectorView } from '../../components/projector/ProjectorView';
-import { transportActions } from '../../components/projector/transportActions';
-import type { Show } from '../../show/show';
+import { playOrPause, restartAction } from '../../components/projector/transportActions';
 import type { ScreenProps } from '../routes';
 
 export function ProjectorScreen({ navigation, route }: ScreenProps<'Projector'>) {
-  const show = useRecord(useApp().library.shows, route.params.showId);
-  return show && <Projector show={show} onExit={() => navigation.goBack()} />;
-}
+  const { library, performance } = useApp();
+  const show = useRecord(library.shows, route.params.showId);
+  const playback = usePlayback(performance);
+  if (!show) return null;
 
-function Projector({ show, onExit }: { show: Show; onExit: () => void }) {
-  const playback = usePlayback(useApp().performance);
+  function restart() {
+    playback.seek(0);
+    playback.play();
+  }
+
   return (
     <ProjectorView
       sync
       cast={show}
       minuteId={show.id}
       playing={playback.playing}
-      actions={transportActions(playback)}
-      onExit={onExit}
+      actions={[playOrPause(playback), restartAction(restart)]}
+      onExit={() => navigation.goBack()}
     >
       {(staging) => <ProjectedStage pumpkins={staging} playback={playback} />}
     </ProjectorView>

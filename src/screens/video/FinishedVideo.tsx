@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { VIDEO_HELP } from './help';
@@ -15,7 +15,6 @@ import { Note } from '../../ui/Note';
 import { Prompt } from '../../ui/Prompt';
 import { QuietText } from '../../ui/QuietText';
 import { RoundButton } from '../../ui/RoundButton';
-import { space } from '../../ui/theme';
 import { videoPath } from '../../video/videoFiles';
 
 export function FinishedVideo({ job, onDelete }: { job: RenderJob; onDelete: () => void }) {
@@ -45,12 +44,12 @@ export function FinishedVideo({ job, onDelete }: { job: RenderJob; onDelete: () 
         </>
       }
     >
-      <Text variant="titleLarge" role="heading" accessibilityLiveRegion="polite">
-        Your video is ready
-      </Text>
-      <QuietText variant="bodyMedium" style={styles.facts}>
-        {describeVideo(job)}
-      </QuietText>
+      <View>
+        <Text variant="titleLarge" role="heading" accessibilityLiveRegion="polite">
+          Your video is ready
+        </Text>
+        <QuietText variant="bodyMedium">{describeVideo(job)}</QuietText>
+      </View>
       {job.playlist && (
         <Note icon="usb-flash-drive-outline">
           Share it to a USB drive, and set the projector to repeat it.
@@ -72,7 +71,3 @@ export function FinishedVideo({ job, onDelete }: { job: RenderJob; onDelete: () 
     </VideoLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  facts: { marginTop: -space.xs, marginBottom: space.s },
-});

@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   // It reaches into the margin, or it would clip the help buttons that hang there.
   panel: { flexGrow: 0, marginRight: -space.m },
   panelBeside: { width: '42%', minWidth: 280 },
-  controls: { flexGrow: 1, justifyContent: 'center', gap: space.s, paddingRight: space.m },
+  controls: { flexGrow: 1, justifyContent: 'center', gap: space.m, paddingRight: space.m },
 });

@@ -1,20 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
 import { useApp } from '../../components/app/useApp';
 import { useNotify } from '../../ui/Notices';
 import { useProjecting } from '../../ui/Projecting';
 import type { Navigation } from '../routes';
-
-export function useImportsState() {
-  const { imports } = useApp();
-  return useSyncExternalStore(imports.subscribe, imports.state);
-}
-
-export function useImportProgress() {
-  const { imports } = useApp();
-  return useSyncExternalStore(imports.onProgress, imports.progress);
-}
 
 /** In the Library a single new song opens. Other screens get a notice, and the projector nothing. */
 export function useImportEndings(): void {
