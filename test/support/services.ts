@@ -5,12 +5,12 @@ import { createFakePicker } from './fakePicker';
 import { createFakeSoundGraphs } from './fakeSoundGraphs';
 import { createFakeSystem } from './fakeSystem';
 import { createFakeVideo } from './fakeVideo';
+import { pooledModels } from './pooledModels';
 import { tempFolder } from './tempFolder';
 import { createFakePurchases } from '../../dev/fakePurchases';
 import { nodeAssets } from '../../tools/node/assets';
 import { createNodeDecoder } from '../../tools/node/decoder';
 import { createNodeFiles } from '../../tools/node/files';
-import { nodeModels } from '../../tools/node/models';
 
 /** A phone fresh from the shop: real files, codecs and model, and stand-ins that a test drives. */
 export function createTestServices(root = tempFolder()) {
@@ -22,7 +22,7 @@ export function createTestServices(root = tempFolder()) {
     decoder: createNodeDecoder(root),
     files,
     microphone: createFakeMicrophone(),
-    models: nodeModels,
+    models: pooledModels,
     picker: createFakePicker(files),
     purchases: createFakePurchases(),
     sharing: {
