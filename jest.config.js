@@ -27,6 +27,8 @@ const shared = {
 };
 
 module.exports = {
+  // Jest would leave a core for its main process, which only waits.
+  maxWorkers: '100%',
   testSequencer: '<rootDir>/test/support/sequencer.js',
   testTimeout: 120_000,
   projects: [

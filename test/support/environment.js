@@ -8,6 +8,9 @@ const yoga = loadYoga();
 // CanvasKit is loaded out here, and must recognize the arrays made in a test's sandbox.
 Object.defineProperty(Array, Symbol.hasInstance, { value: Array.isArray, configurable: true });
 
+// A worker with nothing left to run would free its heap piece by piece, for longer than Jest waits.
+if (process.send) process.once('beforeExit', () => process.exit());
+
 module.exports = class extends TestEnvironment {
   timers = [];
   isOver = false;
