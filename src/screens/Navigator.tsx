@@ -5,7 +5,6 @@ import { Portal } from 'react-native-paper';
 
 import { navigationTheme } from '../ui/theme';
 import { AnalysisScreen } from './analysis/AnalysisScreen';
-import { SyncScreen } from './sync/SyncScreen';
 import { FaceEditorScreen } from './faceEditor/FaceEditorScreen';
 import { GreetingScreen } from './greeting/GreetingScreen';
 import { HelpScreen } from './help/HelpScreen';
@@ -25,6 +24,7 @@ import type { Routes } from './routes';
 import { ORDINARY, PROJECTED, SHEET } from './screenOptions';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { ShowEditorScreen } from './showEditor/ShowEditorScreen';
+import { SyncScreen } from './sync/SyncScreen';
 import { TrimScreen } from './trim/TrimScreen';
 import { UnlockNotice } from './unlock/UnlockNotice';
 import { UnlockScreen } from './unlock/UnlockScreen';

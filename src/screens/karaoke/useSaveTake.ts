@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 
+import { useApp } from '../../components/app/useApp';
+import { useRecords } from '../../components/app/useStored';
 import { useSaving } from '../../components/live/useSaving';
 import { recordingOf } from '../../karaoke/mix/recordingOf';
 import type { SingAlong } from '../../karaoke/singAlong';
-import type { Navigation } from '../routes';
 import { emptyDirection, type Lyrics } from '../../show/direction';
 import type { Cast } from '../../show/newShow';
 import type { Show } from '../../show/show';
-import { useApp } from '../../components/app/useApp';
-import { useRecords } from '../../components/app/useStored';
+import type { Navigation } from '../routes';
 
 interface NewShow {
   title: string;

@@ -3,7 +3,6 @@ import { memo } from 'react';
 import { formatSeconds } from './formatSeconds';
 import { type ListProps, PartList, type RowProps } from './PartList';
 import { PartRow } from './PartRow';
-import type { Phrase } from '../../analysis/types';
 import type { PhraseEdit } from '../../show/direction';
 import { type DirectedPhrase, editPhrase } from '../../show/phraseEdits';
 import { Explanation } from '../../ui/Explanation';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Checkbox } from 'react-native-paper';
 
-import { useApp } from '../../components/app/useApp';
 import { usePlaylist } from './usePlaylist';
+import { useApp } from '../../components/app/useApp';
 import { newestFirst } from '../../show/showEdits';
 import { ignoringDoubleTaps } from '../../ui/doubleTaps';
 import { Prompt } from '../../ui/Prompt';

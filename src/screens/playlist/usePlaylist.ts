@@ -1,7 +1,7 @@
-import { lengthOf, planRound } from '../../playback/night/plan';
-import { showsOf } from '../../show/playlist';
 import { useApp } from '../../components/app/useApp';
 import { useRecords, useSingle } from '../../components/app/useStored';
+import { lengthOf, planRound } from '../../playback/night/plan';
+import { showsOf } from '../../show/playlist';
 
 /** The playlist, its shows, and how long one round of it takes. */
 export function usePlaylist() {
