@@ -66,17 +66,17 @@ export function trackOf(acts: readonly Act[]): ActTrack {
   let allOverMs = -Infinity;
   [...acts]
     .sort((a, b) => a.startMs - b.startMs)
-    .forEach((act, index) => {
-      allOverMs = Math.max(allOverMs, act.endMs);
-      track.startMs[index] = act.startMs;
-      track.endMs[index] = act.endMs;
+    .forEach(({ startMs, endMs, move, who, toward, size = 1, side = 1, speed = 1 }, index) => {
+      allOverMs = Math.max(allOverMs, endMs);
+      track.startMs[index] = startMs;
+      track.endMs[index] = endMs;
       track.allOverMs[index] = allOverMs;
-      track.move[index] = MOVE_INDEXES.get(act.move) ?? 0;
-      track.who[index] = bitsOf(act.who);
-      track.toward[index] = act.toward ? bitsOf(act.toward) : 0;
-      track.size[index] = act.size ?? 1;
-      track.side[index] = act.side ?? 1;
-      track.speed[index] = act.speed ?? 1;
+      track.move[index] = MOVE_INDEXES.get(move) ?? 0;
+      track.who[index] = bitsOf(who);
+      track.toward[index] = toward ? bitsOf(toward) : 0;
+      track.size[index] = size;
+      track.side[index] = side;
+      track.speed[index] = speed;
     });
   return track;
 }
