@@ -105,6 +105,34 @@ test('a backing whose clock has stopped is reported', async () => {
   expect(onBackingLost).toHaveBeenCalledTimes(1);
 });
 
+test('a backing that is slow to load is waited for', async () => {
+  const sound = {
+    sampleRate: 8000,
+    channels: 1,
+    frameCount: 8000,
+    read: () => new Promise(() => {}),
+  };
+  const { audio, singAlong, onBackingLost } = setUp({ backing: { kind: 'audio', sound } });
+  singAlong.sing();
+
+  for (let second = 0; second < 10; second++) {
+    await jest.advanceTimersByTimeAsync(1000);
+    audio.streams.forEach((stream) => stream.onProgress(0));
+  }
+
+  expect(onBackingLost).not.toHaveBeenCalled();
+});
+
+test('a speaker that is slow to open is waited for', async () => {
+  const { soundGraphs, singFor, onBackingLost } = setUp({ backing: await midi() });
+  const { openLive } = soundGraphs;
+  soundGraphs.openLive = () => new Promise((open) => setTimeout(open, 4000)).then(openLive);
+
+  await singFor(5000);
+
+  expect(onBackingLost).not.toHaveBeenCalled();
+});
+
 test('the screen stays awake only while singing', () => {
   const { singAlong, system } = setUp();
 

@@ -54,7 +54,8 @@ export function createSingAlong(
   let savedShow: Show | undefined;
   let status: Status = 'ready';
   let positionMs = 0;
-  let movedAtMs = 0;
+  /** Since when the backing has stood still with sound to play. */
+  let stuckSinceMs: number | undefined;
   /** Recording waits for the backing, which takes a moment to start. */
   let recording = false;
   let stops: (() => void)[] = [];
@@ -64,7 +65,7 @@ export function createSingAlong(
     status = 'singing';
     savedShow = undefined;
     recording = !backing;
-    movedAtMs = clockNow();
+    stuckSinceMs = undefined;
     stops = [
       system.keepAwake(),
       system.onForegroundChange((inForeground) => {
@@ -85,14 +86,15 @@ export function createSingAlong(
       : feedSynthesizer(soundGraphs, music.arrangement, positionMs, feedListeners);
   }
 
-  function onPosition(backingMs: number) {
+  function onPosition(backingMs: number, isLoading = false) {
     if (backingMs > positionMs) {
       recording = true;
-      movedAtMs = clockNow();
+      stuckSinceMs = undefined;
       take.markPosition(backingMs);
       moveTo(backingMs);
-    } else if (clockNow() - movedAtMs > LOST_AFTER_MS) {
-      onLost();
+    } else if (!isLoading) {
+      stuckSinceMs ??= clockNow();
+      if (clockNow() - stuckSinceMs > LOST_AFTER_MS) onLost();
     }
   }
 

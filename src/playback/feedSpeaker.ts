@@ -7,7 +7,8 @@ const CHUNK_SECONDS = 1;
 const AHEAD_SECONDS = 4;
 
 export interface FeedListeners {
-  onPosition(positionMs: number): void;
+  /** While sound `isLoading`, a position may stand still though the speaker works. */
+  onPosition(positionMs: number, isLoading?: boolean): void;
   onEnd(): void;
   onSpeakerBusy(): void;
   onError(error: unknown): void;
@@ -52,7 +53,7 @@ export function feedSpeaker(
 
   function onProgress(playedFrames: number) {
     playedTo = firstFrame + playedFrames;
-    listeners.onPosition(msAt(playedTo));
+    listeners.onPosition(msAt(playedTo), filling);
     if (stopped) return;
     if (playedTo >= frameCount) listeners.onEnd();
     else void fill();
