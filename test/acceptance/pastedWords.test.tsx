@@ -48,8 +48,8 @@ test("another song's words are refused, and stay in the form", async () => {
 });
 
 test('a tap beside the dialog leaves the timing running', async () => {
-  const services = await paste('Light the candle');
-  services.assets = { ...services.assets, read: () => new Promise(() => {}) };
+  const { assets } = await paste('Light the candle');
+  jest.spyOn(assets, 'read').mockReturnValueOnce(new Promise(() => {}));
   await press('Time the words');
 
   await tap(screen.getByTestId('modal-backdrop', { includeHiddenElements: true }));
