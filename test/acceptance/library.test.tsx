@@ -85,6 +85,24 @@ test('a renamed show has its new name on its card', async () => {
   expect(screen.getByText('Front Porch')).toBeOnTheScreen();
 });
 
+describe('an edit in the Show Editor', () => {
+  beforeEach(async () => {
+    await launchWithShow();
+    await press('Open Test Show');
+    await press('Increase Pumpkins');
+  });
+
+  test('does not render the Library behind it', () => {
+    expect(screen.getByText('0:10 · 1 pumpkin', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test("is on the show's card after going back", async () => {
+    await press('Back');
+
+    expect(screen.getByText('0:10 · 2 pumpkins')).toBeOnTheScreen();
+  });
+});
+
 test('a blank name cannot be saved', async () => {
   await launchWithShow();
 

@@ -10,9 +10,9 @@ import { Shortcuts } from './Shortcuts';
 import { ShowList } from './ShowList';
 import { UnreadableNote } from './UnreadableNote';
 import { useImportEndings } from './useImportEndings';
+import { useWhileInFront } from './useWhileInFront';
 import { Welcome } from './Welcome';
 import { useApp } from '../../components/app/useApp';
-import { useRecords } from '../../components/app/useStored';
 import { VideosButton } from '../../components/video/VideosButton';
 import { HelpButton } from '../../ui/HelpButton';
 import { RoundButton } from '../../ui/RoundButton';
@@ -22,7 +22,7 @@ import type { ScreenProps } from '../routes';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { imports, library } = useApp();
-  const shows = useRecords(library.shows);
+  const shows = useWhileInFront(library.shows.subscribe, library.shows.all);
   const [search, setSearch] = useState<string | null>(null);
   const sideways = useSideways();
   const isEmpty = shows.length === 0;

@@ -6,14 +6,14 @@ import { Text } from 'react-native-paper';
 import { CardStatus } from './CardStatus';
 import { ShowPoster } from './ShowPoster';
 import { SwipeActions } from './SwipeActions';
+import { useWhileInFront } from './useWhileInFront';
 import { useApp } from '../../components/app/useApp';
 import { useSongStatus } from '../../components/show/useSongStatus';
-import { useStaging } from '../../components/stage/useStaging';
 import { formatTime } from '../../lib/formatTime';
 import { showName } from '../../show/names';
 import type { Show } from '../../show/show';
 import type { Song } from '../../show/song';
-import type { Staging } from '../../stage/staging';
+import { type Staging, stagingOf } from '../../stage/staging';
 import { QuietText } from '../../ui/QuietText';
 import { RoundButton } from '../../ui/RoundButton';
 import { Tappable } from '../../ui/Tappable';
@@ -48,9 +48,10 @@ function detailsOf(show: Show, song: Song | undefined, pumpkins: string): string
 export const ShowCard = memo(function ShowCard({ show, color, onAction }: Props) {
   const navigation = useNavigation<Navigation>();
   const { song, problem } = useSongStatus(show.songId);
-  const { analyses } = useApp();
+  const { analyses, library } = useApp();
   const [swiped, setSwiped] = useState(false);
-  const staging = useStaging(show);
+  const porch = useWhileInFront(library.porch.subscribe, library.porch.get);
+  const staging = stagingOf(show, show.ownFaces ? null : porch.pumpkins);
   // A name that was cut from a long title would stop in the middle of a word.
   const name = song && show.name === showName(song.title) ? song.title : show.name;
   const details = detailsOf(show, song, describeCast(staging));
