@@ -26,6 +26,7 @@ const shared = {
   ],
 };
 
+// `npm test` also enlarges V8's young heap, which spares screen tests most of their garbage collection.
 module.exports = {
   // Jest would leave a core for its main process, which only waits.
   maxWorkers: '100%',
