@@ -17,6 +17,8 @@ export function ScrollArea({ contentContainerStyle, children }: Props) {
     <ScrollView
       ref={view}
       keyboardShouldPersistTaps="handled"
+      // Android can keep its bar in view, and iOS only flash it.
+      persistentScrollbar
       onLayout={() => view.current?.flashScrollIndicators()}
       onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
       style={[styles.area, scrolled && styles.scrolled]}
