@@ -41,8 +41,16 @@ interface Production {
 /** Every edit to a show scores the same song again. */
 const latestMusicOf = memoizeOne(musicOf);
 
+export function cuesFor({ show, analysis: { phrases }, direction }: Production): Cue[] {
+  const { pumpkinCount, shareMode } = { ...DEFAULT_CAST, ...show };
+  return castSong({ phrases, shareMode, pumpkinCount, direction });
+}
+
 /** A show's cues and score. The editor, the projector and videos all ask here, so they all match. */
-export function scoreFor(production: Production): { cues: Cue[]; score: Score } {
+export function scoreFor(
+  production: Production,
+  cues = cuesFor(production),
+): { cues: Cue[]; score: Score } {
   const { show, analysis, direction, eyes, hasBodies = false } = production;
   const { pumpkinCount, shareMode, pumpkins, energy } = { ...DEFAULT_CAST, ...show };
   const { mouth, phrases, durationMs } = analysis;
@@ -51,7 +59,6 @@ export function scoreFor(production: Production): { cues: Cue[]; score: Score } 
   const company = { pumpkinCount, shareMode, energy, faces, eyes };
   const { troupe, performers, playfulness } = troupeOf(company, durationMs);
 
-  const cues = castSong({ phrases, shareMode, pumpkinCount, direction });
   const sung = cuesWithin(cues, range);
   const shapes = shapesWithWords(analysis, direction?.lyrics);
   // A view of the track file would take the whole file with it to the UI thread.

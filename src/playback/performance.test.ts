@@ -36,11 +36,11 @@ test('a new sharing mode casts the song again', async () => {
 
 test('a new name leaves the score as it is', async () => {
   const { performance, shows, show } = await showOnStage();
-  const { score } = performance.onStage.get();
+  const score = performance.onStage.get().getScore();
 
   shows.rename(show, 'Boo');
 
-  expect(performance.onStage.get().score).toBe(score);
+  expect(performance.onStage.get().getScore()).toBe(score);
 });
 
 test.each([

@@ -103,8 +103,8 @@ export function createPerformance({ services, library, songs, analyses, jokes }:
       excerpt,
       // A show that is sung to its last instant still takes its bow.
       silenceMs() {
-        const scored = onStage.get();
-        return typeof scored === 'object' ? scored.score.overrunMs : 0;
+        const staged = onStage.get();
+        return typeof staged === 'object' ? staged.getScore().overrunMs : 0;
       },
       offsetMs,
       onPlayed: (ms) => charge(show.id, ms),

@@ -10,7 +10,7 @@ async function putOn(options) {
   const { onStage, openShow } = app.performance;
   openShow(app.showId);
   await onStage.whenRead();
-  const singingAt = (tMs) => poseAt(onStage.get().score, tMs).map(({ singing }) => singing);
+  const singingAt = (tMs) => poseAt(onStage.get().getScore(), tMs).map(({ singing }) => singing);
   return { ...app, singingAt, staging: () => onStage.get().staging };
 }
 
@@ -65,7 +65,7 @@ test('a show with its own faces has all six, whatever the porch', async () => {
 test('a show with its own faces is projected on the porch, and no phrase goes unsung', async () => {
   const { performance } = await putOn({ pumpkinCount: 6, ownFaces: true, porch: porchOf(2) });
 
-  const poses = poseAt(performance.onStage.projected().score, 8000);
+  const poses = poseAt(performance.onStage.projected().getScore(), 8000);
 
   expect(poses.map(({ singing }) => singing)).toEqual([true, false]);
 });

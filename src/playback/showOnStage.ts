@@ -5,7 +5,7 @@ import type { Analysis } from '../analysis/types';
 import type { Cue } from '../choreography/casting';
 import type { EyeSettings } from '../choreography/eyes';
 import type { Score } from '../choreography/score';
-import { scoreFor } from '../choreography/scoreFor';
+import { cuesFor, scoreFor } from '../choreography/scoreFor';
 import { directJoke, type Joke } from '../jokes/jokes';
 import { createListeners } from '../lib/listeners';
 import { createHearing } from '../lyrics/hearing';
@@ -19,12 +19,13 @@ import { type Staging, stagingOf } from '../stage/staging';
 import type { Library } from '../storage/library';
 
 /** A show with all that is needed to draw it. */
-export interface ScoredShow {
+export interface StagedShow {
   show: Show;
   staging: Staging;
   analysis: Analysis;
   cues: Cue[];
-  score: Score;
+  /** Planned at the first call, since that is most of the work and only the faces need it. */
+  getScore: () => Score;
 }
 
 /** What a show's pumpkins perform: its song between its start and end, its whole song, or a joke. */
@@ -82,7 +83,7 @@ export function createShowOnStage(library: Library, songs: Pick<SongReader, 'ana
   const scoreInLineUp = createScorer(library);
   const hasHeard = createHearing(notify);
 
-  function scoredOn(porch: PorchPumpkins | null): ScoredShow | 'loading' | 'failed' {
+  function stagedOn(porch: PorchPumpkins | null): StagedShow | 'loading' | 'failed' {
     if (!show || !reading) return 'loading';
     if (typeof reading.result === 'string') return reading.result;
     const joke = typeof material === 'object' ? material : undefined;
@@ -101,8 +102,8 @@ export function createShowOnStage(library: Library, songs: Pick<SongReader, 'ana
     /** Rejects if the open show's analysis can't be read. */
     whenRead: async () => reading?.done,
 
-    get: () => scoredOn(show?.ownFaces ? null : library.porch.get().pumpkins),
-    projected: () => scoredOn(library.porch.get().pumpkins),
+    get: () => stagedOn(show?.ownFaces ? null : library.porch.get().pumpkins),
+    projected: () => stagedOn(library.porch.get().pumpkins),
     subscribe,
   };
 }
@@ -131,17 +132,19 @@ function createScorer({ directions, settings }: Library) {
       trim: Show['range'],
       direction: Direction | undefined,
       ...faces: Face[]
-    ) => ({
-      analysis,
-      ...scoreFor({
+    ) => {
+      const production = {
         show: { pumpkinCount, shareMode, energy },
         analysis: isHearing ? { ...analysis, phones: new Uint8Array(0) } : analysis,
         direction,
         eyes,
         faces,
         range: excerptOf(analysis.durationMs, trim),
-      }),
-    }),
+      };
+      const cues = cuesFor(production);
+      let score: Score | undefined;
+      return { analysis, cues, getScore: () => (score ??= scoreFor(production, cues).score) };
+    },
   );
   const stage = memoizeOne(stagingOf);
   const direct = memoizeOne(directJoke);
@@ -161,7 +164,7 @@ function createScorer({ directions, settings }: Library) {
   return (
     { show, analysis, range, joke, isHearing }: Piece,
     porch: PorchPumpkins | null,
-  ): ScoredShow => {
+  ): StagedShow => {
     const staging = stage(show, porch);
     const { blink, glance, followSinger } = settings.get();
     const partCount = joke ? staging.faces.length : staging.partCount;

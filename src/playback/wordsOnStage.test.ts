@@ -18,7 +18,7 @@ async function putOn() {
   onStage.open(showId);
   await onStage.whenRead();
 
-  const closesLips = () => onStage.get().score.visemes.includes(VISEMES.indexOf('mbp'));
+  const closesLips = () => onStage.get().getScore().visemes.includes(VISEMES.indexOf('mbp'));
   const closedLipsAtOnce = closesLips();
   await new Promise(onStage.subscribe);
   return { direct, closesLips, closedLipsAtOnce };

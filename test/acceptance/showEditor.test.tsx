@@ -36,6 +36,15 @@ test('Energy waits under More', async () => {
   expect(screen.getByText('Energy')).toBeOnTheScreen();
 });
 
+test('Play does not render the settings again', async () => {
+  await openShow();
+  const { props } = await screen.findByText('Who sings');
+
+  await press('Play');
+
+  expect(screen.getByText('Who sings').props).toBe(props);
+});
+
 test('a seventh pumpkin cannot be added', async () => {
   await openShow({ pumpkinCount: 6 });
 

@@ -1,7 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { expectToFit, expectToFitAfter, tapThrough } from './expectToFit';
-import { SIDEWAYS } from './phones';
+import { layOut } from './layOut';
+import { textOf } from './measureText';
+import { SIDEWAYS, SMALL } from './phones';
 import { encodeAnalysis } from '../../src/analysis/trackFile';
 import { App } from '../../src/App';
 import { writeWhole } from '../../src/lib/writeWhole';
@@ -109,6 +111,21 @@ test('the Show Editor, Start and end, and the Face Editor fit', async () => {
   await expectToFitAfter(OPEN, /^More,/);
   await expectToFitAfter(/^Start and end,/);
   await expectToFitAfter('Done', 'Edit pumpkin 1');
+});
+
+test('on 360 by 640 points, the label Faces reaches into the Show Editor’s view', async () => {
+  await launchCrowded();
+  await tapThrough(OPEN);
+  await screen.findByText('Faces');
+  const phone = { ...SMALL, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
+  await expectToFit([phone]);
+
+  const viewsIn = (view) => [view, ...view.children.flatMap(viewsIn)];
+  const views = viewsIn(layOut(screen.toJSON(), phone));
+  const area = views.find(({ style }) => style.overflow === 'scroll');
+  const label = views.find(({ element }) => element.type === 'Text' && textOf(element) === 'Faces');
+
+  expect(area.box.bottom - label.box.top).toBeGreaterThanOrEqual(12);
 });
 
 test('Lyrics fits, with phrases and with lines', async () => {

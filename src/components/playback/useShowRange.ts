@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Span } from '../../lib/spans';
 import { excerptOf } from '../../playback/excerpt';
-import type { ScoredShow } from '../../playback/showOnStage';
+import type { StagedShow } from '../../playback/showOnStage';
 import { useApp } from '../app/useApp';
 import type { Range } from '../timeline/range';
 
@@ -10,7 +10,7 @@ import type { Range } from '../timeline/range';
 const RUN_UP_MS = 4000;
 
 /** A show's start and end, for a timeline. Moving either takes the playhead there. */
-export function useShowRange({ show, analysis }: Pick<ScoredShow, 'show' | 'analysis'>): Range {
+export function useShowRange({ show, analysis }: Pick<StagedShow, 'show' | 'analysis'>): Range {
   const { performance, shows } = useApp();
   const { startMs, endMs } = excerptOf(analysis.durationMs, show.range);
   // Kept here during a drag, since each stored change has the acting planned afresh.

@@ -24,9 +24,9 @@ interface Props {
 /** The last score stands in while the next is read, since every song starts in the same pose. */
 function useLatestScore(): Score | undefined {
   const { onStage } = useApp().performance;
-  const scored = useSyncExternalStore(onStage.subscribe, onStage.projected);
+  const staged = useSyncExternalStore(onStage.subscribe, onStage.projected);
   const [kept, setKept] = useState<Score>();
-  const latest = typeof scored === 'object' ? scored.score : kept;
+  const latest = typeof staged === 'object' ? staged.getScore() : kept;
   if (latest !== kept) setKept(latest);
   return latest;
 }

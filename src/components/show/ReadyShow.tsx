@@ -3,7 +3,7 @@ import { type ReactNode, useCallback, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import type { ScoredShow } from '../../playback/showOnStage';
+import type { StagedShow } from '../../playback/showOnStage';
 import { Explanation } from '../../ui/Explanation';
 import { Screen } from '../../ui/Screen';
 import { useApp } from '../app/useApp';
@@ -14,22 +14,22 @@ interface Props {
   title: string;
   /** Ignores the show's start and end. */
   whole?: boolean;
-  children: (scored: ScoredShow) => ReactNode;
+  children: (staged: StagedShow) => ReactNode;
 }
 
-/** Puts a show on, and renders its screen once it has a score. */
+/** Puts a show on, and renders its screen once its analysis has been read. */
 export function ReadyShow({ showId, title, whole, children }: Props) {
   const { onStage, openShow } = useApp().performance;
   const material = whole ? 'whole' : 'trimmed';
   useFocusEffect(useCallback(() => openShow(showId, material), [material, openShow, showId]));
-  const scored = useSyncExternalStore(onStage.subscribe, () =>
+  const staged = useSyncExternalStore(onStage.subscribe, () =>
     onStage.showId() === showId ? onStage.get() : 'loading',
   );
 
-  if (typeof scored === 'object') return children(scored);
+  if (typeof staged === 'object') return children(staged);
   return (
     <Screen title={title}>
-      {scored === 'loading' ? (
+      {staged === 'loading' ? (
         <ActivityIndicator accessibilityLabel="Opening the show" style={styles.fill} />
       ) : (
         <Explanation

@@ -14,7 +14,7 @@ import type { Directing } from './useDirecting';
 import type { Playback } from '../../components/playback/usePlayback';
 import { ShowStage } from '../../components/stage/ShowStage';
 import { Transport } from '../../components/timeline/Transport';
-import type { ScoredShow } from '../../playback/showOnStage';
+import type { StagedShow } from '../../playback/showOnStage';
 import { directPhrases } from '../../show/phraseEdits';
 import { ActionButton } from '../../ui/ActionButton';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -35,15 +35,15 @@ const TABS: Choice<Tab>[] = [
 ];
 
 interface Props {
-  scored: ScoredShow;
+  staged: StagedShow;
   playback: Playback;
   directing: Directing;
   onType: () => void;
   onPick: () => void;
 }
 
-export function Director({ scored, playback, directing, onType, onPick }: Props) {
-  const { show, staging, analysis, cues, score } = scored;
+export function Director({ staged, playback, directing, onType, onPick }: Props) {
+  const { staging, analysis, cues } = staged;
   const { direction, direct, undo, redo, canUndo, canRedo } = directing;
   const { lyrics, phraseEdits } = direction;
   const { width, height } = useWindowDimensions();
@@ -74,7 +74,7 @@ export function Director({ scored, playback, directing, onType, onPick }: Props)
       <HelpButton topic={LYRICS_HELP.undo} />
       {listsLines && (
         <LyricsOptions
-          scored={scored}
+          staged={staged}
           lyrics={lyrics}
           onShift={() => select('all')}
           onType={onType}
@@ -89,7 +89,7 @@ export function Director({ scored, playback, directing, onType, onPick }: Props)
     <>
       <View style={styles.backdrop}>
         <View style={[styles.stage, { maxWidth: Math.max(width, height) * STAGE_WIDTH_SHARE }]}>
-          <ShowStage show={show} score={score} clock={playback.clock} />
+          <ShowStage staged={staged} clock={playback.clock} />
         </View>
       </View>
       <Transport main={!!lyrics} playback={playback} analysis={analysis} cues={cues} />

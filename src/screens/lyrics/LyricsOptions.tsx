@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { LYRICS_HELP } from './help';
 import { useApp } from '../../components/app/useApp';
 import { shareLyrics } from '../../lyrics/shareLyrics';
-import type { ScoredShow } from '../../playback/showOnStage';
+import type { StagedShow } from '../../playback/showOnStage';
 import type { Lyrics } from '../../show/direction';
 import { ActionRow } from '../../ui/ActionRow';
 import { useNotify } from '../../ui/Notices';
@@ -12,7 +12,7 @@ import { Prompt } from '../../ui/Prompt';
 import { RoundButton } from '../../ui/RoundButton';
 
 interface Props {
-  scored: ScoredShow;
+  staged: StagedShow;
   lyrics: Lyrics;
   onShift: () => void;
   onType: () => void;
@@ -21,13 +21,13 @@ interface Props {
 }
 
 /** What can be done to the lyrics as a whole, behind one button. */
-export function LyricsOptions({ scored, lyrics, onShift, onType, onPick, onRemove }: Props) {
+export function LyricsOptions({ staged, lyrics, onShift, onType, onPick, onRemove }: Props) {
   const { services, library } = useApp();
   const notify = useNotify();
   const [open, setOpen] = useState(false);
 
   function share() {
-    const { show, analysis } = scored;
+    const { show, analysis } = staged;
     const { title = show.name, artist } = library.songs.get(show.songId) ?? {};
     shareLyrics(services, lyrics, { title, artist, analysis }).catch(() =>
       notify("Couldn't share the lyrics. Check your free space and try again."),

@@ -15,7 +15,7 @@ import { usePlayback } from '../../components/playback/usePlayback';
 import { plainTextOf } from '../../lyrics/lines';
 import type { LyricsSource } from '../../lyrics/lyricsFile';
 import { replaceLyrics } from '../../lyrics/replaceLyrics';
-import type { ScoredShow } from '../../playback/showOnStage';
+import type { StagedShow } from '../../playback/showOnStage';
 import type { Lyrics } from '../../show/direction';
 
 type View =
@@ -26,19 +26,19 @@ type View =
 export function LyricsScreen({ route }: ScreenProps<'Lyrics'>) {
   return (
     <ReadyShow whole showId={route.params.showId} title="Lyrics">
-      {(scored) => <LyricsViews scored={scored} />}
+      {(staged) => <LyricsViews staged={staged} />}
     </ReadyShow>
   );
 }
 
 /** The lines, the form for the words, or tapping along. They share one history of changes. */
-function LyricsViews({ scored }: { scored: ScoredShow }) {
-  const { show, analysis, cues } = scored;
+function LyricsViews({ staged }: { staged: StagedShow }) {
+  const { show, analysis, cues } = staged;
   const playback = usePlayback(useApp().performance);
   const directing = useDirecting(show.id);
   const { lyrics } = directing.direction;
   const [view, setView] = useState<View>({ kind: 'director' });
-  const importing = useLyricsImport(scored, replace);
+  const importing = useLyricsImport(staged, replace);
   const picker = useLyricsPicker(importing.start);
 
   function replace(timed: Lyrics) {
@@ -61,7 +61,7 @@ function LyricsViews({ scored }: { scored: ScoredShow }) {
     <>
       {view.kind === 'director' && (
         <Director
-          scored={scored}
+          staged={staged}
           playback={playback}
           directing={directing}
           onType={() => open({ kind: 'words' })}

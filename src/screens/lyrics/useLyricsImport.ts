@@ -4,7 +4,7 @@ import { useApp } from '../../components/app/useApp';
 import { importLyrics } from '../../lyrics/importLyrics';
 import { LyricsError } from '../../lyrics/LyricsError';
 import { type LyricsSource, readTimedLyrics } from '../../lyrics/lyricsFile';
-import type { ScoredShow } from '../../playback/showOnStage';
+import type { StagedShow } from '../../playback/showOnStage';
 import type { Lyrics } from '../../show/direction';
 
 export type ImportStatus =
@@ -13,7 +13,7 @@ export type ImportStatus =
   | { state: 'failed'; error: unknown; source: LyricsSource };
 
 /** Turns a file or pasted words into timed lyrics for a show's song. Leaving the screen cancels it. */
-export function useLyricsImport({ show, analysis }: ScoredShow, onDone: (lyrics: Lyrics) => void) {
+export function useLyricsImport({ show, analysis }: StagedShow, onDone: (lyrics: Lyrics) => void) {
   const { analyses, songs, services, performance } = useApp();
   const [status, setStatus] = useState<ImportStatus | null>(null);
   const [running, setRunning] = useState<AbortController>();

@@ -19,7 +19,7 @@ import { ResolutionField } from '../../components/video/ResolutionField';
 import { VideosButton } from '../../components/video/VideosButton';
 import type { Span } from '../../lib/spans';
 import { timedLines } from '../../lyrics/timedLines';
-import type { ScoredShow } from '../../playback/showOnStage';
+import type { StagedShow } from '../../playback/showOnStage';
 import { DEFAULT_VIDEO_CHOICES, type VideoChoices } from '../../show/render';
 import { ActionRow } from '../../ui/ActionRow';
 import { More } from '../../ui/More';
@@ -35,12 +35,12 @@ export function RenderScreen({ route }: ScreenProps<'Render'>) {
 
   return (
     <ReadyShow whole showId={route.params.showId} title="Render">
-      {(scored) => <RenderForm {...scored} />}
+      {(staged) => <RenderForm {...staged} />}
     </ReadyShow>
   );
 }
 
-function RenderForm({ show, analysis, cues, staging }: ScoredShow) {
+function RenderForm({ show, analysis, cues, staging }: StagedShow) {
   const { library, videoChoices } = useApp();
   const limits = videoLimits(useSingle(library.entitlement).fullUnlocked);
   const choices = useRecord(library.videoChoices, show.id) ?? {

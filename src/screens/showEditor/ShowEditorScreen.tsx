@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { FacesField } from './FacesField';
 import { EDITOR_HELP } from './help';
+import { Preview } from './Preview';
 import { useApp } from '../../components/app/useApp';
 import { CastFields, MoreCastFields } from '../../components/cast/CastFields';
 import { FreeTimeLeft } from '../../components/playback/FreeTimeLeft';
-import { usePlayback } from '../../components/playback/usePlayback';
-import { useShowRange } from '../../components/playback/useShowRange';
 import { ReadyShow } from '../../components/show/ReadyShow';
 import { RenamePrompt } from '../../components/show/RenamePrompt';
-import { ShowStage } from '../../components/stage/ShowStage';
-import { Transport } from '../../components/timeline/Transport';
 import { formatTime } from '../../lib/formatTime';
-import type { ScoredShow } from '../../playback/showOnStage';
+import { excerptOf } from '../../playback/excerpt';
+import type { StagedShow } from '../../playback/showOnStage';
 import type { Cast } from '../../show/newShow';
 import { ActionButton } from '../../ui/ActionButton';
 import { ActionRow } from '../../ui/ActionRow';
@@ -27,16 +26,16 @@ import { TRIM_HELP } from '../trim/help';
 export function ShowEditorScreen({ route }: ScreenProps<'ShowEditor'>) {
   return (
     <ReadyShow showId={route.params.showId} title="Show">
-      {(scored) => <ShowEditor {...scored} />}
+      {(staged) => <ShowEditor staged={staged} />}
     </ReadyShow>
   );
 }
 
-function ShowEditor({ show, analysis, cues, score }: ScoredShow) {
+function ShowEditor({ staged }: { staged: StagedShow }) {
+  const { show, analysis } = staged;
   const { performance, shows } = useApp();
   const { navigate } = useNavigation<Navigation>();
-  const playback = usePlayback(performance);
-  const range = useShowRange({ show, analysis });
+  const range = excerptOf(analysis.durationMs, show.range);
   const [renaming, setRenaming] = useState(false);
   const showId = show.id;
   const changeCast = (changes: Partial<Cast>) => shows.changeCast(show, changes);
@@ -47,18 +46,6 @@ function ShowEditor({ show, analysis, cues, score }: ScoredShow) {
     navigate('Projector', { showId });
   }
 
-  const stage = (
-    <>
-      <ShowStage show={show} score={score} clock={playback.clock} onPressFace={editFace} />
-      <Transport
-        main
-        playback={playback}
-        analysis={analysis}
-        cues={cues}
-        range={show.range ? range : undefined}
-      />
-    </>
-  );
   const footer = (
     <ButtonRow>
       <ActionButton
@@ -74,15 +61,18 @@ function ShowEditor({ show, analysis, cues, score }: ScoredShow) {
     <Screen
       title={show.name}
       actions={<FreeTimeLeft minuteId={showId} />}
-      stage={stage}
+      stage={<Preview staged={staged} onPressFace={editFace} />}
       footer={footer}
     >
       {analysis.phrases.length === 0 && (
         <Note icon="microphone-off">No singing found. The pumpkins sway to the music instead.</Note>
       )}
-      <CastFields cast={show} onChange={changeCast} />
-      <ActionRow help={EDITOR_HELP.lyrics} onPress={() => navigate('Lyrics', { showId })} />
-      <FacesField show={show} onPressFace={editFace} />
+      {/* With no gaps, Faces peeks into a small phone's view and shows that there is more. */}
+      <View>
+        <CastFields cast={show} onChange={changeCast} />
+        <ActionRow help={EDITOR_HELP.lyrics} onPress={() => navigate('Lyrics', { showId })} />
+        <FacesField show={show} onPressFace={editFace} />
+      </View>
       <More help={EDITOR_HELP.more} detail="Energy, karaoke, name…">
         <MoreCastFields cast={show} onChange={changeCast} />
         <ActionRow

@@ -9,7 +9,7 @@ import { ReadyShow } from '../../components/show/ReadyShow';
 import { ShowStage } from '../../components/stage/ShowStage';
 import { RangeFields } from '../../components/timeline/RangeFields';
 import { Transport } from '../../components/timeline/Transport';
-import type { ScoredShow } from '../../playback/showOnStage';
+import type { StagedShow } from '../../playback/showOnStage';
 import { ActionButton } from '../../ui/ActionButton';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Screen } from '../../ui/Screen';
@@ -20,20 +20,21 @@ const TITLE = 'Start and end';
 export function TrimScreen({ route }: ScreenProps<'Trim'>) {
   return (
     <ReadyShow showId={route.params.showId} title={TITLE}>
-      {(scored) => <Trim {...scored} />}
+      {(staged) => <Trim staged={staged} />}
     </ReadyShow>
   );
 }
 
-function Trim({ show, analysis, cues, score }: ScoredShow) {
+function Trim({ staged }: { staged: StagedShow }) {
+  const { show, analysis, cues } = staged;
   const navigation = useNavigation();
   const playback = usePlayback(useApp().performance);
-  const range = useShowRange({ show, analysis });
+  const range = useShowRange(staged);
   const songMs = analysis.durationMs;
 
   const stage = (
     <>
-      <ShowStage show={show} score={score} clock={playback.clock} />
+      <ShowStage staged={staged} clock={playback.clock} />
       <Transport main playback={playback} analysis={analysis} cues={cues} range={range} />
     </>
   );
