@@ -1,8 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { trackPath } from '../../src/storage/paths';
 import { launchApp } from '../support/launchApp';
 import { openShow } from '../support/openShow';
 import { press } from '../support/press';
+import { seedShow } from '../support/seedShow';
+import { createTestServices } from '../support/services';
+import { stagePoses } from '../support/stagePoses';
 
 test('an edit is still there at the next launch, without being saved by hand', async () => {
   const { services, show } = await openShow({ pumpkinCount: 1 });
@@ -34,6 +38,32 @@ test('Energy waits under More', async () => {
   await press(/^More,/);
 
   expect(screen.getByText('Energy')).toBeOnTheScreen();
+});
+
+describe('opening a show', () => {
+  let files;
+  let songId;
+  beforeEach(async () => {
+    const services = createTestServices();
+    ({ songId } = await seedShow(services, { pumpkinCount: 3 }));
+    ({ files } = await launchApp(services));
+  });
+
+  test("doesn't wait for its analysis to show its pumpkins", async () => {
+    files.read = () => new Promise(() => {});
+
+    await press('Open Test Show');
+
+    expect(stagePoses()).toHaveLength(3);
+  });
+
+  test("says so if its analysis can't be read", async () => {
+    await act(() => files.remove(trackPath(songId)));
+
+    await press('Open Test Show');
+
+    expect(await screen.findByText("Couldn't open this show")).toBeOnTheScreen();
+  });
 });
 
 test('Play does not render the settings again', async () => {

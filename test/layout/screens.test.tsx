@@ -108,16 +108,18 @@ test("a library that can't be read is explained in a screen that fits", async ()
 test('the Show Editor, Start and end, and the Face Editor fit', async () => {
   await launchCrowded();
 
-  await expectToFitAfter(OPEN, /^More,/);
+  await tapThrough(OPEN);
+  await screen.findByLabelText('Timeline');
+  await expectToFitAfter(/^More,/);
   await expectToFitAfter(/^Start and end,/);
   await expectToFitAfter('Done', 'Edit pumpkin 1');
 });
 
-test('on 360 by 640 points, the label Faces reaches into the Show Editor’s view', async () => {
+test('with 640 points between the system bars, Faces peeks into the Show Editor', async () => {
   await launchCrowded();
   await tapThrough(OPEN);
-  await screen.findByText('Faces');
-  const phone = { ...SMALL, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
+  await screen.findByLabelText('Timeline');
+  const phone = { ...SMALL, height: 640 + SMALL.insets.top + SMALL.insets.bottom };
   await expectToFit([phone]);
 
   const viewsIn = (view) => [view, ...view.children.flatMap(viewsIn)];

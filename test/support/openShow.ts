@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { launchApp } from './launchApp';
 import { press } from './press';
 import { seedShow } from './seedShow';
@@ -8,5 +10,6 @@ export async function openShow({ services = createTestServices(), ...options } =
   const seeded = await seedShow(services, options);
   await launchApp(services);
   await press(`Open ${seeded.show.name}`);
+  await screen.findByLabelText('Timeline');
   return { services, ...seeded };
 }

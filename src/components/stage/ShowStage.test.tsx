@@ -12,14 +12,13 @@ test('a stage is on screen before its score is planned', async () => {
   const { openShow, onStage } = app.performance;
   openShow(app.showId);
   await onStage.whenRead();
-  const staged = onStage.get();
-  const getScore = jest.spyOn(staged, 'getScore');
+  const getScore = jest.fn(onStage.get().getScore);
   const hadScore = [];
 
   render(
     <AppContext value={app}>
       <Profiler id="stage" onRender={() => hadScore.push(getScore.mock.calls.length > 0)}>
-        <ShowStage staged={staged} clock={makeMutable(stoppedAt(0))} />
+        <ShowStage show={app.show} getScore={getScore} clock={makeMutable(stoppedAt(0))} />
       </Profiler>
     </AppContext>,
   );

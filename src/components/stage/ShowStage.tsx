@@ -3,22 +3,26 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { Stage, type StageProps } from './Stage';
 import { useEyes } from './useEyes';
+import { useStaging } from './useStaging';
 import { idlePoseAt } from '../../choreography/plainPoseAt';
 import { poseAt } from '../../choreography/poseAt';
+import type { Score } from '../../choreography/score';
 import { type ClockReading, positionAt } from '../../playback/clock';
-import type { StagedShow } from '../../playback/showOnStage';
+import type { Show } from '../../show/show';
 
 interface Props extends Pick<StageProps, 'onPressFace'> {
-  staged: StagedShow;
+  show: Show;
+  /** Null until the song's analysis has been read. */
+  getScore: (() => Score) | null;
   clock: SharedValue<ClockReading>;
 }
 
 /** A show's pumpkins, singing in time with its sound. */
-export function ShowStage({ staged, clock, onPressFace }: Props) {
+export function ShowStage({ show, getScore, clock, onPressFace }: Props) {
   // The screen appears, or answers a tap, before the score is planned.
-  const planned = useDeferredValue<StagedShow | null>(staged, null);
-  const score = planned?.getScore();
-  const { faces, layout } = (planned ?? staged).staging;
+  const deferredGetScore = useDeferredValue(getScore, null);
+  const score = deferredGetScore?.();
+  const { faces, layout } = useStaging(show);
   const pumpkinCount = faces.length;
   const eyes = useEyes();
 

@@ -10,7 +10,7 @@ import { spanAt } from '../../lib/spans';
 import { HelpButton } from '../../ui/HelpButton';
 import { QuietText } from '../../ui/QuietText';
 import { RoundButton } from '../../ui/RoundButton';
-import { MAX_LABEL_SCALE, space } from '../../ui/theme';
+import { colors, MAX_LABEL_SCALE, radius, space, TOUCH_SIZE } from '../../ui/theme';
 
 const LABEL = { variant: 'labelMedium', maxFontSizeMultiplier: MAX_LABEL_SCALE } as const;
 
@@ -35,6 +35,16 @@ export function Transport({ main, ...timeline }: Props) {
         <Readout {...timeline} />
       </View>
       <HelpButton topic={TIMELINE_HELP.timeline} />
+    </View>
+  );
+}
+
+/** As high as a transport, so that nothing moves when that takes its place. */
+export function LoadingTransport() {
+  return (
+    <View>
+      <View style={styles.emptyTimeline} />
+      <QuietText {...LABEL}>Opening the show…</QuietText>
     </View>
   );
 }
@@ -67,6 +77,12 @@ const styles = StyleSheet.create({
   // The help icon is much smaller than its button, whose padding may hang into the margin.
   transport: { flexDirection: 'row', marginRight: -space.m },
   timeline: { flex: 1, gap: space.xs, marginLeft: space.m },
+  emptyTimeline: {
+    height: TOUCH_SIZE,
+    marginBottom: space.xs,
+    borderRadius: radius.small,
+    backgroundColor: colors.card,
+  },
   readout: { flexDirection: 'row', justifyContent: 'space-between', gap: space.s },
   time: { fontVariant: ['tabular-nums'] },
   singers: { flexShrink: 1 },

@@ -43,7 +43,7 @@ interface Props {
 }
 
 export function Director({ staged, playback, directing, onType, onPick }: Props) {
-  const { staging, analysis, cues } = staged;
+  const { show, staging, analysis, cues, getScore } = staged;
   const { direction, direct, undo, redo, canUndo, canRedo } = directing;
   const { lyrics, phraseEdits } = direction;
   const { width, height } = useWindowDimensions();
@@ -89,7 +89,7 @@ export function Director({ staged, playback, directing, onType, onPick }: Props)
     <>
       <View style={styles.backdrop}>
         <View style={[styles.stage, { maxWidth: Math.max(width, height) * STAGE_WIDTH_SHARE }]}>
-          <ShowStage staged={staged} clock={playback.clock} />
+          <ShowStage show={show} getScore={getScore} clock={playback.clock} />
         </View>
       </View>
       <Transport main={!!lyrics} playback={playback} analysis={analysis} cues={cues} />

@@ -6,14 +6,16 @@ import { FacesField } from './FacesField';
 import { EDITOR_HELP } from './help';
 import { Preview } from './Preview';
 import { useApp } from '../../components/app/useApp';
+import { useRecord } from '../../components/app/useStored';
 import { CastFields, MoreCastFields } from '../../components/cast/CastFields';
 import { FreeTimeLeft } from '../../components/playback/FreeTimeLeft';
-import { ReadyShow } from '../../components/show/ReadyShow';
+import { CannotOpenShow } from '../../components/show/CannotOpenShow';
 import { RenamePrompt } from '../../components/show/RenamePrompt';
+import { useOpenShow, useStagedShow } from '../../components/show/useStagedShow';
 import { formatTime } from '../../lib/formatTime';
 import { excerptOf } from '../../playback/excerpt';
-import type { StagedShow } from '../../playback/showOnStage';
 import type { Cast } from '../../show/newShow';
+import type { Show } from '../../show/show';
 import { ActionButton } from '../../ui/ActionButton';
 import { ActionRow } from '../../ui/ActionRow';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -23,19 +25,25 @@ import { Screen } from '../../ui/Screen';
 import type { Navigation, ScreenProps } from '../routes';
 import { TRIM_HELP } from '../trim/help';
 
+/** It appears at once, from the show's record, while the song's analysis is read. */
 export function ShowEditorScreen({ route }: ScreenProps<'ShowEditor'>) {
-  return (
-    <ReadyShow showId={route.params.showId} title="Show">
-      {(staged) => <ShowEditor staged={staged} />}
-    </ReadyShow>
-  );
+  const { showId } = route.params;
+  useOpenShow(showId, 'trimmed');
+  const show = useRecord(useApp().library.shows, showId);
+  const hasFailed = useStagedShow(showId, (staged) => staged === 'failed');
+
+  if (!show) return null;
+  return hasFailed ? <CannotOpenShow title={show.name} /> : <ShowEditor show={show} />;
 }
 
-function ShowEditor({ staged }: { staged: StagedShow }) {
-  const { show, analysis } = staged;
-  const { performance, shows } = useApp();
+function ShowEditor({ show }: { show: Show }) {
+  const { library, performance, shows } = useApp();
   const { navigate } = useNavigation<Navigation>();
-  const range = excerptOf(analysis.durationMs, show.range);
+  const range = excerptOf(useRecord(library.songs, show.songId)?.durationMs ?? 0, show.range);
+  const isUnsung = useStagedShow(
+    show.id,
+    (staged) => typeof staged === 'object' && staged.analysis.phrases.length === 0,
+  );
   const [renaming, setRenaming] = useState(false);
   const showId = show.id;
   const changeCast = (changes: Partial<Cast>) => shows.changeCast(show, changes);
@@ -61,10 +69,10 @@ function ShowEditor({ staged }: { staged: StagedShow }) {
     <Screen
       title={show.name}
       actions={<FreeTimeLeft minuteId={showId} />}
-      stage={<Preview staged={staged} onPressFace={editFace} />}
+      stage={<Preview show={show} onPressFace={editFace} />}
       footer={footer}
     >
-      {analysis.phrases.length === 0 && (
+      {isUnsung && (
         <Note icon="microphone-off">No singing found. The pumpkins sway to the music instead.</Note>
       )}
       {/* With no gaps, Faces peeks into a small phone's view and shows that there is more. */}

@@ -20,21 +20,20 @@ const TITLE = 'Start and end';
 export function TrimScreen({ route }: ScreenProps<'Trim'>) {
   return (
     <ReadyShow showId={route.params.showId} title={TITLE}>
-      {(staged) => <Trim staged={staged} />}
+      {(staged) => <Trim {...staged} />}
     </ReadyShow>
   );
 }
 
-function Trim({ staged }: { staged: StagedShow }) {
-  const { show, analysis, cues } = staged;
+function Trim({ show, analysis, cues, getScore }: StagedShow) {
   const navigation = useNavigation();
   const playback = usePlayback(useApp().performance);
-  const range = useShowRange(staged);
+  const range = useShowRange({ show, analysis });
   const songMs = analysis.durationMs;
 
   const stage = (
     <>
-      <ShowStage staged={staged} clock={playback.clock} />
+      <ShowStage show={show} getScore={getScore} clock={playback.clock} />
       <Transport main playback={playback} analysis={analysis} cues={cues} range={range} />
     </>
   );
