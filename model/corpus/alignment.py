@@ -14,6 +14,8 @@ SHORTEST_FRAMES = 3
 LONGEST_CONSONANT_FRAMES = 25
 SYLLABLE = LABEL_RATE // 4
 SURE_ODDS = 1.25
+SILENT_ODDS = -1.5
+LIKELY_PHONE = np.log(0.4)
 # How far a second's phones may fall below the mouth model's own choices, in log chance a frame.
 WORST_FIT = -2.2
 # A line starts anywhere within the first of these. Within the second, it may or may not.
@@ -54,8 +56,16 @@ def label_lines(
     disputed = np.where(phones == SILENCE, wordless, (misheard & ~sung) | (odds < -SURE_ODDS))
     return (
         np.select([disputed, misheard], [FAINT, UNKNOWN], phones).astype(np.int8),
-        np.where(maximum_filter1d(misheard, LABEL_RATE), UNKNOWN, starts),
+        np.where(maximum_filter1d(misheard | disputed, LABEL_RATE), UNKNOWN, starts),
     )
+
+
+def label_by_ear(log_chances: Samples, singing: Samples) -> Labels:
+    """The phones of a song that has no lyrics. Only what the models are sure of teaches."""
+    odds = uniform_filter1d(singing, SYLLABLE // 2)
+    phones = np.where(log_chances.max(axis=1) > LIKELY_PHONE, log_chances.argmax(axis=1), UNKNOWN)
+    sung = np.where(phones == SILENCE, UNKNOWN, phones)
+    return np.select([odds > SURE_ODDS, odds < SILENT_ODDS], [sung, SILENCE], FAINT).astype(np.int8)
 
 
 def place(phones: list[int], log_chances: Samples) -> tuple[Labels, Indexes]:

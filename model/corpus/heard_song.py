@@ -1,4 +1,4 @@
-"""What the separator and the small mouth model hear in a real song, for labeling it."""
+"""What the separator and the mouth networks hear in a real song, for labeling it."""
 
 from dataclasses import dataclass
 from pathlib import Path
@@ -16,8 +16,10 @@ from nets.checkpoint import trained
 from nets.mouth import Mouth
 from nets.separator import Separator, separate
 from nets.spectra import HOP, inverse_stft, mel_power, stft
+from nets.whisper_mouth import WhisperMouth
 
 FAINT_POWER = 0.025
+PASSAGE_FRAMES = 30 * LABEL_RATE
 
 
 @dataclass(frozen=True)
@@ -29,15 +31,13 @@ class HeardSong:
     singing: Samples
     """Log-odds per 10 ms."""
 
-    def save(
-        self, name: str, labels: Labels, line_starts: Labels, songs: Path, voices: Path
-    ) -> None:
+    def save(self, banks: Path, name: str, labels: Labels, line_starts: Labels | None) -> None:
         """Banks the song, and its separated voice with the leaks between words muted."""
         labels = self._mark_faint(labels)
-        bank.save(songs, name, self.audio, labels, line_starts)
+        bank.save(banks / "songs", name, self.audio, labels, line_starts)
         near_word = uniform_filter1d(maximum_filter1d(1.0 * (labels != SILENCE), 31), 15)
         voice = self.voice * near_word.repeat(LABEL_HOP)[:, None]
-        bank.save(voices, name, voice, labels, line_starts)
+        bank.save(banks / "song-voices", name, voice, labels)
 
     def _mark_faint(self, labels: Labels) -> Labels:
         power = np.square(self.voice[:, 0]).reshape(len(labels), -1).mean(axis=1)
@@ -47,8 +47,10 @@ class HeardSong:
 
 
 class Listener:
-    def __init__(self, separator: Path, mouth: Path) -> None:
-        self._separator, self._mouth = trained(Separator(), separator), trained(Mouth(), mouth)
+    def __init__(self, checkpoints: Path) -> None:
+        self._separator = trained(Separator(), checkpoints / "separator.pt")
+        self._small = trained(Mouth(), checkpoints / "mouth.pt")
+        self._whisper = trained(WhisperMouth(), checkpoints / "whisper_mouth.pt")
 
     def hear(self, audio: Samples) -> HeardSong:
         """`audio` is bank audio, mid and side, where full scale is 1."""
@@ -56,8 +58,11 @@ class Listener:
         mix = torch.from_numpy(soxr.resample(audio, BANK_RATE, RATE).T)
         mix = torch.nn.functional.pad(mix, (0, -mix.shape[1] % RATE))
         voice, heard = separate(self._separator, mix)
+        mels = mel_power(torch.stack([voice, mix[0]]))[None]
         with torch.no_grad():
-            phones, in_stem = self._mouth(mel_power(torch.stack([voice, mix[0]]))[None])
+            passages = [self._whisper(passage) for passage in mels.split(PASSAGE_FRAMES, 2)]
+            phones = (self._small(mels)[0] + torch.cat([sung.phones for sung in passages], 1)) / 2
+        in_stem = torch.cat([sung.singing for sung in passages], 1)
         in_mix = heard.singing[0, frames * RATE // (HOP * LABEL_RATE)]
         stereo = soxr.resample(inverse_stft(stft(mix) * heard.mask).T.numpy(), RATE, BANK_RATE)
         return HeardSong(

@@ -10,14 +10,16 @@ from pathlib import Path
 import numpy as np
 
 from corpus import bank
-from corpus.alignment import label_lines, label_timed_words
+from corpus.alignment import label_by_ear, label_lines, label_timed_words
 from corpus.heard_song import Listener
 from corpus.lyrics import read_lines, spell
 from corpus.phones import LABEL_RATE, SILENCE
 
 LANGUAGES = {"English": "en-us", "French": "fr", "German": "de", "Spanish": "es"}
 COMMERCIAL_LICENSES = {"BY", "BY-SA"}
-LEAST_UNDERSTOOD = 0.15
+LEAST_UNDERSTOOD = 0.08
+# Many singers teach more than one singer's third verse.
+SECONDS_WITHOUT_LYRICS = 90
 
 
 def add_jamendo_songs(jamendo: Path, listener: Listener, banks: Path) -> None:
@@ -35,30 +37,34 @@ def add_jamendo_songs(jamendo: Path, listener: Listener, banks: Path) -> None:
             ends_line=np.isfinite(times[:, 2]),
             log_chances=song.log_chances,
         )
-        song.save(name, phones, lines, banks / "songs", banks / "song-voices")
+        song.save(banks, f"timed_{name}", phones, lines)
 
 
-def add_untimed_songs(folder: Path, listener: Listener, banks: Path) -> None:
-    """These are in English, each with its lyrics in `NAME.txt`."""
-    for name, path in bank.find_recordings(folder).items():
-        lyrics = read_lines(path.with_suffix(".txt").read_text())
+def add_song(name: str, path: Path, listener: Listener, banks: Path) -> None:
+    """Any lyrics are in `NAME.LANGUAGE.txt`, with the language as eSpeak names it."""
+    if text := next(path.parent.glob(f"{path.stem}.*.txt"), None):
         song = listener.hear(bank.decode(path, stereo=True))
-        spelled = [[spell(word, "en-us") for word in line] for line in lyrics]
-        phones, lines = label_lines(spelled, song.log_chances, song.singing)
-        if np.mean(phones > SILENCE) < LEAST_UNDERSTOOD:
-            print(f"{name} has too few clear words; leaving it out")
-            continue
-        song.save(name, phones, lines, banks / "transcribed", banks / "transcribed-voices")
+        language, lines = text.name.split(".")[-2], read_lines(text.read_text())
+        spelled = [[spell(word, language) for word in line] for line in lines]
+        song.save(banks, f"lyrics_{name}", *label_lines(spelled, song.log_chances, song.singing))
+        return
+    song = listener.hear(bank.decode(path, stereo=True, seconds=SECONDS_WITHOUT_LYRICS))
+    phones = label_by_ear(song.log_chances, song.singing)
+    if np.mean(phones > SILENCE) < LEAST_UNDERSTOOD:
+        print(f"{name} has too few clear words; leaving it out")
+    else:
+        song.save(banks, f"heard_{name}", phones, None)
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    for name in ("jamendo", "songs", "banks", "separator", "mouth"):
+    for name in ("jamendo", "songs", "banks", "checkpoints"):
         parser.add_argument(f"--{name}", type=Path, required=True)
     args = parser.parse_args()
-    listener = Listener(args.separator, args.mouth)
+    listener = Listener(args.checkpoints)
     add_jamendo_songs(args.jamendo, listener, args.banks)
-    add_untimed_songs(args.songs, listener, args.banks)
+    for name, path in bank.find_recordings(args.songs).items():
+        add_song(name, path, listener, args.banks)
 
 
 if __name__ == "__main__":

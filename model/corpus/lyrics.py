@@ -28,7 +28,6 @@ def spell(word: str, language: str) -> list[int]:
 
 
 def read_lines(text: str) -> list[list[str]]:
-    """The words of each line, without captions. Whisper ends a line with a note or a full stop."""
-    without_captions = re.sub(r"[\[(*].*?[\])*]", "", text.lower())
-    lines = (re.findall(r"[a-z0-9']+", line) for line in re.split(r"[\n♪.?!]", without_captions))
+    """The words of each line."""
+    lines = (re.findall(r"[\w']+", line) for line in text.lower().splitlines())
     return [words for words in lines if words]

@@ -15,10 +15,11 @@ from nets.mouth import Mouth
 from nets.spectra import MEL_HOP, MEL_WINDOW
 from nets.whisper_mouth import WhisperMouth
 
-CONTEXT_SECONDS = 2
+CONTEXT_SECONDS = 1
 PHONE_RATE = 50
 # The two networks err differently, so their logits together beat either's.
 WHISPER_SHARE = 0.65
+WHISPER_SHARE_OF_SINGING = 0.8
 # The small network is the better judge of a shape under a loud band.
 WHISPER_SHARE_OF_SHAPES = 0.4
 
@@ -51,20 +52,20 @@ class MouthGraph(nn.Module):
         (phones, singing), sung = self.small(mels), self.whisper(mels)
         chances = (phones + WHISPER_SHARE * (sung.phones - phones))[0].softmax(-1)
         for_shapes = (phones + WHISPER_SHARE_OF_SHAPES * (sung.phones - phones))[0].softmax(-1)
-        singing = (singing + WHISPER_SHARE * (sung.singing - singing))[0]
+        singing = (singing + WHISPER_SHARE_OF_SINGING * (sung.singing - singing))[0]
 
         def on_track(values: Tensor) -> Tensor:
             track = sound.track_frames(voice, CONTEXT_SECONDS)
             return sound.to_track_rate(values, PHONE_RATE, 0.5 / PHONE_RATE, track)
 
         shapes = on_track(sound.smooth(for_shapes @ self.shape_weights, 3)).argmax(1) + 1
-        heard = on_track(torch.stack([singing, sung.line_starts[0], sung.gain[0]], 1))
+        heard = on_track(torch.stack([singing, sung.line_starts[0].mean(1)], 1))
         return (
             shapes.to(torch.uint8),
             heard[:, 0],
             sound.smooth(heard[:, 1:2], 5)[:, 0],
             _chunk(phone_bytes(chances, singing), PHONE_RATE),
-            self._loudness(voice) * heard[:, 2],
+            self._loudness(voice),
             echo_strength(voice),
         )
 

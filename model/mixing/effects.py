@@ -158,6 +158,13 @@ def pan(audio: Samples, position: float) -> Samples:
     return np.stack([audio[0], audio[1] + position * audio[0]])
 
 
+def pan_apart(rng: Generator, solo: Samples, band: Samples) -> Samples:
+    """Mixes as 1960s stereo does: the soloist at one side, and the band anywhere else."""
+    narrow_band = band * np.array([[1], [rng.choice([0, rng.random()])]], np.float32)
+    position = min(rng.uniform(0.5, 1.5), 1)
+    return pan(solo, position) + pan(narrow_band, rng.choice([0, 0, -rng.random()]))
+
+
 def pause(rng: Generator, total: int) -> slice:
     """A stretch to mute. A model that never hears a band stop takes any silence for a cappella."""
     length = int(total * rng.uniform(0.05, 0.35))

@@ -17,7 +17,7 @@ from mixing.effects import gain, rms
 QUIETEST_LEVEL = 0.01
 GROUPS = {"harmony", "choir"}
 # These come with effects of their own, and nobody has counted their voices.
-PRODUCED = {"stems", "song voices", "transcribed voices"}
+PRODUCED = {"stems", "song voices"}
 
 
 @dataclass(frozen=True)
@@ -68,24 +68,22 @@ class Mixer:
             "learners": Source(banks / "speech", "speechocean*"),
             "stems": WetVoices(banks / "stems", "*.vocals"),
             "song voices": SongVoices(banks / "song-voices"),
-            "transcribed voices": SongVoices(banks / "transcribed-voices"),
             "harmony": Source(banks / "groups"),
             "choir": WetVoices(singing, "*csd_multi*"),
         }
         self._bands = {
             "music": Music(banks / "music"),
-            "decoys": Music(banks / "decoys"),
             "guitars": Music(banks / "music", "fretsonfire*"),
             "stems": Music(banks / "stems", "*.band"),
             "backings": Music(banks / "backings"),
             "leads": Music(banks / "leads"),
             "interludes": Interludes(banks / "songs", samples),
-            "transcribed interludes": Interludes(banks / "transcribed", samples),
             "combos": Music(banks / "music", "freepd*"),
         }
         self._songs = {
-            "songs": TimedSongs(banks / "songs"),
-            "transcribed": Songs(banks / "transcribed"),
+            "timed": TimedSongs(banks / "songs", "timed_*"),
+            "with lyrics": Songs(banks / "songs", "lyrics_*"),
+            "without lyrics": Songs(banks / "songs", "heard_*"),
         }
 
     def voice(self, shares: dict[str, float], polish: float = 0.8) -> Take:
@@ -117,7 +115,8 @@ class Mixer:
         if rng.random() < 0.2:
             band += self._band_clip(self._pick(shares)) * gain(rng.uniform(-12, 0))
         if rng.random() < lead_chance:
-            band += self._lead() * gain(rng.uniform(-9, 4))
+            lead = self._lead() * gain(rng.uniform(-9, 4))
+            band = effects.pan_apart(rng, lead, band) if rng.random() < 0.12 else lead + band
         band[1] *= gain(rng.uniform(-8, 3))
         band = effects.equalize(rng, band, 3, rng.uniform(-3, 7))
         return _at_unit_level(band)
@@ -136,7 +135,7 @@ class Mixer:
 
     def _lead(self) -> Samples:
         rng = self._rng
-        lead = self._band_clip(self._pick({"leads": 5, "guitars": 2, "decoys": 1}))
+        lead = self._band_clip(self._pick({"leads": 5, "guitars": 2}))
         lead[1] *= rng.choice([0, 0.3, 1])
         if rng.random() < 0.2:
             lead = effects.saturate(lead, rng.uniform(1, 6))

@@ -50,11 +50,11 @@ class PitchTracker(nn.Module):
 
     def forward(self, loudness: Tensor) -> tuple[Tensor, Tensor]:
         """From [batch, (mid, side), frame, bin] to a logit per pitch and a summary, per frame."""
-        bins = loudness.transpose(1, 2).flatten(2)
-        half_bins = torch.stack([bins, (bins + bins.roll(-1, 2)) / 2], -1).flatten(2)
         # ONNX Runtime gathers whole rows far faster than single values.
-        harmonics = half_bins.transpose(1, 2)[:, self.places.T]
-        fine = self.describe(harmonics.transpose(2, 3))
+        bins = loudness.transpose(2, 3).flatten(1, 2)
+        half_bins = torch.stack([bins, (bins + bins.roll(-1, 1)) / 2], 2).flatten(1, 2)
+        fine = self.describe(half_bins[:, self.places.T].transpose(2, 3))
         coarse = self.summarize(fine).permute(0, 2, 3, 1)
-        logits = self.score(fine.permute(0, 2, 3, 1)).flatten(2)
-        return logits + self.score_region(coarse).flatten(2), coarse.max(2).values
+        regions = self.score_region(coarse).flatten(2)
+        logits = nn.functional.conv2d(fine, self.score.weight[..., None, None], self.score.bias)
+        return logits[:, 0] + regions, coarse.max(2).values

@@ -39,6 +39,17 @@ def _to_bins(bands: Tensor) -> Tensor:
     return torch.cat([bands[..., :FINE_BINS], wide], -1)
 
 
+def _channels_last(hidden: Tensor) -> Tensor:
+    """The reshaping keeps ONNX Runtime from merging two quick transposes into a slow one."""
+    batch, channels, frames, bands = hidden.shape
+    return hidden.flatten(2).transpose(1, 2).reshape(batch, frames, bands, channels)
+
+
+def _channels_first(hidden: Tensor) -> Tensor:
+    batch, frames, bands, channels = hidden.shape
+    return hidden.flatten(1, 2).transpose(1, 2).reshape(batch, channels, frames, bands)
+
+
 def _regroup(hidden: Tensor, bands: int, channels: int) -> Tensor:
     """Trades channels for frequency resolution, or back."""
     batch, _, frames, _ = hidden.shape
@@ -46,18 +57,18 @@ def _regroup(hidden: Tensor, bands: int, channels: int) -> Tensor:
 
 
 class Sweep(nn.Module):
-    """A bidirectional LSTM along the third axis of [batch, row, step, channel]."""
+    """A bidirectional LSTM along the first axis of [step, batch, row, channel]."""
 
     def __init__(self) -> None:
         super().__init__()
         self.norm = nn.LayerNorm(WIDTH)
-        self.lstm = nn.LSTM(WIDTH, WIDTH // 2, batch_first=True, bidirectional=True)
+        self.lstm = nn.LSTM(WIDTH, WIDTH // 2, bidirectional=True)
         self.project = nn.Linear(WIDTH, WIDTH)
 
     def forward(self, hidden: Tensor) -> Tensor:
         """Swaps rows and steps on the way out, so that sweeps take frequency and time in turn."""
-        swept: Tensor = self.project(self.lstm(self.norm(hidden).flatten(0, 1))[0])
-        return (hidden + swept.reshape(hidden.shape)).transpose(1, 2)
+        swept: Tensor = self.project(self.lstm(self.norm(hidden).flatten(1, 2))[0])
+        return (hidden + swept.reshape(hidden.shape)).transpose(0, 2)
 
 
 class Overview(nn.Module):
@@ -104,11 +115,11 @@ class Separator(nn.Module):
 
         fine = self.fine_in(_regroup(features, BANDS // 4, 12)) + self.band_identity
         middle = self.middle_in(fine)
-        coarse = self.first_sweeps(self.coarse_in(middle).permute(0, 2, 3, 1))
-        overview = self.overview(self.to_overview(coarse).flatten(2), pitch_summary)
-        coarse = self.second_sweeps(coarse + self.from_overview(overview)[:, :, None]).contiguous()
+        regions = self.first_sweeps(_channels_last(self.coarse_in(middle)).movedim(2, 0))
+        overview = self.overview(self.to_overview(regions).movedim(0, 2).flatten(2), pitch_summary)
+        coarse = self.second_sweeps(regions + self.from_overview(overview)).movedim(0, 2)
 
-        middle = middle + _regroup(self.middle_out(coarse.permute(0, 3, 1, 2)), BANDS // 8, 48)
+        middle = middle + _regroup(self.middle_out(_channels_first(coarse)), BANDS // 8, 48)
         fine = fine + _regroup(self.fine_out(middle), BANDS // 4, 32)
         plain, harmonic = _regroup(self.to_mask(fine), BANDS, 2).unbind(1)
         mask = (plain + harmonic * comb).sigmoid()

@@ -11,7 +11,7 @@ from nets.spectra import MEL_FFT_SIZE, mel_filters
 
 WIDTH, HEADS, LAYERS = 384, 6, 4
 BANDS = 80
-LONG_FRAMES = 1000
+LONG_FRAMES = 800
 OUTPUTS = (LAYERS - 1) * WIDTH
 
 

@@ -11,11 +11,13 @@ from onnxruntime import InferenceSession
 
 from corpus import bank
 from corpus.phones import PHONES
+from export.mouth import WHISPER_SHARE
 from export.shapes import EAGERNESS, shape_weights
 from mixing.effects import RATE
 from nets.checkpoint import trained
+from nets.mouth import Mouth
 from nets.separator import Separator, separate
-from nets.spectra import BINS, HOP, mel_power
+from nets.spectra import BINS, mel_power
 from nets.whisper_mouth import WhisperMouth
 
 APP = Path(__file__).parents[2]
@@ -48,8 +50,7 @@ def run_separator(folder, song):
         folder / "separator.onnx",
         blocks=song.reshape(-1, 160, 1),
         filter=np.eye(160, dtype=np.float32),
-        seam=np.zeros(BINS, np.float32),
-        eitherSide=np.zeros(1, np.float32),
+        seam=np.full(BINS, -1, np.float32),
     )
 
 
@@ -60,15 +61,23 @@ def run_mouth(folder, song):
 def test_the_separator_graph_finds_the_voice_that_its_network_does(exported, song):
     mid_and_side = torch.from_numpy(np.outer([1, 0], song / 32768)).float()
     voice, _ = separate(trained(Separator(), CHECKPOINTS / "separator.pt"), mid_and_side)
-    past_seam = run_separator(exported, song)["vocals"][HOP:]
-    np.testing.assert_allclose(past_seam, voice[RATE + HOP : -RATE] * 32768, atol=10)
+    vocals = run_separator(exported, song)["vocals"]
+    np.testing.assert_allclose(vocals, voice[RATE:-RATE] * 32768, atol=10)
 
 
 def test_the_quantized_mouth_graph_finds_the_line_starts_that_its_network_does(exported, song):
     net = trained(WhisperMouth(), CHECKPOINTS / "whisper_mouth.pt")
     mels = mel_power(torch.from_numpy(song / 32768).float()).expand(1, 2, -1, -1)
-    each_100_ms = net(mels).line_starts[0, 100:-100:5].detach()
+    each_100_ms = net(mels).line_starts[0, 50:-50:5].mean(1).detach()
     assert np.corrcoef(run_mouth(exported, song)["lineStarts"][::6], each_100_ms)[0, 1] > 0.97
+
+
+def test_the_quantized_mouth_graph_hears_the_phones_that_its_networks_do(exported, song):
+    small = trained(Mouth(), CHECKPOINTS / "mouth.pt")
+    whisper = trained(WhisperMouth(), CHECKPOINTS / "whisper_mouth.pt")
+    mels = mel_power(torch.from_numpy(song / 32768).float()).expand(1, 2, -1, -1)
+    likeliest = small(mels)[0].lerp(whisper(mels).phones, WHISPER_SHARE)[0, 50:-50].argmax(1)
+    assert np.mean(run_mouth(exported, song)["phones"][:, :-1].argmin(1) == likeliest.numpy()) > 0.9
 
 
 def test_the_bundled_separator_is_the_checkpoint_exported(exported, song):

@@ -1,4 +1,4 @@
-"""Averages checkpoints of one run. An early one has not yet learned the songs by heart."""
+"""Averages checkpoints of one network. An early one has not yet learned the songs by heart."""
 
 import argparse
 from pathlib import Path
@@ -12,7 +12,7 @@ def main() -> None:
     parser.add_argument("--out", type=Path, required=True)
     args = parser.parse_args()
     nets = [torch.load(path) for path in args.checkpoints]
-    means = {name: torch.stack([net[name] for net in nets]).mean(0).half() for name in nets[0]}
+    means = {name: sum(net[name] / len(nets) for net in nets) for name in nets[0]}
     torch.save(means, args.out)
 
 

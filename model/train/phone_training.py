@@ -21,7 +21,7 @@ Example = tuple[Tensor, Tensor]
 
 # The rows of the labels. A negative value is unknown.
 CHANCES = slice(len(PHONES))
-SINGING, LINE_STARTS, GAIN = range(len(PHONES), len(PHONES) + 3)
+SINGING, LINE_STARTS = len(PHONES), len(PHONES) + 1
 
 SAMPLES = 4 * RATE
 USES_PER_EXAMPLE = 4
@@ -29,7 +29,7 @@ FEWEST_BATCHES, MOST_BATCHES = 25, 250
 VOICES = {
     "english": 21.0, "sung readers": 25, "sung learners": 10, "sung vowels": 2, "ballads": 4,
     "readers": 7, "learners": 2, "labeled": 7, "syllables": 5, "vowels": 5, "harmony": 2,
-    "song voices": 3, "transcribed voices": 7,
+    "song voices": 10,
 }  # fmt: skip
 
 # These are brief, but each has a mouth shape of its own.
@@ -42,16 +42,21 @@ def labels_of(take: Take | Clip) -> Tensor:
     """Where the phone is unknown every chance is zero, which teaches nothing."""
     phones = np.where((take.phones == UNKNOWN) & (take.singing == 0), SILENCE, take.phones)
     chances = np.arange(len(PHONES))[:, None] == phones
-    unknown = np.full_like(phones, UNKNOWN)
-    line_starts = take.line_starts if isinstance(take, Clip) else unknown
-    return torch.from_numpy(np.vstack([chances, take.singing, line_starts, unknown])).float()
+    line_starts = take.line_starts if isinstance(take, Clip) else np.full_like(phones, UNKNOWN)
+    return torch.from_numpy(np.vstack([chances, take.singing, line_starts])).float()
 
 
 class Replay:
     """Making an example costs about as much as learning from it, so each is reused, altered."""
 
-    def __init__(self, rng: Generator, make: Callable[[], Example], batch_size: int = 24) -> None:
-        self._rng, self._make, self._batch_size = rng, make, batch_size
+    def __init__(
+        self,
+        rng: Generator,
+        make: Callable[[], Example],
+        batch_size: int = 24,
+        slowest: float = 0.35,
+    ) -> None:
+        self._rng, self._make, self._batch_size, self._slowest = rng, make, batch_size, slowest
         first = (make() for _ in range(FEWEST_BATCHES * batch_size))
         self._examples = deque(first, maxlen=MOST_BATCHES * batch_size)
         self._uses = 0
@@ -69,7 +74,7 @@ class Replay:
     def _alter(self, mel: Tensor, labels: Tensor) -> Example:
         rng = self._rng
         # The slowest speeds stand in for long notes, which are the ones most often missed.
-        speed, length = rng.triangular(0.35, 1.1, 1.3), labels.shape[1] * 3 // 4
+        speed, length = rng.triangular(self._slowest, 1.1, 1.3), labels.shape[1] * 3 // 4
         start = rng.uniform(0, labels.shape[1] - length * speed)
         frames = (start + speed * torch.arange(length)).long()
         ripple = torch.randn(1, 1, 10) * 0.5

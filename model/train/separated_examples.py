@@ -14,10 +14,9 @@ from mixing.effects import gain
 from mixing.mixer import Mixer, Take, pick
 from nets.mouth import Mouth
 from nets.separator import Separator, separate
-from nets.spectra import MEL_HOP, local_level, mel_power
+from nets.spectra import MEL_HOP, mel_power
 from train.phone_training import (
     CHANCES,
-    GAIN,
     LINE_STARTS,
     PHONE_WEIGHTS,
     VOICES,
@@ -49,15 +48,10 @@ class SeparatedExamples:
         if rng.random() < 0.2:
             rows[1] = 0
         # The separator passes a clean voice almost untouched, so most of those skip it.
-        voice = rows[0] if kind == "clean" else separate(self._separator, rows[:2])[0]
-        mels = mel_power(torch.stack([voice, rows[0], *rows[2:]]), rng.uniform(0.94, 1.06))
-        if len(mels) == 3:
-            separated, _, true = local_level(mels.sum(-1), 3) + 1e-6
-            labels[GAIN] = (true / separated).sqrt()
-        return mels[:2].clone(), labels
+        voice = rows[0] if kind == "clean" else separate(self._separator, rows)[0]
+        return mel_power(torch.stack([voice, rows[0]]), rng.uniform(0.94, 1.06)), labels
 
     def _mix(self, kind: str) -> tuple[Samples, Tensor]:
-        """The rows are mid, side and, if there is one, the true voice."""
         rng = self._rng
         if kind == "instrumental":
             return self._instrumental()
@@ -71,17 +65,20 @@ class SeparatedExamples:
             return self._accompany(voice * gain(3)), self._label(take)
         take = self._mixer.voice(VOICES | UNLABELED_VOICES, polish=0.25)
         noise = effects.room_noise(rng, self._mixer.samples) * gain(rng.uniform(-75, -25))
-        return np.vstack([take.audio + noise, take.audio[0]]), labels_of(take)
+        return take.audio + noise, labels_of(take)
 
     def _accompany(self, voice: Samples) -> Samples:
-        band = self._bands.in_key_with(voice) * gain(self._rng.triangular(-9, 3, 18))
-        return np.vstack([voice + band, voice[0]])
+        rng = self._rng
+        band = self._bands.in_key_with(voice) * gain(rng.triangular(-9, 3, 18))
+        if rng.random() < 0.08:
+            return effects.pan_apart(rng, voice, band * gain(5))
+        return voice + band
 
     def _instrumental(self) -> tuple[Samples, Tensor]:
         if self._rng.random() < 0.06:
             audio = np.outer([1, 0], effects.room_noise(self._rng, self._mixer.samples))
         else:
-            audio = self._mixer.band(BANDS | {"decoys": 25}, lead_chance=0.7)
+            audio = self._mixer.band(BANDS, lead_chance=0.7)
         silence = np.zeros(self._mixer.samples // MEL_HOP, np.int8)
         return audio, labels_of(Clip(audio, silence, silence, silence))
 

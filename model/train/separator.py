@@ -23,12 +23,11 @@ MIXES_PER_STEP = 8
 SONGS_PER_STEP = 1
 VOICES = {
     "english": 17.0, "unlabeled": 17, "labeled": 4, "vowels": 5, "syllables": 1,
-    "ballads": 8, "sung readers": 7, "sung learners": 2, "readers": 6, "learners": 2, "stems": 5,
-    "song voices": 8, "transcribed voices": 14, "harmony": 12, "choir": 4, "duet": 8,
+    "ballads": 8, "sung readers": 7, "sung learners": 2, "readers": 6, "learners": 2, "stems": 9,
+    "song voices": 26, "harmony": 12, "choir": 4, "duet": 8,
 }  # fmt: skip
 BANDS = {
-    "music": 38.0, "combos": 7, "decoys": 11, "guitars": 6, "stems": 3, "backings": 13,
-    "interludes": 9, "transcribed interludes": 15,
+    "music": 38.0, "combos": 7, "guitars": 6, "stems": 5, "backings": 9, "interludes": 32,
 }  # fmt: skip
 # Errors below this share of the mix's energy count for little. A lower floor pays so well for
 # silencing instrumentals that the separator drops held notes too.
@@ -52,7 +51,7 @@ class Examples:
         rng = self._rng
         take = self._voices.take()
         voice, labels = take.audio, np.stack([take.singing, take.several])
-        kind = pick(rng, {"both": 78, "instrumental": 13, "unaccompanied": 9})
+        kind = pick(rng, {"both": 62, "apart": 22, "instrumental": 10, "unaccompanied": 6})
         if kind == "instrumental":
             voice, band = np.zeros_like(voice), self._solos.take()
             labels[0], labels[1] = 0, UNKNOWN
@@ -62,7 +61,8 @@ class Examples:
             band = self._bands.in_key_with(voice) * gain(rng.triangular(-7, 3, 16))
             if rng.random() < 0.08:
                 band[:, effects.pause(rng, SAMPLES)] *= gain(rng.uniform(-60, -10))
-        return self._master(np.vstack([voice + band, voice[0]]), labels)
+        mix = effects.pan_apart(rng, voice, band * gain(5)) if kind == "apart" else voice + band
+        return self._master(np.vstack([mix, voice[0]]), labels)
 
     def song(self) -> tuple[Tensor, Tensor]:
         clip = self._mixer.song()

@@ -142,6 +142,17 @@ test('the two stems add up to the song, across chunks too', async () => {
   expect(level(song.map((sample, n) => sample - stems[n]))).toBeLessThan(1);
 });
 
+test('a line after a long silence keeps its time', async () => {
+  const { phrases } = await analyze([...SONG, '-af', 'atrim=0:7.6,adelay=25s:all=1']);
+  expect(phrases).toMatchObject([{ startMs: near(25_000 + TEST_SONG.phrases[0].startMs) }]);
+});
+
+test('a centered singer is heard over a band whose channels cancel', async () => {
+  const wideBand = `${BAND_ALONE_TOO},pan=stereo|c0=0.1*c0+0.9*c2|c1=0.1*c0-0.9*c2`;
+  const { vocals } = await analyze([...SONG, '-t', '7.6', '-af', wideBand]);
+  expect(level(vocals, 4000, 7000)).toBeGreaterThan(10 * level(vocals, 0, 3000));
+});
+
 test('a band that starts out of digital silence stays out of the vocal stem', async () => {
   const { vocals, band } = await analyze([...SONG, '-af', 'atrim=1:3.5,adelay=2s:all=1']);
   expect(level(vocals)).toBeLessThan(level(band) / 10);

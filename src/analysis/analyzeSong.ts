@@ -1,4 +1,3 @@
-import { stopIfCanceled, type Watch } from './chunks';
 import { hearMusic } from './hearMusic';
 import { hearStems } from './hearStems';
 import { buildMouthTrack } from './mouthTrack';
@@ -8,6 +7,7 @@ import { separateVoice, type VoiceOdds } from './separateVoice';
 import { toMs } from './series';
 import { type Analysis, FRAME_RATE_HZ, MODEL_VERSION } from './types';
 import { findSinging } from './voiceGate';
+import { stopIfCanceled, type Watch } from '../lib/watch';
 import type { Files } from '../services/files';
 import type { Models } from '../services/models';
 import { openWav, type Wav, writeWav } from '../sound/wav';
@@ -57,7 +57,12 @@ async function analyze(services: AnalysisServices, job: AnalysisJob) {
   const { stems, odds } = job.voicePath
     ? await separate(services, await openWav(files, job.voicePath), job, 1)
     : mix;
-  const { voice, phones } = await hearStems(models, stems, watchStage(job, 'shaping'));
+  const { voice, phones } = await hearStems(
+    models,
+    stems,
+    odds.singing,
+    watchStage(job, 'shaping'),
+  );
 
   const frameCount = Math.ceil((song.durationMs * FRAME_RATE_HZ) / 1000);
   const shapes = voice.shapes.subarray(0, frameCount);

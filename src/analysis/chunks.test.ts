@@ -2,7 +2,7 @@ import { inChunks } from './chunks';
 
 async function chunksKept(totalSeconds, compute = async () => {}, signal = undefined) {
   const kept = [];
-  await inChunks(totalSeconds, { signal, onProgress() {} }, compute, ({ startSecond, seconds }) => {
+  await inChunks(totalSeconds, { signal }, compute, ({ startSecond, seconds }) => {
     kept.push([startSecond, startSecond + seconds]);
   });
   return kept;

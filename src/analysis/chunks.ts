@@ -1,3 +1,4 @@
+import { stopIfCanceled, type Watch } from '../lib/watch';
 import type { Wav } from '../sound/wav';
 
 /** Short enough that a slow phone finishes one, and so notices Cancel, in about a second. */
@@ -11,21 +12,16 @@ export interface Chunk {
   seconds: number;
 }
 
-export interface Watch {
-  signal?: AbortSignal;
-  onProgress(fraction: number): void;
-}
-
 /** Computes and keeps each chunk in turn. One that runs out of memory is tried smaller. */
 export async function inChunks<Result>(
   totalSeconds: number,
   { signal, onProgress }: Watch,
   compute: (chunk: Chunk) => Promise<Result>,
-  keep: (chunk: Chunk, result: Result) => Promise<void> | void,
+  keep?: (chunk: Chunk, result: Result) => Promise<void> | void,
 ): Promise<void> {
   let longest = CHUNK_SECONDS;
   let startSecond = 0;
-  onProgress(0);
+  onProgress?.(0);
   while (startSecond < totalSeconds) {
     stopIfCanceled(signal);
     const chunk = { startSecond, seconds: Math.min(longest, totalSeconds - startSecond) };
@@ -38,14 +34,10 @@ export async function inChunks<Result>(
       continue;
     }
     stopIfCanceled(signal);
-    await keep(chunk, result);
+    await keep?.(chunk, result);
     startSecond += chunk.seconds;
-    onProgress(startSecond / totalSeconds);
+    onProgress?.(startSecond / totalSeconds);
   }
-}
-
-export function stopIfCanceled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new Error('The analysis was canceled');
 }
 
 export function wholeSeconds(wav: Wav): number {

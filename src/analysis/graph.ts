@@ -5,14 +5,13 @@ import type { Models } from '../services/models';
 /** What each graph takes and gives; model/export defines them. */
 interface Signatures {
   separator: {
-    inputs: 'blocks' | 'filter' | 'seam' | 'eitherSide';
+    inputs: 'blocks' | 'filter' | 'seam';
     outputs: {
       vocals: Int16Array;
       accompaniment: Int16Array;
       singing: Float32Array;
       several: Float32Array;
       nextSeam: Float32Array;
-      offCenter: Float32Array;
     };
   };
   mouth: {

@@ -1,11 +1,12 @@
 import { findBeats, type Passage } from './beats';
-import { readPadded, stopIfCanceled } from './chunks';
+import { readPadded } from './chunks';
 import { openGraph } from './graph';
 import type { Stems } from './hearStems';
 import { intensityLength, intensityOf } from './intensity';
 import { measureLoudness } from './loudness';
 import { MODEL_RATE } from './resampling';
 import type { Analysis } from './types';
+import { stopIfCanceled } from '../lib/watch';
 import type { Models } from '../services/models';
 import type { Wav } from '../sound/wav';
 

@@ -1,10 +1,10 @@
 import { type FrameRange, toFrames } from './series';
 
 /** The log-odds of a line start at which a cut neither helps nor harms. */
-const EVEN_CUT_ODDS = -1.6;
+const EVEN_CUT_ODDS = -2.3;
 const USUAL_LINE_FRAMES = toFrames(2500);
 /** The log-odds that a line costs when it is e times longer or shorter than usual. */
-const ODD_LENGTH_COST = 1;
+const ODD_LENGTH_COST = 0.5;
 const SHORTEST_LINE_FRAMES = toFrames(800);
 export const LONGEST_LINE_MS = 12_000;
 

@@ -1,7 +1,8 @@
-import { readPadded, stopIfCanceled } from './chunks';
+import { readPadded } from './chunks';
 import { openGraph } from './graph';
 import { kWeightingResponse } from './loudnessFilter';
 import { cutIntoBlocks, framesSpanned, type Resampling } from './resampling';
+import { stopIfCanceled } from '../lib/watch';
 import type { Models } from '../services/models';
 import type { Wav } from '../sound/wav';
 

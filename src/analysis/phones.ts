@@ -22,6 +22,19 @@ export type PhoneTrack = Uint8Array;
 
 export const STEPS_PER_NAT = 16;
 const EVEN_ODDS_BYTE = 128;
+export const UNSUNG_ODDS = -4;
+
+/** About what the mouth model gives where nobody sings. */
+const UNSUNG_FRAME = Uint8Array.of(
+  ...PHONES.map((phone) => (phone === 'sil' ? 0 : 7 * STEPS_PER_NAT)),
+  EVEN_ODDS_BYTE + UNSUNG_ODDS * STEPS_PER_NAT,
+);
+
+export function createUnsungTrack(frameCount: number): PhoneTrack {
+  const track = new Uint8Array(frameCount * PHONE_FRAME_BYTES);
+  for (let at = 0; at < track.length; at += PHONE_FRAME_BYTES) track.set(UNSUNG_FRAME, at);
+  return track;
+}
 
 export function phoneFrameCount(track: PhoneTrack): number {
   return track.length / PHONE_FRAME_BYTES;

@@ -1,21 +1,17 @@
-import { type Chunk, inChunks, readPadded, type Watch, wholeSeconds } from './chunks';
+import { type Chunk, inChunks, readPadded, wholeSeconds } from './chunks';
 import { openGraph } from './graph';
 import { cutIntoBlocks, framesSpanned, planResampling, type Resampling } from './resampling';
 import { FRAME_RATE_HZ } from './types';
+import type { Watch } from '../lib/watch';
 import type { Models } from '../services/models';
 import type { Wav } from '../sound/wav';
 
 /** The graph hears this much on each side of a chunk, and answers for the chunk alone. */
 const CONTEXT_SECONDS = 1;
 
-/** Past this the singer is at one side, as in 1960s stereo, and the middle holds too little. */
-const OFF_CENTER = 0.45;
-/** Less is enough when nobody is heard in the middle. */
-const OFF_CENTER_IF_UNSUNG = 0.28;
-const SUNG_ODDS = 2;
-
 /** The mask of the spectrum that one chunk hands to the next, so that they join exactly. */
 const SEAM_BINS = 512;
+const NO_SEAM = -1;
 
 /** Log-odds for each frame of the mouth track. */
 export interface VoiceOdds {
@@ -37,8 +33,7 @@ export async function separateVoice(
   const several = new Float32Array(seconds * FRAME_RATE_HZ);
   const resampling = planResampling(song.sampleRate);
   const filter = new models.Tensor(resampling.filter.weights, resampling.filter.dims);
-  let seam: Float32Array = new Float32Array(SEAM_BINS);
-  let wasOffCenter = false;
+  let seam: Float32Array = new Float32Array(SEAM_BINS).fill(NO_SEAM);
 
   const graph = await openGraph(models, 'separator');
   try {
@@ -47,19 +42,11 @@ export async function separateVoice(
       watch,
       async (chunk) => {
         const { samples, dims } = await readBlocks(song, resampling, chunk);
-        const separate = (onEitherSide: boolean) =>
-          graph.run({
-            blocks: new models.Tensor(samples, dims),
-            filter,
-            seam: new models.Tensor(seam),
-            eitherSide: new models.Tensor(Float32Array.of(Number(onEitherSide))),
-          });
-        const heard = await separate(wasOffCenter);
-        return isOffCenter(heard) && !wasOffCenter ? separate(true) : heard;
+        const blocks = new models.Tensor(samples, dims);
+        return graph.run({ blocks, filter, seam: new models.Tensor(seam) });
       },
       async ({ startSecond }, heard) => {
         seam = heard.nextSeam;
-        wasOffCenter = isOffCenter(heard);
         singing.set(heard.singing, startSecond * FRAME_RATE_HZ);
         several.set(heard.several, startSecond * FRAME_RATE_HZ);
         await appendStems(heard.vocals, heard.accompaniment);
@@ -69,11 +56,6 @@ export async function separateVoice(
     await graph.release();
   }
   return { singing, several };
-}
-
-function isOffCenter({ offCenter, singing }: Record<'offCenter' | 'singing', Float32Array>) {
-  const isSung = singing.some((odds) => odds > SUNG_ODDS);
-  return (offCenter[0] ?? 0) > (isSung ? OFF_CENTER : OFF_CENTER_IF_UNSUNG);
 }
 
 async function readBlocks(song: Wav, resampling: Resampling, { startSecond, seconds }: Chunk) {

@@ -1,7 +1,7 @@
 import type { PhoneTrack } from './phones';
 
 /** Raised whenever the analysis improves enough that stored songs should be analyzed again. */
-export const MODEL_VERSION = 2;
+export const MODEL_VERSION = 3;
 
 export const VISEMES = ['rest', 'ah', 'ee', 'oh', 'oo', 'mbp', 'fv', 'l'] as const;
 export type Viseme = (typeof VISEMES)[number];

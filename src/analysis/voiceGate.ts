@@ -1,57 +1,56 @@
 import { PHRASE_GAP_MS } from './phrases';
 import { type FrameRange, joinRanges, meanOver, percentile, rangesAbove, toFrames } from './series';
 
-const SEPARATOR_SHARE = 0.25;
-
 /** A faint or fading voice gets log-odds this low. So does a lead guitar. */
-const POSSIBLE_ODDS = -1;
-/** What tells them apart: a sung line has a likely syllable, and lies near a sure one. */
+const POSSIBLE_ODDS = -1.5;
+/** What tells them apart: a sung line has a likely syllable, near a clear one and a sure one. */
 const LIKELY_ODDS = 1;
-const SURE_ODDS = 3.35;
-const LOWEST_SURE_ODDS = 2.5;
-/** An ordinary voice reaches these odds somewhere in its song. */
-const CLEAR_ODDS = 3.5;
-const SYLLABLE_FRAMES = toFrames(250);
-const SYLLABLES_FROM_SURE = 12;
+const CLEAR = { odds: 2.3, withinMs: 3000 };
+const SURE = { odds: 3.5, withinMs: 30_000 };
+const SYLLABLE_MS = 250;
+const SYLLABLE_FRAMES = toFrames(SYLLABLE_MS);
 
-/** Between two clear lines an echo keeps the odds up, but this far below the lines' own. */
-const FALL_IN_ODDS_AT_A_BREAK = 4.5;
-const NEARBY_SYLLABLES = 6;
+/** Between two lines an echo keeps the odds up, but this far below the lines' own. */
+const FALL_AT_A_BREAK = { odds: 4.5, withinMs: 750 };
 
 /** A stop consonant or a snatched breath shorter than this is part of the singing. */
 const BREAK_FRAMES = toFrames(PHRASE_GAP_MS);
-const LEAD_IN_FRAMES = toFrames(170);
-const TAIL_FRAMES = toFrames(80);
+const LEAD_IN_FRAMES = toFrames(100);
+const TAIL_FRAMES = toFrames(350);
+const SILENT_ODDS = -1.85;
 
 /** When somebody sings, from each frame's log-odds by the separator and by the mouth model. */
 export function findSinging(inMix: Float32Array, inStem: Float32Array): FrameRange[] {
-  const odds = inMix.map(
-    (mix, frame) => SEPARATOR_SHARE * mix + (1 - SEPARATOR_SHARE) * (inStem[frame] ?? 0),
+  const odds = inMix.map((mix, frame) => (mix + (inStem[frame] ?? 0)) / 2);
+  const nearSinger = isNearASinger(syllableMeans(odds));
+  const breakOdds = syllableMeans(inStem).map(
+    (_, index, all) => strongestNear(all, index, FALL_AT_A_BREAK.withinMs) - FALL_AT_A_BREAK.odds,
   );
-  const possible = joinRanges(rangesAbove(marginsOverABreak(odds), 0), BREAK_FRAMES);
+  const withoutBreaks = odds.map((own, frame) => {
+    const syllable = Math.floor(frame / SYLLABLE_FRAMES);
+    const isBreak = (inStem[frame] ?? 0) < (breakOdds[syllable] ?? 0);
+    return nearSinger[syllable] && !isBreak ? own : -Infinity;
+  });
+  const possible = joinRanges(rangesAbove(withoutBreaks, POSSIBLE_ODDS), BREAK_FRAMES);
   const lines = possible.filter(({ start, end }) =>
     syllableMeans(odds.subarray(start, end)).some((mean) => mean > LIKELY_ODDS),
   );
   return withSoftEdges(lines, odds);
 }
 
-function marginsOverABreak(odds: Float32Array): Float32Array {
-  const syllables = syllableMeans(odds);
-  const sure = sureOdds(syllables);
-  const breakOdds = syllables.map((_, index) => {
-    const strongestWithin = (reach: number) =>
-      Math.max(...syllables.slice(Math.max(0, index - reach), index + reach + 1));
-    if (strongestWithin(SYLLABLES_FROM_SURE) < sure) return Infinity;
-    return Math.max(POSSIBLE_ODDS, strongestWithin(NEARBY_SYLLABLES) - FALL_IN_ODDS_AT_A_BREAK);
-  });
-  return odds.map((own, frame) => own - (breakOdds[Math.floor(frame / SYLLABLE_FRAMES)] ?? 0));
+function isNearASinger(syllables: number[]): boolean[] {
+  // Of a scream or a choir the models are never sure, but it keeps the odds up throughout.
+  const isSungThroughout = percentile(syllables, 0.5) > LIKELY_ODDS;
+  return syllables.map(
+    (_, index) =>
+      strongestNear(syllables, index, CLEAR.withinMs) > CLEAR.odds &&
+      (isSungThroughout || strongestNear(syllables, index, SURE.withinMs) > SURE.odds),
+  );
 }
 
-/** Less is asked of a song whose voice is seldom clear. */
-function sureOdds(syllables: number[]): number {
-  // A scream or a choir is never clear, but keeps the odds above even for most of the song.
-  if (percentile(syllables, 0.5) > 0 && Math.max(...syllables) < CLEAR_ODDS) return LIKELY_ODDS;
-  return Math.min(SURE_ODDS, Math.max(LOWEST_SURE_ODDS, percentile(syllables, 0.75)));
+function strongestNear(syllables: number[], index: number, withinMs: number): number {
+  const reach = withinMs / SYLLABLE_MS;
+  return Math.max(...syllables.slice(Math.max(0, index - reach), index + reach + 1));
 }
 
 function syllableMeans(values: Float32Array): number[] {
@@ -65,7 +64,7 @@ function syllableMeans(values: Float32Array): number[] {
  * grows to take those in, but never so far that it closes a break.
  */
 function withSoftEdges(lines: FrameRange[], odds: Float32Array): FrameRange[] {
-  const mayBeSung = (frame: number) => (odds[frame] ?? -Infinity) > POSSIBLE_ODDS;
+  const mayBeSung = (frame: number) => (odds[frame] ?? -Infinity) > SILENT_ODDS;
   let previousEnd = -Infinity;
   return lines.map(({ start, end }, index) => {
     // The next line's first consonant matters more than this one's echo, so it is left room.

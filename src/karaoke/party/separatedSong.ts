@@ -1,5 +1,5 @@
 import { writeStems } from '../../analysis/analyzeSong';
-import type { Watch } from '../../analysis/chunks';
+import type { Watch } from '../../lib/watch';
 import type { Services } from '../../services';
 import type { Song } from '../../show/song';
 import type { Analyses } from '../../songs/analyses';
