@@ -47,6 +47,8 @@ class HeardSong:
 
 
 class Listener:
+    """Gives the networks equal say. The export's shares are tuned for the app, not for labels."""
+
     def __init__(self, checkpoints: Path) -> None:
         self._separator = trained(Separator(), checkpoints / "separator.pt")
         self._small = trained(Mouth(), checkpoints / "mouth.pt")

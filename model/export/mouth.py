@@ -21,7 +21,7 @@ PHONE_RATE = 50
 WHISPER_SHARE = 0.65
 WHISPER_SHARE_OF_SINGING = 0.8
 # The small network is the better judge of a shape under a loud band.
-WHISPER_SHARE_OF_SHAPES = 0.4
+WHISPER_SHARE_OF_SHAPES = 0.35
 
 
 def _chunk(values: Tensor, rate: int) -> Tensor:

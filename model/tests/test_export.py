@@ -72,7 +72,9 @@ def test_the_quantized_mouth_graph_finds_the_line_starts_that_its_network_does(e
     assert np.corrcoef(run_mouth(exported, song)["lineStarts"][::6], each_100_ms)[0, 1] > 0.97
 
 
-def test_the_quantized_mouth_graph_hears_the_phones_that_its_networks_do(exported, song):
+@pytest.mark.parametrize("seconds", [7, 22])
+def test_the_quantized_mouth_graph_hears_the_phones_that_its_networks_do(exported, song, seconds):
+    song = np.resize(song, seconds * RATE)
     small = trained(Mouth(), CHECKPOINTS / "mouth.pt")
     whisper = trained(WhisperMouth(), CHECKPOINTS / "whisper_mouth.pt")
     mels = mel_power(torch.from_numpy(song / 32768).float()).expand(1, 2, -1, -1)

@@ -70,6 +70,7 @@ async function analyze(services: AnalysisServices, job: AnalysisJob) {
   const singing = findSinging(odds.singing.subarray(0, frameCount), voice.singing);
   await letUiRun(job);
   const phrases = findPhrases(singing, { ...voice, several: odds.several });
+  await letUiRun(job);
   const mouth = buildMouthTrack({ shapes, loudness, singing, phrases });
   await letUiRun(job);
 

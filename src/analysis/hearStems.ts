@@ -16,8 +16,8 @@ import type { Wav } from '../sound/wav';
 /** The graph hears this much on each side of a chunk, and answers for the chunk alone. */
 const CONTEXT_SECONDS = 1;
 
-/** Below these odds from the separator nobody sings, and listening closer would waste time. */
-const HOPELESS_ODDS = 0;
+/** A song has next to no singing where the separator stays below even odds for three seconds. */
+const EVEN_ODDS = 0;
 
 /** Mono at `MODEL_RATE`. They add up to the song. */
 export interface Stems {
@@ -89,7 +89,7 @@ export async function hearStems(
 function trimToSinging({ startSecond, seconds }: Chunk, mixOdds: Float32Array): Chunk | null {
   const isNearSinging = (second: number) => {
     const start = Math.max(0, second - 1) * FRAME_RATE_HZ;
-    return Math.max(...mixOdds.subarray(start, (second + 2) * FRAME_RATE_HZ)) > HOPELESS_ODDS;
+    return Math.max(...mixOdds.subarray(start, (second + 2) * FRAME_RATE_HZ)) > EVEN_ODDS;
   };
   let [start, end] = [startSecond, startSecond + seconds];
   while (start < end && !isNearSinging(start)) start++;

@@ -5,7 +5,7 @@ import { type FrameRange, joinRanges, meanOver, percentile, rangesAbove, toFrame
 const POSSIBLE_ODDS = -1.5;
 /** What tells them apart: a sung line has a likely syllable, near a clear one and a sure one. */
 const LIKELY_ODDS = 1;
-const CLEAR = { odds: 2.3, withinMs: 3000 };
+const CLEAR = { odds: 2.5, withinMs: 3000 };
 const SURE = { odds: 3.5, withinMs: 30_000 };
 const SYLLABLE_MS = 250;
 const SYLLABLE_FRAMES = toFrames(SYLLABLE_MS);
@@ -26,10 +26,13 @@ export function findSinging(inMix: Float32Array, inStem: Float32Array): FrameRan
   const breakOdds = syllableMeans(inStem).map(
     (_, index, all) => strongestNear(all, index, FALL_AT_A_BREAK.withinMs) - FALL_AT_A_BREAK.odds,
   );
-  const withoutBreaks = odds.map((own, frame) => {
-    const syllable = Math.floor(frame / SYLLABLE_FRAMES);
-    const isBreak = (inStem[frame] ?? 0) < (breakOdds[syllable] ?? 0);
-    return nearSinger[syllable] && !isBreak ? own : -Infinity;
+  const withoutBreaks = new Float32Array(odds.length).fill(-Infinity);
+  breakOdds.forEach((lowest, syllable) => {
+    if (!nearSinger[syllable]) return;
+    const start = syllable * SYLLABLE_FRAMES;
+    for (let frame = start; frame < start + SYLLABLE_FRAMES; frame++) {
+      if ((inStem[frame] ?? 0) >= lowest) withoutBreaks[frame] = odds[frame] ?? 0;
+    }
   });
   const possible = joinRanges(rangesAbove(withoutBreaks, POSSIBLE_ODDS), BREAK_FRAMES);
   const lines = possible.filter(({ start, end }) =>
@@ -41,11 +44,19 @@ export function findSinging(inMix: Float32Array, inStem: Float32Array): FrameRan
 function isNearASinger(syllables: number[]): boolean[] {
   // Of a scream or a choir the models are never sure, but it keeps the odds up throughout.
   const isSungThroughout = percentile(syllables, 0.5) > LIKELY_ODDS;
-  return syllables.map(
-    (_, index) =>
-      strongestNear(syllables, index, CLEAR.withinMs) > CLEAR.odds &&
-      (isSungThroughout || strongestNear(syllables, index, SURE.withinMs) > SURE.odds),
+  const nearSure = isNear(syllables, SURE);
+  return isNear(syllables, CLEAR).map(
+    (near, index) => near && (isSungThroughout || !!nearSure[index]),
   );
+}
+
+function isNear(syllables: number[], { odds, withinMs }: typeof SURE): boolean[] {
+  const reach = withinMs / SYLLABLE_MS;
+  const near = syllables.map(() => false);
+  for (const { start, end } of rangesAbove(Float32Array.from(syllables), odds)) {
+    near.fill(true, Math.max(0, start - reach), end + reach);
+  }
+  return near;
 }
 
 function strongestNear(syllables: number[], index: number, withinMs: number): number {
