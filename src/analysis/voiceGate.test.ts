@@ -48,7 +48,7 @@ test('two lines never grow so close that they become one phrase', () => {
 });
 
 test('a line takes in its faint first sound', () => {
-  expect(framesIn(quiet(1), stretch(-1.6)(0.1), line(1))).toMatchObject([{ start: 60 }]);
+  expect(framesIn(quiet(1), faint(0.1), line(1))).toMatchObject([{ start: 60 }]);
 });
 
 test('a faint sound that goes on after a line is left behind', () => {

@@ -2,7 +2,7 @@ import { PHRASE_GAP_MS } from './phrases';
 import { type FrameRange, joinRanges, meanOver, percentile, rangesAbove, toFrames } from './series';
 
 /** A faint or fading voice gets log-odds this low. So does a lead guitar. */
-const POSSIBLE_ODDS = -1.5;
+const POSSIBLE_ODDS = -1.7;
 /** What tells them apart: a sung line has a likely syllable, near a clear one and a sure one. */
 const LIKELY_ODDS = 1;
 const CLEAR = { odds: 2.5, withinMs: 3000 };
@@ -17,7 +17,6 @@ const FALL_AT_A_BREAK = { odds: 4.5, withinMs: 750 };
 const BREAK_FRAMES = toFrames(PHRASE_GAP_MS);
 const LEAD_IN_FRAMES = toFrames(100);
 const TAIL_FRAMES = toFrames(350);
-const SILENT_ODDS = -1.85;
 
 /** When somebody sings, from each frame's log-odds by the separator and by the mouth model. */
 export function findSinging(inMix: Float32Array, inStem: Float32Array): FrameRange[] {
@@ -75,7 +74,7 @@ function syllableMeans(values: Float32Array): number[] {
  * grows to take those in, but never so far that it closes a break.
  */
 function withSoftEdges(lines: FrameRange[], odds: Float32Array): FrameRange[] {
-  const mayBeSung = (frame: number) => (odds[frame] ?? -Infinity) > SILENT_ODDS;
+  const mayBeSung = (frame: number) => (odds[frame] ?? -Infinity) > POSSIBLE_ODDS;
   let previousEnd = -Infinity;
   return lines.map(({ start, end }, index) => {
     // The next line's first consonant matters more than this one's echo, so it is left room.
