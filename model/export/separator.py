@@ -17,6 +17,8 @@ CONTEXT_SECONDS = 1
 FRAME_RATE = RATE // HOP
 # A side with this many times the mid's power means that one channel was wired backward.
 OUT_OF_PHASE = 1.5
+# How far the voice must lean, from 0 in the middle to 1, to count as being at one side.
+AT_ONE_SIDE = 0.1
 
 
 def _chunk(values: Tensor, rate: int) -> Tensor:
@@ -31,6 +33,14 @@ def mid_and_side(channels: Tensor) -> Tensor:
     return torch.stack([mid + canceled, side - canceled])
 
 
+def side_of_singer(real: Tensor, imaginary: Tensor, mask: Tensor) -> Tensor:
+    """1 for the left, -1 for the right, and 0 for the middle or for a singer at each side."""
+    power, lean = ((real * real[0] + imaginary * imaginary[0]) * mask * mask).sum(2).unbind(0)
+    left, right = lean.relu().sum(), (-lean).relu().sum()
+    least = AT_ONE_SIDE * power.sum() + 1e-4 * (real[0] * real[0]).sum()
+    return ((left > least + 3 * right).float() - (right > least + 3 * left).float())[None]
+
+
 class SeparatorGraph(nn.Module):
     def __init__(self, net: Separator) -> None:
         super().__init__()
@@ -38,9 +48,13 @@ class SeparatorGraph(nn.Module):
         self.analysis = sound.FoldedFourier(torch.hann_window(WINDOW), FFT_SIZE)
         self.synthesis = sound.FoldedFourier(synthesis_window() * (2 / FFT_SIZE), FFT_SIZE)
 
-    def forward(self, blocks: Tensor, resampler: Tensor, seam: Tensor) -> tuple[Tensor, ...]:
+    def forward(
+        self, blocks: Tensor, resampler: Tensor, seam: Tensor, pan: Tensor
+    ) -> tuple[Tensor, ...]:
+        """With `pan` at 1 or -1, and not 0, the voice is taken from the left or right alone."""
         audio = mid_and_side((blocks.float().permute(2, 0, 1) @ resampler).flatten(1) / FULL_SCALE)
-        hops = nn.functional.pad(audio, (HOP, HOP)).reshape(2, -1, HOP)
+        panned = torch.stack([audio[0] + pan * audio[1], audio[1] * (pan == 0)])
+        hops = nn.functional.pad(panned, (HOP, HOP)).reshape(2, -1, HOP)
         real, imaginary = self.analysis(torch.cat([hops[:, :-1], hops[:, 1:]], 2))
         heard = self.net(at_unit_level((real * real + imaginary * imaginary)[None]))
 
@@ -54,9 +68,11 @@ class SeparatorGraph(nn.Module):
         track = sound.track_frames(audio, CONTEXT_SECONDS)
         return (
             sound.to_pcm(vocals),
-            sound.to_pcm(_chunk(audio[0], RATE) - vocals),
+            # The middle holds only half of a singer at one side.
+            sound.to_pcm(_chunk(audio[0], RATE) - vocals / (1 + pan.abs())),
             *sound.to_track_rate(logits, FRAME_RATE, 0, track).unbind(1),
             mask[-1],
+            side_of_singer(real[:, ::4], imaginary[:, ::4], heard.mask[0, ::4]),
         )
 
 
@@ -64,5 +80,6 @@ SEPARATOR_EXAMPLES = {
     "blocks": torch.zeros(600, 200, 2, dtype=torch.int16),
     "filter": torch.zeros(200, 160),
     "seam": torch.zeros(BINS),
+    "pan": torch.zeros(1),
 }
-SEPARATOR_OUTPUTS = ["vocals", "accompaniment", "singing", "several", "nextSeam"]
+SEPARATOR_OUTPUTS = ["vocals", "accompaniment", "singing", "several", "nextSeam", "singerPan"]

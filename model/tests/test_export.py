@@ -51,6 +51,7 @@ def run_separator(folder, song):
         blocks=song.reshape(-1, 160, 1),
         filter=np.eye(160, dtype=np.float32),
         seam=np.full(BINS, -1, np.float32),
+        pan=np.zeros(1, np.float32),
     )
 
 

@@ -147,6 +147,13 @@ test('a line after a long silence keeps its time', async () => {
   expect(phrases).toMatchObject([{ startMs: near(25_000 + TEST_SONG.phrases[0].startMs) }]);
 });
 
+test('a singer at one side gets the vocal stem of that channel alone', async () => {
+  const stemOf = async (filter) => (await analyze([...SONG, '-t', '7.6', '-af', filter])).vocals;
+  const apart = await stemOf(`${BAND_ALONE_TOO},pan=stereo|c0=c2|c1=c0`);
+  const alone = await stemOf('pan=mono|c0=c0');
+  expect(level(apart.map((sample, n) => sample - alone[n]))).toBeLessThan(level(alone) / 100);
+});
+
 test('a centered singer is heard over a band whose channels cancel', async () => {
   const wideBand = `${BAND_ALONE_TOO},pan=stereo|c0=0.1*c0+0.9*c2|c1=0.1*c0-0.9*c2`;
   const { vocals } = await analyze([...SONG, '-t', '7.6', '-af', wideBand]);

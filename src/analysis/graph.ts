@@ -5,13 +5,14 @@ import type { Models } from '../services/models';
 /** What each graph takes and gives; model/export defines them. */
 interface Signatures {
   separator: {
-    inputs: 'blocks' | 'filter' | 'seam';
+    inputs: 'blocks' | 'filter' | 'seam' | 'pan';
     outputs: {
       vocals: Int16Array;
       accompaniment: Int16Array;
       singing: Float32Array;
       several: Float32Array;
       nextSeam: Float32Array;
+      singerPan: Float32Array;
     };
   };
   mouth: {

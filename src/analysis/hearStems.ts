@@ -19,7 +19,7 @@ const CONTEXT_SECONDS = 1;
 /** A song has next to no singing where the separator stays below even odds for three seconds. */
 const EVEN_ODDS = 0;
 
-/** Mono at `MODEL_RATE`. They add up to the song. */
+/** Mono at `MODEL_RATE`. They add up to the song, as it would be with its singer in the middle. */
 export interface Stems {
   vocals: Wav;
   accompaniment: Wav;

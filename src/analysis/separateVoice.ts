@@ -13,6 +13,8 @@ const CONTEXT_SECONDS = 1;
 const SEAM_BINS = 512;
 const NO_SEAM = -1;
 
+const MIDDLE = 0;
+
 /** Log-odds for each frame of the mouth track. */
 export interface VoiceOdds {
   singing: Float32Array;
@@ -43,7 +45,11 @@ export async function separateVoice(
       async (chunk) => {
         const { samples, dims } = await readBlocks(song, resampling, chunk);
         const blocks = new models.Tensor(samples, dims);
-        return graph.run({ blocks, filter, seam: new models.Tensor(seam) });
+        const separateAt = (pan: Float32Array) =>
+          graph.run({ blocks, filter, seam: new models.Tensor(seam), pan: new models.Tensor(pan) });
+        const heard = await separateAt(Float32Array.of(MIDDLE));
+        // A singer at one side, as in 1960s stereo, is heard far better in that channel alone.
+        return heard.singerPan[0] === MIDDLE ? heard : separateAt(heard.singerPan);
       },
       async ({ startSecond }, heard) => {
         seam = heard.nextSeam;
