@@ -2,11 +2,12 @@ import { PHRASE_GAP_MS } from './phrases';
 import { type FrameRange, joinRanges, meanOver, percentile, rangesAbove, toFrames } from './series';
 
 /** A faint or fading voice gets log-odds this low. So does a lead guitar. */
-const POSSIBLE_ODDS = -1.7;
-/** What tells them apart: a sung line has a likely syllable, near a clear one and a sure one. */
-const LIKELY_ODDS = 1;
+const POSSIBLE_ODDS = -1.25;
+/** What tells them apart: a sung line has clear syllables, and its song a sure one nearby. */
 const CLEAR = { odds: 2.5, withinMs: 3000 };
 const SURE = { odds: 3.5, withinMs: 30_000 };
+/** Of a scream or a choir the models are never sure, but it keeps the odds above this. */
+const THROUGHOUT_ODDS = 1;
 const SYLLABLE_MS = 250;
 const SYLLABLE_FRAMES = toFrames(SYLLABLE_MS);
 
@@ -35,14 +36,13 @@ export function findSinging(inMix: Float32Array, inStem: Float32Array): FrameRan
   });
   const possible = joinRanges(rangesAbove(withoutBreaks, POSSIBLE_ODDS), BREAK_FRAMES);
   const lines = possible.filter(({ start, end }) =>
-    syllableMeans(odds.subarray(start, end)).some((mean) => mean > LIKELY_ODDS),
+    syllableMeans(odds.subarray(start, end)).some((mean) => mean > CLEAR.odds),
   );
   return withSoftEdges(lines, odds);
 }
 
 function isNearASinger(syllables: number[]): boolean[] {
-  // Of a scream or a choir the models are never sure, but it keeps the odds up throughout.
-  const isSungThroughout = percentile(syllables, 0.5) > LIKELY_ODDS;
+  const isSungThroughout = percentile(syllables, 0.5) > THROUGHOUT_ODDS;
   const nearSure = isNear(syllables, SURE);
   return isNear(syllables, CLEAR).map(
     (near, index) => near && (isSungThroughout || !!nearSure[index]),
