@@ -80,5 +80,5 @@ test('one hopeful moment in an instrumental is not singing', () => {
 });
 
 test('a song in which the models are hopeful throughout is sung', () => {
-  expect(singingIn(clear(10))).toEqual(['0-10']);
+  expect(singingIn(unsure(10))).toEqual(['0-10']);
 });

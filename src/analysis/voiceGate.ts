@@ -2,12 +2,13 @@ import { PHRASE_GAP_MS } from './phrases';
 import { type FrameRange, joinRanges, meanOver, percentile, rangesAbove, toFrames } from './series';
 
 /** A faint or fading voice gets log-odds this low. So does a lead guitar. */
-const POSSIBLE_ODDS = -1.25;
+const POSSIBLE_ODDS = -1.5;
 /** What tells them apart: a sung line has clear syllables, and its song a sure one nearby. */
-const CLEAR = { odds: 2.5, withinMs: 3000 };
-const SURE = { odds: 3.5, withinMs: 30_000 };
-/** Of a scream or a choir the models are never sure, but it keeps the odds above this. */
-const THROUGHOUT_ODDS = 1;
+const USUAL_ODDS = { clear: 2.5, sure: 3.5 };
+const CLEAR_WITHIN_MS = 3000;
+const SURE_WITHIN_MS = 30_000;
+/** Of a scream or a choir the models are never sure, but it mostly keeps the odds above this. */
+const UNCLEAR_VOICE_ODDS = 1;
 const SYLLABLE_MS = 250;
 const SYLLABLE_FRAMES = toFrames(SYLLABLE_MS);
 
@@ -22,13 +23,16 @@ const TAIL_FRAMES = toFrames(350);
 /** When somebody sings, from each frame's log-odds by the separator and by the mouth model. */
 export function findSinging(inMix: Float32Array, inStem: Float32Array): FrameRange[] {
   const odds = inMix.map((mix, frame) => (mix + (inStem[frame] ?? 0)) / 2);
-  const nearSinger = isNearASinger(syllableMeans(odds));
+  const syllables = syllableMeans(odds);
+  const { clear, sure } = oddsAskedOf(syllables);
+  const nearClear = isNear(syllables, clear, CLEAR_WITHIN_MS);
+  const nearSure = isNear(syllables, sure, SURE_WITHIN_MS);
   const breakOdds = syllableMeans(inStem).map(
     (_, index, all) => strongestNear(all, index, FALL_AT_A_BREAK.withinMs) - FALL_AT_A_BREAK.odds,
   );
   const withoutBreaks = new Float32Array(odds.length).fill(-Infinity);
   breakOdds.forEach((lowest, syllable) => {
-    if (!nearSinger[syllable]) return;
+    if (!nearClear[syllable] || !nearSure[syllable]) return;
     const start = syllable * SYLLABLE_FRAMES;
     for (let frame = start; frame < start + SYLLABLE_FRAMES; frame++) {
       if ((inStem[frame] ?? 0) >= lowest) withoutBreaks[frame] = odds[frame] ?? 0;
@@ -36,20 +40,18 @@ export function findSinging(inMix: Float32Array, inStem: Float32Array): FrameRan
   });
   const possible = joinRanges(rangesAbove(withoutBreaks, POSSIBLE_ODDS), BREAK_FRAMES);
   const lines = possible.filter(({ start, end }) =>
-    syllableMeans(odds.subarray(start, end)).some((mean) => mean > CLEAR.odds),
+    syllableMeans(odds.subarray(start, end)).some((mean) => mean > clear),
   );
   return withSoftEdges(lines, odds);
 }
 
-function isNearASinger(syllables: number[]): boolean[] {
-  const isSungThroughout = percentile(syllables, 0.5) > THROUGHOUT_ODDS;
-  const nearSure = isNear(syllables, SURE);
-  return isNear(syllables, CLEAR).map(
-    (near, index) => near && (isSungThroughout || !!nearSure[index]),
-  );
+function oddsAskedOf(syllables: number[]): typeof USUAL_ODDS {
+  const isUnclearVoice =
+    percentile(syllables, 0.5) > UNCLEAR_VOICE_ODDS && Math.max(...syllables) <= USUAL_ODDS.sure;
+  return isUnclearVoice ? { clear: UNCLEAR_VOICE_ODDS, sure: UNCLEAR_VOICE_ODDS } : USUAL_ODDS;
 }
 
-function isNear(syllables: number[], { odds, withinMs }: typeof SURE): boolean[] {
+function isNear(syllables: number[], odds: number, withinMs: number): boolean[] {
   const reach = withinMs / SYLLABLE_MS;
   const near = syllables.map(() => false);
   for (const { start, end } of rangesAbove(Float32Array.from(syllables), odds)) {
