@@ -20,7 +20,7 @@ const OPENING = [...SONG, '-t', '15.6'];
 /** Adds two channels that repeat the instrumental opening. */
 const BAND_ALONE_TOO = 'asplit[song][copy];[copy]atrim=0:3.5,aloop=3:1e6[band];[song][band]amerge';
 
-const near = (ms) => expect.closeTo(ms, -Math.log10(2 * 300));
+const near = (ms) => expect.closeTo(ms, -Math.log10(2 * 250));
 const nearTo = ({ startMs, endMs }) => ({ startMs: near(startMs), endMs: near(endMs) });
 
 const generated = (source) => ['-f', 'lavfi', '-i', source];
@@ -52,7 +52,7 @@ describe('the test song', () => {
     result = await analyze(SONG, { onProgress: (step) => progress.push(step) });
   });
 
-  test('has a phrase for each sung line, within 300 ms', () => {
+  test('has a phrase for each sung line, within a quarter of a second', () => {
     expect(result.phrases).toMatchObject(TEST_SONG.phrases.map(nearTo));
   });
 
