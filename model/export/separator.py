@@ -19,6 +19,10 @@ FRAME_RATE = RATE // HOP
 OUT_OF_PHASE = 1.5
 # How far the voice must lean, from 0 in the middle to 1, to count as being at one side.
 AT_ONE_SIDE = 0.1
+# One side must outweigh the other by this, or a second singer there would be lost.
+OUTWEIGHS = 3
+# A voice with less than this share of the mix's power is only a leak from the band.
+LEAK_SHARE = 1e-4
 
 
 def _chunk(values: Tensor, rate: int) -> Tensor:
@@ -37,8 +41,9 @@ def side_of_singer(real: Tensor, imaginary: Tensor, mask: Tensor) -> Tensor:
     """1 for the left, -1 for the right, and 0 for the middle or for a singer at each side."""
     power, lean = ((real * real[0] + imaginary * imaginary[0]) * mask * mask).sum(2).unbind(0)
     left, right = lean.relu().sum(), (-lean).relu().sum()
-    least = AT_ONE_SIDE * power.sum() + 1e-4 * (real[0] * real[0]).sum()
-    return ((left > least + 3 * right).float() - (right > least + 3 * left).float())[None]
+    least = AT_ONE_SIDE * power.sum() + LEAK_SHARE * (real[0] * real[0]).sum()
+    is_left, is_right = left > least + OUTWEIGHS * right, right > least + OUTWEIGHS * left
+    return (is_left.float() - is_right.float())[None]
 
 
 class SeparatorGraph(nn.Module):

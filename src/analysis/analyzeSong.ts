@@ -7,6 +7,7 @@ import { separateVoice, type VoiceOdds } from './separateVoice';
 import { toMs } from './series';
 import { type Analysis, FRAME_RATE_HZ, MODEL_VERSION } from './types';
 import { findSinging } from './voiceGate';
+import { createUiBreaks } from '../lib/uiBreaks';
 import { stopIfCanceled, type Watch } from '../lib/watch';
 import type { Files } from '../services/files';
 import type { Models } from '../services/models';
@@ -131,6 +132,6 @@ function watchStage(
 
 /** The passes over a 15-minute track would together hold up several frames. */
 async function letUiRun({ signal }: AnalysisJob): Promise<void> {
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await createUiBreaks().take();
   stopIfCanceled(signal);
 }
